@@ -1,0 +1,145 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const boundaries = require('eslint-plugin-boundaries');
+
+/** The features that each feature may import, through their barrels. */
+const featureImports = {
+  forms: ['projects', 'signatures', 'delivery'],
+  'form-types': ['ink', 'fittings', 'photos', 'signatures'],
+  signatures: ['ink'],
+  photos: ['ink'],
+};
+
+/** From the top down. A layer may import those after it. */
+const layers = [
+  'app',
+  'feature',
+  'components',
+  'hooks',
+  'navigation',
+  'theme',
+  'infrastructure',
+  'application',
+  'domain',
+];
+
+const element = (type, more) => ({ element: { type, ...more } });
+const barrelOf = name => element('feature', { captured: { name }, fileInternalPath: 'index.ts' });
+
+const policies = [
+  ...layers.map((layer, index) => ({
+    from: element(layer),
+    allow: {
+      to: layers
+        .slice(index)
+        .filter(type => type !== 'feature')
+        .map(type => element(type)),
+    },
+  })),
+  { from: element('app'), allow: { to: barrelOf('*') } },
+  {
+    from: element('device'),
+    allow: { to: ['infrastructure', 'application', 'domain'].map(type => element(type)) },
+  },
+  { from: element('hooks'), allow: { to: element('app'), dependency: { kind: 'type' } } },
+  ...Object.entries(featureImports).map(([name, others]) => ({
+    from: element('feature', { captured: { name } }),
+    allow: { to: others.map(barrelOf) },
+  })),
+];
+
+const restrictedImports = (...more) => [
+  'error',
+  {
+    paths: [
+      {
+        name: 'lucide-react-native',
+        allowTypeImports: true,
+        message: 'The barrel adds megabytes. Import from lucide-react-native/icons/….',
+      },
+    ],
+    patterns: [
+      { regex: '^\\.[./]*/(dev|test|bench)/', message: 'An entry point hands stand-ins in.' },
+      ...more,
+    ],
+  },
+];
+const wiringOnly = { group: ['tsyringe'], message: 'Only assembleServices uses the container.' };
+const notInHermes = 'Hermes lacks it.';
+
+module.exports = [
+  { ignores: ['android', 'ios', 'dist', 'test-results', 'playwright-report'] },
+  ...reactNative,
+  { rules: { 'react/react-in-jsx-scope': 'off' } },
+  { files: ['test/jestSetup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parser: require('@typescript-eslint/parser') },
+    plugins: { '@typescript-eslint': require('@typescript-eslint/eslint-plugin') },
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['App.tsx', '{src,dev,bench}/**/*.{ts,tsx,mts}'],
+    ignores: ['**/tests/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/tests/**'],
+    plugins: { boundaries },
+    settings: {
+      'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js', '.json'] } },
+      'boundaries/elements': [
+        { type: 'feature', pattern: 'src/features/*', capture: ['name'] },
+        { type: 'device', pattern: 'src/infrastructure/device' },
+        ...layers
+          .filter(type => type !== 'feature')
+          .map(type => ({ type, pattern: `src/${type}` })),
+      ],
+    },
+    rules: {
+      'boundaries/dependencies': ['error', { default: 'disallow', policies }],
+      '@typescript-eslint/no-restricted-imports': restrictedImports(wiringOnly),
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'TextDecoder',
+          'structuredClone',
+          'crypto',
+          'Buffer',
+          'window',
+          'document',
+          'navigator',
+        ].map(name => ({ name, message: notInHermes })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'formatToParts'].map(property => ({
+          property,
+          message: notInHermes,
+        })),
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: notInHermes,
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/app/assembleServices.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': restrictedImports() },
+  },
+  {
+    files: ['src/**/{domain,application}/**/*.ts'],
+    ignores: ['**/tests/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': restrictedImports(wiringOnly, {
+        regex:
+          '^[^.].*react|^react|^nativewind|/(components|hooks|navigation|theme|screens|infrastructure)(/|$)',
+        message: 'Rules and use cases run in plain Node.',
+      }),
+    },
+  },
+];
