@@ -1,0 +1,20 @@
+import type { Company } from '../domain/entities/Company';
+import type { FormCatalog } from '../domain/FormCatalog';
+import type { FormStore } from '../domain/repositories/FormStore';
+import type { ProjectStore } from '../domain/repositories/ProjectStore';
+import type { OpenValue, ValueStore } from '../domain/repositories/ValueStore';
+import type { Easel } from './Easel';
+import type { SystemPorts } from './ports/SystemPorts';
+
+export interface Stores {
+  formStore: FormStore;
+  projectStore: ProjectStore;
+  companyStore: ValueStore<Company>;
+  openValue: OpenValue;
+}
+
+/** The interfaces that every feature may use. A use case picks the ones that it needs. */
+export interface Core extends Omit<SystemPorts, 'keyValue'>, Stores {
+  catalog: FormCatalog;
+  easel: Easel;
+}

@@ -1,0 +1,16 @@
+export interface MailDraft {
+  to: string[];
+  subject: string;
+  /** Plain text. */
+  body: string;
+  /** The PDF's path in the vault, and the name that the recipient sees. */
+  attachmentUri: string;
+  attachmentName: string;
+}
+
+export type MailResult = 'sent' | 'cancelled' | 'unavailable';
+
+export interface MailComposer {
+  /** Rejects when the system tried to send and failed. */
+  compose(draft: MailDraft): Promise<MailResult>;
+}

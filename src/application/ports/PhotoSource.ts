@@ -1,0 +1,17 @@
+export const photoLongEdge = 1600;
+export const photoQuality = 0.7;
+
+export type PhotoPick =
+  /**
+   * Temporary paths in the vault, resized to `photoLongEdge`. Only the bytes tell the format: a
+   * PNG stays a PNG, a JPEG may carry an EXIF rotation, and a file may be no image at all.
+   */
+  { outcome: 'picked'; paths: string[] } | { outcome: 'cancelled' | 'denied' | 'unavailable' };
+
+export interface PhotoSource {
+  fromCamera(): Promise<PhotoPick>;
+  /** `most` is at least 1. */
+  fromLibrary(most: number): Promise<PhotoPick>;
+  /** Opens the app's page in the system's settings. */
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,47 @@
+import type { Drawing } from './Drawing';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+export interface TableColumn {
+  heading: string;
+  /** This column's share of the table's width. */
+  weight: number;
+  align?: 'left' | 'right';
+}
+
+export type TableCell = string | { text: string; bold: true };
+
+/** A photo, a drawing, or a drawing stretched over a photo. */
+export interface PrintedFigure {
+  image?: { path: string; width: number; height: number };
+  drawing?: Drawing;
+  heading: string;
+  caption: string;
+}
+
+export interface SignatureBox {
+  role: string;
+  name: string;
+  detail: string;
+  /** `null` prints "Not signed". */
+  signed: { imagePath: string; time: string } | null;
+}
+
+/**
+ * What a form type asks to have printed. The layout leaves out a fact with no value and a block
+ * with nothing in it, title included, so a type need not check for them.
+ */
+export type PdfBlock =
+  | { kind: 'notice'; text: string }
+  | { kind: 'facts'; title?: string; facts: Fact[] }
+  | { kind: 'text'; title: string; text: string }
+  | { kind: 'table'; title: string; columns: TableColumn[]; rows: TableCell[][] }
+  /** The last row is the total. */
+  | { kind: 'totals'; rows: Fact[] }
+  | { kind: 'checklist'; title: string; items: { label: string; ticked: boolean }[] }
+  /** `note` is repeated above the figures on each page. Four to a page stand two abreast. */
+  | { kind: 'figures'; title: string; note?: string; perPage: 1 | 2 | 4; figures: PrintedFigure[] }
+  | { kind: 'signatures'; title: string; boxes: SignatureBox[] };

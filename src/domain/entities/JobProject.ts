@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './primitives';
+
+export const contactSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  role: z.string(),
+  email: z.string(),
+});
+export type SiteContact = z.infer<typeof contactSchema>;
+
+/** The project as a form prints it. */
+export const projectHeadingSchema = z.object({
+  name: z.string(),
+  jobNumber: z.string(),
+  siteAddress: z.string(),
+});
+export type ProjectHeading = z.infer<typeof projectHeadingSchema>;
+
+const filedProjectSchema = projectHeadingSchema.extend({
+  id: idSchema,
+  archived: z.boolean(),
+  createdAt: instantSchema,
+});
+
+export const projectSchema = filedProjectSchema.extend({
+  contacts: z.array(contactSchema),
+  /** By form type, the contact ids last ticked under "Copy to". */
+  lastCopyTo: z.record(z.string(), z.array(idSchema)),
+});
+export type JobProject = z.infer<typeof projectSchema>;
+
+/** What lists and pickers show of a project. */
+export const projectRowSchema = filedProjectSchema.extend({
+  contactCount: z.number(),
+  damaged: z.literal(true).optional(),
+});
+export type ProjectListing = z.infer<typeof projectRowSchema>;
+
+export const blankProject = (id: string, now: Date): JobProject => ({
+  id,
+  name: '',
+  jobNumber: '',
+  siteAddress: '',
+  contacts: [],
+  lastCopyTo: {},
+  archived: false,
+  createdAt: now.toISOString(),
+});

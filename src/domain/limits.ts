@@ -1,0 +1,17 @@
+export const limits = {
+  rows: 500,
+  cellCharacters: 2_000,
+  notesCharacters: 20_000,
+  amount: 999_999_999.99,
+  photos: 10,
+  recordBytes: 1_000_000,
+} as const;
+
+export const byteLength = (text: string): number => new TextEncoder().encode(text).length;
+
+/** No UTF-16 unit takes over three bytes, so short text is never encoded just to be measured. */
+export const exceedsBytes = (text: string, most: number): boolean =>
+  text.length * 3 > most && byteLength(text) > most;
+
+export const recordLimitMessage = (noun: string): string =>
+  `A ${noun} can hold up to 1 MB, and this change would pass that. Carry on in a new ${noun}.`;

@@ -1,0 +1,4 @@
+import type { JobProject, ProjectListing } from '../entities/JobProject';
+import type { RecordStore } from './RecordStore';
+
+export type ProjectStore = RecordStore<JobProject, ProjectListing>;

@@ -1,0 +1,28 @@
+import type { Company } from '../entities/Company';
+import type { FormDefinition } from '../FormDefinition';
+import { shorten } from './text';
+
+export const prefixOf = (definition: FormDefinition, company: Company): string =>
+  company.prefixes[definition.type] ?? definition.defaultPrefix;
+
+export const formNumber = (prefix: string, sequence: number): string =>
+  prefix + String(sequence).padStart(4, '0');
+
+interface Numbered {
+  number: string;
+  revision: number;
+}
+
+/** "WO-0007", or "WO-0007 Rev 1" once it was edited after sending. */
+export const revisedNumber = ({ number, revision }: Numbered): string =>
+  revision > 0 ? `${number} Rev ${revision}` : number;
+
+/** A name that any file system, URI and mail client takes as it is. */
+export function safeFileName(stem: string, extension: string): string {
+  const safe = shorten(stem, 60)
+    .replace(/[\\/:*?"<>|%#;\p{Cf}]/gu, '-')
+    .replace(/^[-. ]+|[. ]+$/g, '');
+  return `${safe || 'Untitled'}.${extension}`;
+}
+
+export const pdfFileName = (form: Numbered): string => safeFileName(revisedNumber(form), 'pdf');

@@ -1,0 +1,25 @@
+import { isRejected } from '../entities/Figure';
+import type { FieldProblem, FormDefinition } from '../FormDefinition';
+
+function collectRejected(value: object, path: string, found: FieldProblem[]): void {
+  if (isRejected(value)) {
+    found.push({ path: path.slice(1), message: value.problem });
+    return;
+  }
+  for (const [key, child] of Object.entries(value)) {
+    if (typeof child === 'object' && child !== null) {
+      collectRejected(child, `${path}.${key}`, found);
+    }
+  }
+}
+
+/** Every red field in a form's data, one problem to a field. */
+export function problemsOf(data: unknown, definition: FormDefinition): FieldProblem[] {
+  const rejected: FieldProblem[] = [];
+  collectRejected(data as object, '', rejected);
+  const across = definition.problems?.(data) ?? [];
+  return [
+    ...rejected,
+    ...across.filter(({ path }) => !rejected.some(found => found.path === path)),
+  ];
+}
