@@ -1,0 +1,193 @@
+import { z } from 'zod';
+import { DamagedDataError } from '../../domain/errors';
+import type { Disk, Entries } from './Disk';
+import { seal, unseal } from './envelope';
+
+const pageRows = 250;
+const headSchema = z.object({ pages: z.array(z.int()) });
+
+export interface IndexRow {
+  id: string;
+  createdAt: string;
+}
+
+interface Page<Row> {
+  number: number;
+  /** Oldest first. Absent until it is read. */
+  rows?: Row[];
+}
+
+/**
+ * A collection's rows in order of creation, over pages that are read when first needed, newest
+ * first. Changes are made in memory, and `takeWrites` gives the keys that they touched.
+ */
+export class PagedIndex<Row extends IndexRow> {
+  private readonly pageOf = new Map<string, Page<Row>>();
+  private readonly touched = new Set<Page<Row>>();
+  private headTouched = false;
+
+  private constructor(
+    private readonly disk: Disk,
+    private readonly key: string,
+    private readonly pageSchema: z.ZodType<Row[]>,
+    private pages: Page<Row>[],
+  ) {}
+
+  /** Rejects with DamagedDataError when there is no readable list of pages, as on first launch. */
+  static async open<Row extends IndexRow>(
+    disk: Disk,
+    key: string,
+    pageSchema: z.ZodType<Row[]>,
+  ): Promise<PagedIndex<Row>> {
+    const head = unseal((await disk.read(key)) ?? '', headSchema, 'list');
+    return new PagedIndex(
+      disk,
+      key,
+      pageSchema,
+      head.pages.map(number => ({ number })),
+    );
+  }
+
+  static async of<Row extends IndexRow>(
+    disk: Disk,
+    key: string,
+    pageSchema: z.ZodType<Row[]>,
+    rows: Row[],
+  ): Promise<PagedIndex<Row>> {
+    const index = new PagedIndex(disk, key, pageSchema, []);
+    for (const row of [...rows].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))) {
+      await index.insert(row);
+    }
+    return index;
+  }
+
+  /** Newest first, from as few pages as hold `atLeast` rows. */
+  async newest(atLeast: number): Promise<Row[]> {
+    const rows: Row[] = [];
+    for (const page of [...this.pages].reverse()) {
+      if (rows.length >= atLeast) {
+        break;
+      }
+      rows.push(...[...(await this.rowsOf(page))].reverse());
+    }
+    return rows;
+  }
+
+  /** Reads one more page, and says whether there was one. */
+  async readAnother(): Promise<boolean> {
+    const page = this.pages.filter(({ rows }) => !rows).pop();
+    if (page) {
+      await this.rowsOf(page);
+    }
+    return page !== undefined;
+  }
+
+  async find(id: string): Promise<Row | undefined> {
+    return (await this.locate(id))?.rows?.find(row => row.id === id);
+  }
+
+  /** Adds a row that is known to be new. */
+  async insert(row: Row): Promise<void> {
+    const page = await this.pageFor(row.createdAt);
+    const rows = await this.rowsOf(page);
+    const later = rows.findIndex(({ createdAt }) => createdAt > row.createdAt);
+    rows.splice(later < 0 ? rows.length : later, 0, row);
+    this.pageOf.set(row.id, page);
+    this.touched.add(page);
+    if (rows.length > pageRows) {
+      this.addPage(this.pages.indexOf(page) + 1, rows.splice(later < 0 ? pageRows : pageRows / 2));
+    }
+  }
+
+  /** Adds or replaces a row, and says whether that changed anything. */
+  async set(row: Row): Promise<boolean> {
+    const old = await this.find(row.id);
+    if (JSON.stringify(old) === JSON.stringify(row)) {
+      return false;
+    }
+    const page = this.pageOf.get(row.id);
+    if (page && old?.createdAt === row.createdAt) {
+      page.rows = page.rows?.map(other => (other === old ? row : other));
+      this.touched.add(page);
+    } else {
+      await this.delete(row.id);
+      await this.insert(row);
+    }
+    return true;
+  }
+
+  async delete(id: string): Promise<void> {
+    const page = await this.locate(id);
+    if (!page) {
+      return;
+    }
+    page.rows = page.rows?.filter(row => row.id !== id);
+    this.pageOf.delete(id);
+    this.touched.add(page);
+    if (page.rows?.length === 0) {
+      this.pages = this.pages.filter(other => other !== page);
+      this.headTouched = true;
+    }
+  }
+
+  /** What to write for the changes so far, and the keys of pages that they emptied. */
+  takeWrites(): { entries: Entries; emptied: string[] } {
+    const entries: Entries = this.headTouched
+      ? { [this.key]: seal({ pages: this.pages.map(page => page.number) }) }
+      : {};
+    const emptied: string[] = [];
+    for (const page of this.touched) {
+      if (page.rows?.length) {
+        entries[this.keyOf(page)] = seal(page.rows);
+      } else {
+        emptied.push(this.keyOf(page));
+      }
+    }
+    this.touched.clear();
+    this.headTouched = false;
+    return { entries, emptied: emptied.filter(key => !(key in entries)) };
+  }
+
+  private keyOf(page: Page<Row>): string {
+    return `${this.key}/page/${page.number}`;
+  }
+
+  private async rowsOf(page: Page<Row>): Promise<Row[]> {
+    if (!page.rows) {
+      const rows = unseal((await this.disk.read(this.keyOf(page))) ?? '', this.pageSchema, 'list');
+      if (rows.length === 0) {
+        throw new DamagedDataError('list');
+      }
+      rows.forEach(row => this.pageOf.set(row.id, page));
+      page.rows = rows;
+    }
+    return page.rows;
+  }
+
+  private async locate(id: string): Promise<Page<Row> | undefined> {
+    let more = true;
+    while (more && !this.pageOf.has(id)) {
+      more = await this.readAnother();
+    }
+    return this.pageOf.get(id);
+  }
+
+  private async pageFor(createdAt: string): Promise<Page<Row>> {
+    for (const page of [...this.pages].reverse()) {
+      const [oldest] = await this.rowsOf(page);
+      if (oldest && oldest.createdAt <= createdAt) {
+        return page;
+      }
+    }
+    return this.pages[0] ?? this.addPage(0, []);
+  }
+
+  private addPage(position: number, rows: Row[]): Page<Row> {
+    const page = { number: Math.max(0, ...this.pages.map(({ number }) => number)) + 1, rows };
+    this.pages.splice(position, 0, page);
+    rows.forEach(row => this.pageOf.set(row.id, page));
+    this.touched.add(page);
+    this.headTouched = true;
+    return page;
+  }
+}

@@ -1,0 +1,137 @@
+import { DamagedDataError, MissingRecordError, Refusal } from '../../domain/errors';
+import { exceedsBytes, limits, recordLimitMessage } from '../../domain/limits';
+import type { RecordStore, StoreChange } from '../../domain/repositories/RecordStore';
+import { Signal } from '../../domain/Signal';
+import { tombstone, type CollectionSpec } from './CollectionSpec';
+import type { Disk, Entries } from './Disk';
+import { seal, unseal } from './envelope';
+import { PagedIndex, type IndexRow } from './PagedIndex';
+import { rowsFromRecords } from './rowsFromRecords';
+
+const screenful = 30;
+
+/** Each record under its own key, written in one transaction with the page that lists it. */
+export class StoredCollection<
+  Item extends { id: string },
+  Row extends IndexRow,
+> implements RecordStore<Item, Row> {
+  private index: PagedIndex<Row> | undefined;
+  private readonly changes = new Signal<StoreChange<Item>>();
+  readonly subscribe = this.changes.subscribe;
+
+  constructor(
+    protected readonly disk: Disk,
+    private readonly spec: CollectionSpec<Item, Row>,
+  ) {}
+
+  async get(id: string): Promise<Item> {
+    const text = await this.disk.read(this.keyOf(id));
+    if (text === null || text === tombstone) {
+      throw new MissingRecordError(this.spec.noun);
+    }
+    return unseal(text, this.spec.schema, this.spec.noun);
+  }
+
+  recentRows(): Promise<Row[]> {
+    return this.inTurn(index => index.newest(screenful));
+  }
+
+  async allRows(): Promise<Row[]> {
+    // A turn for each page, so that a save never waits for the whole list.
+    let more = true;
+    while (more) {
+      more = await this.inTurn(index => index.readAnother());
+    }
+    return this.inTurn(index => index.newest(Infinity));
+  }
+
+  update(id: string, change: (latest: Item) => Item): Promise<Item> {
+    return this.inTurn(async index => {
+      const latest = await this.get(id);
+      const changed = change(latest);
+      const [saved = latest] = changed === latest ? [] : await this.save(index, [changed]);
+      return saved;
+    });
+  }
+
+  async put(items: Item[]): Promise<void> {
+    await this.inTurn(index => this.save(index, items));
+  }
+
+  remove(id: string): Promise<void> {
+    return this.inTurn(async index => {
+      await this.commit(index, { [this.keyOf(id)]: tombstone }, () => index.delete(id));
+      this.changes.emit({ saved: [], removed: [id], rowsChanged: true });
+      await this.disk.tidy([this.keyOf(id)]);
+    });
+  }
+
+  /** Runs a job in the queue. If the index proves broken, it is rebuilt and the job runs again. */
+  protected inTurn<Result>(job: (index: PagedIndex<Row>) => Promise<Result>): Promise<Result> {
+    const { key, pageSchema } = this.spec;
+    return this.disk.queue.run(async () => {
+      try {
+        this.index ??= await PagedIndex.open(this.disk, key, pageSchema);
+        return await job(this.index);
+      } catch (error) {
+        if (!(error instanceof DamagedDataError && error.noun === 'list')) {
+          throw error;
+        }
+        // The rebuilt pages are written with the next save, so reading works on a full disk.
+        this.index = await PagedIndex.of(
+          this.disk,
+          key,
+          pageSchema,
+          await rowsFromRecords(this.disk, this.spec),
+        );
+        return job(this.index);
+      }
+    });
+  }
+
+  /** Writes only what will read back. `isNew` spares the search for rows that cannot exist yet. */
+  protected async save(
+    index: PagedIndex<Row>,
+    items: Item[],
+    { also = {}, isNew = false }: { also?: Entries; isNew?: boolean } = {},
+  ): Promise<Item[]> {
+    const saved = items.map(item => this.spec.schema.parse(item));
+    const records = Object.fromEntries(saved.map(item => [this.keyOf(item.id), seal(item)]));
+    if (Object.values(records).some(text => exceedsBytes(text, limits.recordBytes))) {
+      throw new Refusal(recordLimitMessage(this.spec.noun));
+    }
+    let rowsChanged = isNew;
+    await this.commit(index, { ...records, ...also }, async () => {
+      for (const row of saved.map(item => this.spec.rowOf(item))) {
+        if (isNew) {
+          await index.insert(row);
+        } else if (await index.set(row)) {
+          rowsChanged = true;
+        }
+      }
+    });
+    this.changes.emit({ saved, removed: [], rowsChanged });
+    return saved;
+  }
+
+  private async commit(
+    index: PagedIndex<Row>,
+    records: Entries,
+    changeRows: () => Promise<void>,
+  ): Promise<void> {
+    try {
+      await changeRows();
+      const { entries, emptied } = index.takeWrites();
+      await this.disk.port.setMany({ ...entries, ...records });
+      await this.disk.tidy(emptied);
+    } catch (error) {
+      // The rows in memory are now ahead of the disk.
+      this.index = undefined;
+      throw error;
+    }
+  }
+
+  private keyOf(id: string): string {
+    return `${this.spec.noun}/${id}`;
+  }
+}
