@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { cacheKeys, useService } from '../hooks';
+import { Glyph } from './Glyph';
+import { Txt } from './Txt';
+
+interface StoredImageProps {
+  path: string;
+  name: string;
+  fit?: 'contain' | 'cover';
+  /** Gives the frame its size. */
+  className: string;
+}
+
+/** An image from the vault. One that is gone or unreadable shows as missing. */
+export function StoredImage({
+  path,
+  name,
+  fit = 'contain',
+  className,
+}: StoredImageProps): ReactElement {
+  const { files } = useService('core');
+  const uri = useQuery({ queryKey: cacheKeys.fileUri(path), queryFn: () => files.uriOf(path) });
+  const [unreadable, setUnreadable] = useState<string>();
+  return (
+    <View className={`overflow-hidden ${className}`}>
+      {uri.isError || unreadable === path ? (
+        <View
+          accessible
+          role="img"
+          aria-label={`${name} is missing`}
+          className="flex-1 items-center justify-center bg-muted"
+        >
+          <Glyph icon={ImageOff} colour="muted-foreground" />
+          <Txt variant="tag" tone="muted" maxFontSizeMultiplier={1.3}>
+            Missing
+          </Txt>
+        </View>
+      ) : uri.data ? (
+        <Image
+          accessible
+          aria-label={name}
+          source={{ uri: uri.data }}
+          resizeMode={fit}
+          style={StyleSheet.absoluteFill}
+          onError={() => setUnreadable(path)}
+        />
+      ) : null}
+    </View>
+  );
+}

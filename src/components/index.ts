@@ -1,0 +1,45 @@
+export { GlyphButton, PushButton } from './buttons';
+export { Callout, LinkRow, Panel, TitledGroup } from './cards';
+export { Pill, PillGroup, TintTag, type Tint } from './chips';
+export { DrawingView } from './DrawingView';
+export { EaselStage } from './EaselStage';
+export { EditPage } from './editing/EditPage';
+export type { EditPlan } from './editing/useEditPage';
+export {
+  EditorScopeContext,
+  useEditorScope,
+  type EditorScope,
+  type EditorSectionProps,
+  type FormTypeModule,
+} from './editorScope';
+export { Glyph, GlyphTile, type GlyphShape } from './Glyph';
+export { ChoiceField, TickField, TickRow, TicksField } from './inputs/choices';
+export { DateField } from './inputs/DateField';
+export { EmailField } from './inputs/EmailField';
+export { FocusContext, FocusRequests, useFocusRequest } from './inputs/focusRequests';
+export { Cells, Labelled } from './inputs/Labelled';
+export { MoreDetails } from './inputs/MoreDetails';
+export { NumberField } from './inputs/NumberField';
+export { choicesOf, type Choice } from './inputs/OptionMenu';
+export { SearchBox } from './inputs/SearchBox';
+export { PickField, SelectBox, SelectField } from './inputs/selects';
+export { TextBox } from './inputs/TextBox';
+export { TextField, type TextFieldProps } from './inputs/TextField';
+export { useBoundField } from './inputs/useBoundField';
+export { DetailHeading, TabHeading } from './layout/headers';
+export { ActionBar, ScreenFrame } from './layout/ScreenFrame';
+export { ScrollBody, ScrollToContext } from './layout/ScrollBody';
+export { BlankSlate, Waiting, WhenLoaded } from './layout/states';
+export { TileList } from './layout/TileList';
+export { DialogHost, DialogOutlet, useAskUser } from './overlays/DialogHost';
+export { MoreMenu } from './overlays/MoreMenu';
+export { BottomSheet, FullSheet, MenuSheet, type MenuChoice } from './overlays/sheets';
+export { useAttempt } from './overlays/useAttempt';
+export { usePickedPaths } from './overlays/usePickedPaths';
+export { ProgressLine } from './ProgressLine';
+export { RowLead } from './rows/RowInputs';
+export { RowList } from './rows/RowList';
+export type { RowFieldsProps, RowKind } from './rows/rowTypes';
+export { useRowList, type RowListControl } from './rows/useRowList';
+export { StoredImage } from './StoredImage';
+export { Txt } from './Txt';

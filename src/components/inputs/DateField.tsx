@@ -1,0 +1,92 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { dayOf, dayText } from '../../domain/services/calendar';
+import { useService } from '../../hooks';
+import { GlyphButton, PushButton } from '../buttons';
+import { Glyph } from '../Glyph';
+import { BottomSheet } from '../overlays/sheets';
+import { Txt } from '../Txt';
+import { boxClasses, Labelled, type LabelProps } from './Labelled';
+import { useBoundField } from './useBoundField';
+
+/** Holds a local calendar day. When `clearable`, it may be `null`. */
+export function DateField({
+  name,
+  clearable,
+  ...labels
+}: LabelProps & { name: string; clearable?: boolean }): ReactElement {
+  const { now } = useService('core');
+  const { Calendar, presentation } = useService('dayPicker');
+  const { value, set, error } = useBoundField<string | null>(name);
+  const [open, setOpen] = useState(false);
+  const [day, setDay] = useState('');
+  const confirmed = useRef(false);
+  const { label } = labels;
+  const shown = value ? dayText(value) : 'Not set';
+
+  const begin = (): void => {
+    confirmed.current = false;
+    setDay(value ?? dayOf(now()));
+    setOpen(true);
+  };
+  const close = (): void => setOpen(false);
+
+  return (
+    <Labelled {...labels} error={error}>
+      <View className={boxClasses(error)}>
+        <Pressable
+          role="button"
+          aria-label={label}
+          accessibilityHint={shown}
+          onPress={begin}
+          className="min-h-12 flex-1 flex-row items-center gap-2 px-3 active:opacity-60"
+        >
+          <Glyph icon={CalendarDays} colour="muted-foreground" />
+          <Txt tone={value ? 'foreground' : 'muted'} className="flex-1">
+            {shown}
+          </Txt>
+        </Pressable>
+        {clearable && value ? (
+          <GlyphButton
+            name={`Clear ${label.toLowerCase()}`}
+            icon={X}
+            size={20}
+            look="quiet"
+            onPress={() => set(null)}
+          />
+        ) : null}
+      </View>
+      {presentation === 'inline' ? (
+        <BottomSheet
+          open={open}
+          title={label}
+          onClose={close}
+          onClosed={() => confirmed.current && set(day)}
+        >
+          <Calendar label={label} day={day} onPick={setDay} onDismiss={close} />
+          <PushButton
+            label="Done"
+            onPress={() => {
+              confirmed.current = true;
+              close();
+            }}
+          />
+        </BottomSheet>
+      ) : (
+        open && (
+          <Calendar
+            label={label}
+            day={day}
+            onPick={picked => {
+              close();
+              set(picked);
+            }}
+            onDismiss={close}
+          />
+        )
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Txt } from '../Txt';
+
+export interface LabelProps {
+  label: string;
+  /** The accessible name, where the label alone would not say which row this is. */
+  spoken?: string;
+  /** Keeps the label for screen readers only. */
+  unlabelled?: boolean;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Labelled({
+  label,
+  unlabelled,
+  hint,
+  error,
+  className = '',
+  children,
+}: LabelProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {!unlabelled && (
+        <Txt aria-hidden variant="label" tone="muted">
+          {label}
+        </Txt>
+      )}
+      {children}
+      {error ? (
+        <Txt role="alert" aria-live="polite" variant="small" tone="destructive">
+          {error}
+        </Txt>
+      ) : hint ? (
+        <Txt variant="small" tone="muted">
+          {hint}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+export const boxClasses = (error?: string, focused = false): string =>
+  `min-h-12 flex-row items-center rounded-xl border bg-card ${error ? 'border-destructive' : focused ? 'border-primary' : 'border-input'}`;
+
+/** Fields side by side. Give each `grow` and a `basis-…`; they wrap on a narrow screen. */
+export function Cells({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap items-start gap-x-2 gap-y-3">{children}</View>;
+}

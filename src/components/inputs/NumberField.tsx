@@ -1,0 +1,64 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { figureValue, isRejected, type Figure } from '../../domain/entities/Figure';
+import { fieldText, readNumber, type NumberKind } from '../../domain/services/numbers';
+import { TextBox } from './TextBox';
+import type { TextFieldProps } from './TextField';
+import { useBoundField } from './useBoundField';
+import { useFieldFocus } from './useFieldFocus';
+
+/** iOS's number pads have no minus, slash or Next key. Android's has no slash, colon or quote. */
+function keypadFor(kind: NumberKind): KeyboardTypeOptions | undefined {
+  const needsSlash = kind === 'inches' || kind === 'quantity' || kind === 'hours';
+  return Platform.select<KeyboardTypeOptions>({
+    ios: 'numbers-and-punctuation',
+    android: needsSlash ? 'visible-password' : 'numeric',
+  });
+}
+
+interface NumberFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
+  kind: NumberKind;
+  /** The symbol that people may type with an amount. */
+  currency?: string;
+}
+
+/** Holds a Figure. While its text is invalid, the value is the one held when it took focus. */
+export function NumberField({ name, kind, currency, ...box }: NumberFieldProps): ReactElement {
+  const { value: figure = null, set, leave, error } = useBoundField<Figure | undefined>(name);
+  const heldAtFocus = useRef<{ value: number | null }>(null);
+  const [typing, setTyping] = useState<{ text: string; value: number | null }>();
+
+  const type = (text: string): void => {
+    heldAtFocus.current ??= { value: figureValue(figure) };
+    const reading = readNumber(text, kind, { currency });
+    if ('problem' in reading) {
+      set({ typed: text, problem: reading.problem, held: heldAtFocus.current.value });
+    } else {
+      setTyping({ text, value: reading.value });
+      set(reading.value);
+    }
+  };
+
+  return (
+    <TextBox
+      {...useFieldFocus(name)}
+      {...box}
+      keyboardType={keypadFor(kind)}
+      autoCorrect={false}
+      value={
+        isRejected(figure)
+          ? figure.typed
+          : typing?.value === figure
+            ? typing.text
+            : fieldText(figure, kind)
+      }
+      error={error ?? (isRejected(figure) ? figure.problem : undefined)}
+      onChangeText={type}
+      onBlur={() => {
+        heldAtFocus.current = null;
+        setTyping(undefined);
+        leave();
+      }}
+    />
+  );
+}

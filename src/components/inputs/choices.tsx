@@ -1,0 +1,101 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Pill, PillGroup } from '../chips';
+import { Glyph } from '../Glyph';
+import { Txt } from '../Txt';
+import { Labelled, type LabelProps } from './Labelled';
+import type { Choice } from './OptionMenu';
+import { useBoundField } from './useBoundField';
+
+interface ChoiceFieldProps extends LabelProps {
+  name: string;
+  choices: readonly Choice[];
+}
+
+/** One of a few, in one tap. When `clearable`, tapping the chosen one sets it back to `null`. */
+export function ChoiceField({
+  name,
+  choices,
+  clearable,
+  ...labels
+}: ChoiceFieldProps & { clearable?: boolean }): ReactElement {
+  const { value: chosen, set, error } = useBoundField<string | null>(name);
+  return (
+    <Labelled {...labels} error={error}>
+      <PillGroup role="radiogroup" name={labels.spoken ?? labels.label}>
+        {choices.map(({ value, label }) => (
+          <Pill
+            key={value}
+            role="radio"
+            label={label}
+            on={value === chosen}
+            onPress={() => set(clearable && value === chosen ? null : value)}
+          />
+        ))}
+      </PillGroup>
+    </Labelled>
+  );
+}
+
+/** Any of several, held as a list of their values. */
+export function TicksField({ name, choices, ...labels }: ChoiceFieldProps): ReactElement {
+  const { value: ticked, set, error } = useBoundField<string[]>(name);
+  const toggle = (value: string): void =>
+    set(ticked.includes(value) ? ticked.filter(other => other !== value) : [...ticked, value]);
+  return (
+    <Labelled {...labels} error={error}>
+      <PillGroup name={labels.spoken ?? labels.label}>
+        {choices.map(({ value, label }) => (
+          <Pill
+            key={value}
+            role="checkbox"
+            label={label}
+            on={ticked.includes(value)}
+            onPress={() => toggle(value)}
+          />
+        ))}
+      </PillGroup>
+    </Labelled>
+  );
+}
+
+interface TickRowProps {
+  label: string;
+  spoken?: string;
+  hint?: string;
+  on: boolean;
+  onChange(on: boolean): void;
+}
+
+export function TickRow({ label, spoken = label, hint, on, onChange }: TickRowProps): ReactElement {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={spoken}
+      accessibilityHint={hint}
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+    >
+      <Glyph icon={on ? SquareCheckBig : Square} size={24} colour={on ? 'primary' : 'input'} />
+      <View className="flex-1">
+        <Txt>{label}</Txt>
+        {hint ? (
+          <Txt variant="small" tone="muted">
+            {hint}
+          </Txt>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}
+
+export function TickField({
+  name,
+  ...row
+}: Omit<TickRowProps, 'on' | 'onChange'> & { name: string }): ReactElement {
+  const { value, set } = useBoundField<boolean>(name);
+  return <TickRow {...row} on={value} onChange={set} />;
+}

@@ -1,0 +1,45 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+const keepTopRowsInView = { disabled: true };
+
+interface TileListProps<Item> {
+  items: readonly Item[];
+  keyOf(item: Item, index: number): string;
+  /** Rows are recycled, so they hold no input and no state. */
+  render(item: Item, index: number): ReactElement;
+  /** Tells apart rows of different shapes, such as headings. */
+  kindOf?(item: Item): string;
+  header?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** A long list of read-only cards. */
+export function TileList<Item>({
+  items,
+  keyOf,
+  render,
+  kindOf,
+  header,
+  empty,
+}: TileListProps<Item>): ReactElement {
+  const renderItem = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View className="w-full max-w-3xl self-center px-4 pb-3">{render(item, index)}</View>
+    ),
+    [render],
+  );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      getItemType={kindOf}
+      ListHeaderComponent={<View className="w-full max-w-3xl self-center px-4 pb-3">{header}</View>}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={keepTopRowsInView}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { GlyphButton } from '../buttons';
+import { Txt } from '../Txt';
+
+interface TabHeadingProps {
+  title: string;
+  subtitle: string;
+  add?: { name: string; onPress(): void };
+}
+
+export function TabHeading({ title, subtitle, add }: TabHeadingProps): ReactElement {
+  return (
+    <View className="w-full max-w-3xl flex-row items-center gap-3 self-center px-6 py-4">
+      <View className="flex-1">
+        <Txt role="heading" variant="screenTitle">
+          {title}
+        </Txt>
+        <Txt variant="small" tone="muted">
+          {subtitle}
+        </Txt>
+      </View>
+      {add && <GlyphButton {...add} icon={Plus} look="primary" />}
+    </View>
+  );
+}
+
+interface DetailHeadingProps {
+  title: string;
+  onBack(): void;
+  /** One GlyphButton. */
+  trailing?: ReactNode;
+  /** Shown in a row under the title. */
+  children?: ReactNode;
+}
+
+export function DetailHeading({
+  title,
+  onBack,
+  trailing,
+  children,
+}: DetailHeadingProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1 border-b border-border px-2 py-1.5">
+      <GlyphButton name="Back" icon={ArrowLeft} onPress={onBack} />
+      <View className="flex-1">
+        <Txt role="heading" variant="title" numberOfLines={2} className="text-center">
+          {title}
+        </Txt>
+        {children ? (
+          <View className="flex-row flex-wrap items-center justify-center gap-x-2">{children}</View>
+        ) : null}
+      </View>
+      <View className="w-12">{trailing}</View>
+    </View>
+  );
+}

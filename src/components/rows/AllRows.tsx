@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { shorten } from '../../domain/services/text';
+import { PushButton } from '../buttons';
+import { Glyph } from '../Glyph';
+import { TileList } from '../layout/TileList';
+import { BottomSheet } from '../overlays/sheets';
+import { Txt } from '../Txt';
+import { RowInputs } from './RowInputs';
+import type { RowListControl } from './useRowList';
+
+interface RowSheetProps<Row> {
+  list: RowListControl<Row>;
+  rowKey: string | undefined;
+  onClose(): void;
+}
+
+/** One row's inputs in a sheet, which closes if the row is removed. */
+export function RowSheet<Row>({ list, rowKey, onClose }: RowSheetProps<Row>): ReactElement {
+  const index = list.keys.indexOf(rowKey ?? '');
+  const { noun, Fields } = list.kind;
+  return (
+    <BottomSheet
+      open={index >= 0}
+      title={index >= 0 ? `${noun} ${index + 1}` : noun}
+      onClose={onClose}
+    >
+      {index >= 0 && (
+        <RowInputs
+          key={rowKey}
+          list={list.name}
+          index={index}
+          noun={noun}
+          Fields={Fields}
+          onRemove={list.removeRow}
+        />
+      )}
+      <PushButton label="Done" onPress={onClose} />
+    </BottomSheet>
+  );
+}
+
+/** A long list as one-line summaries, each opening its row. */
+export function AllRows<Row>({ list }: { list: RowListControl<Row> }): ReactElement {
+  const [openKey, setOpenKey] = useState<string>();
+  const rows = list.rows();
+  const line = (key: string, index: number): ReactElement => {
+    const row = rows[index];
+    const summary = (row && shorten(list.kind.summary(row), 120)) || 'Blank';
+    return (
+      <Pressable
+        role="button"
+        aria-label={`${list.kind.noun} ${index + 1}: ${summary}`}
+        onPress={() => setOpenKey(key)}
+        className="min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-card px-4 py-3 active:opacity-70"
+      >
+        <Txt variant="label" tone="muted">
+          {index + 1}
+        </Txt>
+        <Txt numberOfLines={1} className="flex-1">
+          {summary}
+        </Txt>
+        <Glyph icon={ChevronRight} colour="muted-foreground" />
+      </Pressable>
+    );
+  };
+  return (
+    <>
+      <TileList items={list.keys} keyOf={key => key} render={line} />
+      <RowSheet list={list} rowKey={openKey} onClose={() => setOpenKey(undefined)} />
+    </>
+  );
+}

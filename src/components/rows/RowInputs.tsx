@@ -1,0 +1,57 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GlyphButton } from '../buttons';
+import type { RowFieldsProps } from './rowTypes';
+
+interface RowInputsProps {
+  list: string;
+  index: number;
+  noun: string;
+  Fields: ComponentType<RowFieldsProps>;
+  onRemove(index: number): void;
+}
+
+/** One row's inputs, the same in the editor and in the sheet that "Show all" opens. */
+export const RowInputs = memo(function RowInputsView({
+  list,
+  index,
+  noun,
+  Fields,
+  onRemove,
+}: RowInputsProps): ReactElement {
+  const title = `${noun} ${index + 1}`;
+  return (
+    <View className="gap-3">
+      <Fields
+        name={`${list}.${index}`}
+        title={title}
+        removeButton={
+          <GlyphButton
+            name={`Remove ${title.toLowerCase()}`}
+            icon={Trash2}
+            size={20}
+            look="quiet"
+            onPress={() => onRemove(index)}
+          />
+        }
+      />
+    </View>
+  );
+});
+
+/** A row's main field, with a button such as Remove beside it. */
+export function RowLead({
+  button,
+  children,
+}: {
+  button: ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className="flex-row items-start gap-1">
+      <View className="flex-1 gap-2">{children}</View>
+      <View className="-mr-2 pt-7">{button}</View>
+    </View>
+  );
+}

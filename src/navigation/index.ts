@@ -1,0 +1,2 @@
+export type { RouteProps, StackRoutes, TabRoutes } from './routes';
+export { useStack } from './useStack';

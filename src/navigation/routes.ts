@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Forms: undefined;
+  Projects: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewForm: { projectId?: string };
+  FormEditor: { formId: string };
+  /** `signatureId` starts on that crew member, not on the first who has yet to sign. */
+  Sign: { formId: string; signatureId?: string };
+  Preview: { formId: string };
+  History: { formId: string };
+  /** `entryId` is that of a sent copy or of another version. */
+  HistoryEntry: { formId: string; entryId: string };
+  ProjectForms: { projectId: string };
+  /** Without an id it adds a project. */
+  ProjectEditor: { projectId?: string };
+  CompanyProfile: undefined;
+  Pricing: undefined;
+  Numbering: undefined;
+  Sending: undefined;
+  Backup: undefined;
+  CrashReports: undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
