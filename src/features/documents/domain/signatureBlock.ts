@@ -1,0 +1,61 @@
+import { joinParts } from '../../../domain/services/text';
+import { faces, inks } from './pageStyle';
+import { inGroupsOf, rowStrips, titled } from './rowStrips';
+import { spaced, type Strip } from './Strip';
+import type { BlockOf } from './textBlocks';
+
+const gutter = 16;
+
+/** `subject` says what was signed, over a crew that runs on to another page. */
+export function signatureStrips(
+  { title, boxes }: BlockOf<'signatures'>,
+  pageWidth: number,
+  subject: string,
+): Strip[] {
+  const abreast = boxes.length > 2 ? 3 : 2;
+  const width = (pageWidth - gutter * (abreast - 1)) / abreast;
+  const height = abreast === 3 ? 44 : 56;
+
+  const rows = inGroupsOf(abreast, boxes).flatMap(row => {
+    const placed = row.map((box, index) => ({ ...box, x: index * (width + gutter) }));
+    const ink: Strip = {
+      height,
+      keepWithNext: true,
+      draw: pen =>
+        placed.forEach(({ signed, x }) => {
+          if (signed) {
+            pen.image({
+              path: signed.imagePath,
+              x,
+              y: 0,
+              width: (height - 2) * 3,
+              height: height - 2,
+            });
+          } else {
+            pen.text('Not signed', x, height - 17, { ...faces.body, colour: inks.muted });
+          }
+          pen.rule(x, height, width, 0, inks.text);
+        }),
+    };
+    const names = rowStrips(
+      placed.map(({ x, name, role, detail, signed }) => ({
+        x,
+        width,
+        runs: [
+          [name, faces.strong],
+          [joinParts([role, detail]), faces.small],
+          [signed?.time ?? '', faces.small],
+        ],
+      })),
+      { padding: 3 },
+    );
+    return spaced([ink, ...names], 4);
+  });
+  return titled(
+    title,
+    pageWidth,
+    rows,
+    [],
+    rowStrips([{ x: 0, width: pageWidth, runs: [[subject, faces.body]] }], { padding: 3 }),
+  );
+}

@@ -1,0 +1,1 @@
+export { CapturedPdfBuilder } from './application/CapturedPdfBuilder';
