@@ -1,0 +1,2 @@
+export { InkCanvas } from './components/InkCanvas';
+export { strokePath, type InkStroke } from './domain/InkStroke';

@@ -1,0 +1,40 @@
+import type { DrawnPath } from '../../../domain/Drawing';
+import { scaleToFit, type Extent, type Scene } from '../../../domain/Scene';
+
+type Point = { x: number; y: number };
+
+/** Every signature is saved at this size, three times as wide as it is tall. */
+export const signatureImage: Extent = { width: 900, height: 300 };
+const border = 12;
+const lineWidth = 6;
+/** A finger that only taps still slides a little. */
+const shortestStroke = 12;
+
+function boundsOf(points: Point[]): Point & Extent {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+/** Dots, however many, are no signature. */
+export const isBlankInk = (strokes: { points: Point[] }[]): boolean =>
+  strokes
+    .map(({ points }) => boundsOf(points))
+    .every(({ width, height }) => Math.hypot(width, height) < shortestStroke);
+
+/** The ink cropped and scaled to fill the image, wherever on the pad it was made. */
+export function signatureScene(strokes: { points: Point[] }[], paths: DrawnPath[]): Scene {
+  const ink = boundsOf(strokes.flatMap(({ points }) => points));
+  const scale = scaleToFit(ink, {
+    width: signatureImage.width - 2 * border,
+    height: signatureImage.height - 2 * border,
+  });
+  const top = (signatureImage.height - ink.height * scale) / 2;
+  const transform = `translate(${border - ink.x * scale} ${top - ink.y * scale}) scale(${scale})`;
+  return {
+    ...signatureImage,
+    paths: paths.map(path => ({ ...path, transform, width: lineWidth / scale })),
+    labels: [],
+    images: [],
+  };
+}

@@ -1,0 +1,3 @@
+export { SignFormUseCase } from './application/SignFormUseCase';
+export { SignatureSummary } from './components/SignatureSummary';
+export { SignScreen } from './screens/SignScreen';
