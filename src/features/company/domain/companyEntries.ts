@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { figureSchema, figureValue, isRejected } from '../../../domain/entities/Figure';
+import { emailAddressSchema } from '../../../domain/services/emailAddress';
+import { lineSchema, oneLine } from '../../../domain/services/text';
+
+/** A number field that is not red. Blank counts as 0. */
+export const settledFigureSchema = figureSchema.transform((figure, context) => {
+  if (isRejected(figure)) {
+    context.addIssue({ code: 'custom', message: figure.problem });
+  }
+  return figureValue(figure) ?? 0;
+});
+
+export const profileEntrySchema = z.object({
+  name: lineSchema,
+  addressLines: z.string().transform(text => text.split('\n').map(oneLine).filter(Boolean)),
+  phone: lineSchema,
+  email: emailAddressSchema,
+  taxId: lineSchema,
+  logoUri: z.string().nullable(),
+  logoAspect: z.number(),
+  yourName: lineSchema,
+  licence: lineSchema,
+  footer: z.string().trim(),
+});
+
+export const pricingEntrySchema = z.object({
+  currency: lineSchema.refine(
+    symbol => !/^[.,]|[\d+-]/.test(symbol),
+    'Use a symbol or letters, such as $ or CHF',
+  ),
+  taxName: lineSchema,
+  defaultTaxPct: settledFigureSchema,
+  taxOnLabour: z.boolean(),
+  secondTax: z
+    .object({
+      name: lineSchema.refine(Boolean, 'Name this tax, such as PST'),
+      pct: settledFigureSchema,
+      onLabour: z.boolean(),
+      taxId: lineSchema,
+    })
+    .nullable(),
+});
+
+export const sendingEntrySchema = z.object({
+  paper: z.enum(['letter', 'a4']),
+  officeEmail: emailAddressSchema,
+  pricesNeedSignature: z.boolean(),
+});
+
+export const paperNames = { letter: 'US Letter', a4: 'A4' } as const;

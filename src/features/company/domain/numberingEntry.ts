@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { Figure } from '../../../domain/entities/Figure';
+import type { FormRow } from '../../../domain/entities/FormRow';
+import type { Counters } from '../../../domain/repositories/FormStore';
+import { formNumber } from '../../../domain/services/numbering';
+import { lineSchema } from '../../../domain/services/text';
+import { settledFigureSchema } from './companyEntries';
+
+/** By form type. */
+export type NumberingEntry<Next = number> = Record<string, { prefix: string; next: Next }>;
+
+/** No number may come up twice: a counter never goes back, and no two types share a prefix. */
+export function numberingEntrySchema(
+  counters: Counters,
+  rows: FormRow[],
+): z.ZodType<NumberingEntry, NumberingEntry<Figure>> {
+  return z
+    .record(z.string(), z.object({ prefix: lineSchema, next: settledFigureSchema }))
+    .superRefine((entry, context) => {
+      const types = Object.entries(entry);
+      for (const [type, { prefix, next }] of types) {
+        const floor = counters[type] ?? 1;
+        if (next < floor) {
+          context.addIssue({
+            code: 'custom',
+            path: [type, 'next'],
+            message: `Cannot go below ${floor}`,
+          });
+        }
+        const lower = prefix.toLowerCase();
+        const taken =
+          types.some(
+            ([other, theirs]) => other !== type && theirs.prefix.toLowerCase() === lower,
+          ) ||
+          rows.some(
+            row =>
+              row.type !== type &&
+              row.sequence >= next &&
+              row.number.toLowerCase() === formNumber(lower, row.sequence),
+          );
+        if (taken) {
+          context.addIssue({
+            code: 'custom',
+            path: [type, 'prefix'],
+            message: 'Another form type uses this prefix',
+          });
+        }
+      }
+    });
+}

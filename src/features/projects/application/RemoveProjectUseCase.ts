@@ -1,0 +1,23 @@
+import type { Core } from '../../../application/Core';
+import { Refusal } from '../../../domain/errors';
+
+export class ProjectInUseError extends Refusal {
+  constructor() {
+    super("Move or delete this project's forms first.");
+  }
+}
+
+export class RemoveProjectUseCase {
+  constructor(private readonly deps: Pick<Core, 'projectStore' | 'formStore'>) {}
+
+  async check(projectId: string): Promise<void> {
+    if ((await this.deps.formStore.allRows()).some(row => row.projectId === projectId)) {
+      throw new ProjectInUseError();
+    }
+  }
+
+  async execute(projectId: string): Promise<void> {
+    await this.check(projectId);
+    await this.deps.projectStore.remove(projectId);
+  }
+}

@@ -1,0 +1,37 @@
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { ScrollToContext, SelectBox, TextBox } from '../../../components';
+import { missingProjectName } from '../domain/projectEntry';
+import type { ProjectChoice } from '../hooks/useProjectChoice';
+
+export function ProjectChooser({ choice }: { choice: ProjectChoice }): ReactElement {
+  const { choices, value, choose, naming } = choice;
+  const input = useRef<TextInput>(null);
+  const scrollTo = useContext(ScrollToContext);
+  const refusals = naming?.refusals;
+  useEffect(() => {
+    if (refusals && input.current) {
+      input.current.focus();
+      scrollTo(input.current);
+    }
+  }, [refusals, scrollTo]);
+
+  return (
+    <>
+      {choices.length > 1 && (
+        <SelectBox label="Project" choices={choices} value={value} onChange={choose} />
+      )}
+      {naming && (
+        <TextBox
+          ref={input}
+          label="Project name"
+          placeholder="The job, site or client"
+          autoCapitalize="words"
+          value={naming.name}
+          onChangeText={naming.setName}
+          error={refusals && !naming.name.trim() ? missingProjectName : undefined}
+        />
+      )}
+    </>
+  );
+}

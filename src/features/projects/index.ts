@@ -1,0 +1,7 @@
+export { projectServices, type ProjectServices } from './application/projectServices';
+export { ContactChooser } from './components/ContactChooser';
+export { ProjectChooser } from './components/ProjectChooser';
+export { ProjectMenu } from './components/ProjectMenu';
+export { useProjectChoice, type ProjectChoice } from './hooks/useProjectChoice';
+export { ProjectEditorScreen } from './screens/ProjectEditorScreen';
+export { ProjectsTab } from './screens/ProjectsTab';

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { EditPage, Panel, TextField } from '../../../components';
+import { limits } from '../../../domain/limits';
+import type { RouteProps } from '../../../navigation';
+import { ContactList } from '../components/ContactList';
+import { useProjectEditor } from '../hooks/useProjectEditor';
+
+export function ProjectEditorScreen({ route }: RouteProps<'ProjectEditor'>): ReactElement {
+  const { projectId } = route.params;
+  return (
+    <EditPage title={projectId ? 'Edit Project' : 'New Project'} plan={useProjectEditor(projectId)}>
+      <Panel>
+        <TextField name="name" label="Project name" autoCapitalize="words" />
+        <TextField
+          name="jobNumber"
+          label="Job number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          name="siteAddress"
+          label="Site address"
+          autoCapitalize="words"
+          multiline
+          limit={limits.cellCharacters}
+        />
+      </Panel>
+      <ContactList />
+    </EditPage>
+  );
+}
