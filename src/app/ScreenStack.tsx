@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import {
+  CompanyProfileScreen,
+  NumberingScreen,
+  PricingScreen,
+  SendingScreen,
+} from '../features/company';
+import { PreviewScreen } from '../features/delivery';
+import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
+import { ProjectEditorScreen } from '../features/projects';
+import { SignScreen } from '../features/signatures';
+import type { StackRoutes } from '../navigation';
+import { nightPalette, usePalette } from '../theme';
+import { HomeTabs } from './HomeTabs';
+
+const Routes = createNativeStackNavigator<StackRoutes>();
+
+export function ScreenStack(): ReactElement {
+  const palette = usePalette();
+  const dark = palette === nightPalette;
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: palette.background },
+    }),
+    [dark, palette],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <Routes.Navigator screenOptions={{ headerShown: false }}>
+        <Routes.Screen name="Tabs" component={HomeTabs} />
+        <Routes.Screen name="NewForm" component={NewFormScreen} />
+        <Routes.Screen name="FormEditor" component={FormEditorScreen} />
+        <Routes.Screen
+          name="Sign"
+          component={SignScreen}
+          options={{ presentation: 'fullScreenModal', gestureEnabled: false }}
+        />
+        <Routes.Screen name="Preview" component={PreviewScreen} />
+        <Routes.Screen name="ProjectForms" component={ProjectFormsScreen} />
+        <Routes.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+        <Routes.Screen name="CompanyProfile" component={CompanyProfileScreen} />
+        <Routes.Screen name="Pricing" component={PricingScreen} />
+        <Routes.Screen name="Numbering" component={NumberingScreen} />
+        <Routes.Screen name="Sending" component={SendingScreen} />
+      </Routes.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import 'reflect-metadata';
+import { container, instanceCachingFactory } from 'tsyringe';
+import type { Core } from '../application/Core';
+import { Easel } from '../application/Easel';
+import type { PdfBuilder } from '../application/ports/PdfBuilder';
+import type { FormTypeModule } from '../components';
+import { FormCatalog } from '../domain/FormCatalog';
+import { SaveSettingsUseCase } from '../features/company';
+import { deliveryServices, type DeliveryServices } from '../features/delivery';
+import { CapturedPdfBuilder } from '../features/documents';
+import { formTypes } from '../features/form-types';
+import { formServices, type FormServices } from '../features/forms';
+import { projectServices, type ProjectServices } from '../features/projects';
+import { SignFormUseCase } from '../features/signatures';
+import type { AppPorts, DayPicker } from '../infrastructure/AppPorts';
+import { openStores } from '../infrastructure/storage/openStores';
+
+export interface Services {
+  core: Core;
+  dayPicker: DayPicker;
+  formTypes: readonly FormTypeModule[];
+  forms: FormServices;
+  projects: ProjectServices;
+  settings: SaveSettingsUseCase;
+  signForm: SignFormUseCase;
+  pdfBuilder: PdfBuilder;
+  delivery: DeliveryServices;
+}
+
+export type ServiceLookup = <Name extends keyof Services>(name: Name) => Services[Name];
+
+/** Wires one app to its ports. Each service is made once, when it is first asked for. */
+export function assembleServices({ keyValue, dayPicker, ...system }: AppPorts): ServiceLookup {
+  const scope = container.createChildContainer();
+  const get: ServiceLookup = name => scope.resolve(name);
+
+  const factories: { [Name in keyof Services]: () => Services[Name] } = {
+    core: () => {
+      const catalog = new FormCatalog(formTypes.map(({ definition }) => definition));
+      return { ...system, ...openStores(keyValue, catalog), catalog, easel: new Easel() };
+    },
+    dayPicker: () => dayPicker,
+    formTypes: () => formTypes,
+    forms: () => formServices(get('core')),
+    projects: () => projectServices(get('core')),
+    settings: () => new SaveSettingsUseCase(get('core')),
+    signForm: () => new SignFormUseCase(get('core')),
+    pdfBuilder: () => new CapturedPdfBuilder(get('core')),
+    delivery: () => deliveryServices(get('core'), get('pdfBuilder')),
+  };
+
+  for (const [name, factory] of Object.entries(factories)) {
+    scope.register<unknown>(name, { useFactory: instanceCachingFactory<unknown>(factory) });
+  }
+  return get;
+}

@@ -1,0 +1,5 @@
+import type { FormTypeModule } from '../../components';
+import { workOrderType } from './work-order';
+
+/** Every form type, in the order that New Form shows them. */
+export const formTypes: readonly FormTypeModule[] = [workOrderType];

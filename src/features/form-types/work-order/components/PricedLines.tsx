@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  Cells,
+  NumberField,
+  PickField,
+  RowLead,
+  RowList,
+  TextField,
+  Txt,
+  useEditorScope,
+  useRowList,
+  type RowFieldsProps,
+  type RowKind,
+} from '../../../../components';
+import type { Figure } from '../../../../domain/entities/Figure';
+import { figureText } from '../../../../domain/services/numbers';
+import { joinParts } from '../../../../domain/services/text';
+import { itemUnits } from '../../units';
+import { lineAmountText } from '../domain/totals';
+import type { LabourLine, PricedItem } from '../domain/WorkOrderData';
+
+function PriceCells({
+  name,
+  title,
+  countCell,
+}: Pick<RowFieldsProps, 'name' | 'title'> & { countCell: 'qty' | 'hours' }): ReactElement {
+  const { currency } = useEditorScope();
+  const [count = null, rate = null]: Figure[] = useWatch({
+    name: [`${name}.${countCell}`, `${name}.rate`],
+  });
+  return (
+    <>
+      <NumberField
+        name={`${name}.rate`}
+        kind="amount"
+        currency={currency}
+        label="Rate"
+        spoken={`${title} rate`}
+        className="grow basis-24"
+      />
+      <View className="w-full flex-row flex-wrap justify-between gap-x-2 rounded-lg bg-muted px-3 py-2">
+        <Txt variant="label" tone="muted">
+          Amount
+        </Txt>
+        <Txt variant="label">{lineAmountText(count, rate, currency) || '–'}</Txt>
+      </View>
+    </>
+  );
+}
+
+function ItemFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+  return (
+    <>
+      <RowLead button={removeButton}>
+        <TextField
+          name={`${name}.desc`}
+          label={title}
+          spoken={`${title} description`}
+          placeholder="Description"
+        />
+      </RowLead>
+      <Cells>
+        <NumberField
+          name={`${name}.qty`}
+          kind="quantity"
+          label="Quantity"
+          spoken={`${title} quantity`}
+          className="grow basis-20"
+        />
+        <PickField
+          name={`${name}.unit`}
+          options={itemUnits}
+          label="Unit"
+          spoken={`${title} unit`}
+          className="grow basis-32"
+        />
+        <PriceCells name={name} title={title} countCell="qty" />
+      </Cells>
+    </>
+  );
+}
+
+function LabourFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+  return (
+    <>
+      <RowLead button={removeButton}>
+        <TextField
+          name={`${name}.desc`}
+          label={title}
+          spoken={`${title} description`}
+          placeholder="Who, or what work"
+        />
+      </RowLead>
+      <Cells>
+        <NumberField
+          name={`${name}.hours`}
+          kind="hours"
+          label="Hours"
+          spoken={`${title} hours`}
+          className="grow basis-24"
+        />
+        <PriceCells name={name} title={title} countCell="hours" />
+      </Cells>
+    </>
+  );
+}
+
+const rateNote = (rate: Figure): string => figureText(rate) && `at ${figureText(rate)}`;
+
+const itemRows: RowKind<PricedItem> = {
+  noun: 'Item',
+  cells: ['desc', 'qty', 'unit', 'rate'],
+  Fields: ItemFields,
+  blank: () => ({ desc: '', qty: null, unit: '', rate: null }),
+  summary: ({ desc, qty, unit, rate }) =>
+    joinParts([figureText(qty), unit, desc, rateNote(rate)], ' '),
+};
+
+const labourRows: RowKind<LabourLine> = {
+  noun: 'Labour',
+  cells: ['desc', 'hours', 'rate'],
+  Fields: LabourFields,
+  blank: () => ({ desc: '', hours: null, rate: null }),
+  summary: ({ desc, hours, rate }) =>
+    joinParts([figureText(hours) && `${figureText(hours)} h`, desc, rateNote(rate)], ' '),
+};
+
+export function ItemLines(): ReactElement {
+  return <RowList title="Items" list={useRowList('data.items', itemRows)} />;
+}
+
+export function LabourLines(): ReactElement {
+  return <RowList title="Labour" list={useRowList('data.labour', labourRows)} />;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Cells, NumberField, TitledGroup, Txt, useEditorScope } from '../../../../components';
+import type { FormEdits } from '../../../../domain/entities/FieldForm';
+import { totalLines } from '../domain/totals';
+import type { WorkOrderData } from '../domain/WorkOrderData';
+
+function LiveTotals(): ReactElement {
+  const { currency } = useEditorScope();
+  const lines = useWatch({
+    name: 'data',
+    compute: (data: WorkOrderData) => totalLines(data, currency),
+  });
+  return (
+    <View className="gap-2">
+      {lines.map(({ id, label, value }) => {
+        const last = id === 'total';
+        return (
+          <View
+            key={id}
+            className={`flex-row flex-wrap justify-between gap-x-3 ${last ? 'border-t border-border pt-3' : ''}`}
+          >
+            <Txt variant={last ? 'title' : 'small'} tone={last ? 'foreground' : 'muted'}>
+              {label}
+            </Txt>
+            <Txt variant={last ? 'title' : 'label'} testID={id}>
+              {value}
+            </Txt>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TotalsGroup(): ReactElement {
+  const { currency } = useEditorScope();
+  const { taxName, secondTax } = useFormContext<FormEdits<WorkOrderData>>().getValues('data');
+  return (
+    <TitledGroup title="Totals">
+      <Cells>
+        <NumberField
+          name="data.discount"
+          kind="amount"
+          currency={currency}
+          label="Discount"
+          className="grow basis-24"
+        />
+        <NumberField
+          name="data.taxPct"
+          kind="percent"
+          label={`${taxName || 'Tax'} %`}
+          spoken="Tax %"
+          className="grow basis-24"
+        />
+        {secondTax && (
+          <NumberField
+            name="data.secondTax.pct"
+            kind="percent"
+            label={`${secondTax.name} %`}
+            className="grow basis-24"
+          />
+        )}
+      </Cells>
+      <LiveTotals />
+    </TitledGroup>
+  );
+}

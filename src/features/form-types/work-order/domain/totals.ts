@@ -1,0 +1,87 @@
+import Big from 'big.js';
+import { figureValue, type Figure } from '../../../../domain/entities/Figure';
+import type { Fact } from '../../../../domain/PdfBlock';
+import { moneyText, toCents } from '../../../../domain/services/money';
+import { decimalText } from '../../../../domain/services/numbers';
+import type { WorkOrderData } from './WorkOrderData';
+
+const zero = new Big(0);
+const exact = (figure: Figure): Big => new Big(figureValue(figure) ?? 0);
+const sum = (amounts: Big[]): Big => amounts.reduce((total, amount) => total.plus(amount), zero);
+
+/** A line's printed amount. It is blank until both figures are there. */
+export const lineAmountText = (count: Figure, rate: Figure, currency: string): string =>
+  figureValue(count) === null || figureValue(rate) === null
+    ? ''
+    : moneyText(toCents(exact(count).times(exact(rate))), currency);
+
+export interface OrderTotals {
+  /** The subtotal less the sum of the printed line amounts. */
+  rounding: Big;
+  subtotal: Big;
+  /** 0 while the one typed exceeds the subtotal. */
+  discount: Big;
+  discountTooLarge: boolean;
+  taxes: { label: string; amount: Big }[];
+  total: Big;
+}
+
+/** Exact decimal arithmetic, rounded half up: the subtotal once, and each tax once. */
+export function totalsOf(data: WorkOrderData): OrderTotals {
+  const items = data.items.map(({ qty, rate }) => exact(qty).times(exact(rate)));
+  const labour = data.labour.map(({ hours, rate }) => exact(hours).times(exact(rate)));
+  const goods = sum(items);
+  const everything = goods.plus(sum(labour));
+  const subtotal = toCents(everything);
+
+  const typedDiscount = toCents(exact(data.discount));
+  const discountTooLarge = typedDiscount.gt(subtotal);
+  const discount = discountTooLarge ? zero : typedDiscount;
+  const net = subtotal.minus(discount);
+
+  const rates = [
+    { name: data.taxName || 'Tax', pct: data.taxPct, onLabour: data.taxOnLabour },
+    ...(data.secondTax ? [data.secondTax] : []),
+  ];
+  const taxes = rates.map(({ name, pct, onLabour }) => {
+    const onAll = net.times(exact(pct)).times('0.01');
+    // Taxing the goods' share of the net amount shares the discount pro rata.
+    const sparesLabour = !onLabour && everything.gt(goods);
+    return {
+      label: `${name} (${decimalText(exact(pct))}%${sparesLabour ? ', not on labour' : ''})`,
+      amount: toCents(sparesLabour ? onAll.times(goods).div(everything) : onAll),
+    };
+  });
+
+  return {
+    rounding: subtotal.minus(sum([...items, ...labour].map(toCents))),
+    subtotal,
+    discount,
+    discountTooLarge,
+    taxes,
+    total: net.plus(sum(taxes.map(({ amount }) => amount))),
+  };
+}
+
+export interface TotalLine extends Fact {
+  id: string;
+}
+
+/** The lines under the tables, in the editor and on the PDF alike. The last is the total. */
+export function totalLines(data: WorkOrderData, currency: string): TotalLine[] {
+  const { rounding, subtotal, discount, taxes, total } = totalsOf(data);
+  const line = (id: string, label: string, amount: Big): TotalLine => ({
+    id,
+    label,
+    value: moneyText(amount, currency),
+  });
+  return [
+    ...(rounding.eq(0) ? [] : [line('rounding', 'Rounding', rounding)]),
+    line('subtotal', 'Subtotal', subtotal),
+    ...(discount.eq(0) ? [] : [line('discount', 'Discount', discount.neg())]),
+    ...taxes.map(({ label, amount }, index) =>
+      line(index === 0 ? 'tax' : 'second-tax', label, amount),
+    ),
+    line('total', 'Total', total),
+  ];
+}

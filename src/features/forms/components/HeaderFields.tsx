@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Cells,
+  DateField,
+  Panel,
+  TextField,
+  TicksField,
+  Txt,
+  useBoundField,
+} from '../../../components';
+import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
+import { joinParts } from '../../../domain/services/text';
+import { ContactChooser } from '../../projects';
+
+interface HeaderFieldsProps {
+  project: JobProject;
+  /** The To that a signed or sent form prints. */
+  printedTo: string | undefined;
+}
+
+export const HeaderFields = memo(function HeaderFieldsView({
+  project,
+  printedTo,
+}: HeaderFieldsProps): ReactElement {
+  const to = useBoundField<SiteContact | null>('to');
+  const others = project.contacts.filter(({ id, email }) => email && id !== to.value?.id);
+  return (
+    <Panel>
+      <View>
+        <Txt variant="label" tone="muted">
+          Project
+        </Txt>
+        <Txt variant="strong">{joinParts([project.name, project.jobNumber])}</Txt>
+      </View>
+      <Cells>
+        <DateField name="date" label="Date" className="grow basis-36" />
+        <TextField name="from" label="From" autoCapitalize="words" className="grow basis-36" />
+      </Cells>
+      <ContactChooser
+        label="To"
+        project={project}
+        value={to.value}
+        onChange={to.set}
+        hint={
+          printedTo && printedTo !== to.value?.name
+            ? `This changes who gets the e-mail. The PDF still names ${printedTo}.`
+            : undefined
+        }
+      />
+      {others.length > 0 && (
+        <TicksField
+          name="copyTo"
+          label="Copy to"
+          choices={others.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+    </Panel>
+  );
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { BottomSheet, PushButton, Txt, useAttempt, WhenLoaded } from '../../../components';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
+import { useService } from '../../../hooks';
+import { ProjectChooser, useProjectChoice } from '../../projects';
+
+interface MoveProps {
+  form: FieldForm;
+  onClose(): void;
+}
+
+function MoveFields({ form, onClose }: MoveProps): ReactElement {
+  const { move } = useService('forms');
+  const choice = useProjectChoice({ without: form.projectId });
+  const { attempt, busy } = useAttempt();
+  const confirm = (): unknown =>
+    attempt('Could not save', async () => {
+      const projectId = await choice.settle();
+      if (projectId) {
+        await move.execute(form.id, projectId);
+        onClose();
+      }
+    });
+  return (
+    <WhenLoaded source={choice.projects} what="your projects">
+      {() => (
+        <>
+          <Txt tone="muted">
+            {form.frozen
+              ? 'It keeps its number and still prints the project that it was signed or sent under. Its recipients are cleared.'
+              : 'It keeps its number. Its To and other recipients are cleared.'}
+          </Txt>
+          <ProjectChooser choice={choice} />
+          <PushButton label="Move" busy={busy} onPress={confirm} />
+          <PushButton label="Cancel" look="outline" onPress={onClose} />
+        </>
+      )}
+    </WhenLoaded>
+  );
+}
+
+export function MoveSheet({ open, ...props }: MoveProps & { open: boolean }): ReactElement {
+  return (
+    <BottomSheet open={open} title={`Move ${props.form.number}`} onClose={props.onClose}>
+      <MoveFields {...props} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { Choice } from '../../../components';
+import type { FormRow } from '../../../domain/entities/FormRow';
+import { countText } from '../../../domain/services/text';
+import {
+  together,
+  useFormRows,
+  useProjectDirectory,
+  useService,
+  type Loadable,
+} from '../../../hooks';
+import { useStack } from '../../../navigation';
+import { everyForm, matchingForms, type FormQuery } from '../domain/formSearch';
+import { useFormRemoval } from './useFormRemoval';
+
+export interface FormsTabModel {
+  matches: Loadable<FormRow[]>;
+  subtitle: string;
+  hasForms: boolean;
+  projectNames: Map<string, string>;
+  query: FormQuery;
+  types: Choice[];
+  filter(change: Partial<FormQuery>): void;
+  startForm(): void;
+  openForm(formId: string): void;
+  deleteForm(formId: string): void;
+}
+
+export function useFormsTab(): FormsTabModel {
+  const stack = useStack();
+  const { catalog } = useService('core');
+  const stored = useFormRows();
+  const both = together({ rows: stored, projects: useProjectDirectory() });
+  const { rows, projects } = both.data ?? {};
+  const [query, setQuery] = useState(everyForm);
+  const matches = useMemo(
+    () => rows && projects && matchingForms(rows, projects, query),
+    [projects, query, rows],
+  );
+  const stillLooking = !stored.complete && matches?.length === 0;
+
+  return {
+    matches: { ...both, data: stillLooking ? undefined : matches },
+    subtitle:
+      stored.complete && rows?.length ? countText(rows.length, 'form') : 'Fill in, sign and send',
+    hasForms: Boolean(rows?.length),
+    projectNames: useMemo(() => new Map(projects?.map(({ id, name }) => [id, name])), [projects]),
+    query,
+    types: useMemo(
+      () => [
+        { value: '', label: 'All types' },
+        ...catalog.all.map(({ type, name }) => ({ value: type, label: name })),
+      ],
+      [catalog],
+    ),
+    filter: useCallback(change => setQuery(current => ({ ...current, ...change })), []),
+    startForm: () => {
+      // The new form must show in the list on the way back.
+      setQuery(everyForm);
+      stack.navigate('NewForm', {});
+    },
+    openForm: useCallback(formId => stack.navigate('FormEditor', { formId }), [stack]),
+    deleteForm: useFormRemoval(),
+  };
+}

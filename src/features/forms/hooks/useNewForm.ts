@@ -1,0 +1,39 @@
+import { useRef } from 'react';
+import { useAttempt, type FormTypeModule } from '../../../components';
+import { together, useFormRows, useService, type Loadable } from '../../../hooks';
+import { useStack } from '../../../navigation';
+import { useProjectChoice, type ProjectChoice } from '../../projects';
+
+export interface NewFormModel {
+  ready: Loadable<unknown>;
+  project: ProjectChoice;
+  types: readonly FormTypeModule[];
+  start(type: string): void;
+  goBack(): void;
+}
+
+export function useNewForm(projectId: string | undefined): NewFormModel {
+  const stack = useStack();
+  const forms = useService('forms');
+  const rows = useFormRows();
+  const project = useProjectChoice({ chosen: projectId, suggested: rows.data?.[0]?.projectId });
+  const { attempt } = useAttempt();
+  // The screen takes taps until its transition ends.
+  const started = useRef(false);
+
+  return {
+    ready: together({ rows, projects: project.projects }),
+    project,
+    types: useService('formTypes'),
+    start: type =>
+      attempt('Could not save', async () => {
+        const chosenId = !started.current && (await project.settle());
+        if (chosenId) {
+          const form = await forms.start.execute({ type, projectId: chosenId });
+          started.current = true;
+          stack.replace('FormEditor', { formId: form.id });
+        }
+      }),
+    goBack: stack.goBack,
+  };
+}

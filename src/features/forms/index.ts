@@ -1,0 +1,6 @@
+export { formServices, type FormServices } from './application/formServices';
+export { UnsavedBanner } from './components/UnsavedBanner';
+export { FormEditorScreen } from './screens/FormEditorScreen';
+export { FormsTab } from './screens/FormsTab';
+export { NewFormScreen } from './screens/NewFormScreen';
+export { ProjectFormsScreen } from './screens/ProjectFormsScreen';

@@ -1,0 +1,55 @@
+import Files from 'lucide-react-native/icons/files';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import {
+  BlankSlate,
+  PushButton,
+  ScreenFrame,
+  TabHeading,
+  TileList,
+  WhenLoaded,
+} from '../../../components';
+import { FormFilters } from '../components/FormFilters';
+import { FormTile } from '../components/FormTile';
+import { everyForm } from '../domain/formSearch';
+import { useFormsTab } from '../hooks/useFormsTab';
+
+export function FormsTab(): ReactElement {
+  const model = useFormsTab();
+  const empty = model.hasForms ? (
+    <BlankSlate icon={SearchX} text="No forms match.">
+      <PushButton label="Show all forms" look="tinted" onPress={() => model.filter(everyForm)} />
+    </BlankSlate>
+  ) : (
+    <BlankSlate icon={Files} text="No forms yet. Tap + to create your first form." />
+  );
+  return (
+    <ScreenFrame tab>
+      <TabHeading
+        title="Forms"
+        subtitle={model.subtitle}
+        add={{ name: 'New form', onPress: model.startForm }}
+      />
+      {model.hasForms && (
+        <FormFilters query={model.query} types={model.types} onChange={model.filter} />
+      )}
+      <WhenLoaded source={model.matches} what="your forms">
+        {rows => (
+          <TileList
+            items={rows}
+            keyOf={row => row.id}
+            render={row => (
+              <FormTile
+                row={row}
+                projectName={model.projectNames.get(row.projectId)}
+                onOpen={model.openForm}
+                onDelete={model.deleteForm}
+              />
+            )}
+            empty={empty}
+          />
+        )}
+      </WhenLoaded>
+    </ScreenFrame>
+  );
+}

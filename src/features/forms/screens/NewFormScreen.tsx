@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import {
+  DetailHeading,
+  GlyphTile,
+  Panel,
+  ScreenFrame,
+  ScrollBody,
+  TitledGroup,
+  Txt,
+  WhenLoaded,
+} from '../../../components';
+import type { RouteProps } from '../../../navigation';
+import { ProjectChooser } from '../../projects';
+import { useNewForm } from '../hooks/useNewForm';
+
+export function NewFormScreen({ route }: RouteProps<'NewForm'>): ReactElement {
+  const model = useNewForm(route.params.projectId);
+  return (
+    <ScreenFrame>
+      <DetailHeading title="New Form" onBack={model.goBack} />
+      <WhenLoaded source={model.ready} what="your projects">
+        {() => (
+          <ScrollBody>
+            <Panel>
+              <ProjectChooser choice={model.project} />
+            </Panel>
+            <TitledGroup title="Choose a form" bare>
+              <View className="flex-row flex-wrap gap-3">
+                {model.types.map(({ definition: { type, name, purpose }, icon }) => (
+                  <Pressable
+                    key={type}
+                    role="button"
+                    aria-label={name}
+                    accessibilityHint={purpose}
+                    onPress={() => model.start(type)}
+                    className="grow basis-2/5 gap-1 rounded-2xl border border-border bg-card p-4 active:opacity-70"
+                  >
+                    <GlyphTile icon={icon} />
+                    <Txt variant="strong" className="mt-1">
+                      {name}
+                    </Txt>
+                    <Txt variant="small" tone="muted">
+                      {purpose}
+                    </Txt>
+                  </Pressable>
+                ))}
+              </View>
+            </TitledGroup>
+          </ScrollBody>
+        )}
+      </WhenLoaded>
+    </ScreenFrame>
+  );
+}
