@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { FileVault } from '../src/application/ports/FileVault';
+import type { MailComposer, MailDraft, MailResult } from '../src/application/ports/MailComposer';
+import { Signal } from '../src/domain/Signal';
+import { switches } from './switches';
+
+interface OpenDraft extends MailDraft {
+  href: string;
+  finish(result: MailResult): void;
+}
+
+const drafts = new Signal<OpenDraft>();
+
+export const dialogMail = (files: FileVault): MailComposer => ({
+  compose: async draft => {
+    const href = await files.uriOf(draft.attachmentUri);
+    return switches.noMailAccount
+      ? 'unavailable'
+      : new Promise(finish => drafts.emit({ ...draft, href, finish }));
+  },
+});
+
+/** Stands in for the phone's mail composer. */
+export function MailDialog(): ReactNode {
+  const [draft, setDraft] = useState<OpenDraft>();
+  useEffect(() => drafts.subscribe(setDraft), []);
+  if (!draft) {
+    return null;
+  }
+  const finish = (result: MailResult): void => {
+    setDraft(undefined);
+    draft.finish(result);
+  };
+  return (
+    <dialog
+      aria-label="Mail"
+      ref={dialog => dialog?.showModal()}
+      onCancel={() => finish('cancelled')}
+    >
+      <h2>Mail</h2>
+      <p>This stands in for the phone’s composer. Nothing leaves this machine.</p>
+      <label htmlFor="mail-to">To</label>
+      <input id="mail-to" readOnly value={draft.to.join(', ')} />
+      <label htmlFor="mail-subject">Subject</label>
+      <input id="mail-subject" readOnly value={draft.subject} />
+      <label htmlFor="mail-body">Body</label>
+      <textarea id="mail-body" readOnly rows={9} value={draft.body} />
+      <a aria-label="Attachment" href={draft.href} download={draft.attachmentName}>
+        Attachment: {draft.attachmentName}
+      </a>
+      <button onClick={() => finish('sent')}>Send</button>
+      <button onClick={() => finish('cancelled')}>Discard</button>
+    </dialog>
+  );
+}

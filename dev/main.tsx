@@ -1,0 +1,17 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import '../src/theme/global.css';
+import { browserPorts } from './browserPorts';
+import { MailDialog } from './MailDialog';
+import './page.css';
+import { ToolPanel } from './ToolPanel';
+
+const ports = await browserPorts();
+
+createRoot(document.getElementById('app')!).render(<App ports={ports} />);
+createRoot(document.getElementById('tools')!).render(
+  <>
+    <ToolPanel ports={ports} />
+    <MailDialog />
+  </>,
+);

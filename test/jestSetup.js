@@ -1,0 +1,19 @@
+require('@shopify/flash-list/jestSetup');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// The dropdown opens only once it has measured itself.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow = report =>
+  report(10, 10, 300, 48);
+
+// Cached queries wait minutes to be collected, which must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delay) => (delay > 1000 ? 0 : setTimeout(run, delay)),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (run, delay) => setInterval(run, delay),
+  clearInterval: timer => clearInterval(timer),
+});

@@ -1,0 +1,106 @@
+import { TextInput } from 'react-native';
+import { zipArchiver } from '../../dev/standIns/zipArchiver';
+import { assembleServices } from '../../src/app/assembleServices';
+import { memoryKeyValue } from './memoryKeyValue';
+import { memoryVault } from './memoryVault';
+import { jpegBytes, scenePainter } from './scenePainter';
+
+let idsIssued = 0;
+
+/**
+ * A phone in memory. Set its fields to script what the device does, and read them to see what the
+ * app asked of it. `launch()` starts the services on what is stored, so a second call is a restart.
+ */
+export function testPhone({ values = new Map(), stored = new Map() } = {}) {
+  const phone = {
+    values,
+    stored,
+    time: new Date('2027-03-10T15:00:00Z'),
+    /** Called with a description of each write. Throw to fail it. */
+    beforeWrite: () => {},
+    mailResult: 'sent',
+    /** The bytes of the photos that the next pick gives, or an outcome such as 'denied'. */
+    nextPick: 'cancelled',
+    /** The bytes of the file that the Files dialog gives. */
+    nextFile: null,
+    mailed: [],
+    shared: [],
+    savedFiles: [],
+    painted: [],
+    settingsOpened: 0,
+  };
+  const now = () => phone.time;
+  const newId = () => `id-${++idsIssued}`;
+  const beforeWrite = write => phone.beforeWrite(write);
+  const files = memoryVault(stored, beforeWrite, now);
+  const takeIn = async (bytes, extension = 'jpg') => {
+    const path = `tmp/${newId()}.${extension}`;
+    await files.writeBytes(path, bytes);
+    return path;
+  };
+  const pick = async most =>
+    typeof phone.nextPick === 'string'
+      ? { outcome: phone.nextPick }
+      : {
+          outcome: 'picked',
+          paths: await Promise.all(phone.nextPick.slice(0, most).map(bytes => takeIn(bytes))),
+        };
+
+  const ports = {
+    now,
+    newId,
+    files,
+    keyValue: memoryKeyValue(values, beforeWrite),
+    archiver: zipArchiver(files),
+    mail: {
+      async compose(draft) {
+        phone.mailed.push({ ...draft, bytes: await files.readBytes(draft.attachmentUri) });
+        return phone.mailResult;
+      },
+    },
+    shareSheet: {
+      async share(file, note) {
+        phone.shared.push({ ...file, ...note, bytes: await files.readBytes(file.path) });
+        return 'shared';
+      },
+    },
+    fileChooser: {
+      open: async () => phone.nextFile && takeIn(phone.nextFile, 'zip'),
+      async save(file) {
+        phone.savedFiles.push({ ...file, bytes: await files.readBytes(file.path) });
+        return 'saved';
+      },
+    },
+    photoSource: {
+      fromCamera: () => pick(1),
+      fromLibrary: pick,
+      openSettings: async () => {
+        phone.settingsOpened++;
+      },
+    },
+    viewCapture: { capture: (_view, { format }) => takeIn(jpegBytes(1700, 2200), format) },
+    pdfPageImages: {
+      render: async () => ({
+        path: await takeIn(jpegBytes(1836, 2376)),
+        width: 1836,
+        height: 2376,
+      }),
+    },
+    dayPicker: {
+      presentation: 'dialog',
+      Calendar: ({ day, onPick }) => (
+        <TextInput aria-label="Calendar" value={day} onChangeText={onPick} />
+      ),
+    },
+  };
+
+  return Object.assign(phone, {
+    ports,
+    files,
+    launch() {
+      const services = assembleServices(ports);
+      services('core').easel.attach(scenePainter(ports, phone.painted));
+      return services;
+    },
+  });
+}
