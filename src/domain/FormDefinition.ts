@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Company } from './entities/Company';
 import type { CrewMember, SignatureSlot } from './entities/Signature';
 import type { Fact, PdfBlock } from './PdfBlock';
+import type { SuggestionSource } from './Suggestion';
 
 /** A red field. `path` is dotted, such as `items.0.qty`. */
 export interface FieldProblem {
@@ -43,6 +44,8 @@ export interface FormDefinition<Data = unknown> {
   schema: z.ZodType<Data>;
   /** Either one signer or a crew. */
   signedBy: SignatureSlot | CrewRules<Data>;
+  /** What its forms offer to a `SuggestionField` in other forms. */
+  suggestions?: SuggestionSource<Data>[];
 
   blank(company: Company): Data;
   /** Whether E-mail waits for at least one signature. */

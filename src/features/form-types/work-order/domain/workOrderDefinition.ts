@@ -5,6 +5,7 @@ import { moneyText } from '../../../../domain/services/money';
 import { totalsOf } from './totals';
 import { workOrderBlocks } from './workOrderBlocks';
 import { kindNames, workOrderSchema, type WorkOrderData } from './WorkOrderData';
+import { workOrderSuggestions } from './workOrderSuggestions';
 
 function lineProblem(path: string, count: Figure, rate: Figure): FieldProblem[] {
   const tooLarge = (figureValue(count) ?? 0) * (figureValue(rate) ?? 0) > limits.amount + 0.005;
@@ -21,6 +22,7 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
   firstCopyTo: 'nobody',
   schema: workOrderSchema,
   signedBy: { role: 'Customer', signer: 'to' },
+  suggestions: workOrderSuggestions,
 
   blank: ({ defaultTaxPct, taxName, taxOnLabour, secondTax }) => ({
     kind: 'workOrder',

@@ -1,0 +1,16 @@
+/** Form types that contribute to the same category share their suggestions. */
+export type SuggestionCategory = 'item' | 'labour' | 'crew';
+
+/** Text from an earlier form, offered as the completion of a text field. */
+export interface Suggestion {
+  text: string;
+  /** Values of the other cells in its row, by cell name. */
+  cells: Record<string, string | number | null>;
+}
+
+/** What a form type contributes to one category. */
+export interface SuggestionSource<Data> {
+  category: SuggestionCategory;
+  /** In row order. Entries with blank `text` are ignored; omit rows that look unfinished. */
+  listSuggestions(data: Data): Suggestion[];
+}
