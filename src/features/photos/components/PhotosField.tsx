@@ -1,0 +1,46 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TitledGroup } from '../../../components';
+import { limits } from '../../../domain/limits';
+import { usePhotosField } from '../hooks/usePhotosField';
+import { AddPhotoTile } from './AddPhotoTile';
+import { PhotoRow } from './PhotoRow';
+
+/** An editor section for the list of `FormPhoto` at the dotted field `name`. */
+export function PhotosField({ name }: { name: string }): ReactElement {
+  const model = usePhotosField(name);
+  const photoCount = model.photoKeys.length;
+  return (
+    <TitledGroup
+      title={photoCount > 0 ? `Photos · ${photoCount} of ${limits.photos}` : 'Photos'}
+      bare
+    >
+      {model.photoKeys.map((key, index) => (
+        <PhotoRow
+          key={key}
+          listName={name}
+          index={index}
+          photoCount={photoCount}
+          onMove={model.movePhoto}
+          onRemove={model.confirmRemoval}
+        />
+      ))}
+      <View className="flex-row flex-wrap gap-2">
+        <AddPhotoTile
+          label="Add photo"
+          icon={Camera}
+          disabled={model.isImporting}
+          onPress={() => model.importPhotos('camera')}
+        />
+        <AddPhotoTile
+          label="From library"
+          icon={Images}
+          disabled={model.isImporting}
+          onPress={() => model.importPhotos('library')}
+        />
+      </View>
+    </TitledGroup>
+  );
+}
