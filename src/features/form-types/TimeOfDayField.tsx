@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { PushButton, TextField, useBoundField } from '../../components';
+import { useService } from '../../hooks';
+
+/** A free-text time, with a button that enters the current time. */
+export function TimeOfDayField({ name }: { name: string }): ReactElement {
+  const { now } = useService('core');
+  const { set } = useBoundField<string>(name);
+  return (
+    <TextField
+      name={name}
+      label="Time"
+      autoCorrect={false}
+      trailing={
+        <PushButton label="Now" look="link" onPress={() => set(dayjs(now()).format('HH:mm'))} />
+      }
+    />
+  );
+}

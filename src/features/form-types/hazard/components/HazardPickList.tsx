@@ -1,0 +1,62 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactElement } from 'react';
+import {
+  ActionBar,
+  FullSheet,
+  PushButton,
+  ScrollBody,
+  TickRow,
+  type RowListControl,
+} from '../../../../components';
+import { commonHazards, type CommonHazard } from '../../commonHazards';
+import type { HazardRow } from '../domain/HazardData';
+
+/** A button that opens the pick-list. Closing the list appends the selection as unrated rows. */
+export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [selection, setSelection] = useState<CommonHazard[]>([]);
+  const listedHazards = new Set(list.rows().map(({ hazard }) => hazard));
+
+  const closeSheet = (): void => setIsOpen(false);
+  const setSelected = (option: CommonHazard, isSelected: boolean): void =>
+    setSelection(current =>
+      isSelected ? [...current, option] : current.filter(other => other !== option),
+    );
+  const appendSelection = (): void => {
+    list.addRows(selection.map(({ hazard, control }) => ({ hazard, risk: null, control })));
+    setSelection([]);
+  };
+
+  return (
+    <>
+      <PushButton
+        label="Pick hazards"
+        icon={ListChecks}
+        look="tinted"
+        className="max-w-full grow"
+        onPress={() => setIsOpen(true)}
+      />
+      <FullSheet
+        open={isOpen}
+        title="Common hazards"
+        onClose={closeSheet}
+        onClosed={appendSelection}
+      >
+        <ScrollBody className="gap-3 p-4">
+          {commonHazards.map(option => (
+            <TickRow
+              key={option.hazard}
+              label={option.hazard}
+              hint={listedHazards.has(option.hazard) ? 'Already on this form' : option.control}
+              on={selection.includes(option)}
+              onChange={isSelected => setSelected(option, isSelected)}
+            />
+          ))}
+        </ScrollBody>
+        <ActionBar>
+          <PushButton label="Done" className="grow" onPress={closeSheet} />
+        </ActionBar>
+      </FullSheet>
+    </>
+  );
+}
