@@ -1,9 +1,8 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { DrawingView } from '../../../components';
+import { useMemo, type ReactElement } from 'react';
+import type { Drawing } from '../../../domain/Drawing';
 import type { Extent } from '../../../domain/Scene';
-import { settledStroke, strokePath, type InkPoint, type InkStroke } from '../domain/InkStroke';
+import { simplifyStroke, strokePath, type InkStroke } from '../domain/InkStroke';
+import { InkSurface } from './InkSurface';
 
 interface InkCanvasProps {
   name: string;
@@ -15,7 +14,13 @@ interface InkCanvasProps {
   onStroke(stroke: InkStroke): void;
 }
 
-/** A sheet to draw on with a finger. A move draws only the stroke in progress again. */
+const buildStrokeDrawing = (strokes: InkStroke[], sheet: Extent): Drawing => ({
+  ...sheet,
+  paths: strokes.map(strokePath),
+  labels: [],
+});
+
+/** An ink surface with one pen and no toolbar. */
 export function InkCanvas({
   name,
   sheet,
@@ -24,51 +29,14 @@ export function InkCanvas({
   strokes,
   onStroke,
 }: InkCanvasProps): ReactElement {
-  const trail = useRef<InkPoint[]>([]);
-  const [points, setPoints] = useState<InkPoint[]>([]);
-  const scale = width / sheet.width;
-
-  const extend = ({ x, y }: InkPoint): void => {
-    const within = (value: number, most: number): number =>
-      Math.min(most, Math.max(0, value / scale));
-    trail.current = [...trail.current, { x: within(x, sheet.width), y: within(y, sheet.height) }];
-    setPoints(trail.current);
-  };
-  const lift = (): void => {
-    if (trail.current.length > 0) {
-      onStroke(settledStroke({ ...pen, points: trail.current }));
-    }
-    trail.current = [];
-    setPoints([]);
-  };
-  const gesture = usePanGesture({
-    minDistance: 0,
-    maxPointers: 1,
-    disableReanimated: true,
-    onBegin: extend,
-    onUpdate: extend,
-    onFinalize: lift,
-  });
-
-  const dried = useMemo(
-    () => ({ ...sheet, paths: strokes.map(strokePath), labels: [] }),
-    [sheet, strokes],
-  );
+  const drawing = useMemo(() => buildStrokeDrawing(strokes, sheet), [sheet, strokes]);
   return (
-    <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={name} collapsable={false}>
-        <DrawingView drawing={dried} width={width} />
-        <View style={StyleSheet.absoluteFill}>
-          <DrawingView
-            drawing={{
-              ...sheet,
-              paths: points.length > 0 ? [strokePath({ ...pen, points })] : [],
-              labels: [],
-            }}
-            width={width}
-          />
-        </View>
-      </View>
-    </GestureDetector>
+    <InkSurface
+      name={name}
+      drawing={drawing}
+      width={width}
+      buildPreview={points => buildStrokeDrawing([{ ...pen, points }], sheet)}
+      onTrailEnd={points => onStroke(simplifyStroke({ ...pen, points }))}
+    />
   );
 }

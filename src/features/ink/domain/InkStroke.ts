@@ -1,10 +1,6 @@
 import simplify from 'simplify-js';
 import type { DrawnPath } from '../../../domain/Drawing';
-
-export interface InkPoint {
-  x: number;
-  y: number;
-}
+import { formatPathPoint, measureDistance, moveToward, type InkPoint } from './geometry';
 
 export interface InkStroke {
   colour: string;
@@ -13,21 +9,44 @@ export interface InkStroke {
   points: InkPoint[];
 }
 
-const tidy = (length: number): number => Math.round(length * 10) / 10;
+const simplifyTolerance = 0.2;
 
-export const settledStroke = (stroke: InkStroke): InkStroke => ({
+export const simplifyStroke = (stroke: InkStroke): InkStroke => ({
   ...stroke,
-  points: simplify(stroke.points, 0.2, true),
+  points: simplify(stroke.points, simplifyTolerance, true),
 });
 
-/** A curve through the midpoints of a stroke's segments. */
+/**
+ * Rounds the corner at `vertex` with a quadratic curve that passes within `tolerance` of it, so a
+ * gentle turn is smooth and the corner of a square stays sharp.
+ */
+function formatCorner(
+  previous: InkPoint,
+  vertex: InkPoint,
+  next: InkPoint,
+  tolerance: number,
+): string {
+  // The distance between the two unit directions: 0 on a straight run, 2 on a reversal.
+  const turn = measureDistance(moveToward(vertex, previous, -1), moveToward(vertex, next, 1));
+  const maximumInset = (4 * tolerance) / turn;
+  const formatCurveEnd = (neighbour: InkPoint): string => {
+    const inset = Math.min(maximumInset, measureDistance(vertex, neighbour) / 2);
+    return formatPathPoint(moveToward(vertex, neighbour, inset));
+  };
+  return `L${formatCurveEnd(previous)}Q${formatPathPoint(vertex)} ${formatCurveEnd(next)}`;
+}
+
+/** Converts a stroke to a smooth path that stays within half a stroke width of its points. */
 export function strokePath({ colour, width, points }: InkStroke): DrawnPath {
-  const d = points
-    .map(({ x, y }, index) => {
-      const next = points[index + 1];
-      const here = `${tidy(x)} ${tidy(y)}`;
-      return `${index === 0 ? `M${here}` : ''}${next ? `Q${here} ${tidy((x + next.x) / 2)} ${tidy((y + next.y) / 2)}` : `L${here}`}`;
-    })
-    .join('');
-  return { d, stroke: colour, width, round: true };
+  const commands = points.map((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (previous && next) {
+      return formatCorner(previous, point, next, width / 2);
+    }
+    const position = formatPathPoint(point);
+    // The zero-length first segment renders a single point as a dot.
+    return previous ? `L${position}` : `M${position}L${position}`;
+  });
+  return { d: commands.join(''), stroke: colour, width, round: true };
 }

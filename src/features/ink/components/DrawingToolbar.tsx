@@ -1,0 +1,100 @@
+import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import MoveUpRight from 'lucide-react-native/icons/move-up-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Slash from 'lucide-react-native/icons/slash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Type from 'lucide-react-native/icons/type';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { choicesOf, Glyph, GlyphButton, Txt, type GlyphShape } from '../../../components';
+import { inkColours, type InkColour } from '../domain/InkMark';
+import type { InkTool } from '../domain/tools';
+import type { DrawingEditorModel } from '../hooks/useDrawingEditor';
+import type { MarkHistory } from '../hooks/useMarkHistory';
+
+const toolOptions: { tool: InkTool; label: string; icon: GlyphShape }[] = [
+  { tool: 'pen', label: 'Pen', icon: Pencil },
+  { tool: 'line', label: 'Line', icon: Slash },
+  { tool: 'arrow', label: 'Arrow', icon: MoveUpRight },
+  { tool: 'label', label: 'Label', icon: Type },
+  { tool: 'eraser', label: 'Eraser', icon: Eraser },
+];
+
+const colourOptions = choicesOf<InkColour>({ black: 'Black', red: 'Red', blue: 'Blue' });
+
+interface DrawingToolbarProps {
+  editor: DrawingEditorModel;
+  history: MarkHistory;
+  hasArrowTool: boolean;
+}
+
+export function DrawingToolbar({
+  editor,
+  history,
+  hasArrowTool,
+}: DrawingToolbarProps): ReactElement {
+  const availableTools = toolOptions.filter(({ tool }) => hasArrowTool || tool !== 'arrow');
+  return (
+    <View className="rounded-2xl border border-border bg-card p-1">
+      <View role="radiogroup" aria-label="Tool" className="flex-row">
+        {availableTools.map(({ tool, label, icon }) => {
+          const isSelected = tool === editor.tool;
+          return (
+            <Pressable
+              key={tool}
+              role="radio"
+              aria-label={label}
+              aria-checked={isSelected}
+              onPress={() => editor.selectTool(tool)}
+              className={`min-h-12 min-w-12 flex-1 items-center justify-center rounded-xl active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-card'}`}
+            >
+              <Glyph icon={icon} colour={isSelected ? 'primary-foreground' : 'foreground'} />
+              <Txt
+                variant="tag"
+                tone={isSelected ? 'onPrimary' : 'foreground'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Txt>
+            </Pressable>
+          );
+        })}
+      </View>
+      <View className="flex-row pt-1">
+        <View role="radiogroup" aria-label="Colour" className="flex-1 flex-row">
+          {colourOptions.map(({ value, label }) => (
+            <Pressable
+              key={value}
+              role="radio"
+              aria-label={label}
+              aria-checked={value === editor.colour}
+              onPress={() => editor.selectColour(value)}
+              className="h-12 w-12 items-center justify-center active:opacity-70"
+            >
+              <View
+                className="h-9 w-9 items-center justify-center rounded-full border border-input"
+                style={{ backgroundColor: inkColours[value] }}
+              >
+                {value === editor.colour && <Glyph icon={Check} colour="paper" />}
+              </View>
+            </Pressable>
+          ))}
+        </View>
+        <GlyphButton
+          name="Undo"
+          icon={Undo2}
+          disabled={!history.canUndo}
+          onPress={history.undoChange}
+        />
+        <GlyphButton
+          name="Clear"
+          icon={Trash2}
+          disabled={history.marks.length === 0}
+          onPress={() => history.commitMarks([])}
+        />
+      </View>
+    </View>
+  );
+}
