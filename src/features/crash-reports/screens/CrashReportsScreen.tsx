@@ -1,0 +1,51 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import {
+  ActionBar,
+  DetailHeading,
+  Panel,
+  PushButton,
+  ScreenFrame,
+  ScrollBody,
+  TickRow,
+  WhenLoaded,
+} from '../../../components';
+import { CrashReportList } from '../components/CrashReportList';
+import { maxReportCount } from '../domain/CrashReport';
+import { useCrashReportsScreen } from '../hooks/useCrashReportsScreen';
+
+export function CrashReportsScreen(): ReactElement {
+  const model = useCrashReportsScreen();
+  return (
+    <ScreenFrame>
+      <DetailHeading title="Crash Reports" onBack={model.goBack} />
+      <WhenLoaded source={model.state} what="the crash reports">
+        {({ isEnabled, reports }) => (
+          <>
+            <ScrollBody>
+              <Panel>
+                <TickRow
+                  label="Keep crash reports"
+                  hint={`The last ${maxReportCount} stay on this device unless you share them. They hold nothing from your forms.`}
+                  on={isEnabled}
+                  onChange={model.setEnabled}
+                />
+              </Panel>
+              {isEnabled && <CrashReportList reports={reports} />}
+            </ScrollBody>
+            {isEnabled && reports.length > 0 && (
+              <ActionBar>
+                <PushButton
+                  label="Share reports"
+                  icon={Share}
+                  className="grow"
+                  onPress={model.shareReports}
+                />
+              </ActionBar>
+            )}
+          </>
+        )}
+      </WhenLoaded>
+    </ScreenFrame>
+  );
+}
