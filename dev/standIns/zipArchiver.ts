@@ -1,23 +1,33 @@
 import { unzipSync, zipSync } from 'fflate';
 import type { Archiver } from '../../src/application/ports/Archiver';
 import type { ByteVault } from './ByteVault';
+import { computeCrc, readZipDirectory } from './zipDirectory';
 
+/** Rejects what either platform rejects, and keeps backslashes in names literal, as iOS does. */
 export const zipArchiver = (files: ByteVault): Archiver => ({
-  pack: async (folder, zipPath, onProgress) => {
-    const listed = await files.list(folder);
+  pack: async (directory, zipPath, onProgress) => {
+    const sources = await files.list(directory);
     const entries: Record<string, Uint8Array> = {};
-    for (const [index, { path }] of listed.entries()) {
-      entries[path.slice(folder.length + 1)] = await files.readBytes(path);
-      onProgress((index + 1) / listed.length);
+    for (const [index, { path }] of sources.entries()) {
+      entries[path.slice(directory.length + 1)] = await files.readBytes(path);
+      onProgress((index + 1) / sources.length);
     }
     await files.writeBytes(zipPath, zipSync(entries, { level: 1 }));
   },
-  unpack: async (zipPath, folder, onProgress) => {
-    const entries = Object.entries(unzipSync(await files.readBytes(zipPath))).filter(
-      ([name]) => !name.endsWith('/'),
-    );
-    for (const [index, [name, bytes]] of entries.entries()) {
-      await files.writeBytes(`${folder}/${name}`, bytes);
+  listEntries: async zipPath => readZipDirectory(await files.readBytes(zipPath)),
+  unpack: async (zipPath, directory, onProgress) => {
+    const zip = await files.readBytes(zipPath);
+    const entries = readZipDirectory(zip).filter(entry => !entry.isDirectory);
+    const contents = unzipSync(zip);
+    for (const [index, { path, crc, isEncrypted }] of entries.entries()) {
+      const bytes = contents[path];
+      if (path.split(/[/\\]/).includes('..')) {
+        throw new Error(`Entry "${path}" resolves outside directory "${directory}"`);
+      }
+      if (!bytes || isEncrypted || computeCrc(bytes) !== crc) {
+        throw new Error(`Entry "${path}" is encrypted or fails its CRC check`);
+      }
+      await files.writeBytes(`${directory}/${path}`, bytes);
       onProgress((index + 1) / entries.length);
     }
   },

@@ -1,0 +1,44 @@
+/* eslint-disable no-bitwise */
+import { gzipSync, strFromU8 } from 'fflate';
+import type { ArchiveEntry } from '../../src/application/ports/Archiver';
+
+const endRecordSignature = 0x06054b50;
+const endRecordLength = 22;
+const entryRecordSignature = 0x02014b50;
+const entryRecordLength = 46;
+
+const createView = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+/** Parses a zip's central directory, since fflate exposes neither the CRC nor the encryption flag. */
+export function readZipDirectory(zip: Uint8Array): (ArchiveEntry & { crc: number })[] {
+  const view = createView(zip);
+  let endOffset = zip.length - endRecordLength;
+  while (endOffset >= 0 && view.getUint32(endOffset, true) !== endRecordSignature) {
+    endOffset--;
+  }
+  if (endOffset < 0) {
+    throw new Error(`No end of central directory record in ${zip.length} bytes`);
+  }
+  const entries = [];
+  let offset = view.getUint32(endOffset + 16, true);
+  while (view.getUint32(offset, true) === entryRecordSignature) {
+    const nameEnd = offset + entryRecordLength + view.getUint16(offset + 28, true);
+    const path = strFromU8(zip.subarray(offset + entryRecordLength, nameEnd));
+    entries.push({
+      path,
+      size: view.getUint32(offset + 24, true),
+      crc: view.getUint32(offset + 16, true),
+      isDirectory: /[/\\]$/.test(path),
+      isEncrypted: (view.getUint16(offset + 8, true) & 1) === 1,
+    });
+    offset = nameEnd + view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true);
+  }
+  return entries;
+}
+
+/** fflate does not export its CRC-32, but writes it to the 8-byte trailer of a gzip stream. */
+export function computeCrc(bytes: Uint8Array): number {
+  const gzip = gzipSync(bytes, { level: 0 });
+  return createView(gzip).getUint32(gzip.length - 8, true);
+}
