@@ -3,6 +3,7 @@ import { container, instanceCachingFactory } from 'tsyringe';
 import type { Core } from '../application/Core';
 import { Easel } from '../application/Easel';
 import type { PdfBuilder } from '../application/ports/PdfBuilder';
+import { SuggestionIndex } from '../application/SuggestionIndex';
 import type { FormTypeModule } from '../components';
 import { FormCatalog } from '../domain/FormCatalog';
 import { SaveSettingsUseCase } from '../features/company';
@@ -20,6 +21,7 @@ export interface Services {
   dayPicker: DayPicker;
   formTypes: readonly FormTypeModule[];
   forms: FormServices;
+  suggestions: SuggestionIndex;
   projects: ProjectServices;
   settings: SaveSettingsUseCase;
   signForm: SignFormUseCase;
@@ -42,6 +44,7 @@ export function assembleServices({ keyValue, dayPicker, ...system }: AppPorts): 
     dayPicker: () => dayPicker,
     formTypes: () => formTypes,
     forms: () => formServices(get('core')),
+    suggestions: () => new SuggestionIndex(get('core')),
     projects: () => projectServices(get('core')),
     settings: () => new SaveSettingsUseCase(get('core')),
     signForm: () => new SignFormUseCase(get('core')),

@@ -42,4 +42,5 @@ export { RowList } from './rows/RowList';
 export type { RowFieldsProps, RowKind } from './rows/rowTypes';
 export { useRowList, type RowListControl } from './rows/useRowList';
 export { StoredImage } from './StoredImage';
+export { SuggestionField } from './suggestions/SuggestionField';
 export { Txt } from './Txt';

@@ -12,6 +12,8 @@ export const cacheKeys = {
   rows: (collection: Collection) => [collection, 'rows'] as const,
   /** Something made for one visit to a screen, such as a preview, and never shown again. */
   visit: (id: string) => ['visit', id] as const,
+  /** Cached only while a field that offers them has the focus. */
+  suggestions: (category: string, formId: string) => ['suggestions', category, formId] as const,
   fileUri: (path: string) => ['fileUri', path] as const,
 } as const;
 

@@ -7,7 +7,7 @@ import {
   PickField,
   RowLead,
   RowList,
-  TextField,
+  SuggestionField,
   Txt,
   useEditorScope,
   useRowList,
@@ -15,8 +15,10 @@ import {
   type RowKind,
 } from '../../../../components';
 import type { Figure } from '../../../../domain/entities/Figure';
+import { moneyText } from '../../../../domain/services/money';
 import { figureText } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
+import type { Suggestion } from '../../../../domain/Suggestion';
 import { itemUnits } from '../../units';
 import { lineAmountText } from '../domain/totals';
 import type { LabourLine, PricedItem } from '../domain/WorkOrderData';
@@ -50,11 +52,20 @@ function PriceCells({
   );
 }
 
+/** "$12.50 / ea", or whichever half is known. */
+const formatUnitPrice = ({ rate, unit }: Suggestion['cells'], currency: string): string =>
+  joinParts([typeof rate === 'number' && moneyText(rate, currency), String(unit ?? '')], ' / ');
+
 function ItemFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+  const { currency } = useEditorScope();
   return (
     <>
       <RowLead button={removeButton}>
-        <TextField
+        <SuggestionField
+          category="item"
+          cellNames={['unit', 'rate']}
+          nextCellName="qty"
+          formatDetail={cells => formatUnitPrice(cells, currency)}
           name={`${name}.desc`}
           label={title}
           spoken={`${title} description`}
@@ -83,10 +94,17 @@ function ItemFields({ name, title, removeButton }: RowFieldsProps): ReactElement
 }
 
 function LabourFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+  const { currency } = useEditorScope();
   return (
     <>
       <RowLead button={removeButton}>
-        <TextField
+        <SuggestionField
+          category="labour"
+          cellNames={['rate']}
+          nextCellName="hours"
+          formatDetail={cells =>
+            'rate' in cells ? formatUnitPrice({ ...cells, unit: 'hr' }, currency) : ''
+          }
           name={`${name}.desc`}
           label={title}
           spoken={`${title} description`}

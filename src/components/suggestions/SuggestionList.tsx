@@ -1,0 +1,88 @@
+import History from 'lucide-react-native/icons/history';
+import { useContext, useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, Pressable, View } from 'react-native';
+import { joinParts } from '../../domain/services/text';
+import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
+import { Glyph } from '../Glyph';
+import { ScrollToContext } from '../layout/ScrollBody';
+import { Txt } from '../Txt';
+import { useSuggestions } from './useSuggestions';
+
+interface SuggestionListProps {
+  fieldName: string;
+  category: SuggestionCategory;
+  cellNames: readonly string[];
+  formatDetail(cells: Suggestion['cells']): string;
+  onSelect(suggestion: Suggestion): void;
+  onFocus(): void;
+  onBlur(): void;
+}
+
+/** The matches for a focused field. Hidden until its text changes, and again after a selection. */
+export function SuggestionList({
+  fieldName,
+  category,
+  cellNames,
+  formatDetail,
+  onSelect,
+  onFocus,
+  onBlur,
+}: SuggestionListProps): ReactElement | null {
+  const text: string = useWatch({ name: fieldName }) ?? '';
+  const [acceptedText, setAcceptedText] = useState(text);
+  const suggestions = useSuggestions(category, text === acceptedText ? '' : text, cellNames);
+  const scrollTo = useContext(ScrollToContext);
+  const listRef = useRef<View>(null);
+
+  const scrollAboveKeyboard = (): void =>
+    listRef.current?.measureInWindow((_x, y, _width, height) => {
+      const keyboardTop = Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
+      if (listRef.current && keyboardTop !== undefined && y + height > keyboardTop) {
+        scrollTo(listRef.current);
+      }
+    });
+
+  if (suggestions.length === 0) {
+    return null;
+  }
+  return (
+    <View
+      ref={listRef}
+      role="group"
+      aria-label="Suggestions"
+      onLayout={scrollAboveKeyboard}
+      className="gap-1 pt-1.5"
+    >
+      {suggestions.map(suggestion => {
+        const detail = formatDetail(suggestion.cells);
+        return (
+          <Pressable
+            key={suggestion.text}
+            role="button"
+            aria-label={joinParts([`Use ${suggestion.text}`, detail], ', ')}
+            onFocus={onFocus}
+            onBlur={onBlur}
+            onPress={() => {
+              setAcceptedText(suggestion.text);
+              onSelect(suggestion);
+            }}
+            className="min-h-12 flex-row items-center gap-2.5 rounded-xl bg-accent px-3 py-1.5 active:opacity-70"
+          >
+            <Glyph icon={History} size={16} colour="accent-foreground" />
+            <View className="flex-1">
+              <Txt variant="strong" tone="onAccent" numberOfLines={2}>
+                {suggestion.text}
+              </Txt>
+              {detail ? (
+                <Txt variant="small" tone="onAccent">
+                  {detail}
+                </Txt>
+              ) : null}
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
