@@ -1,8 +1,9 @@
 import { editsOf } from '../src/domain/entities/FieldForm';
+import { jpegBytes } from './standIns/scenePainter';
 
 /** What a user does, through the services of a launched test phone. */
 export function formActions(services) {
-  const { formStore, newId } = services('core');
+  const { formStore, files, newId } = services('core');
   const actions = {
     addProject: (entry = {}) =>
       services('projects').save.add({
@@ -28,6 +29,21 @@ export function formActions(services) {
         ...header,
         data: { ...form.data, ...data },
       });
+    },
+    /** Adds a picked image to an RFI, and returns the saved form. */
+    async addPhoto(formId, caption = '', bytes = jpegBytes(1600, 1200)) {
+      const pickedPath = `tmp/${newId()}.jpg`;
+      await files.writeBase64(pickedPath, Buffer.from(bytes).toString('base64'));
+      let form = await formStore.get(formId);
+      await services('addPhoto').execute(pickedPath, {
+        getPhotos: () => form.data.photos,
+        async appendPhoto(photo) {
+          form = await actions.edit(formId, {
+            photos: [...form.data.photos, { ...photo, caption }],
+          });
+        },
+      });
+      return form;
     },
     sign: (formId, signerName = 'Dana Whitfield', signatureId = undefined) =>
       services('signForm').execute({

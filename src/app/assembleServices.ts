@@ -11,6 +11,7 @@ import { deliveryServices, type DeliveryServices } from '../features/delivery';
 import { CapturedPdfBuilder } from '../features/documents';
 import { formTypes } from '../features/form-types';
 import { formServices, type FormServices } from '../features/forms';
+import { AddPhotoUseCase } from '../features/photos';
 import { projectServices, type ProjectServices } from '../features/projects';
 import { SignFormUseCase } from '../features/signatures';
 import type { AppPorts, DayPicker } from '../infrastructure/AppPorts';
@@ -22,6 +23,7 @@ export interface Services {
   formTypes: readonly FormTypeModule[];
   forms: FormServices;
   suggestions: SuggestionIndex;
+  addPhoto: AddPhotoUseCase;
   projects: ProjectServices;
   settings: SaveSettingsUseCase;
   signForm: SignFormUseCase;
@@ -45,6 +47,7 @@ export function assembleServices({ keyValue, dayPicker, ...system }: AppPorts): 
     formTypes: () => formTypes,
     forms: () => formServices(get('core')),
     suggestions: () => new SuggestionIndex(get('core')),
+    addPhoto: () => new AddPhotoUseCase(get('core')),
     projects: () => projectServices(get('core')),
     settings: () => new SaveSettingsUseCase(get('core')),
     signForm: () => new SignFormUseCase(get('core')),
