@@ -1,3 +1,4 @@
+import type Big from 'big.js';
 import type { z } from 'zod';
 import type { Company } from './entities/Company';
 import type { CrewMember, SignatureSlot } from './entities/Signature';
@@ -29,6 +30,14 @@ export interface CrewRules<Data> {
 export interface FollowOn<Data> {
   label: string;
   data: Data;
+}
+
+/** The money on a priced form, for the project register. */
+export interface FormAmounts {
+  subtotal: Big;
+  discount: Big;
+  taxes: { amount: Big }[];
+  total: Big;
 }
 
 /** Everything that is particular to one form type, apart from its editor section. */
@@ -70,5 +79,6 @@ export interface FormDefinition<Data = unknown> {
   sendNotice?(data: Data): string | undefined;
   /** Present while the form waits for an answer, with the day it is needed by. */
   awaiting?(data: Data): { by: string | null } | undefined;
+  computeAmounts?(data: Data): FormAmounts;
   followOn?(data: Data, sourceNumber: string): FollowOn<Data> | undefined;
 }

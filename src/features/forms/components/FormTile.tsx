@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { GlyphTile, TintTag, Txt } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { dayText } from '../../../domain/services/calendar';
+import { isAnswerOverdue } from '../../../domain/services/followUp';
 import { revisedNumber } from '../../../domain/services/numbering';
 import { joinParts } from '../../../domain/services/text';
 import { useService } from '../../../hooks';
@@ -11,14 +12,20 @@ import { FormStatusTag } from './FormStatusTag';
 
 interface FormTileProps {
   row: FormRow;
+  /** A local `YYYY-MM-DD` date, which decides whether the form is overdue. */
+  today: string;
   projectName?: string;
+  /** For a list that is already grouped by day. */
+  hideDate?: boolean;
   onOpen(formId: string): void;
   onDelete(formId: string): void;
 }
 
 export const FormTile = memo(function FormTileView({
   row,
+  today,
   projectName,
+  hideDate,
   onOpen,
   onDelete,
 }: FormTileProps): ReactElement {
@@ -35,12 +42,15 @@ export const FormTile = memo(function FormTileView({
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Txt variant="label" tone="muted" className="shrink grow">
-            {joinParts([revisedNumber(row), row.date && dayText(row.date)])}
+            {joinParts([revisedNumber(row), !hideDate && row.date && dayText(row.date)])}
           </Txt>
           {row.damaged ? (
             <TintTag label="Unreadable" tint="alarm" />
           ) : (
-            <FormStatusTag status={row.status} />
+            <View className="shrink flex-row flex-wrap gap-1">
+              {isAnswerOverdue(row, today) && <TintTag label="Overdue" tint="alarm" />}
+              <FormStatusTag status={row.status} />
+            </View>
           )}
         </View>
         <Txt variant="strong" numberOfLines={2}>

@@ -11,12 +11,14 @@ import {
 } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { everyForm, matchingForms, type FormQuery } from '../domain/formSearch';
+import { useCurrentDay } from './useCurrentDay';
 import { useFormRemoval } from './useFormRemoval';
 
 export interface FormsTabModel {
   matches: Loadable<FormRow[]>;
   subtitle: string;
   hasForms: boolean;
+  today: string;
   projectNames: Map<string, string>;
   query: FormQuery;
   types: Choice[];
@@ -44,6 +46,7 @@ export function useFormsTab(): FormsTabModel {
     subtitle:
       stored.complete && rows?.length ? countText(rows.length, 'form') : 'Fill in, sign and send',
     hasForms: Boolean(rows?.length),
+    today: useCurrentDay(),
     projectNames: useMemo(() => new Map(projects?.map(({ id, name }) => [id, name])), [projects]),
     query,
     types: useMemo(

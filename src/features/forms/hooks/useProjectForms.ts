@@ -1,12 +1,27 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useAttempt } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { JobProject } from '../../../domain/entities/JobProject';
-import { together, useFormRows, useStoredProject, type Loadable } from '../../../hooks';
+import { together, useFormRows, useService, useStoredProject, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
+import {
+  insertDayHeaders,
+  splitIntoSubsets,
+  type DayHeader,
+  type FormSubset,
+} from '../domain/projectOverview';
+import { useCurrentDay } from './useCurrentDay';
 import { useFormRemoval } from './useFormRemoval';
 
 export interface ProjectFormsModel {
-  page: Loadable<{ project: JobProject; rows: FormRow[] }>;
+  page: Loadable<{ project: JobProject; subsets: Record<FormSubset, FormRow[]> }>;
+  /** The selected subset, grouped by day. */
+  items: (DayHeader | FormRow)[];
+  subset: FormSubset;
+  today: string;
+  isSharing: boolean;
+  selectSubset(subset: FormSubset): void;
+  shareRegister(): void;
   startForm(): void;
   openForm(formId: string): void;
   deleteForm(formId: string): void;
@@ -15,15 +30,30 @@ export interface ProjectFormsModel {
 
 export function useProjectForms(projectId: string): ProjectFormsModel {
   const stack = useStack();
-  const all = useFormRows();
-  const rows = useMemo(
-    () => (all.complete ? all.data?.filter(row => row.projectId === projectId) : undefined),
-    [all.complete, all.data, projectId],
+  const { shareRegister } = useService('projects');
+  const { attempt, busy } = useAttempt();
+  const [subset, selectSubset] = useState<FormSubset>('all');
+  const stored = useFormRows();
+  const allRows = stored.complete ? stored.data : undefined;
+  const subsets = useMemo(
+    () => allRows && splitIntoSubsets(allRows.filter(row => row.projectId === projectId)),
+    [allRows, projectId],
   );
   return {
-    page: together({ project: useStoredProject(projectId), rows: { ...all, data: rows } }),
-    startForm: () => stack.navigate('NewForm', { projectId }),
-    openForm: formId => stack.navigate('FormEditor', { formId }),
+    page: together({ project: useStoredProject(projectId), subsets: { ...stored, data: subsets } }),
+    items: useMemo(() => insertDayHeaders(subsets?.[subset] ?? []), [subset, subsets]),
+    subset,
+    today: useCurrentDay(),
+    isSharing: busy,
+    selectSubset,
+    shareRegister: () =>
+      attempt('Could not share the register', () => shareRegister.execute(projectId)),
+    startForm: () => {
+      // The new form must be visible on return.
+      selectSubset('all');
+      stack.navigate('NewForm', { projectId });
+    },
+    openForm: useCallback(formId => stack.navigate('FormEditor', { formId }), [stack]),
     deleteForm: useFormRemoval(),
     goBack: stack.goBack,
   };

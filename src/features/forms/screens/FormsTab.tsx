@@ -41,6 +41,7 @@ export function FormsTab(): ReactElement {
             render={row => (
               <FormTile
                 row={row}
+                today={model.today}
                 projectName={model.projectNames.get(row.projectId)}
                 onOpen={model.openForm}
                 onDelete={model.deleteForm}

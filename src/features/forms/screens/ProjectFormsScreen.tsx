@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -12,32 +13,82 @@ import {
 } from '../../../components';
 import type { RouteProps } from '../../../navigation';
 import { ProjectMenu } from '../../projects';
+import { DayHeading } from '../components/DayHeading';
 import { FormTile } from '../components/FormTile';
+import { ProjectSummaryPanel } from '../components/ProjectSummaryPanel';
+import type { FormSubset } from '../domain/projectOverview';
 import { useProjectForms } from '../hooks/useProjectForms';
+
+const emptyMessages: Record<FormSubset, string> = {
+  all: 'No forms on this project yet. Tap New form to start one.',
+  unsent: 'Every form on this project has been sent.',
+  awaiting: 'No sent RFI is waiting for an answer.',
+};
 
 export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): ReactElement {
   const model = useProjectForms(route.params.projectId);
-  const project = model.page.data?.project;
+  const loadedProject = model.page.data?.project;
   return (
     <ScreenFrame>
       <DetailHeading
-        title={project?.name ?? 'Project'}
+        title={loadedProject?.name ?? 'Project'}
         onBack={model.goBack}
-        trailing={project && <ProjectMenu project={project} />}
+        trailing={loadedProject && <ProjectMenu project={loadedProject} />}
       />
       <WhenLoaded source={model.page} what="this project">
-        {({ rows }) => (
+        {({ project, subsets }) => (
           <>
             <TileList
-              items={rows}
-              keyOf={row => row.id}
-              render={row => (
-                <FormTile row={row} onOpen={model.openForm} onDelete={model.deleteForm} />
-              )}
-              empty={<BlankSlate icon={Files} text="No forms on this project yet." />}
+              items={model.items}
+              keyOf={item => ('day' in item ? item.day : item.id)}
+              kindOf={item => ('day' in item ? 'heading' : 'form')}
+              render={item =>
+                'day' in item ? (
+                  <DayHeading {...item} today={model.today} />
+                ) : (
+                  <FormTile
+                    row={item}
+                    today={model.today}
+                    hideDate
+                    onOpen={model.openForm}
+                    onDelete={model.deleteForm}
+                  />
+                )
+              }
+              header={
+                <ProjectSummaryPanel
+                  project={project}
+                  subsets={subsets}
+                  selectedSubset={model.subset}
+                  onSelectSubset={model.selectSubset}
+                />
+              }
+              empty={
+                <BlankSlate
+                  icon={Files}
+                  text={emptyMessages[subsets.all.length > 0 ? model.subset : 'all']}
+                />
+              }
             />
             <ActionBar>
-              <PushButton label="New form" icon={Plus} className="grow" onPress={model.startForm} />
+              {subsets.all.length > 0 && (
+                <PushButton
+                  stacked
+                  label="Share register"
+                  icon={FileSpreadsheet}
+                  look="tinted"
+                  className="grow"
+                  busy={model.isSharing}
+                  onPress={model.shareRegister}
+                />
+              )}
+              <PushButton
+                stacked={subsets.all.length > 0}
+                label="New form"
+                icon={Plus}
+                className="grow-[2]"
+                onPress={model.startForm}
+              />
             </ActionBar>
           </>
         )}

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 import {
@@ -6,6 +7,7 @@ import {
   ScreenFrame,
   TabHeading,
   TileList,
+  Txt,
   WhenLoaded,
 } from '../../../components';
 import { countText, joinParts } from '../../../domain/services/text';
@@ -20,19 +22,36 @@ export function ProjectsTab(): ReactElement {
         subtitle={model.subtitle}
         add={{ name: 'New project', onPress: model.addProject }}
       />
-      <WhenLoaded source={model.projects} what="your projects">
-        {projects => (
+      <WhenLoaded source={model.items} what="your projects">
+        {items => (
           <TileList
-            items={projects}
-            keyOf={project => project.id}
-            render={({ id, name, jobNumber, siteAddress, contactCount }) => (
-              <LinkRow
-                icon={Building2}
-                label={name}
-                value={joinParts([jobNumber, siteAddress, countText(contactCount, 'contact')])}
-                onPress={() => model.openProject(id)}
-              />
-            )}
+            items={items}
+            keyOf={item => item.id}
+            kindOf={item => ('heading' in item ? 'heading' : 'project')}
+            render={item =>
+              'heading' in item ? (
+                <Txt
+                  role="heading"
+                  aria-level={2}
+                  variant="overline"
+                  tone="muted"
+                  className="px-1 pt-3"
+                >
+                  {item.heading}
+                </Txt>
+              ) : (
+                <LinkRow
+                  icon={item.archived ? Archive : Building2}
+                  label={item.name}
+                  value={joinParts([
+                    item.jobNumber,
+                    item.siteAddress,
+                    countText(item.contactCount, 'contact'),
+                  ])}
+                  onPress={() => model.openProject(item.id)}
+                />
+              )
+            }
             empty={
               <BlankSlate
                 icon={Building2}

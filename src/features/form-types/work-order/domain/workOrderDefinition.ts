@@ -52,6 +52,7 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
     { label: 'Based on', value: data.source },
   ],
   blocks: workOrderBlocks,
+  computeAmounts: totalsOf,
   problems: data => [
     ...data.items.flatMap(({ qty, rate }, index) => lineProblem(`items.${index}`, qty, rate)),
     ...data.labour.flatMap(({ hours, rate }, index) => lineProblem(`labour.${index}`, hours, rate)),

@@ -1,0 +1,86 @@
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Callout, Txt } from '../../../components';
+import type { FormRow } from '../../../domain/entities/FormRow';
+import type { JobProject } from '../../../domain/entities/JobProject';
+import { countText, groupDigits, joinParts } from '../../../domain/services/text';
+import type { FormSubset } from '../domain/projectOverview';
+
+const subsetLabels: { subset: FormSubset; singular: string; plural: string }[] = [
+  { subset: 'all', singular: 'form', plural: 'forms' },
+  { subset: 'unsent', singular: 'unsent', plural: 'unsent' },
+  { subset: 'awaiting', singular: 'open RFI', plural: 'open RFIs' },
+];
+
+interface CountTileProps {
+  count: number;
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function CountTile({ count, label, isSelected, onPress }: CountTileProps): ReactElement {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={`${groupDigits(count)} ${label}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={`min-w-[30%] grow rounded-2xl border p-3 active:opacity-70 ${isSelected ? 'border-primary bg-accent' : 'border-border bg-card'}`}
+    >
+      <Txt variant="screenTitle" tone={isSelected ? 'onAccent' : 'foreground'}>
+        {groupDigits(count)}
+      </Txt>
+      <Txt variant="label" tone={isSelected ? 'onAccent' : 'muted'}>
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}
+
+interface ProjectSummaryPanelProps {
+  project: JobProject;
+  subsets: Record<FormSubset, FormRow[]>;
+  selectedSubset: FormSubset;
+  onSelectSubset(subset: FormSubset): void;
+}
+
+/** The project's details, and its counts, each of which filters the list. */
+export function ProjectSummaryPanel({
+  project,
+  subsets,
+  selectedSubset,
+  onSelectSubset,
+}: ProjectSummaryPanelProps): ReactElement {
+  return (
+    <View className="gap-3 pt-4">
+      {project.archived && (
+        <Callout
+          icon={Archive}
+          text="This project is archived, so New Form and Move leave it out. Unarchive it under More."
+        />
+      )}
+      <Txt variant="small" tone="muted" className="px-1">
+        {joinParts([
+          project.jobNumber && `Job ${project.jobNumber}`,
+          joinParts(project.siteAddress.split('\n'), ', '),
+          countText(project.contacts.length, 'contact'),
+        ])}
+      </Txt>
+      {subsets.all.length > 0 && (
+        <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2">
+          {subsetLabels.map(({ subset, singular, plural }) => (
+            <CountTile
+              key={subset}
+              count={subsets[subset].length}
+              label={subsets[subset].length === 1 ? singular : plural}
+              isSelected={subset === selectedSubset}
+              onPress={() => onSelectSubset(subset)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

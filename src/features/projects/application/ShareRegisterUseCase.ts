@@ -1,0 +1,74 @@
+import type { Core } from '../../../application/Core';
+import { temporaryPath } from '../../../application/keptFiles';
+import type { FormRow } from '../../../domain/entities/FormRow';
+import { Refusal } from '../../../domain/errors';
+import { dayOf } from '../../../domain/services/calendar';
+import type { Surroundings } from '../../../domain/services/lifecycle';
+import { safeFileName } from '../../../domain/services/numbering';
+import { numberMarks } from '../../../domain/services/numberSyntax';
+import { joinParts } from '../../../domain/services/text';
+import {
+  buildRegisterEntry,
+  buildUnreadableEntry,
+  encodeRegister,
+  type RegisterEntry,
+} from '../domain/register';
+
+/** Shares a project's forms as a CSV file, oldest first. */
+export class ShareRegisterUseCase {
+  constructor(
+    private readonly deps: Pick<
+      Core,
+      | 'formStore'
+      | 'projectStore'
+      | 'companyStore'
+      | 'catalog'
+      | 'files'
+      | 'shareSheet'
+      | 'now'
+      | 'newId'
+    >,
+  ) {}
+
+  async execute(projectId: string): Promise<void> {
+    const { formStore, projectStore, companyStore, files, shareSheet, now } = this.deps;
+    const [project, company, allRows] = await Promise.all([
+      projectStore.get(projectId),
+      companyStore.get(),
+      formStore.allRows(),
+    ]);
+    const today = dayOf(now());
+
+    // Sequential, so that only one record of up to 1 MB is in memory at a time.
+    const entries: RegisterEntry[] = [];
+    for (const row of allRows.filter(other => other.projectId === projectId).reverse()) {
+      entries.push(await this.readEntry(row, { project, company, today }));
+    }
+
+    const path = temporaryPath(this.deps, 'csv');
+    await files.writeText(path, encodeRegister(entries, numberMarks().decimal));
+    await shareSheet.share({
+      path,
+      name: safeFileName(
+        joinParts(['Register', today, project.jobNumber, project.name], ' '),
+        'csv',
+      ),
+      mimeType: 'text/csv',
+    });
+  }
+
+  private async readEntry(
+    row: FormRow,
+    context: Surroundings & { today: string },
+  ): Promise<RegisterEntry> {
+    try {
+      const form = await this.deps.formStore.get(row.id);
+      return buildRegisterEntry(form, this.deps.catalog.of(form.type), context);
+    } catch (error) {
+      if (error instanceof Refusal) {
+        return buildUnreadableEntry(row);
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useAskUser, useAttempt, type MenuChoice } from '../../../components';
+import type { JobProject } from '../../../domain/entities/JobProject';
+import { useService } from '../../../hooks';
+import { useStack } from '../../../navigation';
+
+export function useProjectMenu(project: JobProject): MenuChoice[] {
+  const stack = useStack();
+  const { save, remove } = useService('projects');
+  const ask = useAskUser();
+  const { attempt } = useAttempt();
+
+  const editProject = (): void => stack.navigate('ProjectEditor', { projectId: project.id });
+
+  const setArchived = (archived: boolean): unknown =>
+    attempt('Could not save', () => save.change(project.id, { archived }));
+
+  const deleteProject = (): unknown =>
+    attempt('Could not delete', async () => {
+      await remove.check(project.id);
+      const isConfirmed = await ask({
+        title: 'Delete this project?',
+        message: `${project.name} and its contacts will be deleted.`,
+        yes: 'Delete',
+        destructive: true,
+      });
+      if (isConfirmed) {
+        await remove.execute(project.id);
+        stack.goBack();
+      }
+    });
+
+  return [
+    { label: 'Edit project', icon: Pencil, run: editProject },
+    project.archived
+      ? { label: 'Unarchive', icon: ArchiveRestore, run: () => setArchived(false) }
+      : { label: 'Archive', icon: Archive, run: () => setArchived(true) },
+    { label: 'Delete', icon: Trash2, destructive: true, run: deleteProject },
+  ];
+}
