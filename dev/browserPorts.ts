@@ -3,6 +3,7 @@ import { v4 as uuid } from 'uuid';
 import type { AppPorts } from '../src/infrastructure/AppPorts';
 import { dialogMail } from './MailDialog';
 import { browserDayPicker } from './standIns/browserDayPicker';
+import { browserFatalErrors } from './standIns/browserFatalErrors';
 import { browserPhotos } from './standIns/browserPhotos';
 import { ByteVault } from './standIns/ByteVault';
 import { domCapture } from './standIns/domCapture';
@@ -46,6 +47,7 @@ export async function browserPorts(): Promise<AppPorts> {
     pdfPageImages,
     archiver: zipArchiver(files),
     fileChooser: browserChooser(files),
+    fatalErrors: browserFatalErrors,
     dayPicker: browserDayPicker,
     now: () => new Date(),
     newId: () => uuid(),

@@ -23,6 +23,8 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     nextPick: 'cancelled',
     /** The bytes of the file that the Files dialog gives. */
     nextFile: null,
+    /** Set by a mounted app. Call it with an error to simulate an uncaught one. */
+    fatalErrorListener: null,
     mailed: [],
     shared: [],
     savedFiles: [],
@@ -85,6 +87,14 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
         width: 1836,
         height: 2376,
       }),
+    },
+    fatalErrors: {
+      subscribe(listener) {
+        phone.fatalErrorListener = listener;
+        return () => {
+          phone.fatalErrorListener = null;
+        };
+      },
     },
     dayPicker: {
       presentation: 'dialog',

@@ -1,4 +1,5 @@
 import type { Archiver } from './Archiver';
+import type { FatalErrorSource } from './FatalErrorSource';
 import type { FileChooser } from './FileChooser';
 import type { FileVault } from './FileVault';
 import type { KeyValuePort } from './KeyValuePort';
@@ -19,6 +20,7 @@ export interface SystemPorts {
   pdfPageImages: PdfPageImages;
   archiver: Archiver;
   fileChooser: FileChooser;
+  fatalErrors: FatalErrorSource;
   now: () => Date;
   newId: () => string;
 }
