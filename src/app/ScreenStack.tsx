@@ -8,6 +8,7 @@ import {
   PricingScreen,
   SendingScreen,
 } from '../features/company';
+import { CrashReportsScreen } from '../features/crash-reports';
 import { PreviewScreen } from '../features/delivery';
 import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
 import { ProjectEditorScreen } from '../features/projects';
@@ -44,6 +45,7 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="Preview" component={PreviewScreen} />
         <Routes.Screen name="ProjectForms" component={ProjectFormsScreen} />
         <Routes.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+        <Routes.Screen name="CrashReports" component={CrashReportsScreen} />
         <Routes.Screen name="CompanyProfile" component={CompanyProfileScreen} />
         <Routes.Screen name="Pricing" component={PricingScreen} />
         <Routes.Screen name="Numbering" component={NumberingScreen} />

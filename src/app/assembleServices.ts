@@ -7,6 +7,7 @@ import { SuggestionIndex } from '../application/SuggestionIndex';
 import type { FormTypeModule } from '../components';
 import { FormCatalog } from '../domain/FormCatalog';
 import { SaveSettingsUseCase } from '../features/company';
+import { CrashLog } from '../features/crash-reports';
 import { deliveryServices, type DeliveryServices } from '../features/delivery';
 import { CapturedPdfBuilder } from '../features/documents';
 import { formTypes } from '../features/form-types';
@@ -19,6 +20,7 @@ import { openStores } from '../infrastructure/storage/openStores';
 
 export interface Services {
   core: Core;
+  crashLog: CrashLog;
   dayPicker: DayPicker;
   formTypes: readonly FormTypeModule[];
   forms: FormServices;
@@ -43,6 +45,7 @@ export function assembleServices({ keyValue, dayPicker, ...system }: AppPorts): 
       const catalog = new FormCatalog(formTypes.map(({ definition }) => definition));
       return { ...system, ...openStores(keyValue, catalog), catalog, easel: new Easel() };
     },
+    crashLog: () => new CrashLog(get('core')),
     dayPicker: () => dayPicker,
     formTypes: () => formTypes,
     forms: () => formServices(get('core')),
