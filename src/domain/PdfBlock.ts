@@ -10,6 +10,8 @@ export interface TableColumn {
   /** This column's share of the table's width. */
   weight: number;
   align?: 'left' | 'right';
+  /** Omits the column when its cell is empty in every row. */
+  optional?: boolean;
 }
 
 export type TableCell = string | { text: string; bold: true };
@@ -35,6 +37,7 @@ export interface SignatureBox {
  * with nothing in it, title included, so a type need not check for them.
  */
 export type PdfBlock =
+  /** A boxed warning. Its `text` is also the first paragraph of the e-mail body. */
   | { kind: 'notice'; text: string }
   | { kind: 'facts'; title?: string; facts: Fact[] }
   | { kind: 'text'; title: string; text: string }

@@ -73,7 +73,9 @@ export function useRowList<Row extends object>(
     (fromField: string) => {
       const [position, cell] = fromField.slice(name.length + 1).split('.');
       const index = Number(position);
-      const nextCell = kind.cells[kind.cells.findIndex(candidate => candidate === cell) + 1];
+      const cellIndex = kind.cells.findIndex(candidate => candidate === cell);
+      // An optional input is not in `kind.cells`; Next advances from it to the following row.
+      const nextCell = cellIndex === -1 ? undefined : kind.cells[cellIndex + 1];
       const [row, nextRow] = rows().slice(index);
       if (nextCell) {
         focus.request(`${name}.${index}.${nextCell}`);

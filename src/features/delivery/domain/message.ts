@@ -23,6 +23,12 @@ export function addressesOf(opened: OpenedForm): string[] {
   );
 }
 
+function listNotices({ form, definition }: OpenedForm, currency: string): string[] {
+  return definition
+    .blocks(form.data, { currency, date: form.date })
+    .flatMap(block => (block.kind === 'notice' ? [oneLine(block.text)] : []));
+}
+
 /** The body stands on its own, since some apps drop a shared subject. */
 export function messageOf(opened: OpenedForm): { subject: string; body: string } {
   const { name, number, date, project, to, from, letterhead, keyDetails } = headingOf(
@@ -43,6 +49,7 @@ export function messageOf(opened: OpenedForm): { subject: string; body: string }
     subject: oneLine(`${name} ${opened.form.number} – ${shorten(project.name, 200)}`),
     body: joinParts(
       [
+        ...listNotices(opened, letterhead.currency),
         `${name} ${number} is attached as a PDF.`,
         joinParts(
           facts.map(({ label, value }) => value && `${label}: ${oneLine(value)}`),

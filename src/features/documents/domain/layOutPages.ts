@@ -10,7 +10,7 @@ import { paginate } from './paginate';
 import { rowStrips } from './rowStrips';
 import { signatureStrips } from './signatureBlock';
 import { heightOf, leadingInto, spaced, type Strip } from './Strip';
-import { tableStrips, totalsStrips } from './tableBlocks';
+import { omitEmptyOptionalColumns, tableStrips, totalsStrips } from './tableBlocks';
 import { checklistStrips, factStrips, noticeStrips, paragraphStrips } from './textBlocks';
 
 /** Longer footer text prints once, at the end. */
@@ -25,7 +25,7 @@ function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip
     case 'text':
       return paragraphStrips(block, body.width);
     case 'table':
-      return tableStrips(block, body.width);
+      return tableStrips(omitEmptyOptionalColumns(block), body.width);
     case 'totals':
       return totalsStrips(block, body.width);
     case 'checklist':

@@ -32,6 +32,17 @@ function columnWidths({ columns, rows }: BlockOf<'table'>, width: number): numbe
   );
 }
 
+export function omitEmptyOptionalColumns(table: BlockOf<'table'>): BlockOf<'table'> {
+  const isVisible = table.columns.map(
+    (column, index) => !column.optional || table.rows.some(row => runOf(row[index])[0].trim()),
+  );
+  return {
+    ...table,
+    columns: table.columns.filter((_, index) => isVisible[index]),
+    rows: table.rows.map(row => row.filter((_, index) => isVisible[index])),
+  };
+}
+
 export function tableStrips(block: BlockOf<'table'>, width: number): Strip[] {
   const widths = columnWidths(block, width);
   const cells = (runs: Run[]): TextColumn[] =>
