@@ -10,6 +10,14 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow = report =>
   report(10, 10, 300, 48);
 
+// The preset's Modal mock never calls `onDismiss`. iOS calls it after `visible` becomes false.
+const { Modal } = require('react-native');
+Modal.prototype.componentDidUpdate = function emitDismiss(previousProps) {
+  if (previousProps.visible && !this.props.visible) {
+    this.props.onDismiss?.();
+  }
+};
+
 // Cached queries wait minutes to be collected, which must not keep Jest running.
 require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setTimeout: (run, delay) => (delay > 1000 ? 0 : setTimeout(run, delay)),

@@ -1,6 +1,16 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { App } from '../App';
 import { testPhone } from './standIns/testPhone';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Emits the native layout and image-load events that the next page or signature capture awaits. */
+export async function completeSceneLayout() {
+  const scene = await screen.findByTestId('captured-scene', { includeHiddenElements: true });
+  scene.findAllByType(Image).forEach(image => image.props.onLoad());
+  fireEvent(scene, 'layout');
+}
 
 /** Mounts the whole app on a test phone. */
 export function renderApp(phone = testPhone()) {
@@ -9,9 +19,7 @@ export function renderApp(phone = testPhone()) {
   return {
     phone,
     user,
-    tap: async (name, role = 'button') =>
-      user.press(await screen.findByRole(role, { name }, { timeout: 10_000 })),
-    fill: async (label, text) =>
-      user.paste(await screen.findByLabelText(label, {}, { timeout: 10_000 }), text),
+    tap: async (name, role = 'button') => user.press(await screen.findByRole(role, { name })),
+    fill: async (label, text) => user.paste(await screen.findByLabelText(label), text),
   };
 }

@@ -43,6 +43,7 @@ function SceneView({
   return (
     <View
       ref={view}
+      testID="captured-scene"
       collapsable={false}
       style={[opaque && styles.paper, { width, height: scene.height * scale }]}
       onLayout={() => arrived('layout')}

@@ -1,0 +1,21 @@
+import { emailAddressSchema } from '../../services/emailAddress';
+
+test.each([
+  ' dana@client.example ',
+  'dana@client.example;',
+  'mailto:dana@client.example',
+  'Dana Whitfield <dana@client.example>',
+  '"Whitfield, Dana" <dana@client.example>',
+  '\u200bdana@client.example\r\n',
+])('normalizes the pasted address %j', input => {
+  expect(emailAddressSchema.parse(input)).toBe('dana@client.example');
+});
+
+test.each([
+  ['dana@client.example, omar@consult.example', 'Enter one address only'],
+  ['dana@client.example\nBcc: omar@consult.example', 'Enter one address only'],
+  ['dana@client', 'Enter an address like name@company.com'],
+  ['dana whitfield@client.example', 'Enter an address like name@company.com'],
+])('rejects %j', (input, expectedMessage) => {
+  expect(emailAddressSchema.safeParse(input).error.issues[0].message).toBe(expectedMessage);
+});

@@ -1,0 +1,20 @@
+import { formActions } from './formActions';
+import { testPhone } from './standIns/testPhone';
+
+/** Starts the services on `phone` without rendering. Passing a used `phone` simulates a restart. */
+export function launchTestApp(phone = testPhone()) {
+  const services = phone.launch();
+  return { phone, services, core: services('core'), actions: formActions(services) };
+}
+
+/** Builds the PDF of `formId` with an empty page cache, and returns its page scenes. */
+export async function renderPdfPages(phone, formId) {
+  const firstPageIndex = phone.painted.length;
+  await phone.launch()('delivery').deliver.pack(formId);
+  return phone.painted.slice(firstPageIndex);
+}
+
+export async function renderPdfText(phone, formId) {
+  const pages = await renderPdfPages(phone, formId);
+  return pages.flatMap(page => page.labels.map(label => label.text)).join(' ');
+}
