@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { SelectBox, useAskUser } from '../../../../components';
+import type { FormEdits } from '../../../../domain/entities/FieldForm';
+import { limits } from '../../../../domain/limits';
+import { applyEquipmentTemplate } from '../domain/applyEquipmentTemplate';
+import { equipmentTemplates, type EquipmentType } from '../domain/equipmentTemplates';
+import type { StartupData } from '../domain/StartupData';
+
+const typeChoices = Object.keys(equipmentTemplates).map(type => ({
+  value: type as EquipmentType,
+  label: type,
+}));
+
+export function EquipmentTypeField(): ReactElement {
+  const { getValues, reset } = useFormContext<FormEdits<StartupData>>();
+  const selectedType: EquipmentType | '' = useWatch({ name: 'data.equipmentType' });
+  const askUser = useAskUser();
+
+  const selectType = (equipmentType: EquipmentType): void => {
+    const values = getValues();
+    const data = applyEquipmentTemplate(values.data, equipmentType);
+    if (Math.max(data.readings.length, data.checks.length) > limits.rows) {
+      askUser({
+        title: 'No room for those rows',
+        message: `A list can hold up to ${limits.rows} rows.`,
+      });
+      return;
+    }
+    // A single update, so that a signed form asks for confirmation once.
+    reset({ ...values, data }, { keepErrors: true });
+  };
+
+  return (
+    <SelectBox
+      label="Equipment type"
+      hint="Fills in the usual readings and checks"
+      choices={typeChoices}
+      value={selectedType || null}
+      onChange={selectType}
+    />
+  );
+}
