@@ -1,0 +1,142 @@
+import type { Core } from '../../../application/Core';
+import { writeJsonFile } from '../../../application/jsonFiles';
+import { discardFiles } from '../../../application/keptFiles';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
+import { blankProject } from '../../../domain/entities/JobProject';
+import { Refusal } from '../../../domain/errors';
+import { referencedFiles } from '../../../domain/services/formFiles';
+import { manifestPath } from '../domain/backupFormat';
+import { listCompanyFiles, mergeCompany } from '../domain/mergeCompany';
+import { mergeForm } from '../domain/mergeForm';
+import type { BackupReader } from './BackupReader';
+import type { BackupStatusTracker } from './BackupStatusTracker';
+import type { RecordDeps } from './exportRecords';
+import type { StagedBackup } from './InspectBackupUseCase';
+import { ignoreProgress } from './progress';
+import { isReplaceable, readLocalRecord } from './readLocalRecord';
+
+/** Forms per transaction. A record can be 1 MB, so this also bounds memory. */
+const batchSize = 25;
+
+/**
+ * The second phase of a restore: merges a staged backup into the stores. Each step is idempotent
+ * and writes a record only after its files and project, so an interrupted restore can be repeated.
+ */
+export class RestoreBackupUseCase {
+  constructor(
+    private readonly deps: RecordDeps & Pick<Core, 'newId'>,
+    private readonly status: BackupStatusTracker,
+  ) {}
+
+  /** Removes the staging directory on success, and keeps it for a retry on failure. */
+  async execute({ reader, plan }: StagedBackup, onProgress = ignoreProgress): Promise<void> {
+    const { files, formStore } = this.deps;
+    const { manifest, staging } = reader;
+    if (!(await files.exists(staging.getEntry(manifestPath).path))) {
+      throw new Refusal('This device has cleared its temporary files. Choose the backup again.');
+    }
+    await formStore.raiseCounters(manifest.counters);
+    await this.restoreCompany(reader);
+    await this.restoreProjects(reader);
+    for (let start = 0; start < manifest.forms.length; start += batchSize) {
+      await this.restoreForms(reader, manifest.forms.slice(start, start + batchSize));
+      onProgress(Math.min(1, (start + batchSize) / manifest.forms.length));
+    }
+    if (plan.includesAllLocalForms) {
+      await this.status.recordBackup(manifest.createdAt);
+    }
+    await discardFiles(files, [staging.path]);
+  }
+
+  private async restoreCompany(reader: BackupReader): Promise<void> {
+    const { companyStore } = this.deps;
+    const incoming = await reader.readCompany();
+    const local = await readLocalRecord(companyStore.get());
+    if (incoming && local.state === 'readable') {
+      await this.installFiles(reader, listCompanyFiles(mergeCompany(local.value, incoming)));
+      await companyStore.update(latest => mergeCompany(latest, incoming));
+    }
+  }
+
+  private async restoreProjects(reader: BackupReader): Promise<void> {
+    const { projectStore } = this.deps;
+    for (const path of reader.manifest.projects) {
+      const project = await reader.readProject(path);
+      if (isReplaceable(await readLocalRecord(projectStore.get(project.id)))) {
+        await projectStore.put([project]);
+      }
+    }
+  }
+
+  private async restoreForms(reader: BackupReader, paths: string[]): Promise<void> {
+    const { formStore, catalog } = this.deps;
+    const addedForms: FieldForm[] = [];
+    for (const path of paths) {
+      const incoming = await reader.readForm(path);
+      const local = await readLocalRecord(formStore.get(incoming.id));
+      if (local.state === 'newerFormat') {
+        continue;
+      }
+      await this.ensureProject(incoming);
+      await this.installFiles(reader, referencedFiles(incoming, catalog.of(incoming.type)));
+      if (local.state === 'readable') {
+        await this.saveMergedForm(reader, local.value, incoming);
+      } else {
+        addedForms.push(incoming);
+      }
+    }
+    if (addedForms.length > 0) {
+      await formStore.put(addedForms);
+    }
+  }
+
+  private async saveMergedForm(
+    { staging }: BackupReader,
+    local: FieldForm,
+    incoming: FieldForm,
+  ): Promise<void> {
+    const { formStore, catalog, files, newId } = this.deps;
+    const { form, superseded } = mergeForm(local, incoming, catalog.of(incoming.type));
+    if (superseded && !(await files.exists(superseded.entry.recordUri))) {
+      // Write, then rename: a partial file must never exist under the final name.
+      const stagedPath = `${staging.path}/${newId()}.json`;
+      await writeJsonFile(files, stagedPath, superseded.record);
+      await files.move(stagedPath, superseded.entry.recordUri);
+    }
+    if (form !== local) {
+      await formStore.update(form.id, latest => {
+        if (latest.updatedAt !== local.updatedAt) {
+          throw new Error(`${form.number} was edited during the restore.`);
+        }
+        return form;
+      });
+    }
+  }
+
+  /** A backup omits a project that was unreadable, and a form cannot open without its project. */
+  private async ensureProject({ projectId, createdAt, frozen }: FieldForm): Promise<void> {
+    const { projectStore } = this.deps;
+    if ((await readLocalRecord(projectStore.get(projectId))).state === 'missing') {
+      const project = blankProject(projectId, new Date(createdAt));
+      await projectStore.put([{ ...project, name: 'Recovered project', ...frozen?.project }]);
+    }
+  }
+
+  /** File names are write-once, so a local file is either identical to the backup's or truncated. */
+  private async installFiles({ manifest, staging }: BackupReader, paths: string[]): Promise<void> {
+    const { files } = this.deps;
+    for (const path of paths) {
+      const size = manifest.files[path];
+      if (size === undefined) {
+        continue;
+      }
+      if (await files.exists(path)) {
+        if ((await files.sizeOf(path)) >= size) {
+          continue;
+        }
+        await files.remove(path);
+      }
+      await files.move(staging.getEntry(path).path, path);
+    }
+  }
+}

@@ -1,0 +1,1 @@
+export { createBackupServices, type BackupServices } from './application/createBackupServices';

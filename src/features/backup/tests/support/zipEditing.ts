@@ -1,0 +1,20 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+export const findEntryPath = (zip, prefix) =>
+  Object.keys(unzipSync(zip)).find(path => path.startsWith(prefix));
+
+/** Replaces the first entry under `prefix` with `transform(bytes)`, or removes it on `null`. */
+export function replaceEntry(zip, prefix, transform) {
+  const path = findEntryPath(zip, prefix);
+  const { [path]: bytes, ...otherEntries } = unzipSync(zip);
+  const replacement = transform(bytes);
+  return zipSync(replacement ? { ...otherEntries, [path]: replacement } : otherEntries);
+}
+
+export const patchJsonEntry = (zip, prefix, patch) =>
+  replaceEntry(zip, prefix, bytes =>
+    strToU8(JSON.stringify({ ...JSON.parse(strFromU8(bytes)), ...patch })),
+  );
+
+export const mapEntries = (zip, transform) =>
+  Object.fromEntries(Object.entries(unzipSync(zip)).map(([path, bytes]) => transform(path, bytes)));
