@@ -20,8 +20,9 @@ export async function keepScene(
 }
 
 /**
- * Redraws a picked image into a kept file. That proves it readable, turns it upright, settles its
- * format and leaves its metadata, location included, behind.
+ * Re-encodes the image at `pickedPath` into permanent storage, which validates it, applies its EXIF
+ * orientation and drops its metadata, GPS location included. `pickedPath` is deleted, except after
+ * a storage error, so that the caller can retry without a second pick.
  */
 export async function keepImage(
   deps: ImageDeps,
@@ -30,11 +31,11 @@ export async function keepImage(
   format: CaptureFormat,
 ): Promise<Extent & { path: string }> {
   try {
-    const picked = await deps.easel.measure(pickedPath);
-    const scale = Math.min(1, scaleToFit(picked, { width: longEdge, height: longEdge }));
+    const sourceSize = await deps.easel.measure(pickedPath);
+    const scale = Math.min(1, scaleToFit(sourceSize, { width: longEdge, height: longEdge }));
     const size = {
-      width: Math.max(1, Math.round(picked.width * scale)),
-      height: Math.max(1, Math.round(picked.height * scale)),
+      width: Math.max(1, Math.round(sourceSize.width * scale)),
+      height: Math.max(1, Math.round(sourceSize.height * scale)),
     };
     const scene = {
       ...size,
@@ -42,12 +43,14 @@ export async function keepImage(
       labels: [],
       images: [{ ...size, path: pickedPath, x: 0, y: 0 }],
     };
-    return { ...size, path: await keepScene(deps, scene, size.width, format) };
-  } catch (error) {
-    throw error instanceof UnreadableImageError
-      ? new Refusal('That file is not an image that Triplicate can read. Choose a JPEG or PNG.')
-      : error;
-  } finally {
+    const path = await keepScene(deps, scene, size.width, format);
     await discardFiles(deps.files, [pickedPath]);
+    return { ...size, path };
+  } catch (error) {
+    if (!(error instanceof UnreadableImageError)) {
+      throw error;
+    }
+    await discardFiles(deps.files, [pickedPath]);
+    throw new Refusal('That file is not an image that Triplicate can read. Choose a JPEG or PNG.');
   }
 }

@@ -10,8 +10,8 @@ export type PhotoPick =
 
 export interface PhotoSource {
   fromCamera(): Promise<PhotoPick>;
-  /** `most` is at least 1. */
-  fromLibrary(most: number): Promise<PhotoPick>;
+  /** `maxCount` is at least 1. An Android device without the system photo picker may exceed it. */
+  fromLibrary(maxCount: number): Promise<PhotoPick>;
   /** Opens the app's page in the system's settings. */
   openSettings(): Promise<void>;
 }
