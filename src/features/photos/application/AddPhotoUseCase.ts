@@ -29,7 +29,7 @@ export class AddPhotoUseCase {
       format: 'jpg',
       quality: photoQuality,
     });
-    await list.appendPhoto({ uri: path, caption: '', width, height });
+    await list.appendPhoto({ uri: path, caption: '', width, height, marks: [] });
     if (list.getPhotos().some(photo => photo.uri === path)) {
       return 'added';
     }

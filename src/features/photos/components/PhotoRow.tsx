@@ -1,17 +1,31 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { GlyphButton, StoredImage, TextField } from '../../../components';
+import { Pressable, View } from 'react-native';
+import { GlyphButton, PushButton, TextField, Txt } from '../../../components';
 import { limits } from '../../../domain/limits';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
+import type { PhotoSheetMode } from '../hooks/usePhotoSheet';
+import { MarkedPhoto } from './MarkedPhoto';
+
+const thumbnailSize = 98;
+/** Caps the clipped overflow of a panorama, whose whole overlay is rasterized. */
+const maximumCropRatio = 2;
+
+function getThumbnailScale({ width, height }: FormPhoto): number {
+  return (
+    thumbnailSize / Math.max(Math.min(width, height), Math.max(width, height) / maximumCropRatio)
+  );
+}
 
 interface PhotoRowProps {
   listName: string;
   index: number;
   photoCount: number;
+  onOpen(index: number, mode: PhotoSheetMode): void;
   onMove(fromIndex: number, toIndex: number): void;
   onRemove(index: number): void;
 }
@@ -20,27 +34,51 @@ export function PhotoRow({
   listName,
   index,
   photoCount,
+  onOpen,
   onMove,
   onRemove,
 }: PhotoRowProps): ReactNode {
-  const name = `${listName}.${index}`;
-  const photo: FormPhoto | undefined = useWatch({ name });
+  const fieldName = `${listName}.${index}`;
+  const photo: FormPhoto | undefined = useWatch({ name: fieldName });
   const title = getPhotoTitle(index);
   const noun = title.toLowerCase();
+  if (!photo) {
+    return null;
+  }
   return (
-    photo && (
-      <View className="gap-2 rounded-xl border border-border bg-card p-3">
-        <View className="flex-row items-end gap-3">
-          <StoredImage path={photo.uri} name={title} fit="cover" className="h-24 w-24 rounded-lg" />
-          <TextField
-            name={`${name}.caption`}
-            label={`${title} caption`}
-            multiline
-            limit={limits.cellCharacters}
-            className="flex-1"
-          />
-        </View>
-        <View className="flex-row justify-end">
+    <View className="gap-2 rounded-xl border border-border bg-card p-3">
+      <Txt aria-hidden variant="label" tone="muted">
+        {title}
+      </Txt>
+      <View className="flex-row items-start gap-2">
+        <Pressable
+          role="button"
+          aria-label={`View ${noun}`}
+          onPress={() => onOpen(index, 'view')}
+          className="items-center justify-center overflow-hidden rounded-lg bg-muted active:opacity-70"
+          style={{ width: thumbnailSize, height: thumbnailSize }}
+        >
+          <MarkedPhoto photo={photo} name={title} scale={getThumbnailScale(photo)} />
+        </Pressable>
+        <TextField
+          name={`${fieldName}.caption`}
+          label={`${title} caption`}
+          unlabelled
+          placeholder="Caption"
+          multiline
+          limit={limits.cellCharacters}
+          className="flex-1"
+        />
+      </View>
+      <View className="-mr-2 flex-row flex-wrap items-center justify-between">
+        <PushButton
+          label="Mark up"
+          name={`Mark up ${noun}`}
+          icon={PencilLine}
+          look="tinted"
+          onPress={() => onOpen(index, 'markup')}
+        />
+        <View className="flex-row">
           <GlyphButton
             name={`Move ${noun} up`}
             icon={ArrowUp}
@@ -66,6 +104,6 @@ export function PhotoRow({
           />
         </View>
       </View>
-    )
+    </View>
   );
 }

@@ -2,15 +2,18 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { TitledGroup } from '../../../components';
+import { TitledGroup, Waiting } from '../../../components';
 import { limits } from '../../../domain/limits';
+import { usePhotoSheet } from '../hooks/usePhotoSheet';
 import { usePhotosField } from '../hooks/usePhotosField';
 import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoRow } from './PhotoRow';
+import { PhotoSheet } from './PhotoSheet';
 
 /** An editor section for the list of `FormPhoto` at the dotted field `name`. */
 export function PhotosField({ name }: { name: string }): ReactElement {
   const model = usePhotosField(name);
+  const sheet = usePhotoSheet();
   const photoCount = model.photoKeys.length;
   return (
     <TitledGroup
@@ -23,10 +26,12 @@ export function PhotosField({ name }: { name: string }): ReactElement {
           listName={name}
           index={index}
           photoCount={photoCount}
+          onOpen={sheet.openPhoto}
           onMove={model.movePhoto}
           onRemove={model.confirmRemoval}
         />
       ))}
+      {model.isImporting && <Waiting />}
       <View className="flex-row flex-wrap gap-2">
         <AddPhotoTile
           label="Add photo"
@@ -41,6 +46,7 @@ export function PhotosField({ name }: { name: string }): ReactElement {
           onPress={() => model.importPhotos('library')}
         />
       </View>
+      <PhotoSheet listName={name} photoCount={photoCount} sheet={sheet} />
     </TitledGroup>
   );
 }

@@ -1,0 +1,76 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ActionBar, FullSheet, GlyphButton, PushButton } from '../../../components';
+import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
+import type { PhotoSheetModel } from '../hooks/usePhotoSheet';
+import { PhotoMarkupEditor } from './PhotoMarkupEditor';
+import { PhotoViewer } from './PhotoViewer';
+
+interface PhotoSheetProps {
+  listName: string;
+  photoCount: number;
+  sheet: PhotoSheetModel;
+}
+
+function PhotoSheetContent({ listName, photoCount, sheet }: PhotoSheetProps): ReactNode {
+  const { index, mode, openPhoto } = sheet;
+  const photos: FormPhoto[] = useWatch({ name: listName });
+  const photo = photos[index];
+  const title = getPhotoTitle(index);
+  if (!photo) {
+    return null;
+  }
+  if (mode === 'markup') {
+    return <PhotoMarkupEditor fieldName={`${listName}.${index}`} photo={photo} title={title} />;
+  }
+  return (
+    <>
+      <PhotoViewer photo={photo} title={title} />
+      <ActionBar>
+        <GlyphButton
+          name="Previous photo"
+          icon={ChevronLeft}
+          look="tinted"
+          disabled={index === 0}
+          onPress={() => openPhoto(index - 1, 'view')}
+        />
+        <PushButton
+          label="Mark up"
+          icon={PencilLine}
+          className="flex-1"
+          onPress={() => openPhoto(index, 'markup')}
+        />
+        <GlyphButton
+          name="Next photo"
+          icon={ChevronRight}
+          look="tinted"
+          disabled={index === photoCount - 1}
+          onPress={() => openPhoto(index + 1, 'view')}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+/** The viewer and the markup editor share one modal, since iOS presents one at a time. */
+export function PhotoSheet(props: PhotoSheetProps): ReactElement {
+  const { isOpen, index, mode, closeSheet } = props.sheet;
+  const title = getPhotoTitle(index);
+  const isMarkup = mode === 'markup';
+  return (
+    <FullSheet
+      open={isOpen}
+      title={isMarkup ? `Mark up ${title.toLowerCase()}` : `${title} of ${props.photoCount}`}
+      onClose={closeSheet}
+      trailing={
+        isMarkup && <GlyphButton name="Done" icon={Check} look="primary" onPress={closeSheet} />
+      }
+    >
+      <PhotoSheetContent {...props} />
+    </FullSheet>
+  );
+}
