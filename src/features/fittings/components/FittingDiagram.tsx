@@ -1,0 +1,51 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DrawingView, GlyphTile, Txt } from '../../../components';
+import { scaleToFit, type Extent } from '../../../domain/Scene';
+import { usePalette } from '../../../theme';
+import { diagramFrame, drawFitting } from '../domain/drawing/drawFitting';
+import type { Fitting } from '../domain/Fitting';
+import { describeNextStep, summarizeFitting } from '../domain/fittingText';
+
+/** The live diagram, scaled to fill its parent. While a field is invalid it shows a prompt instead. */
+export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement {
+  const palette = usePalette();
+  const [availableExtent, setAvailableExtent] = useState<Extent>(diagramFrame);
+  const drawing = useMemo(
+    () =>
+      drawFitting(fitting, {
+        foreground: palette.foreground,
+        annotation: palette['muted-foreground'],
+        airflow: palette.primary,
+      }),
+    [fitting, palette],
+  );
+  return (
+    <View
+      className="flex-1 items-center justify-center gap-2 overflow-hidden"
+      onLayout={({ nativeEvent }) => setAvailableExtent(nativeEvent.layout)}
+    >
+      {drawing ? (
+        <View
+          accessible
+          role="img"
+          aria-label={`Drawing: ${summarizeFitting(fitting)}`}
+          testID="fitting-diagram"
+        >
+          <DrawingView
+            drawing={drawing}
+            width={drawing.width * scaleToFit(drawing, availableExtent)}
+          />
+        </View>
+      ) : (
+        <>
+          <GlyphTile icon={Ruler} />
+          <Txt variant="small" tone="muted" className="px-6 text-center">
+            {describeNextStep(fitting)}
+          </Txt>
+        </>
+      )}
+    </View>
+  );
+}

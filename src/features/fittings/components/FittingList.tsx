@@ -1,0 +1,78 @@
+import Check from 'lucide-react-native/icons/check';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import {
+  FullSheet,
+  GlyphButton,
+  PushButton,
+  TileList,
+  TitledGroup,
+  Txt,
+} from '../../../components';
+import { useFittingList } from '../hooks/useFittingList';
+import { FittingEditor } from './FittingEditor';
+import { FittingTile } from './FittingTile';
+import { FittingTypeGrid } from './FittingTypeGrid';
+
+const maxInlineCount = 20;
+
+interface FittingListProps {
+  /** The react-hook-form path of the array of fittings, such as `data.fittings`. */
+  name: string;
+}
+
+/** A section of the editor's scrolling page. Each fitting opens in a sheet that "Done" closes. */
+export function FittingList({ name }: FittingListProps): ReactElement {
+  const model = useFittingList(name);
+  const { rowKeys, sheet } = model;
+  const firstInlineIndex = Math.max(0, rowKeys.length - maxInlineCount);
+  const renderTile = (rowKey: string, index: number): ReactElement => (
+    <FittingTile
+      key={rowKey}
+      name={`${name}.${index}`}
+      index={index}
+      onEdit={model.editFitting}
+      onDuplicate={model.duplicateFitting}
+      onRemove={model.removeFitting}
+    />
+  );
+  return (
+    <TitledGroup title="Fittings" bare>
+      {rowKeys.length === 0 && (
+        <Txt variant="small" tone="muted" className="px-1 pb-1">
+          Pick a fitting and type its sizes. The shop gets a dimensioned drawing of each one.
+        </Txt>
+      )}
+      {firstInlineIndex > 0 && (
+        <PushButton
+          name="Show all"
+          label={`Show all ${rowKeys.length}`}
+          icon={List}
+          look="outline"
+          onPress={model.showAllFittings}
+        />
+      )}
+      {rowKeys
+        .slice(firstInlineIndex)
+        .map((rowKey, offset) => renderTile(rowKey, firstInlineIndex + offset))}
+      <PushButton label="Add fitting" icon={Plus} look="tinted" onPress={model.showTypeGrid} />
+      <FullSheet
+        open={sheet !== undefined}
+        title={model.sheetTitle}
+        onClose={model.closeSheet}
+        trailing={
+          sheet?.kind === 'editor' && (
+            <GlyphButton name="Done" icon={Check} look="primary" onPress={model.closeSheet} />
+          )
+        }
+      >
+        {sheet?.kind === 'typeGrid' && <FittingTypeGrid onSelect={model.addFitting} />}
+        {sheet?.kind === 'allFittings' && (
+          <TileList items={rowKeys} keyOf={rowKey => rowKey} render={renderTile} />
+        )}
+        {sheet?.kind === 'editor' && <FittingEditor name={`${name}.${sheet.index}`} />}
+      </FullSheet>
+    </TitledGroup>
+  );
+}

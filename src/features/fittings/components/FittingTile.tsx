@@ -1,0 +1,83 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Glyph, GlyphButton, TintTag, Txt } from '../../../components';
+import { figureText } from '../../../domain/services/numbers';
+import type { Fitting } from '../domain/Fitting';
+import { formatFittingTitle, formatMainSizes, summarizeFitting } from '../domain/fittingText';
+import { hasMissingLength, validateFitting } from '../domain/fittingValidation';
+import { useWatchedFitting } from '../hooks/useWatchedFitting';
+import { FittingTypeIcon } from './FittingTypeIcon';
+
+function ValidationTag({ fitting }: { fitting: Fitting }): ReactNode {
+  if (validateFitting(fitting).length > 0) {
+    return <TintTag label="Check sizes" tint="alarm" />;
+  }
+  return hasMissingLength(fitting) && <TintTag label="Length missing" tint="caution" />;
+}
+
+interface FittingTileProps {
+  /** The react-hook-form path of the fitting. */
+  name: string;
+  index: number;
+  onEdit(index: number): void;
+  onDuplicate(index: number): void;
+  onRemove(index: number): void;
+}
+
+export function FittingTile({
+  name,
+  index,
+  onEdit,
+  onDuplicate,
+  onRemove,
+}: FittingTileProps): ReactNode {
+  const fitting = useWatchedFitting(name);
+  if (!fitting) {
+    return null;
+  }
+  return (
+    <View className="rounded-2xl border border-border bg-card">
+      <Pressable
+        role="button"
+        aria-label={`Edit fitting ${index + 1}`}
+        accessibilityHint={summarizeFitting(fitting)}
+        onPress={() => onEdit(index)}
+        className="flex-row items-center gap-3 p-3 active:opacity-70"
+      >
+        <FittingTypeIcon type={fitting.type} width={36} />
+        <View className="flex-1">
+          <Txt variant="strong" numberOfLines={2}>
+            {formatFittingTitle(fitting, index)}
+          </Txt>
+          <Txt variant="small" tone="muted">
+            {formatMainSizes(fitting)}
+          </Txt>
+        </View>
+        <Glyph icon={ChevronRight} colour="muted-foreground" />
+      </Pressable>
+      <View className="flex-row items-center border-t border-border pl-3">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
+          <Txt variant="label">Qty {figureText(fitting.qty) || '?'}</Txt>
+          <ValidationTag fitting={fitting} />
+        </View>
+        <GlyphButton
+          name={`Duplicate fitting ${index + 1}`}
+          icon={Copy}
+          size={20}
+          look="quiet"
+          onPress={() => onDuplicate(index)}
+        />
+        <GlyphButton
+          name={`Remove fitting ${index + 1}`}
+          icon={Trash2}
+          size={20}
+          look="quiet"
+          onPress={() => onRemove(index)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { figureSchema } from '../../../domain/entities/Figure';
+
+export const fittingTypes = [
+  'rectangularElbow',
+  'roundElbow',
+  'transition',
+  'offset',
+  'reducer',
+  'endCap',
+  'tee',
+] as const;
+export type FittingType = (typeof fittingTypes)[number];
+
+export const fittingTypeNames: Record<FittingType, string> = {
+  rectangularElbow: 'Rectangular elbow',
+  roundElbow: 'Round elbow',
+  transition: 'Transition',
+  offset: 'Offset',
+  reducer: 'Reducer',
+  endCap: 'End cap',
+  tee: 'Tee',
+};
+
+const inchFieldsSchema = z.object({
+  /** The diameter of a round fitting. */
+  widthIn: figureSchema,
+  heightIn: figureSchema,
+  /** Face to face. The lip of an end cap. */
+  lengthIn: figureSchema,
+  /** The outlet size. The branch size of a tee. */
+  outWidthIn: figureSchema,
+  outHeightIn: figureSchema,
+  /** Offset: same edge to same edge. Tee: inlet face to branch centreline. */
+  offsetIn: figureSchema,
+  /** Rectangular elbow: throat radius. Round elbow: centreline radius. */
+  radiusIn: figureSchema,
+  inletLegIn: figureSchema,
+  outletLegIn: figureSchema,
+  branchLengthIn: figureSchema,
+});
+export const inchKeys = inchFieldsSchema.keyof().options;
+export type DimensionKey = (typeof inchKeys)[number] | 'angleDeg';
+
+/** Every type stores every field. `listDimensionFields` selects the dimensions that apply. */
+export const fittingSchema = inchFieldsSchema.extend({
+  type: z.enum(fittingTypes),
+  angleDeg: figureSchema,
+  qty: figureSchema,
+  shape: z.enum(['rectangular', 'round']),
+  throat: z.enum(['radius', 'square']),
+  hasVanes: z.boolean(),
+  /** The flat side, looking downstream. */
+  horizontalAlignment: z.enum(['centred', 'left', 'right']),
+  verticalAlignment: z.enum(['centred', 'top', 'bottom']),
+  offsetAxis: z.enum(['width', 'height']),
+  /** A blank gauge or end prints as "shop standard". */
+  gauge: z.string(),
+  inletEnd: z.string(),
+  outletEnd: z.string(),
+  branchEnd: z.string(),
+  tag: z.string(),
+  note: z.string(),
+});
+export type Fitting = z.infer<typeof fittingSchema>;
+
+export function createFitting(type: FittingType, overrides: Partial<Fitting> = {}): Fitting {
+  return {
+    type,
+    widthIn: null,
+    heightIn: null,
+    lengthIn: null,
+    outWidthIn: null,
+    outHeightIn: null,
+    offsetIn: null,
+    radiusIn: null,
+    inletLegIn: null,
+    outletLegIn: null,
+    branchLengthIn: null,
+    angleDeg: type === 'rectangularElbow' || type === 'roundElbow' ? 90 : null,
+    qty: 1,
+    shape: type === 'roundElbow' || type === 'reducer' ? 'round' : 'rectangular',
+    throat: 'radius',
+    hasVanes: false,
+    horizontalAlignment: 'centred',
+    verticalAlignment: 'centred',
+    offsetAxis: 'width',
+    gauge: '',
+    inletEnd: '',
+    outletEnd: '',
+    branchEnd: '',
+    tag: '',
+    note: '',
+    ...overrides,
+  };
+}
+
+const textKeys = ['gauge', 'inletEnd', 'outletEnd', 'branchEnd', 'tag', 'note'] as const;
+
+/** True if no size and no text was entered. A blank fitting is neither validated nor printed. */
+export const isBlankFitting = (fitting: Fitting): boolean =>
+  inchKeys.every(key => fitting[key] === null) && textKeys.every(key => !fitting[key].trim());
+
+/** The copy has no tag, because a tag identifies one part. */
+export const copyFitting = (fitting: Fitting): Fitting => ({ ...fitting, tag: '' });

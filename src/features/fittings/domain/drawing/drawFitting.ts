@@ -1,0 +1,92 @@
+import type { Drawing } from '../../../../domain/Drawing';
+import { scaleToFit, type Extent } from '../../../../domain/Scene';
+import { createFitting, type Fitting, type FittingType } from '../Fitting';
+import { validateFitting } from '../fittingValidation';
+import { resolveFitting, type ResolvedFitting } from '../resolveFitting';
+import { buildRectangularElbowViews, buildRoundElbowViews } from '../views/elbowViews';
+import { buildEndCapViews } from '../views/endCapViews';
+import { buildOffsetViews } from '../views/offsetViews';
+import { buildTaperViews } from '../views/taperViews';
+import { buildTeeViews } from '../views/teeViews';
+import type { FittingViews } from './FittingView';
+import { getBounds, type Bounds } from './geometry';
+import { measureRendering, renderPart, renderViews, type Rendering } from './renderViews';
+import { toDrawing, type DrawingColours } from './toDrawing';
+
+const viewBuilders: Record<FittingType, (fitting: ResolvedFitting) => FittingViews> = {
+  rectangularElbow: buildRectangularElbowViews,
+  roundElbow: buildRoundElbowViews,
+  transition: buildTaperViews,
+  offset: buildOffsetViews,
+  reducer: buildTaperViews,
+  endCap: buildEndCapViews,
+  tee: buildTeeViews,
+};
+
+const printColours: DrawingColours = {
+  foreground: '#0F172A',
+  annotation: '#334155',
+  airflow: '#1E3A8A',
+};
+
+export const diagramFrame: Extent = { width: 300, height: 230 };
+/** The frame less its margin. */
+const contentExtent: Extent = { width: 294, height: 226 };
+/** The largest that the main view's outline is drawn. */
+const maxPartExtent: Extent = { width: 190, height: 160 };
+const shrinkFactor = 0.93;
+const maxShrinkCount = 14;
+
+const toExtent = ({ left, top, right, bottom }: Bounds): Extent => ({
+  width: right - left,
+  height: bottom - top,
+});
+
+/** Over 1 if `rendering` is larger than the frame's content area. */
+const getOverflowRatio = (rendering: Rendering): number =>
+  1 / scaleToFit(toExtent(measureRendering(rendering)), contentExtent);
+
+/** Annotations have a fixed size, so the part shrinks stepwise until both fit the frame. */
+function renderToFit(views: FittingViews): Rendering {
+  const maxScale = scaleToFit(toExtent(getBounds(views.main.outline)), maxPartExtent);
+  let rendering = renderViews(views, maxScale);
+  for (let count = 1; count <= maxShrinkCount && getOverflowRatio(rendering) > 1; count++) {
+    rendering = renderViews(views, maxScale * shrinkFactor ** count);
+  }
+  return rendering;
+}
+
+/** The dimensioned drawing, or `undefined` if the fitting has a validation error. */
+export function drawFitting(fitting: Fitting, colours = printColours): Drawing | undefined {
+  if (validateFitting(fitting).length > 0) {
+    return undefined;
+  }
+  const rendering = renderToFit(viewBuilders[fitting.type](resolveFitting(fitting)));
+  // If long labels overflow at the smallest part size, the frame grows and the text appears smaller.
+  const growth = Math.max(1, getOverflowRatio(rendering));
+  const frame = { width: diagramFrame.width * growth, height: diagramFrame.height * growth };
+  return toDrawing(rendering, frame, colours);
+}
+
+const iconFrame: Extent = { width: 56, height: 48 };
+const iconPartExtent: Extent = { width: 50, height: 42 };
+const iconProportions: Record<FittingType, Partial<Fitting>> = {
+  rectangularElbow: { radiusIn: 8 },
+  roundElbow: { radiusIn: 16 },
+  transition: { outWidthIn: 6, lengthIn: 13, horizontalAlignment: 'right' },
+  offset: { offsetIn: 9, lengthIn: 28 },
+  reducer: { outWidthIn: 7, lengthIn: 18 },
+  endCap: { lengthIn: 4 },
+  tee: { lengthIn: 32, branchLengthIn: 11 },
+};
+
+/** A type's outline at typical proportions, without annotations. */
+export function drawTypeIcon(type: FittingType, colour: string): Drawing {
+  const fitting = createFitting(type, { widthIn: 12, heightIn: 12, ...iconProportions[type] });
+  const { main, secondary } = viewBuilders[type](resolveFitting(fitting));
+  // An end cap's face is a plain rectangle; its edge view identifies it.
+  const view = type === 'endCap' && secondary ? secondary.view : main;
+  const lines = renderPart(view, scaleToFit(toExtent(getBounds(view.outline)), iconPartExtent));
+  const colours = { foreground: colour, annotation: colour, airflow: colour };
+  return toDrawing({ lines, labels: [], titles: [] }, iconFrame, colours);
+}

@@ -1,0 +1,94 @@
+import { isRejected } from '../../../domain/entities/Figure';
+import type { FieldProblem } from '../../../domain/FormDefinition';
+import { isBlankFitting, type DimensionKey, type Fitting } from './Fitting';
+import { listDimensionFields } from './fittingFields';
+import { formatInches, roundInches } from './inches';
+import { resolveFitting, type ResolvedFitting } from './resolveFitting';
+
+export interface FittingError {
+  key: DimensionKey | 'qty';
+  message: string;
+}
+
+function validateFields(fitting: Fitting): FittingError[] {
+  const fields = [...listDimensionFields(fitting), { key: 'qty', whenBlank: 'error' } as const];
+  return fields.flatMap(({ key, whenBlank }) => {
+    const figure = fitting[key];
+    if (isRejected(figure)) {
+      return [{ key, message: figure.problem }];
+    }
+    if (figure === 0) {
+      return [{ key, message: 'Must be over 0' }];
+    }
+    return figure === null && whenBlank === 'error' ? [{ key, message: 'Required' }] : [];
+  });
+}
+
+/** Both edges of a tee's branch must lie within the run. */
+function validateBranch({ lengthIn, outWidthIn, offsetIn }: ResolvedFitting): FittingError[] {
+  if (lengthIn !== null && lengthIn < outWidthIn) {
+    const message = `Must be at least ${formatInches(outWidthIn)} to fit the branch`;
+    return [{ key: 'lengthIn', message }];
+  }
+  const minOffset = roundInches(outWidthIn / 2);
+  const maxOffset = lengthIn === null ? Infinity : roundInches(lengthIn - outWidthIn / 2);
+  if (offsetIn !== null && offsetIn < minOffset) {
+    const message = `Must be at least ${formatInches(minOffset)} to keep the branch on the run`;
+    return [{ key: 'offsetIn', message }];
+  }
+  if (offsetIn !== null && offsetIn > maxOffset) {
+    const message = `Must be at most ${formatInches(maxOffset)} to keep the branch on the run`;
+    return [{ key: 'offsetIn', message }];
+  }
+  return [];
+}
+
+function validateGeometry(fitting: ResolvedFitting): FittingError[] {
+  const { type, throat, angleDeg, radiusIn, widthIn } = fitting;
+  if (type === 'rectangularElbow' && throat === 'square' && angleDeg > 90) {
+    return [{ key: 'angleDeg', message: 'A square throat turns 90° at most' }];
+  }
+  if (type === 'roundElbow' && radiusIn < widthIn / 2) {
+    const message = `Must be at least ${formatInches(widthIn / 2)}, half the diameter`;
+    return [{ key: 'radiusIn', message }];
+  }
+  return type === 'tee' ? validateBranch(fitting) : [];
+}
+
+/** Cross-field rules run only when every field is valid by itself. */
+export function validateFitting(fitting: Fitting): FittingError[] {
+  const fieldErrors = validateFields(fitting);
+  return fieldErrors.length > 0 ? fieldErrors : validateGeometry(resolveFitting(fitting));
+}
+
+/** For `FormDefinition.problems`. `arrayPath` is the path of `fittings` in the form's data. */
+export function findFittingProblems(fittings: Fitting[], arrayPath = 'fittings'): FieldProblem[] {
+  return fittings.flatMap((fitting, index) =>
+    (isBlankFitting(fitting) ? [] : validateFitting(fitting)).map(({ key, message }) => ({
+      path: `${arrayPath}.${index}.${key}`,
+      message,
+    })),
+  );
+}
+
+/** True if the fitting's drawing has a "?" for a length, lip or leg. */
+export const hasMissingLength = (fitting: Fitting): boolean =>
+  !isBlankFitting(fitting) &&
+  listDimensionFields(fitting).some(
+    ({ key, whenBlank }) => whenBlank === 'unknown' && fitting[key] === null,
+  );
+
+/** For `FormDefinition.sendNotice`. */
+export function getMissingLengthNotice(fittings: Fitting[]): string | undefined {
+  const numbers = fittings.flatMap((fitting, index) =>
+    hasMissingLength(fitting) ? [index + 1] : [],
+  );
+  if (numbers.length === 0) {
+    return undefined;
+  }
+  const subject =
+    numbers.length === 1
+      ? `Fitting ${numbers[0]} is`
+      : `Fittings ${numbers.slice(0, -1).join(', ')} and ${numbers.at(-1)} are`;
+  return `${subject} missing a length. The shop will see a “?” on the drawing.`;
+}

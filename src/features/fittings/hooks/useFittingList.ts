@@ -1,0 +1,105 @@
+import { useContext, useState } from 'react';
+import { FocusContext, useFocusRequest, useRowList, type RowKind } from '../../../components';
+import {
+  copyFitting,
+  createFitting,
+  fittingTypeNames,
+  isBlankFitting,
+  type Fitting,
+  type FittingType,
+} from '../domain/Fitting';
+import { summarizeFitting } from '../domain/fittingText';
+
+/** What the full-screen sheet shows. One modal serves all three, since iOS presents one at a time. */
+export type SheetContent =
+  | { kind: 'typeGrid' }
+  | { kind: 'allFittings' }
+  | { kind: 'editor'; index: number; isNew: boolean };
+
+export interface FittingListModel {
+  rowKeys: string[];
+  /** `undefined` while the sheet is closed. */
+  sheet: SheetContent | undefined;
+  sheetTitle: string;
+  showTypeGrid(): void;
+  showAllFittings(): void;
+  closeSheet(): void;
+  addFitting(type: FittingType): void;
+  editFitting(index: number): void;
+  duplicateFitting(index: number): void;
+  removeFitting(index: number): void;
+}
+
+/** Fittings are edited in a sheet, so the row kind has no inline cells. */
+const fittingRowKind: RowKind<Fitting> = {
+  noun: 'Fitting',
+  cells: [],
+  Fields: () => null,
+  blank: () => createFitting('rectangularElbow'),
+  summary: summarizeFitting,
+};
+
+function getSheetTitle(sheet: SheetContent | undefined, fittings: Fitting[]): string {
+  if (sheet?.kind === 'typeGrid') {
+    return 'Choose a fitting';
+  }
+  const editedFitting = sheet?.kind === 'editor' ? fittings[sheet.index] : undefined;
+  return editedFitting ? fittingTypeNames[editedFitting.type] : 'Fittings';
+}
+
+/** `name` is the react-hook-form path of the array of fittings. */
+export function useFittingList(name: string): FittingListModel {
+  const list = useRowList(name, fittingRowKind);
+  const focus = useContext(FocusContext);
+  const [sheet, setSheet] = useState<SheetContent>();
+
+  const editFitting = (index: number): void => setSheet({ kind: 'editor', index, isNew: false });
+
+  // Preview and E-mail request focus on the first invalid field, which may be in a closed fitting.
+  useFocusRequest([name], fieldName => {
+    const index = parseInt(fieldName.slice(name.length + 1), 10);
+    if (sheet?.kind !== 'editor' || sheet.index !== index) {
+      editFitting(index);
+    }
+  });
+
+  const appendFitting = (fitting: Fitting, isNew: boolean): void => {
+    const index = list.rows().length;
+    if (!list.addRows([fitting])) {
+      return;
+    }
+    if (isNew) {
+      focus.request(`${name}.${index}.widthIn`);
+    }
+    setSheet({ kind: 'editor', index, isNew });
+  };
+
+  // Declining to edit a sent form reverts the append, which removes the fitting being edited.
+  const isEditedRowRemoved = sheet?.kind === 'editor' && sheet.index >= list.keys.length;
+
+  return {
+    rowKeys: list.keys,
+    sheet: isEditedRowRemoved ? undefined : sheet,
+    sheetTitle: getSheetTitle(sheet, list.rows()),
+    showTypeGrid: () => setSheet({ kind: 'typeGrid' }),
+    showAllFittings: () => setSheet({ kind: 'allFittings' }),
+    closeSheet: () => {
+      setSheet(undefined);
+      if (sheet?.kind === 'editor' && sheet.isNew) {
+        const fitting = list.rows()[sheet.index];
+        if (fitting && isBlankFitting(fitting)) {
+          list.removeRow(sheet.index);
+        }
+      }
+    },
+    addFitting: type => appendFitting(createFitting(type), true),
+    editFitting,
+    duplicateFitting: index => {
+      const fitting = list.rows()[index];
+      if (fitting) {
+        appendFitting(copyFitting(fitting), false);
+      }
+    },
+    removeFitting: list.removeRow,
+  };
+}
