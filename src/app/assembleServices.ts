@@ -6,6 +6,7 @@ import type { PdfBuilder } from '../application/ports/PdfBuilder';
 import { SuggestionIndex } from '../application/SuggestionIndex';
 import type { FormTypeModule } from '../components';
 import { FormCatalog } from '../domain/FormCatalog';
+import { createBackupServices, type BackupServices } from '../features/backup';
 import { SaveSettingsUseCase } from '../features/company';
 import { CrashLog } from '../features/crash-reports';
 import { deliveryServices, type DeliveryServices } from '../features/delivery';
@@ -24,6 +25,7 @@ export interface Services {
   dayPicker: DayPicker;
   formTypes: readonly FormTypeModule[];
   forms: FormServices;
+  backup: BackupServices;
   suggestions: SuggestionIndex;
   addPhoto: AddPhotoUseCase;
   projects: ProjectServices;
@@ -51,6 +53,7 @@ export function assembleServices({ keyValue, dayPicker, ...system }: AppPorts): 
     forms: () => formServices(get('core')),
     suggestions: () => new SuggestionIndex(get('core')),
     addPhoto: () => new AddPhotoUseCase(get('core')),
+    backup: () => createBackupServices(get('core')),
     projects: () => projectServices(get('core')),
     settings: () => new SaveSettingsUseCase(get('core')),
     signForm: () => new SignFormUseCase(get('core')),
