@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { EditorSectionProps } from '../../../../components';
+import { FittingList } from '../../../fittings';
+import { useOrderSection } from '../hooks/useOrderSection';
+import { MaterialDetails } from './MaterialDetails';
+import { OrderDetails } from './OrderDetails';
+import { OrderLines } from './OrderLines';
+import { OrderTabs } from './OrderTabs';
+import { SketchCard } from './SketchCard';
+import { SketchTab } from './SketchTab';
+
+export function OrderSection({ Page }: EditorSectionProps): ReactElement {
+  const { activeTab, sketchHistory, selectTab } = useOrderSection();
+  return (
+    <>
+      <OrderTabs activeTab={activeTab} onSelect={selectTab} />
+      {activeTab === 'lines' && (
+        <Page>
+          <OrderLines />
+          {sketchHistory.marks.length > 0 && <SketchCard onPress={() => selectTab('sketch')} />}
+          <OrderDetails />
+        </Page>
+      )}
+      {activeTab === 'sketch' && <SketchTab history={sketchHistory} />}
+      {activeTab === 'fittings' && (
+        <Page>
+          <FittingList name="data.fittings" />
+          <MaterialDetails />
+          <OrderDetails />
+        </Page>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { figureSchema } from '../../../../domain/entities/Figure';
+import { daySchema, keptPathSchema } from '../../../../domain/entities/primitives';
+import { fittingSchema } from '../../../fittings';
+import { inkMarksSchema } from '../../../ink';
+
+export const deliveryMethodNames = { deliver: 'Deliver', pickUp: 'Pick up' } as const;
+
+const orderLineSchema = z.object({ qty: figureSchema, unit: z.string(), desc: z.string() });
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const orderSchema = z.object({
+  lines: z.array(orderLineSchema),
+  /** In the coordinates of `sketchSheet`. */
+  sketchStrokes: inkMarksSchema,
+  /** A PNG thumbnail of `sketchStrokes`. It is `null` from their last change until it is rendered. */
+  sketchUri: keptPathSchema.nullable(),
+  fittings: z.array(fittingSchema),
+  /** `material` and `liner` apply to all the fittings. */
+  material: z.string(),
+  liner: z.string(),
+  neededBy: daySchema.nullable(),
+  deliveryMethod: z.enum(['deliver', 'pickUp']).nullable(),
+  po: z.string(),
+  notes: z.string(),
+});
+export type OrderData = z.infer<typeof orderSchema>;
