@@ -1,15 +1,12 @@
 import type { Company } from '../entities/Company';
 import type { FieldForm } from '../entities/FieldForm';
-import type { Signature, SignatureSlot } from '../entities/Signature';
+import type { CrewMember, Signature, SignatureSlot } from '../entities/Signature';
 import type { CrewRules, FormDefinition } from '../FormDefinition';
 
 export const crewRulesOf = <Data>({
   signedBy,
 }: FormDefinition<Data>): CrewRules<Data> | undefined =>
   'read' in signedBy ? signedBy : undefined;
-
-export const fillsSlot = (signature: Signature, slot: SignatureSlot): boolean =>
-  slot.signatureId ? signature.id === slot.signatureId : signature.role === slot.role;
 
 export interface SlotState {
   slot: SignatureSlot;
@@ -18,23 +15,35 @@ export interface SlotState {
 
 type Signable = Pick<FieldForm, 'data' | 'signatures'>;
 
-/** Each place to sign, with its signature. A crew row that is blank and unsigned is nobody. */
+const isBlankMember = ({ name, company }: CrewMember): boolean => !name.trim() && !company.trim();
+
+const findMemberSignature = (form: Signable, member: CrewMember): Signature | undefined =>
+  form.signatures.find(({ id }) => id === member.signatureId);
+
+/**
+ * Pairs each slot with its signature. Blank, unsigned crew rows are omitted, and an empty crew has
+ * one unnamed slot so that its PDF prints "Not signed".
+ */
 export function slotsOf(form: Signable, { signedBy }: FormDefinition): SlotState[] {
-  const slots: SignatureSlot[] =
-    'read' in signedBy
-      ? signedBy.read(form.data).map(({ signatureId, name, company }) => ({
-          role: signedBy.role,
-          signatureId,
-          name: name.trim(),
-          detail: company.trim(),
-        }))
-      : [signedBy];
-  return slots
-    .map(slot => ({
-      slot,
-      signature: form.signatures.find(signature => fillsSlot(signature, slot)),
-    }))
-    .filter(({ slot, signature }) => signature || !slot.signatureId || slot.name || slot.detail);
+  const { role } = signedBy;
+  if (!('read' in signedBy)) {
+    return [
+      { slot: signedBy, signature: form.signatures.find(signature => signature.role === role) },
+    ];
+  }
+  const crewSlots = signedBy.read(form.data).flatMap(member => {
+    const signature = findMemberSignature(form, member);
+    const { signatureId, name, company } = member;
+    const slot = { role, signatureId, name: name.trim(), detail: company.trim() };
+    return signature || !isBlankMember(member) ? [{ slot, signature }] : [];
+  });
+  return crewSlots.length > 0 ? crewSlots : [{ slot: { role }, signature: undefined }];
+}
+
+/** In list order, without blank rows. Empty for a form type with a single signer. */
+export function listUnsignedMembers(form: Signable, definition: FormDefinition): CrewMember[] {
+  const members = crewRulesOf(definition)?.read(form.data) ?? [];
+  return members.filter(member => !isBlankMember(member) && !findMemberSignature(form, member));
 }
 
 export const lacksSignature = (

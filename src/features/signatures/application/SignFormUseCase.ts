@@ -3,9 +3,11 @@ import { keepScene, type ImageDeps } from '../../../application/keepImage';
 import { openForm, type FormOpenDeps } from '../../../application/openForm';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { Refusal } from '../../../domain/errors';
+import { limits } from '../../../domain/limits';
 import type { Scene } from '../../../domain/Scene';
 import { stampOf } from '../../../domain/services/calendar';
 import { withSignature } from '../../../domain/services/lifecycle';
+import { crewRulesOf } from '../../../domain/services/signing';
 import { oneLine } from '../../../domain/services/text';
 
 export interface Signing {
@@ -31,6 +33,10 @@ export class SignFormUseCase {
       throw new Refusal('A signature needs a name and some ink.');
     }
     const opened = await openForm(this.deps, formId);
+    const crew = crewRulesOf(opened.definition)?.read(opened.form.data) ?? [];
+    if (crew.length >= limits.rows && !crew.some(member => member.signatureId === signatureId)) {
+      throw new Refusal(`A form can list up to ${limits.rows} people. Carry on in a new form.`);
+    }
     const signature = {
       id: signatureId,
       role: opened.definition.signedBy.role,

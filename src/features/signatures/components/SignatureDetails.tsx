@@ -10,21 +10,23 @@ interface SignatureDetailsProps {
   company?: string;
 }
 
-/** A saved signature: the signer's name, the time and the image. */
+/** A saved signature: the signer's name, the image and the time. */
 export function SignatureDetails({ signature, company }: SignatureDetailsProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <View className="shrink grow basis-28">
-        <Txt variant="strong">{signature.signerName}</Txt>
-        <Txt variant="small" tone="muted">
-          {joinParts([company, stampText(signature.signedAt)], '\n')}
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Txt variant="strong" className="shrink grow basis-20">
+          {signature.signerName}
         </Txt>
+        <StoredImage
+          path={signature.imageUri}
+          name={`Signature of ${signature.signerName}`}
+          className="h-12 w-28 rounded-lg border border-border bg-paper"
+        />
       </View>
-      <StoredImage
-        path={signature.imageUri}
-        name={`Signature of ${signature.signerName}`}
-        className="h-12 w-28 rounded-lg border border-border bg-paper"
-      />
+      <Txt variant="small" tone="muted">
+        {joinParts([company, stampText(signature.signedAt)], '\n')}
+      </Txt>
     </View>
   );
 }

@@ -1,54 +1,92 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { OpenedForm } from '../../../application/openForm';
-import { PushButton, StoredImage, TitledGroup, Txt } from '../../../components';
-import { stampText } from '../../../domain/services/calendar';
-import { slotsOf } from '../../../domain/services/signing';
+import { Pill, PillGroup, PushButton, TitledGroup, Txt } from '../../../components';
+import {
+  crewRulesOf,
+  listUnsignedMembers,
+  signingProgress,
+  slotsOf,
+} from '../../../domain/services/signing';
+import { shorten } from '../../../domain/services/text';
+import { SignatureDetails } from './SignatureDetails';
+
+const maxShortcutCount = 20;
+const maxShortcutLength = 40;
 
 interface SignatureSummaryProps {
   opened: OpenedForm;
   onSign(signatureId?: string): void;
 }
 
-/** The end of the editor's page: who has signed, and who has yet to. */
-export function SignatureSummary({
+/** A crew's progress, with a shortcut to each unsigned member. `CrewList` shows the images. */
+function CrewSummary({
+  opened: { form, definition },
+  onSign,
+}: SignatureSummaryProps): ReactElement {
+  const unsignedMembers = listUnsignedMembers(form, definition);
+  return (
+    <TitledGroup title="Sign-off">
+      <View>
+        <Txt variant="strong">{signingProgress(form, definition) ?? 'Not signed'}</Txt>
+        <Txt variant="small" tone="muted">
+          {unsignedMembers.length > 0
+            ? 'Tap a name to start, then pass the phone round.'
+            : 'Anyone who is not listed can tap Signatures to sign.'}
+        </Txt>
+      </View>
+      {unsignedMembers.length > 0 && (
+        <PillGroup name="Still to sign">
+          {unsignedMembers.slice(0, maxShortcutCount).map(({ signatureId, name, company }) => {
+            const label = shorten(name.trim() || company, maxShortcutLength);
+            return (
+              <Pill
+                key={signatureId}
+                label={label}
+                name={`Sign as ${label}`}
+                onPress={() => onSign(signatureId)}
+              />
+            );
+          })}
+        </PillGroup>
+      )}
+    </TitledGroup>
+  );
+}
+
+function SingleSignerSummary({
   opened: { form, definition },
   onSign,
 }: SignatureSummaryProps): ReactNode {
-  const places = slotsOf(form, definition).filter(
-    ({ slot, signature }) => signature || !slot.optional,
-  );
+  const [state] = slotsOf(form, definition);
+  if (!state || (state.slot.optional && !state.signature)) {
+    return null;
+  }
+  const { slot, signature } = state;
   return (
-    places.length > 0 && (
-      <TitledGroup title="Sign-off">
-        {places.map(({ slot, signature }) => (
-          <View
-            key={slot.signatureId ?? slot.role}
-            className="flex-row flex-wrap items-center gap-3"
-          >
-            <View className="grow basis-32">
-              <Txt variant="strong">{signature?.signerName ?? (slot.name || slot.role)}</Txt>
-              <Txt variant="small" tone="muted">
-                {signature ? stampText(signature.signedAt) : 'Not signed'}
-              </Txt>
-            </View>
-            {signature ? (
-              <StoredImage
-                path={signature.imageUri}
-                name={`Signature of ${signature.signerName}`}
-                className="h-12 w-32 rounded-lg border border-border bg-paper"
-              />
-            ) : (
-              <PushButton
-                label="Sign"
-                name={`Sign as ${slot.name || slot.role}`}
-                look="tinted"
-                onPress={() => onSign(slot.signatureId)}
-              />
-            )}
+    <TitledGroup title="Sign-off">
+      {signature ? (
+        <SignatureDetails signature={signature} />
+      ) : (
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="grow basis-32">
+            <Txt variant="strong">{slot.role}</Txt>
+            <Txt variant="small" tone="muted">
+              Not signed
+            </Txt>
           </View>
-        ))}
-      </TitledGroup>
-    )
+          <PushButton label="Sign" name={`Sign as ${slot.role}`} look="tinted" onPress={onSign} />
+        </View>
+      )}
+    </TitledGroup>
+  );
+}
+
+/** The last section of the editor: who has signed and who has not. */
+export function SignatureSummary(props: SignatureSummaryProps): ReactElement {
+  return crewRulesOf(props.opened.definition) ? (
+    <CrewSummary {...props} />
+  ) : (
+    <SingleSignerSummary {...props} />
   );
 }

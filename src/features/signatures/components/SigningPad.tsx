@@ -1,43 +1,77 @@
-import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type { OpenedForm } from '../../../application/openForm';
-import { GlyphButton, PushButton, TextBox, Txt } from '../../../components';
-import { useSigningPad } from '../hooks/useSigningPad';
+import { PushButton } from '../../../components';
+import { useSigningPad, type SigningPadModel } from '../hooks/useSigningPad';
+import { PadHeader } from './PadHeader';
 import { PadSurface } from './PadSurface';
 
-export function SigningPad({ opened }: { opened: OpenedForm }): ReactElement {
-  const model = useSigningPad(opened);
+/** The width bound keeps an upright phone in one column while its keyboard is open. */
+const landscapeBreakpoint = { minWidth: 520, maxHeight: 500 };
+
+function PadActions({ model }: { model: SigningPadModel }): ReactElement {
   return (
-    <View className="flex-1 gap-3 px-6 py-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Txt role="heading" variant="title">
-            {model.title}
-          </Txt>
-          <Txt tone="muted">{model.detail}</Txt>
-        </View>
-        <GlyphButton name="Cancel" icon={X} onPress={model.cancel} />
-      </View>
-      <TextBox
-        label="Signer name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        value={model.name}
-        onChangeText={model.setName}
-        error={model.nameError}
+    <View className="flex-row flex-wrap gap-2">
+      <PushButton
+        label="Clear"
+        look="outline"
+        className="grow"
+        onPress={() => model.setStrokes([])}
       />
-      <PadSurface strokes={model.strokes} onStroke={model.addStroke} />
-      <View className="flex-row gap-2">
-        <PushButton label="Clear" look="outline" className="grow" onPress={model.clear} />
+      {model.canSkip && (
+        <PushButton label="Skip" look="outline" className="grow" onPress={model.skipSigner} />
+      )}
+      {model.isCrew && !model.canSkip && (
         <PushButton
-          label="Done"
-          className="grow-[3]"
-          disabled={!model.ready}
-          busy={model.busy}
-          onPress={model.done}
+          label="Next person"
+          look="tinted"
+          className="grow"
+          disabled={!model.canSave}
+          onPress={model.saveAndAddSigner}
         />
+      )}
+      <PushButton
+        label="Done"
+        className="grow-[3]"
+        disabled={!model.canSave}
+        busy={model.isSaving}
+        onPress={model.saveSignature}
+      />
+    </View>
+  );
+}
+
+interface SigningPadProps {
+  opened: OpenedForm;
+  /** The crew member who signs first, in place of the first unsigned one. */
+  firstSignatureId: string | undefined;
+}
+
+/** Both orientations render the same tree, so a rotation remounts nothing. */
+export function SigningPad({ opened, firstSignatureId }: SigningPadProps): ReactElement {
+  const model = useSigningPad(opened, firstSignatureId);
+  const [isLandscape, setIsLandscape] = useState(false);
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    setIsLandscape(
+      layout.width >= landscapeBreakpoint.minWidth &&
+        layout.height <= landscapeBreakpoint.maxHeight,
+    );
+  return (
+    <View
+      className={`flex-1 gap-3 px-6 py-3 ${isLandscape ? 'flex-row' : 'flex-col'}`}
+      onLayout={handleLayout}
+    >
+      <PadHeader model={model} isLandscape={isLandscape} />
+      <View className="min-h-[50%] flex-1 gap-3">
+        <PadSurface
+          signerName={model.signer.name}
+          strokes={model.strokes}
+          onChange={model.setStrokes}
+        />
+        <PadActions model={model} />
       </View>
+      {/* Blocks touches during a save, which would drop any stroke or name entered meanwhile. */}
+      {model.isSaving && <View collapsable={false} className="absolute inset-0 bg-paper/40" />}
     </View>
   );
 }

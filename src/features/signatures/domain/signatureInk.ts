@@ -22,6 +22,24 @@ export const isBlankInk = (strokes: { points: Point[] }[]): boolean =>
     .map(({ points }) => boundsOf(points))
     .every(({ width, height }) => Math.hypot(width, height) < shortestStroke);
 
+/** Centres `strokes` in `padSize`, scaling them down uniformly if they would not fit. */
+export function fitStrokesToPad<Stroke extends { points: Point[] }>(
+  strokes: Stroke[],
+  padSize: Extent,
+): Stroke[] {
+  const bounds = boundsOf(strokes.flatMap(({ points }) => points));
+  const scale = Math.min(1, scaleToFit(bounds, padSize));
+  const left = (padSize.width - bounds.width * scale) / 2;
+  const top = (padSize.height - bounds.height * scale) / 2;
+  return strokes.map(stroke => ({
+    ...stroke,
+    points: stroke.points.map(({ x, y }) => ({
+      x: left + (x - bounds.x) * scale,
+      y: top + (y - bounds.y) * scale,
+    })),
+  }));
+}
+
 /** The ink cropped and scaled to fill the image, wherever on the pad it was made. */
 export function signatureScene(strokes: { points: Point[] }[], paths: DrawnPath[]): Scene {
   const ink = boundsOf(strokes.flatMap(({ points }) => points));

@@ -25,7 +25,7 @@ export function SignScreen({ route, navigation }: RouteProps<'Sign'>): ReactElem
       <ScreenFrame>
         {!opened.data && <DetailHeading title="Signature" onBack={navigation.goBack} />}
         <WhenLoaded source={opened} what="this form">
-          {data => <SigningPad opened={data} />}
+          {data => <SigningPad opened={data} firstSignatureId={route.params.signatureId} />}
         </WhenLoaded>
       </ScreenFrame>
     </ThemeScope>
