@@ -1,8 +1,18 @@
 import type { FileVault } from './ports/FileVault';
 
-export const writeJsonFile = (files: FileVault, path: string, value: unknown): Promise<void> =>
-  files.writeText(path, `${JSON.stringify(value, null, 2)}\n`);
+/** The device decodes invalid UTF-8 to this character, so a valid file holds it only escaped. */
+const replacementCharacter = '\uFFFD';
 
-/** `trimStart` removes the byte order mark that Windows editors add and `JSON.parse` rejects. */
-export const readJsonFile = async (files: FileVault, path: string): Promise<unknown> =>
-  JSON.parse((await files.readText(path)).trimStart());
+export function writeJsonFile(files: FileVault, path: string, value: unknown): Promise<void> {
+  const text = JSON.stringify(value, null, 2).replaceAll(replacementCharacter, '\\ufffd');
+  return files.writeText(path, `${text}\n`);
+}
+
+export async function readJsonFile(files: FileVault, path: string): Promise<unknown> {
+  const text = await files.readText(path);
+  if (text.includes(replacementCharacter)) {
+    throw new Error(`File "${path}" is not valid UTF-8`);
+  }
+  // `trimStart` removes the byte order mark that Windows editors add and `JSON.parse` rejects.
+  return JSON.parse(text.trimStart());
+}
