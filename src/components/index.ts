@@ -37,6 +37,7 @@ export { BottomSheet, FullSheet, MenuSheet, type MenuChoice } from './overlays/s
 export { useAttempt } from './overlays/useAttempt';
 export { usePickedPaths } from './overlays/usePickedPaths';
 export { ProgressLine } from './ProgressLine';
+export { ProgressOverlay } from './ProgressOverlay';
 export { RowLead } from './rows/RowInputs';
 export { RowList } from './rows/RowList';
 export type { RowFieldsProps, RowKind } from './rows/rowTypes';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BottomSheet, Panel, ProgressLine, PushButton, TickRow } from '../../../components';
+import { BottomSheet, ProgressOverlay, PushButton, TickRow } from '../../../components';
 import { joinParts } from '../../../domain/services/text';
 import type { Delivery } from '../hooks/useDelivery';
 import type { RecipientQuestion } from '../hooks/useSendingChecks';
@@ -37,7 +37,7 @@ function RecipientSheet({ contacts, answer }: RecipientQuestion): ReactElement {
   );
 }
 
-/** Put it last in a screen. The progress is no modal, which would keep iOS from opening the composer. */
+/** Render it last in a screen, so that the progress overlay covers the content. */
 export function DeliveryOverlays({
   delivery: { progress, recipientQuestion },
 }: {
@@ -46,13 +46,7 @@ export function DeliveryOverlays({
   return (
     <>
       {recipientQuestion && <RecipientSheet {...recipientQuestion} />}
-      {progress !== undefined && (
-        <View className="absolute inset-0 items-center justify-center bg-black/50 p-8">
-          <Panel className="w-full max-w-sm">
-            <ProgressLine label="Making the PDF…" done={progress} />
-          </Panel>
-        </View>
-      )}
+      {progress !== undefined && <ProgressOverlay label="Making the PDF…" done={progress} />}
     </>
   );
 }
