@@ -22,7 +22,8 @@ module.exports = defineConfig({
     launchOptions: chromiumOptions(),
   },
   webServer: {
-    command: `npm run dev -- --host 127.0.0.1 --port ${port} --strictPort`,
+    // With a stale dependency cache, Vite would reload the page in the middle of the first test.
+    command: `npm run dev -- --force --host 127.0.0.1 --port ${port} --strictPort`,
     url: `http://127.0.0.1:${port}`,
     timeout: 120_000,
   },

@@ -3,7 +3,7 @@ import { expect, test } from './support/app';
 test('a form created at 23:30 on 31 December in Vancouver keeps its date through three saves', async ({
   app,
 }) => {
-  await app.page.clock.setFixedTime(new Date('2026-12-31T23:30:00-08:00'));
+  await app.page.clock.setFixedTime(new Date('2024-12-31T23:30:00-08:00'));
   await app.newForm('Work Order');
 
   for (const description of ['First save', 'Second save', 'Third save']) {
@@ -14,7 +14,7 @@ test('a form created at 23:30 on 31 December in Vancouver keeps its date through
     await app.openForm('WO-0001');
   }
 
-  await expect(app.control('Date')).toHaveText('31 Dec 2026');
+  await expect(app.control('Date')).toHaveText('31 Dec 2024');
 });
 
 test.describe('with an invalid quantity', () => {
