@@ -9,6 +9,7 @@
   <body>
     <main id="app"></main>
     <div id="tools"></div>
+    <div id="sample-capture"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

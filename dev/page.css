@@ -122,3 +122,9 @@ input[type='date'] {
     width: 240px;
   }
 }
+
+#sample-capture {
+  position: fixed;
+  top: 0;
+  left: 100vw;
+}

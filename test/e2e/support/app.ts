@@ -100,6 +100,15 @@ export class AppDriver {
     await expect(this.byId('form-number')).toBeVisible();
   }
 
+  /** Requires a viewport wide enough for the development panel. */
+  async loadSampleData() {
+    await Promise.all([
+      this.page.waitForEvent('load', { timeout: 150_000 }),
+      this.control('Load sample data').click(),
+    ]);
+    await expect(this.byId('form-row').first()).toBeVisible();
+  }
+
   async openForm(number) {
     this.taps++;
     await this.byId('form-row').filter({ hasText: number }).last().click();
