@@ -16,7 +16,8 @@ function drawFigure(pen: PagePen, figure: PrintedFigure, left: number, box: Exte
   const extent = extentOf(figure);
   const scale = scaleToFit(extent, box);
   const size = { width: extent.width * scale, height: extent.height * scale };
-  const x = left + (box.width - size.width) / 2;
+  // A photo aligns with its heading and caption. A drawing is centred.
+  const x = figure.image ? left : left + (box.width - size.width) / 2;
   if (figure.image) {
     pen.image({ path: figure.image.path, x, y: 0, ...size });
   }
