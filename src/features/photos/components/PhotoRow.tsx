@@ -11,6 +11,7 @@ import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
 import type { PhotoSheetMode } from '../hooks/usePhotoSheet';
 import { MarkedPhoto } from './MarkedPhoto';
 
+/** The height of the caption input beside it. */
 const thumbnailSize = 98;
 /** Caps the clipped overflow of a panorama, whose whole overlay is rasterized. */
 const maximumCropRatio = 2;

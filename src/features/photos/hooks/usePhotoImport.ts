@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { discardFiles } from '../../../application/keptFiles';
 import { useAskUser, useAttempt, useEditorScope, usePickedPaths } from '../../../components';
 import { limits } from '../../../domain/limits';
 import { useService } from '../../../hooks';
 import type { PhotoList } from '../application/AddPhotoUseCase';
+import { useDeferredExit } from './useDeferredExit';
 
 type PhotoOrigin = 'camera' | 'library';
 
@@ -23,7 +25,10 @@ export function usePhotoImport(list: PhotoList): PhotoImport {
   const { saveNow, beforeLeaving } = useEditorScope();
   const getPickedPaths = usePickedPaths();
   const ask = useAskUser();
-  const { attempt, busy } = useAttempt();
+  const { attempt } = useAttempt();
+  const [isImporting, setIsImporting] = useState(false);
+  // An editor reopened during the import would lack the later photos, and its save would drop them.
+  useDeferredExit(isImporting);
 
   const pickImages = async (origin: PhotoOrigin): Promise<string[]> => {
     const remainingCount = limits.photos - list.getPhotos().length;
@@ -54,14 +59,19 @@ export function usePhotoImport(list: PhotoList): PhotoImport {
     await discardFiles(files, paths);
   };
 
-  return {
-    isImporting: busy,
-    importPhotos: async origin => {
-      const paths = await attempt('Could not add a photo', () => pickImages(origin));
-      const pendingImport = addImages(paths ?? []);
-      const unregisterJob = beforeLeaving(() => pendingImport);
-      await pendingImport;
-      unregisterJob();
-    },
+  const importPhotos = async (origin: PhotoOrigin): Promise<void> => {
+    const paths = await attempt('Could not add a photo', () => pickImages(origin));
+    if (!paths?.length) {
+      return;
+    }
+    setIsImporting(true);
+    const pendingImport = addImages(paths);
+    // Preview and E-mail wait for the import, so the PDF has every picked photo.
+    const unregisterJob = beforeLeaving(() => pendingImport);
+    await pendingImport;
+    unregisterJob();
+    setIsImporting(false);
   };
+
+  return { isImporting, importPhotos };
 }
