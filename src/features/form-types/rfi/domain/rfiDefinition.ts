@@ -7,35 +7,30 @@ import { isAnswered, rfiSchema, type RfiData } from './RfiData';
 
 const emptyAnswer = { answer: '', answeredOn: null };
 
-const formatOptionalDay = (day: string | null): string => (day ? dayText(day) : '');
-
-const getSubjectFact = ({ subject }: RfiData): Fact => ({ label: 'Subject', value: subject });
-
-const getDeadlineFact = ({ neededBy }: RfiData): Fact => ({
-  label: 'Response needed by',
-  value: formatOptionalDay(neededBy),
-});
-
-const getReferenceFacts = (data: RfiData): Fact[] => [
+const getRequestFacts = (data: RfiData): Fact[] => [
+  { label: 'Response needed by', value: data.neededBy ? dayText(data.neededBy) : '' },
   { label: 'Drawing', value: data.drawing },
   { label: 'Spec section', value: data.specSection },
   { label: 'Location', value: data.location },
 ];
 
+const formatImpact = ({ costImpact, scheduleImpact }: RfiData): string =>
+  joinParts([costImpact && 'Cost', scheduleImpact && 'Schedule'], ', ');
+
 function buildRfiBlocks(data: RfiData): PdfBlock[] {
   return [
     { kind: 'notice', text: data.subject },
-    {
-      kind: 'facts',
-      facts: [
-        getDeadlineFact(data),
-        { label: 'Cost impact', value: data.costImpact ? 'Yes' : '' },
-        { label: 'Schedule impact', value: data.scheduleImpact ? 'Yes' : '' },
-        ...getReferenceFacts(data),
-      ],
-    },
+    { kind: 'facts', facts: getRequestFacts(data) },
     { kind: 'text', title: 'Question', text: data.question },
     { kind: 'text', title: 'Suggested answer', text: data.suggestion },
+    {
+      kind: 'checklist',
+      title: 'Impact',
+      items: [
+        { label: 'Cost impact', ticked: data.costImpact },
+        { label: 'Schedule impact', ticked: data.scheduleImpact },
+      ],
+    },
     {
       kind: 'text',
       title: 'Answer received',
@@ -72,7 +67,11 @@ export const rfiDefinition: FormDefinition<RfiData> = {
   }),
   needsSignature: () => false,
   listTitle: ({ subject, question }) => subject.trim() || question,
-  keyDetails: data => [getSubjectFact(data), getDeadlineFact(data), ...getReferenceFacts(data)],
+  keyDetails: data => [
+    { label: 'Subject', value: data.subject },
+    ...getRequestFacts(data),
+    { label: 'Impact', value: formatImpact(data) },
+  ],
   blocks: buildRfiBlocks,
   files: ({ photos }) => photos.map(photo => photo.uri),
   // A copied `neededBy` could make the new RFI overdue as soon as it is sent.

@@ -16,23 +16,24 @@ export function useRfiAnswer(): RfiAnswerModel {
   const form = useStoredForm(useEditorScope().formId).data;
   const answer = useBoundField<string>('data.answer');
   const answeredOn = useBoundField<string | null>('data.answeredOn');
-  const [isEdited, setIsEdited] = useState(false);
   const wasDelivered = form !== undefined && (form.sentCopies.length > 0 || form.sharedAt !== null);
+  const hasAnswer = isAnswered({ answer: answer.value, answeredOn: answeredOn.value });
+
+  // Never reset: an edit clears `sharedAt`, and the fields must not unmount while the user types.
+  const [isVisible, setIsVisible] = useState(false);
+  if (!isVisible && (wasDelivered || hasAnswer)) {
+    setIsVisible(true);
+  }
 
   return {
-    // An edit resets `sharedAt`, which must not unmount the input that has the focus.
-    isVisible:
-      wasDelivered ||
-      isEdited ||
-      isAnswered({ answer: answer.value, answeredOn: answeredOn.value }),
+    isVisible,
     answer: answer.value,
     changeAnswer: text => {
       const today = dayOf(now());
       const wasBlank = answer.value.trim() === '';
       const isBlank = text.trim() === '';
-      setIsEdited(true);
       answer.set(text);
-      // The date defaults to today with the first character, and that default goes with the last.
+      // `answeredOn` defaults to today, and clearing the answer clears that default.
       if (wasBlank && !isBlank && answeredOn.value === null) {
         answeredOn.set(today);
       } else if (!wasBlank && isBlank && answeredOn.value === today) {
