@@ -1,0 +1,61 @@
+import { renderPdfPages, renderPdfText } from '../../../../../../test/launchTestApp';
+import { createRfi } from '../../../../../../test/rfiEditor';
+import { jpegBytes } from '../../../../../../test/standIns/scenePainter';
+import { rfiDefinition } from '../../domain/rfiDefinition';
+
+const createData = overrides => ({ ...rfiDefinition.blank(), ...overrides });
+
+test('the list title is the subject', () => {
+  const data = createData({ subject: 'Duct clash', question: 'May it drop?' });
+  expect(rfiDefinition.listTitle(data)).toBe('Duct clash');
+});
+
+test('the list title falls back to the question', () => {
+  const data = createData({ subject: ' ', question: 'May it drop?' });
+  expect(rfiDefinition.listTitle(data)).toBe('May it drop?');
+});
+
+test.each([
+  [{}, { by: null }],
+  [{ neededBy: '2027-03-12', answer: ' \n' }, { by: '2027-03-12' }],
+  [{ neededBy: '2027-03-12', answer: 'Yes' }, undefined],
+  [{ neededBy: '2027-03-12', answeredOn: '2027-03-11' }, undefined],
+])('with %j, awaiting is %j', (overrides, expected) => {
+  expect(rfiDefinition.awaiting(createData(overrides))).toEqual(expected);
+});
+
+test('Duplicate keeps the request and drops the photos, the deadline and the answer', async () => {
+  const request = {
+    subject: 'Duct clash',
+    question: 'May it drop?',
+    costImpact: true,
+    drawing: 'M-201',
+  };
+  const { services, formId } = await createRfi({
+    data: { ...request, neededBy: '2027-03-12', answer: 'Yes', answeredOn: '2027-03-11' },
+    captions: ['North'],
+  });
+  expect((await services('forms').copy.duplicate(formId)).data).toEqual(createData(request));
+});
+
+test('the PDF prints the answer and its date', async () => {
+  const { phone, formId } = await createRfi({
+    data: { answer: 'Flatten it.', answeredOn: '2027-03-11' },
+  });
+  expect(await renderPdfText(phone, formId)).toContain(
+    'Answer received Flatten it. Answered on 11 Mar 2027',
+  );
+});
+
+test.each([
+  ['landscape', 1600, 1200],
+  ['portrait', 1200, 1600],
+  ['widescreen', 1600, 900],
+])('%s photos print two to a page after the first page', async (_shape, width, height) => {
+  const rfi = await createRfi({ data: { subject: 'Duct clash', question: 'May it drop?' } });
+  for (let index = 0; index < 5; index++) {
+    await rfi.actions.addPhoto(rfi.formId, 'Caption', jpegBytes(width, height));
+  }
+  const pages = await renderPdfPages(rfi.phone, rfi.formId);
+  expect(pages.map(page => page.images.length)).toEqual([1, 2, 2]);
+});
