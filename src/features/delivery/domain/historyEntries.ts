@@ -10,6 +10,9 @@ export interface HistoryEntry {
   description: string;
 }
 
+/** Uses U+2212 in the offset, because a line can break after a hyphen. */
+const formatTime = (stamp: string): string => stampText(stamp).replace('-', '\u2212');
+
 export const describeSentCopy = (
   { number }: FieldForm,
   { id, revision, sentAt, sentTo }: SentCopy,
@@ -17,14 +20,14 @@ export const describeSentCopy = (
   id,
   title: revisedNumber({ number, revision }),
   timestamp: Date.parse(sentAt),
-  description: `${stampText(sentAt)}\n${sentTo.length > 0 ? `To ${sentTo.join(', ')}` : 'Recipients not recorded'}`,
+  description: `${formatTime(sentAt)}\n${sentTo.length > 0 ? `To ${sentTo.join(', ')}` : 'Recipients not recorded'}`,
 });
 
 export const describeOtherVersion = ({ id, updatedAt }: OtherVersion): HistoryEntry => ({
   id,
   title: 'Earlier version',
   timestamp: Date.parse(updatedAt),
-  description: `Edited ${stampText(stampOf(updatedAt))}`,
+  description: `Edited ${formatTime(stampOf(updatedAt))}`,
 });
 
 export interface FormHistory {
