@@ -4,8 +4,10 @@ import Files from 'lucide-react-native/icons/files';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Glyph, Txt, type GlyphShape } from '../components';
+import { Glyph, TitledGroup, Txt, type GlyphShape } from '../components';
+import { BackupRow } from '../features/backup';
 import { SettingsTab } from '../features/company';
+import { CrashReportsRow } from '../features/crash-reports';
 import { FormsTab } from '../features/forms';
 import { ProjectsTab } from '../features/projects';
 import type { TabRoutes } from '../navigation';
@@ -52,12 +54,23 @@ const renderTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactEl
   </View>
 );
 
+function ComposedSettingsTab(): ReactElement {
+  return (
+    <SettingsTab>
+      <TitledGroup title="Your data" bare>
+        <BackupRow />
+        <CrashReportsRow />
+      </TitledGroup>
+    </SettingsTab>
+  );
+}
+
 export function HomeTabs(): ReactElement {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Forms" component={FormsTab} />
       <Tabs.Screen name="Projects" component={ProjectsTab} />
-      <Tabs.Screen name="Settings" component={SettingsTab} />
+      <Tabs.Screen name="Settings" component={ComposedSettingsTab} />
     </Tabs.Navigator>
   );
 }
