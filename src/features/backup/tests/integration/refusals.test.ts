@@ -1,0 +1,127 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { Refusal } from '../../../../domain/errors';
+import { createDevice } from '../support/testDevice';
+import { mapEntries, patchJsonEntry, replaceEntry } from '../support/zipEditing';
+
+const manifestPath = 'triplicate-backup.json';
+let zip;
+let device;
+
+beforeAll(async () => {
+  const source = createDevice();
+  await source.setCompany('Northline');
+  await source.createSentForm();
+  await source.start('workOrder', { jobDesc: 'Café' });
+  zip = await source.createBackup();
+});
+
+beforeEach(async () => {
+  device = createDevice();
+  await device.createSentForm();
+});
+
+const snapshotStorage = () => [new Map(device.phone.values), new Map(device.phone.stored)];
+const addEntry = path => zipSync({ ...unzipSync(zip), [path]: strToU8('text') });
+
+async function expectRefusalWithoutChanges(operation, expectedMessage) {
+  const storageBefore = snapshotStorage();
+  const error = await operation().catch(reason => reason);
+  expect(error).toBeInstanceOf(Refusal);
+  expect(error.message).toMatch(expectedMessage);
+  expect(snapshotStorage()).toEqual(storageBefore);
+}
+
+function corruptPdfByte() {
+  const bytes = Buffer.from(zipSync(unzipSync(zip), { level: 0 }));
+  bytes[bytes.indexOf('%PDF') + 100] += 1;
+  return bytes;
+}
+
+function patchCentralDirectory(fieldOffset, value, byteLength) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUIntLE(value, bytes.lastIndexOf('PK\x01\x02') + fieldOffset, byteLength);
+  return bytes;
+}
+
+test.each([
+  ['an empty file', () => new Uint8Array(), /not a Triplicate backup/],
+  ['a file that is not a zip', () => strToU8('%PDF-1.7 '.repeat(9)), /not a Triplicate backup/],
+  ['a zip from another app', () => zipSync({ 'a.json': strToU8('{}') }), /not a Triplicate backup/],
+  ['a truncated zip', () => zip.slice(0, zip.length / 2), /damaged: the zip is incomplete/],
+  ['a CRC mismatch', corruptPdfByte, /damaged: the zip cannot be unpacked/],
+  ['an encrypted zip', () => patchCentralDirectory(8, 1, 2), /has a password/],
+  ['a missing image', () => replaceEntry(zip, 'images/', () => null), /“images\/.+” is missing/],
+  ['a missing form', () => replaceEntry(zip, 'forms/WO-0002', () => null), /WO-0002.+ is missing/],
+  [
+    'a truncated PDF',
+    () => replaceEntry(zip, 'sent/', pdf => pdf.slice(0, 9)),
+    /sent.+has changed/,
+  ],
+  [
+    'a truncated last form',
+    () => replaceEntry(zip, 'forms/WO-0002', json => json.slice(0, 99)),
+    /WO-0002.+ cannot be read/,
+  ],
+  ['an invalid field', () => patchJsonEntry(zip, 'forms/', { date: '1/2/27' }), /no valid “date”/],
+  ['an invalid project', () => patchJsonEntry(zip, 'projects/', { id: '../x' }), /no valid “id”/],
+  ['an unlisted file', () => patchJsonEntry(zip, manifestPath, { files: {} }), /is missing/],
+  ['a record over 1 MB', () => patchJsonEntry(zip, 'forms/', { from: 'x'.repeat(1e6) }), /1 MB/],
+  ['a newer format', () => patchJsonEntry(zip, manifestPath, { version: 99, forms: 0 }), /newer/],
+  ['an unknown form type', () => patchJsonEntry(zip, 'forms/', { type: 'permit' }), /newer/],
+  ['a parent path', () => addEntry('images/../../a.png'), /outside its folder/],
+  ['a parent path with backslashes', () => addEntry('..\\a.png'), /outside its folder/],
+  ['an absolute path', () => addEntry('/images/a.png'), /outside its folder/],
+  ['a path with a drive letter', () => addEntry('C:\\a.png'), /outside its folder/],
+  [
+    'a record that references a parent path',
+    () => patchJsonEntry(zip, 'company.json', { logoUri: 'images/../../a.png' }),
+    /no valid “logoUri”/,
+  ],
+  [
+    'a zip of two backups',
+    () =>
+      zipSync({ ...unzipSync(zip), ...mapEntries(zip, (path, bytes) => [`old/${path}`, bytes]) }),
+    /holds 2 backups/,
+  ],
+])('%s is refused with its reason', async (_name, createFile, expectedMessage) => {
+  await expectRefusalWithoutChanges(() => device.restoreBackup(createFile()), expectedMessage);
+});
+
+test('JSON saved as ANSI is refused, although the device decodes it without an error', async () => {
+  const { files } = device.phone;
+  files.readText = async path => Buffer.from(await files.readBytes(path)).toString('utf8');
+  const ansiZip = replaceEntry(zip, 'forms/WO-0002', bytes =>
+    Buffer.from(Buffer.from(bytes).toString('utf8'), 'latin1'),
+  );
+  await expectRefusalWithoutChanges(() => device.restoreBackup(ansiZip), /UTF-8/);
+});
+
+test('a backup larger than the free space is refused before extraction', async () => {
+  device.phone.files.freeBytes = async () => 300e6;
+  const unpack = jest.spyOn(device.phone.ports.archiver, 'unpack');
+  await expectRefusalWithoutChanges(
+    () => device.restoreBackup(patchCentralDirectory(24, 900e6, 4)),
+    /needs [\d,]+ MB of free space, and this device has 300 MB/,
+  );
+  expect(unpack).not.toHaveBeenCalled();
+});
+
+test('creating a backup without enough free space is refused', async () => {
+  device.phone.files.freeBytes = async () => 1e6;
+  await expectRefusalWithoutChanges(device.createBackup, /this device has 1 MB/);
+});
+
+test('a restore is refused if the system evicted the staging directory', async () => {
+  const staged = await device.inspectBackup(zip);
+  await device.phone.files.remove('tmp');
+  await expectRefusalWithoutChanges(
+    () => device.services('backup').restore.execute(staged),
+    /Choose the backup again/,
+  );
+});
+
+test('inspecting and discarding a valid backup changes nothing', async () => {
+  const storageBefore = snapshotStorage();
+  await device.services('backup').inspect.discardStagedBackup(await device.inspectBackup(zip));
+  expect(snapshotStorage()).toEqual(storageBefore);
+});
