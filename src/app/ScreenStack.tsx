@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
+import { BackupScreen } from '../features/backup';
 import {
   CompanyProfileScreen,
   NumberingScreen,
@@ -9,7 +10,7 @@ import {
   SendingScreen,
 } from '../features/company';
 import { CrashReportsScreen } from '../features/crash-reports';
-import { PreviewScreen } from '../features/delivery';
+import { HistoryEntryScreen, HistoryScreen, PreviewScreen } from '../features/delivery';
 import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
 import { ProjectEditorScreen } from '../features/projects';
 import { SignScreen } from '../features/signatures';
@@ -43,6 +44,8 @@ export function ScreenStack(): ReactElement {
           options={{ presentation: 'fullScreenModal', gestureEnabled: false }}
         />
         <Routes.Screen name="Preview" component={PreviewScreen} />
+        <Routes.Screen name="History" component={HistoryScreen} />
+        <Routes.Screen name="HistoryEntry" component={HistoryEntryScreen} />
         <Routes.Screen name="ProjectForms" component={ProjectFormsScreen} />
         <Routes.Screen name="ProjectEditor" component={ProjectEditorScreen} />
         <Routes.Screen name="CrashReports" component={CrashReportsScreen} />
@@ -50,6 +53,7 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="Pricing" component={PricingScreen} />
         <Routes.Screen name="Numbering" component={NumberingScreen} />
         <Routes.Screen name="Sending" component={SendingScreen} />
+        <Routes.Screen name="Backup" component={BackupScreen} />
       </Routes.Navigator>
     </NavigationContainer>
   );
