@@ -1,14 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { Glyph } from '../Glyph';
 import { Txt } from '../Txt';
 import { useFocusRequest } from './focusRequests';
 
 interface MoreDetailsProps {
-  /** The fields inside. It starts open when any holds something, and opens for a red one. */
+  /** The fields inside. It opens when one has a value or receives a focus request. */
   names: readonly string[];
   spoken?: string;
   children: ReactNode;
@@ -20,10 +20,16 @@ export function MoreDetails({
   spoken = 'More details',
   children,
 }: MoreDetailsProps): ReactElement {
-  const { getValues } = useFormContext();
-  const [open, setOpen] = useState(() =>
-    names.some(name => getValues(name) || getValues(name) === 0),
-  );
+  const hasValue = useWatch({
+    name: names,
+    compute: (values: unknown[]) => values.some(value => value || value === 0),
+  });
+  const [open, setOpen] = useState(hasValue);
+  useEffect(() => {
+    if (hasValue) {
+      setOpen(true);
+    }
+  }, [hasValue]);
   useFocusRequest(names, () => setOpen(true));
   return (
     <View className={open ? '-mt-2 gap-4' : '-my-2'}>
