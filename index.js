@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
+// Defines crypto.getRandomValues, so it must load before uuid.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createDevicePorts } from './src/infrastructure/device/createDevicePorts';
+import './src/theme/global.css';
 
-AppRegistry.registerComponent(appName, () => App);
+const ports = createDevicePorts();
+
+function DeviceApp() {
+  return <App ports={ports} />;
+}
+
+AppRegistry.registerComponent(appName, () => DeviceApp);

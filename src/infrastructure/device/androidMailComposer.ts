@@ -1,0 +1,53 @@
+import { Alert, AppState, Linking } from 'react-native';
+import Share from 'react-native-share';
+import type { MailComposer } from '../../application/ports/MailComposer';
+import { exportNamedCopy } from './fileTransfer';
+
+async function waitForForeground(): Promise<void> {
+  if (AppState.currentState === 'active') {
+    return;
+  }
+  await new Promise<void>(resolve => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
+
+function askWhetherSent(attachmentName: string): Promise<boolean> {
+  return new Promise(resolve =>
+    Alert.alert(
+      'Did you send it?',
+      `If ${attachmentName} went out, or is waiting in your outbox, tap Yes to mark the form Sent.`,
+      [
+        { text: 'No', style: 'cancel', onPress: () => resolve(false) },
+        { text: 'Yes', onPress: () => resolve(true) },
+      ],
+      { cancelable: false, onDismiss: () => resolve(false) },
+    ),
+  );
+}
+
+/** Android's send intent does not report whether the mail was sent, so the user is asked. */
+export const androidMailComposer: MailComposer = {
+  compose: async draft => {
+    // Depends on the `mailto` entry under <queries> in AndroidManifest.xml.
+    if (!(await Linking.canOpenURL('mailto:'))) {
+      return 'unavailable';
+    }
+    await Share.open({
+      title: 'Send with',
+      url: await exportNamedCopy(draft.attachmentUri, draft.attachmentName),
+      type: 'application/pdf',
+      email: draft.to.length > 0 ? draft.to.join(',') : undefined,
+      subject: draft.subject,
+      message: draft.body,
+      failOnCancel: false,
+    });
+    await waitForForeground();
+    return (await askWhetherSent(draft.attachmentName)) ? 'sent' : 'cancelled';
+  },
+};

@@ -1,0 +1,44 @@
+import Mailer from 'react-native-mail';
+import type { MailComposer, MailDraft } from '../../application/ports/MailComposer';
+import { toAbsolutePath } from './nativePaths';
+import { waitForModalDismissal } from '../waitForModalDismissal';
+
+interface ComposerReply {
+  error: string | null;
+  event: string | undefined;
+}
+
+function presentComposer(draft: MailDraft): Promise<ComposerReply> {
+  const attachment = {
+    path: toAbsolutePath(draft.attachmentUri),
+    mimeType: 'application/pdf',
+    name: draft.attachmentName,
+  };
+  return new Promise(resolve =>
+    Mailer.mail(
+      {
+        recipients: draft.to,
+        subject: draft.subject,
+        body: draft.body,
+        isHTML: false,
+        attachments: [attachment],
+      },
+      (error, event) => resolve({ error, event }),
+    ),
+  );
+}
+
+export const iosMailComposer: MailComposer = {
+  compose: async draft => {
+    const { error, event } = await presentComposer(draft);
+    if (error === 'not_available') {
+      return 'unavailable';
+    }
+    await waitForModalDismissal();
+    if (error) {
+      throw new Error(`Mail could not send the message (${error}).`);
+    }
+    // The other events are "cancelled" and "saved" (as a draft).
+    return event === 'sent' ? 'sent' : 'cancelled';
+  },
+};
