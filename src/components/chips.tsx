@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Glyph } from './Glyph';
+import { Glyph, type GlyphShape } from './Glyph';
 import { Txt } from './Txt';
 
 interface PillProps {
@@ -9,6 +9,7 @@ interface PillProps {
   name?: string;
   role?: 'radio' | 'checkbox' | 'tab' | 'button';
   on?: boolean;
+  trailingIcon?: GlyphShape;
   onPress(): void;
   className?: string;
 }
@@ -19,6 +20,7 @@ export function Pill({
   name = label,
   role = 'button',
   on = false,
+  trailingIcon,
   onPress,
   className = '',
 }: PillProps): ReactElement {
@@ -26,6 +28,7 @@ export function Pill({
     <Pressable
       role={role}
       aria-label={name}
+      accessibilityHint={name.includes(label) ? undefined : label}
       aria-selected={role === 'tab' ? on : undefined}
       aria-checked={role === 'radio' || role === 'checkbox' ? on : undefined}
       onPress={() => onPress()}
@@ -35,6 +38,9 @@ export function Pill({
       <Txt variant="label" tone={on ? 'onPrimary' : 'foreground'} className="shrink">
         {label}
       </Txt>
+      {trailingIcon && (
+        <Glyph icon={trailingIcon} size={16} colour={on ? 'primary-foreground' : 'foreground'} />
+      )}
     </Pressable>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 const keepTopRowsInView = { disabled: true };
@@ -13,6 +13,8 @@ interface TileListProps<Item> {
   kindOf?(item: Item): string;
   header?: ReactElement;
   empty?: ReactElement;
+  /** The list scrolls to the top whenever this changes, such as a search query. */
+  scrollResetKey?: unknown;
 }
 
 /** A long list of read-only cards. */
@@ -23,7 +25,12 @@ export function TileList<Item>({
   kindOf,
   header,
   empty,
+  scrollResetKey,
 }: TileListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
   const renderItem = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View className="w-full max-w-3xl self-center px-4 pb-3">{render(item, index)}</View>
@@ -32,6 +39,7 @@ export function TileList<Item>({
   );
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
