@@ -5,12 +5,17 @@ import type { ProjectStore } from '../domain/repositories/ProjectStore';
 import type { OpenValue, ValueStore } from '../domain/repositories/ValueStore';
 import type { Easel } from './Easel';
 import type { SystemPorts } from './ports/SystemPorts';
+import type { TurnQueue } from './TurnQueue';
 
 export interface Stores {
   formStore: FormStore;
   projectStore: ProjectStore;
   companyStore: ValueStore<Company>;
   openValue: OpenValue;
+  /** Returns every file path that occurs in a stored value other than `excludedKey`. */
+  findReferencedFiles(options: { excludedKey: string }): Promise<Set<string>>;
+  /** Serializes the file clean-up with a restore, which may reuse the name of an orphaned file. */
+  fileLock: TurnQueue;
 }
 
 /** The interfaces that every feature may use. A use case picks the ones that it needs. */

@@ -13,6 +13,18 @@ export class DamagedDataError extends Refusal {
   }
 }
 
+/** Damage to a value that other records depend on. `repairData` replaces it with a valid one. */
+export class RepairableDataError extends DamagedDataError {
+  constructor(
+    noun: string,
+    /** Tells the user what the repair cannot recover. */
+    readonly repairWarning: string,
+    readonly repairData: () => Promise<void>,
+  ) {
+    super(noun);
+  }
+}
+
 export class NewerDataError extends Refusal {
   constructor() {
     super('This data was saved by a newer version of Triplicate. Update the app to open it.');

@@ -15,6 +15,8 @@ export interface ValueSpec<Value> {
   blank: Value;
   /** A convenience that the user never typed, so damage reads as blank. */
   disposable?: boolean;
+  /** If present, the user may reset a damaged value to `blank` after reading this warning. */
+  repairWarning?: string;
 }
 
 /** Gives a feature a key of its own. */

@@ -9,6 +9,8 @@ export interface CollectionSpec<Item, Row> {
   pageSchema: z.ZodType<Row[]>;
   rowOf(item: Item): Row;
   damagedRow(id: string): Row;
+  /** If present, the user may replace a damaged record with one rebuilt from its index row. */
+  repair?: { warning: string; rebuildItem(row: Row): Item };
 }
 
 /** Replaces a record in the transaction that unlists it, since a removal cannot join one. */

@@ -1,5 +1,9 @@
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
 import { TurnQueue } from '../../application/TurnQueue';
+import { tombstone } from './CollectionSpec';
+
+/** A value can be 1 MB, so few are held in memory at once. */
+const readBatchSize = 50;
 
 export type Entries = Record<string, string>;
 
@@ -11,6 +15,22 @@ export class Disk {
 
   async read(key: string): Promise<string | null> {
     return (await this.port.getMany([key]))[key] ?? null;
+  }
+
+  async listKeys(prefix: string): Promise<string[]> {
+    return (await this.port.getAllKeys()).filter(key => key.startsWith(prefix));
+  }
+
+  /** Reads `keys` in batches and calls `visit` for each one that is neither absent nor deleted. */
+  async forEachValue(keys: string[], visit: (key: string, text: string) => void): Promise<void> {
+    for (let start = 0; start < keys.length; start += readBatchSize) {
+      const batch = await this.port.getMany(keys.slice(start, start + readBatchSize));
+      for (const [key, text] of Object.entries(batch)) {
+        if (text !== null && text !== tombstone) {
+          visit(key, text);
+        }
+      }
+    }
   }
 
   /** Drops keys that nothing refers to any more. They do no harm if that fails. */

@@ -9,6 +9,7 @@ const headSchema = z.object({ pages: z.array(z.int()) });
 export interface IndexRow {
   id: string;
   createdAt: string;
+  damaged?: true;
 }
 
 interface Page<Row> {

@@ -1,4 +1,9 @@
-import { DamagedDataError, MissingRecordError, Refusal } from '../../domain/errors';
+import {
+  DamagedDataError,
+  MissingRecordError,
+  Refusal,
+  RepairableDataError,
+} from '../../domain/errors';
 import { exceedsBytes, limits, recordLimitMessage } from '../../domain/limits';
 import type { RecordStore, StoreChange } from '../../domain/repositories/RecordStore';
 import { Signal } from '../../domain/Signal';
@@ -6,7 +11,8 @@ import { tombstone, type CollectionSpec } from './CollectionSpec';
 import type { Disk, Entries } from './Disk';
 import { seal, unseal } from './envelope';
 import { PagedIndex, type IndexRow } from './PagedIndex';
-import { rowsFromRecords } from './rowsFromRecords';
+import { assertNotNewer, buildQuarantineEntries, isDamagedValue } from './quarantine';
+import { rebuildRows } from './rebuildRows';
 
 const screenful = 30;
 
@@ -25,11 +31,21 @@ export class StoredCollection<
   ) {}
 
   async get(id: string): Promise<Item> {
-    const text = await this.disk.read(this.keyOf(id));
-    if (text === null || text === tombstone) {
-      throw new MissingRecordError(this.spec.noun);
+    try {
+      return await this.readRecord(id);
+    } catch (error) {
+      if (!(error instanceof DamagedDataError)) {
+        throw error;
+      }
+      // The damage is reported even if the index cannot be written.
+      await this.markRowDamaged(id).catch(() => undefined);
+      const { noun, repair } = this.spec;
+      throw repair
+        ? new RepairableDataError(noun, repair.warning, () =>
+            this.repairRecord(id, repair.rebuildItem),
+          )
+        : error;
     }
-    return unseal(text, this.spec.schema, this.spec.noun);
   }
 
   recentRows(): Promise<Row[]> {
@@ -47,7 +63,7 @@ export class StoredCollection<
 
   update(id: string, change: (latest: Item) => Item): Promise<Item> {
     return this.inTurn(async index => {
-      const latest = await this.get(id);
+      const latest = await this.readRecord(id);
       const changed = change(latest);
       const [saved = latest] = changed === latest ? [] : await this.save(index, [changed]);
       return saved;
@@ -55,11 +71,12 @@ export class StoredCollection<
   }
 
   async put(items: Item[]): Promise<void> {
-    await this.inTurn(index => this.save(index, items));
+    await this.inTurn(index => this.replaceRecords(index, items));
   }
 
   remove(id: string): Promise<void> {
     return this.inTurn(async index => {
+      await this.disk.forEachValue([this.keyOf(id)], (_key, text) => assertNotNewer(text));
       await this.commit(index, { [this.keyOf(id)]: tombstone }, () => index.delete(id));
       this.changes.emit({ saved: [], removed: [id], rowsChanged: true });
       await this.disk.tidy([this.keyOf(id)]);
@@ -82,11 +99,22 @@ export class StoredCollection<
           this.disk,
           key,
           pageSchema,
-          await rowsFromRecords(this.disk, this.spec),
+          await rebuildRows(this.disk, this.spec),
         );
         return job(this.index);
       }
     });
+  }
+
+  /** Saves `items` over records that were not read first, quarantining any that are damaged. */
+  protected async replaceRecords(
+    index: PagedIndex<Row>,
+    items: Item[],
+    extraEntries: Entries = {},
+  ): Promise<void> {
+    const keys = items.map(item => this.keyOf(item.id));
+    const quarantineEntries = await buildQuarantineEntries(this.disk, keys, this.spec.schema);
+    await this.save(index, items, { also: { ...quarantineEntries, ...extraEntries } });
   }
 
   /** Writes only what will read back. `isNew` spares the search for rows that cannot exist yet. */
@@ -117,7 +145,7 @@ export class StoredCollection<
   private async commit(
     index: PagedIndex<Row>,
     records: Entries,
-    changeRows: () => Promise<void>,
+    changeRows: () => Promise<unknown>,
   ): Promise<void> {
     try {
       await changeRows();
@@ -129,6 +157,39 @@ export class StoredCollection<
       this.index = undefined;
       throw error;
     }
+  }
+
+  private async readRecord(id: string): Promise<Item> {
+    const text = await this.disk.read(this.keyOf(id));
+    if (text === null || text === tombstone) {
+      throw new MissingRecordError(this.spec.noun);
+    }
+    return unseal(text, this.spec.schema, this.spec.noun);
+  }
+
+  /** Returns the index row of record `id` only if that record is still damaged. */
+  private async findDamagedRow(index: PagedIndex<Row>, id: string): Promise<Row | undefined> {
+    const text = await this.disk.read(this.keyOf(id));
+    return text !== null && isDamagedValue(text, this.spec.schema) ? index.find(id) : undefined;
+  }
+
+  private markRowDamaged(id: string): Promise<void> {
+    return this.inTurn(async index => {
+      const row = await this.findDamagedRow(index, id);
+      if (row && !row.damaged) {
+        await this.commit(index, {}, () => index.set({ ...row, damaged: true }));
+        this.changes.emit({ saved: [], removed: [], rowsChanged: true });
+      }
+    });
+  }
+
+  private repairRecord(id: string, rebuildItem: (row: Row) => Item): Promise<void> {
+    return this.inTurn(async index => {
+      const row = await this.findDamagedRow(index, id);
+      if (row) {
+        await this.replaceRecords(index, [rebuildItem(row)]);
+      }
+    });
   }
 
   private keyOf(id: string): string {

@@ -4,11 +4,9 @@ import { formRowSchema, type FormRow } from '../../domain/entities/FormRow';
 import type { FormCatalog } from '../../domain/FormCatalog';
 import type { Counters, FormStore } from '../../domain/repositories/FormStore';
 import { damagedFormRow, formRowOf } from '../../domain/services/listing';
-import type { Disk, Entries } from './Disk';
-import { seal, unseal } from './envelope';
+import { buildCounterEntries, readCounters } from './counters';
+import type { Disk } from './Disk';
 import { StoredCollection } from './StoredCollection';
-
-const countersSchema = z.record(z.string(), z.int().positive());
 
 /** The forms, and the counters that are written with them and never go back. */
 export class StoredForms extends StoredCollection<FieldForm, FormRow> implements FormStore {
@@ -25,43 +23,34 @@ export class StoredForms extends StoredCollection<FieldForm, FormRow> implements
 
   create(type: string, build: (sequence: number) => FieldForm): Promise<FieldForm> {
     return this.inTurn(async index => {
-      const counters = await this.counters();
+      const counters = await readCounters(this.disk, index);
       const form = build(counters[type] ?? 1);
       await this.save(index, [form], {
         isNew: true,
-        also: raised(counters, [[type, form.sequence + 1]]),
+        also: buildCounterEntries(counters, [[type, form.sequence + 1]]),
       });
       return form;
     });
   }
 
-  override async put(forms: FieldForm[]): Promise<void> {
-    await this.inTurn(async index =>
-      this.save(index, forms, {
-        also: raised(
-          await this.counters(),
-          forms.map(form => [form.type, form.sequence + 1]),
-        ),
-      }),
-    );
+  override put(forms: FieldForm[]): Promise<void> {
+    return this.inTurn(async index => {
+      const counterEntries = buildCounterEntries(
+        await readCounters(this.disk, index),
+        forms.map(form => [form.type, form.sequence + 1]),
+      );
+      await this.replaceRecords(index, forms, counterEntries);
+    });
   }
 
-  async counters(): Promise<Counters> {
-    const text = await this.disk.read('counters');
-    return text === null ? {} : unseal(text, countersSchema, 'numbering');
+  counters(): Promise<Counters> {
+    return this.inTurn(index => readCounters(this.disk, index));
   }
 
-  raiseCounters(floor: Counters): Promise<void> {
-    return this.inTurn(async () =>
-      this.disk.port.setMany(raised(await this.counters(), Object.entries(floor))),
-    );
+  raiseCounters(minimums: Counters): Promise<void> {
+    return this.inTurn(async index => {
+      const counters = await readCounters(this.disk, index);
+      await this.disk.port.setMany(buildCounterEntries(counters, Object.entries(minimums)));
+    });
   }
-}
-
-function raised(counters: Counters, floors: [type: string, next: number][]): Entries {
-  const next = { ...counters };
-  for (const [type, floor] of floors) {
-    next[type] = Math.max(next[type] ?? 1, floor);
-  }
-  return { counters: seal(countersSchema.parse(next)) };
 }

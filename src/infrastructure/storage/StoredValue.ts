@@ -1,8 +1,10 @@
-import { DamagedDataError } from '../../domain/errors';
+import { DamagedDataError, Refusal, RepairableDataError } from '../../domain/errors';
+import { exceedsBytes, limits } from '../../domain/limits';
 import type { ValueSpec, ValueStore } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
 import type { Disk } from './Disk';
 import { seal, unseal } from './envelope';
+import { buildQuarantineEntries } from './quarantine';
 
 export class StoredValue<Value> implements ValueStore<Value> {
   private readonly changes = new Signal<Value>();
@@ -14,13 +16,16 @@ export class StoredValue<Value> implements ValueStore<Value> {
   ) {}
 
   async get(): Promise<Value> {
-    const { key, schema, noun, blank, disposable } = this.spec;
+    const { key, schema, noun, blank, disposable, repairWarning } = this.spec;
     const text = await this.disk.read(key);
     try {
       return text === null ? blank : unseal(text, schema, noun);
     } catch (error) {
       if (disposable && error instanceof DamagedDataError) {
         return blank;
+      }
+      if (repairWarning && error instanceof DamagedDataError) {
+        throw new RepairableDataError(noun, repairWarning, () => this.resetIfDamaged());
       }
       throw error;
     }
@@ -34,9 +39,25 @@ export class StoredValue<Value> implements ValueStore<Value> {
         return latest;
       }
       const value = this.spec.schema.parse(changed);
-      await this.disk.port.setMany({ [this.spec.key]: seal(value) });
+      const text = seal(value);
+      if (exceedsBytes(text, limits.recordBytes)) {
+        throw new Refusal(`The ${this.spec.noun} can hold up to 1 MB.`);
+      }
+      await this.disk.port.setMany({ [this.spec.key]: text });
       this.changes.emit(value);
       return value;
+    });
+  }
+
+  /** Quarantines a damaged value and stores `blank`. A value that is valid by now is unchanged. */
+  private resetIfDamaged(): Promise<void> {
+    const { key, schema, blank } = this.spec;
+    return this.disk.queue.run(async () => {
+      const quarantineEntries = await buildQuarantineEntries(this.disk, [key], schema);
+      if (Object.keys(quarantineEntries).length > 0) {
+        await this.disk.port.setMany({ ...quarantineEntries, [key]: seal(blank) });
+        this.changes.emit(blank);
+      }
     });
   }
 }

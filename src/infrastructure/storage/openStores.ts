@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import type { Stores } from '../../application/Core';
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
+import { TurnQueue } from '../../application/TurnQueue';
 import { blankCompany, companySchema } from '../../domain/entities/Company';
 import { projectRowSchema, projectSchema } from '../../domain/entities/JobProject';
 import type { FormCatalog } from '../../domain/FormCatalog';
 import { damagedProjectRow, projectRowOf } from '../../domain/services/listing';
 import { Disk } from './Disk';
+import { findReferencedFiles } from './findReferencedFiles';
 import { StoredCollection } from './StoredCollection';
 import { StoredForms } from './StoredForms';
 import { StoredValue } from './StoredValue';
@@ -22,13 +24,22 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
       pageSchema: z.array(projectRowSchema),
       rowOf: projectRowOf,
       damagedRow: damagedProjectRow,
+      repair: {
+        warning:
+          'Its forms will open again, but you will need to add its contacts and check its details. If you have a backup, restore that instead.',
+        rebuildItem: row => projectSchema.parse({ ...row, contacts: [], lastCopyTo: {} }),
+      },
     }),
     companyStore: new StoredValue(disk, {
       key: 'company',
       noun: 'company profile',
       schema: companySchema,
       blank: blankCompany,
+      repairWarning:
+        'Your forms will open again, but you will need to fill in Settings once more. If you have a backup, restore that instead.',
     }),
     openValue: spec => new StoredValue(disk, spec),
+    findReferencedFiles: ({ excludedKey }) => findReferencedFiles(disk, excludedKey),
+    fileLock: new TurnQueue(),
   };
 }

@@ -1,17 +1,47 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { DetailHeading, ScreenFrame, WhenLoaded } from '../../../components';
-import { useOpenedForm } from '../../../hooks';
+import {
+  BlankSlate,
+  DetailHeading,
+  PushButton,
+  ScreenFrame,
+  ScrollBody,
+  WhenLoaded,
+} from '../../../components';
 import type { RouteProps } from '../../../navigation';
 import { EditorShell } from '../components/EditorShell';
+import { useFormEditorScreen } from '../hooks/useFormEditorScreen';
 
-export function FormEditorScreen({ route, navigation }: RouteProps<'FormEditor'>): ReactElement {
-  const opened = useOpenedForm(route.params.formId);
+export function FormEditorScreen({ route }: RouteProps<'FormEditor'>): ReactElement {
+  const model = useFormEditorScreen(route.params.formId);
   return (
     <ScreenFrame>
-      {!opened.data && <DetailHeading title="Form" onBack={navigation.goBack} />}
-      <WhenLoaded source={opened} what="this form">
-        {data => <EditorShell key={data.form.id} opened={data} />}
-      </WhenLoaded>
+      {!model.opened.data && <DetailHeading title="Form" onBack={model.goBack} />}
+      {model.isDamaged ? (
+        <ScrollBody>
+          <BlankSlate
+            icon={TriangleAlert}
+            title="This form is unreadable"
+            text="It is damaged, and has been kept as it is. Your other forms are not affected. A backup that holds this form will bring it back."
+          >
+            <PushButton
+              label="Restore a backup"
+              className="self-stretch"
+              onPress={model.openBackup}
+            />
+            <PushButton
+              label="Delete form"
+              look="danger"
+              className="self-stretch"
+              onPress={model.deleteDamagedForm}
+            />
+          </BlankSlate>
+        </ScrollBody>
+      ) : (
+        <WhenLoaded source={model.opened} what="this form">
+          {data => <EditorShell key={data.form.id} opened={data} />}
+        </WhenLoaded>
+      )}
     </ScreenFrame>
   );
 }

@@ -1,0 +1,17 @@
+import { keptFolders } from '../../domain/entities/primitives';
+import type { Disk } from './Disk';
+
+const keptPathPattern = new RegExp(`(${keptFolders.join('|')})/[\\w-]+\\.\\w+`, 'g');
+
+/**
+ * Returns every file path that occurs in a stored value other than `excludedKey`. It searches the
+ * raw text, so it also covers quarantined values and keys that features own.
+ */
+export async function findReferencedFiles(disk: Disk, excludedKey: string): Promise<Set<string>> {
+  const paths = new Set<string>();
+  const keys = (await disk.port.getAllKeys()).filter(key => key !== excludedKey);
+  await disk.forEachValue(keys, (_key, text) => {
+    text.match(keptPathPattern)?.forEach(path => paths.add(path));
+  });
+  return paths;
+}

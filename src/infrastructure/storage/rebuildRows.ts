@@ -1,0 +1,20 @@
+import type { CollectionSpec } from './CollectionSpec';
+import type { Disk } from './Disk';
+import { unseal } from './envelope';
+
+/** Rebuilds every index row from the records. An unreadable record yields `spec.damagedRow`. */
+export async function rebuildRows<Item, Row>(
+  disk: Disk,
+  spec: CollectionSpec<Item, Row>,
+): Promise<Row[]> {
+  const prefix = `${spec.noun}/`;
+  const rows: Row[] = [];
+  await disk.forEachValue(await disk.listKeys(prefix), (key, text) => {
+    try {
+      rows.push(spec.rowOf(unseal(text, spec.schema, spec.noun)));
+    } catch {
+      rows.push(spec.damagedRow(key.slice(prefix.length)));
+    }
+  });
+  return rows;
+}
