@@ -2,6 +2,7 @@ import type { Company } from '../entities/Company';
 import type { FieldForm } from '../entities/FieldForm';
 import type { CrewMember, Signature, SignatureSlot } from '../entities/Signature';
 import type { CrewRules, FormDefinition } from '../FormDefinition';
+import type { Suggestion } from '../Suggestion';
 
 export const crewRulesOf = <Data>({
   signedBy,
@@ -45,6 +46,9 @@ export function listUnsignedMembers(form: Signable, definition: FormDefinition):
   const members = crewRulesOf(definition)?.read(form.data) ?? [];
   return members.filter(member => !isBlankMember(member) && !findMemberSignature(form, member));
 }
+
+export const listCrewSuggestions = (members: CrewMember[]): Suggestion[] =>
+  members.map(({ name, company }) => ({ text: name, cells: { company } }));
 
 export const lacksSignature = (
   form: Signable,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   MoreDetails,
   RowLead,
+  SuggestionField,
   TextField,
   type RowFieldsProps,
   type RowKind,
@@ -46,7 +47,9 @@ function CrewMemberFields({
   return (
     <>
       <RowLead button={removeButton}>
-        <TextField
+        <SuggestionField
+          category="crew"
+          cellNames={hasCompany ? ['company'] : []}
           name={`${name}.name`}
           label={title}
           spoken={`${title} name`}

@@ -12,12 +12,7 @@ const landscapeBreakpoint = { minWidth: 520, maxHeight: 500 };
 function PadActions({ model }: { model: SigningPadModel }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
-      <PushButton
-        label="Clear"
-        look="outline"
-        className="grow"
-        onPress={() => model.setStrokes([])}
-      />
+      <PushButton label="Clear" look="outline" className="grow" onPress={model.clearInk} />
       {model.canSkip && (
         <PushButton label="Skip" look="outline" className="grow" onPress={model.skipSigner} />
       )}
@@ -63,11 +58,7 @@ export function SigningPad({ opened, firstSignatureId }: SigningPadProps): React
     >
       <PadHeader model={model} isLandscape={isLandscape} />
       <View className="min-h-[50%] flex-1 gap-3">
-        <PadSurface
-          signerName={model.signer.name}
-          strokes={model.strokes}
-          onChange={model.setStrokes}
-        />
+        <PadSurface signerName={model.signer.name} ink={model.ink} onStroke={model.addStroke} />
         <PadActions model={model} />
       </View>
       {/* Blocks touches during a save, which would drop any stroke or name entered meanwhile. */}

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { DrawnPath } from '../../../domain/Drawing';
 import { scaleToFit, type Extent, type Scene } from '../../../domain/Scene';
 
@@ -22,11 +23,26 @@ export const isBlankInk = (strokes: { points: Point[] }[]): boolean =>
     .map(({ points }) => boundsOf(points))
     .every(({ width, height }) => Math.hypot(width, height) < shortestStroke);
 
-/** Centres `strokes` in `padSize`, scaling them down uniformly if they would not fit. */
-export function fitStrokesToPad<Stroke extends { points: Point[] }>(
-  strokes: Stroke[],
+/** Unsaved strokes, with the pad size that is their coordinate space. */
+export interface PadInk<Stroke> {
+  padSize: Extent;
+  strokes: Stroke[];
+}
+
+export const emptyInk: PadInk<never> = { padSize: { width: 0, height: 0 }, strokes: [] };
+
+/**
+ * Returns the strokes of `ink` in the coordinates of `padSize`. If the size has changed, as on a
+ * rotation, they are centred, and scaled down uniformly if they would not fit.
+ */
+export function fitInkToPad<Stroke extends { points: Point[] }>(
+  ink: PadInk<Stroke>,
   padSize: Extent,
 ): Stroke[] {
+  const { strokes } = ink;
+  if (strokes.length === 0 || equal(ink.padSize, padSize)) {
+    return strokes;
+  }
   const bounds = boundsOf(strokes.flatMap(({ points }) => points));
   const scale = Math.min(1, scaleToFit(bounds, padSize));
   const left = (padSize.width - bounds.width * scale) / 2;

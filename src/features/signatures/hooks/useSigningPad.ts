@@ -2,13 +2,20 @@ import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { OpenedForm } from '../../../application/openForm';
 import { useAttempt } from '../../../components';
+import type { Extent } from '../../../domain/Scene';
 import { headingOf } from '../../../domain/services/presentation';
 import { crewRulesOf, signingProgress } from '../../../domain/services/signing';
 import { joinParts, oneLine, shorten } from '../../../domain/services/text';
 import { useService } from '../../../hooks';
 import { strokePath, type InkStroke } from '../../ink';
 import { buildSignerQueue, createUnlistedSigner, type Signer } from '../domain/buildSignerQueue';
-import { isBlankInk, signatureScene } from '../domain/signatureInk';
+import {
+  emptyInk,
+  fitInkToPad,
+  isBlankInk,
+  signatureScene,
+  type PadInk,
+} from '../domain/signatureInk';
 import { useDiscardGuard } from './useDiscardGuard';
 
 const maxDetailCount = 2;
@@ -28,8 +35,9 @@ export interface SigningPadModel {
   /** Takes up the line that `nameError` will need, so the pad does not move between strokes. */
   nameHint: string | undefined;
   nameError: string | undefined;
-  strokes: InkStroke[];
-  setStrokes(strokes: InkStroke[]): void;
+  ink: PadInk<InkStroke>;
+  addStroke(stroke: InkStroke, padSize: Extent): void;
+  clearInk(): void;
   canSave: boolean;
   canSkip: boolean;
   isSaving: boolean;
@@ -54,8 +62,8 @@ export function useSigningPad(
   const [[signer, ...waitingSigners], setQueue] = useState(() =>
     buildSignerQueue(form, definition, { firstSignatureId, newId }),
   );
-  const [strokes, setStrokes] = useState<InkStroke[]>([]);
-  const hasInk = !isBlankInk(strokes);
+  const [ink, setInk] = useState<PadInk<InkStroke>>(emptyInk);
+  const hasInk = !isBlankInk(ink.strokes);
   const hasName = oneLine(signer.name) !== '';
   const { confirmDiscard, closePad } = useDiscardGuard(hasInk, isSaving);
 
@@ -63,7 +71,7 @@ export function useSigningPad(
     Keyboard.dismiss();
     if (nextSigner) {
       setQueue([nextSigner, ...rest]);
-      setStrokes([]);
+      setInk(emptyInk);
       AccessibilityInfo.announceForAccessibility(`${nextSigner.name || 'Next person'} to sign`);
     } else {
       closePad();
@@ -76,7 +84,7 @@ export function useSigningPad(
         formId: form.id,
         signatureId: signer.signatureId,
         signerName: signer.name,
-        ink: signatureScene(strokes, strokes.map(strokePath)),
+        ink: signatureScene(ink.strokes, ink.strokes.map(strokePath)),
       });
       continueWith(signers);
     });
@@ -103,8 +111,10 @@ export function useSigningPad(
     setName: name => setQueue([{ ...signer, name }, ...waitingSigners]),
     nameHint: hasName ? undefined : 'First and last name',
     nameError: hasInk && !hasName ? 'Enter your name' : undefined,
-    strokes,
-    setStrokes,
+    ink,
+    addStroke: (stroke, padSize) =>
+      setInk(current => ({ padSize, strokes: [...fitInkToPad(current, padSize), stroke] })),
+    clearInk: () => setInk(emptyInk),
     canSave: hasInk && hasName,
     canSkip: signer.isListed || waitingSigners.length > 0,
     isSaving,

@@ -1,4 +1,5 @@
 import type { FormDefinition } from '../../../../domain/FormDefinition';
+import { listCrewSuggestions } from '../../../../domain/services/signing';
 import { isBlankRow } from '../../../../domain/services/text';
 import { buildHazardBlocks } from './buildHazardBlocks';
 import {
@@ -58,4 +59,7 @@ export const hazardDefinition: FormDefinition<HazardData> = {
   ],
   blocks: buildHazardBlocks,
   duplicate: data => ({ ...data, time: '' }),
+  suggestions: [
+    { category: 'crew', listSuggestions: ({ workers }) => listCrewSuggestions(workers) },
+  ],
 };

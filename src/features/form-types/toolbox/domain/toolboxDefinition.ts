@@ -1,5 +1,6 @@
 import type { FormDefinition } from '../../../../domain/FormDefinition';
 import type { PdfBlock } from '../../../../domain/PdfBlock';
+import { listCrewSuggestions } from '../../../../domain/services/signing';
 import { toolboxSchema, type ToolboxData } from './ToolboxData';
 
 function buildToolboxBlocks(data: ToolboxData): PdfBlock[] {
@@ -50,4 +51,7 @@ export const toolboxDefinition: FormDefinition<ToolboxData> = {
   blocks: buildToolboxBlocks,
   // `time` and `concerns` record what happened at one meeting, so a copy starts without them.
   duplicate: data => ({ ...data, time: '', concerns: '' }),
+  suggestions: [
+    { category: 'crew', listSuggestions: ({ attendees }) => listCrewSuggestions(attendees) },
+  ],
 };
