@@ -1,0 +1,20 @@
+import { buildHazardBlocks } from '../../domain/buildHazardBlocks';
+import { hazardDefinition } from '../../domain/hazardDefinition';
+
+function listTickedPpe(data) {
+  const blocks = buildHazardBlocks({ ...hazardDefinition.blank(), ...data });
+  const { items } = blocks.find(({ kind }) => kind === 'checklist');
+  return items.filter(({ ticked }) => ticked).map(({ label }) => label);
+}
+
+test('no PPE is ticked on a new form', () => {
+  expect(listTickedPpe({})).toEqual([]);
+});
+
+test('the checklist ticks the selected PPE and the free-text PPE', () => {
+  expect(listTickedPpe({ ppe: ['Hi-vis', 'Hard hat'], otherPpe: ' Knee pads ' })).toEqual([
+    'Hard hat',
+    'Hi-vis',
+    'Knee pads',
+  ]);
+});
