@@ -3,7 +3,7 @@ import { writeJsonFile } from '../../../application/jsonFiles';
 import { discardFiles } from '../../../application/keptFiles';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { blankProject } from '../../../domain/entities/JobProject';
-import { Refusal } from '../../../domain/errors';
+import { Refusal, RepairableDataError } from '../../../domain/errors';
 import { referencedFiles } from '../../../domain/services/formFiles';
 import { manifestPath } from '../domain/backupFormat';
 import { listCompanyFiles, mergeCompany } from '../domain/mergeCompany';
@@ -12,7 +12,7 @@ import type { BackupReader } from './BackupReader';
 import type { BackupStatusTracker } from './BackupStatusTracker';
 import type { RecordDeps } from './exportRecords';
 import type { StagedBackup } from './InspectBackupUseCase';
-import { ignoreProgress } from './progress';
+import { ignoreProgress, type ProgressListener } from './progress';
 import { isReplaceable, readLocalRecord } from './readLocalRecord';
 
 /** Forms per transaction. A record can be 1 MB, so this also bounds memory. */
@@ -24,12 +24,19 @@ const batchSize = 25;
  */
 export class RestoreBackupUseCase {
   constructor(
-    private readonly deps: RecordDeps & Pick<Core, 'newId'>,
+    private readonly deps: RecordDeps & Pick<Core, 'newId' | 'fileLock'>,
     private readonly status: BackupStatusTracker,
   ) {}
 
   /** Removes the staging directory on success, and keeps it for a retry on failure. */
-  async execute({ reader, plan }: StagedBackup, onProgress = ignoreProgress): Promise<void> {
+  execute(stagedBackup: StagedBackup, onProgress = ignoreProgress): Promise<void> {
+    return this.deps.fileLock.run(() => this.mergeBackup(stagedBackup, onProgress));
+  }
+
+  private async mergeBackup(
+    { reader, plan }: StagedBackup,
+    onProgress: ProgressListener,
+  ): Promise<void> {
     const { files, formStore } = this.deps;
     const { manifest, staging } = reader;
     if (!(await files.exists(staging.getEntry(manifestPath).path))) {
@@ -51,8 +58,15 @@ export class RestoreBackupUseCase {
   private async restoreCompany(reader: BackupReader): Promise<void> {
     const { companyStore } = this.deps;
     const incoming = await reader.readCompany();
+    if (!incoming) {
+      return;
+    }
+    // Resets a damaged company to blank. Any other error recurs in the next read.
+    await companyStore
+      .get()
+      .catch(error => error instanceof RepairableDataError && error.repairData());
     const local = await readLocalRecord(companyStore.get());
-    if (incoming && local.state === 'readable') {
+    if (local.state === 'readable') {
       await this.installFiles(reader, listCompanyFiles(mergeCompany(local.value, incoming)));
       await companyStore.update(latest => mergeCompany(latest, incoming));
     }

@@ -85,8 +85,9 @@ export async function planRestore(
     addedProjectCount,
     addsCompany:
       company !== null &&
-      localCompany.state === 'readable' &&
-      mergeCompany(localCompany.value, company) !== localCompany.value,
+      (localCompany.state === 'readable'
+        ? mergeCompany(localCompany.value, company) !== localCompany.value
+        : isReplaceable(localCompany)),
     duplicateNumbers: findDuplicateNumbers(localRows, [...incomingForms.values()]),
     includesAllLocalForms: localRows.every(({ id }) => incomingForms.has(id)),
   };
