@@ -31,7 +31,7 @@ export class CopyFormUseCase {
     return this.startFrom(source, next.data);
   }
 
-  private startFrom({ type, projectId, to }: FieldForm, data: unknown): Promise<FieldForm> {
-    return this.start.execute({ type, projectId, content: { to, data } });
+  private startFrom({ type, projectId, to, from }: FieldForm, data: unknown): Promise<FieldForm> {
+    return this.start.execute({ type, projectId, content: { to, from, data } });
   }
 }

@@ -9,7 +9,7 @@ export interface FormStart {
   type: string;
   projectId: string;
   /** Content to start with, in place of a blank form. */
-  content?: Pick<FieldForm, 'to' | 'data'>;
+  content?: Pick<FieldForm, 'to' | 'data'> & { from?: string };
 }
 
 function startingCopyTo(
@@ -44,8 +44,9 @@ export class StartFormUseCase {
       revision: 0,
       projectId,
       date: dayOf(moment),
-      to: content?.to ?? null,
-      from: company.yourName,
+      // `content.to` is a snapshot: the contact may since have changed, or be another project's.
+      to: project.contacts.find(({ id }) => id === content?.to?.id) ?? null,
+      from: company.yourName || (content?.from ?? ''),
       copyTo: startingCopyTo(project, definition),
       status: 'draft',
       signatures: [],
