@@ -5,6 +5,8 @@ export interface LinearDimension {
   end: Vector;
   /** The unit vector along the extension lines. The distance is measured perpendicular to it. */
   side: Vector;
+  /** How far the outline extends past `start` and `end` toward `side`. */
+  clearance?: number;
   /** Moves the dimension line outward, past another dimension on the same side. */
   isOuter?: boolean;
   text: string;
@@ -24,6 +26,8 @@ export interface LeaderNote {
   target: Vector;
   /** The unit vector from `target` toward the text. */
   side: Vector;
+  /** How far the outline extends past `target` toward `side`. */
+  clearance?: number;
   text: string;
 }
 

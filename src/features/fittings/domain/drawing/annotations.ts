@@ -1,4 +1,4 @@
-import type { AngularDimension, LinearDimension, Polyline } from './FittingView';
+import type { AngularDimension, LeaderNote, LinearDimension, Polyline } from './FittingView';
 import {
   fromPolar,
   getDirection,
@@ -18,7 +18,8 @@ export interface LabelRequest {
   text: string;
   anchor: Vector;
   side: Vector;
-  hasLeaderArrow?: boolean;
+  /** Set for a label that always has an arrowed leader, of at least this length. */
+  leaderLength?: number;
 }
 
 export interface Annotation {
@@ -29,6 +30,7 @@ export interface Annotation {
 const dimensionOffset = 13;
 const outerDimensionOffset = 35;
 const minAngleRadius = 18;
+const minLeaderLength = 16;
 const extensionGap = 2.5;
 const extensionOvershoot = 2.5;
 /** A dimension line shorter than this has no room for two arrowheads, and gets oblique ticks. */
@@ -64,11 +66,12 @@ const createExtensionLine = (start: Vector, end: Vector, direction: Vector): Pol
 });
 
 export function renderLinearDimension(dimension: LinearDimension, scale: number): Annotation {
-  const { side, text, isOuter } = dimension;
+  const { side, text, isOuter, clearance = 0 } = dimension;
   const start = scaleVector(dimension.start, scale);
   const end = scaleVector(dimension.end, scale);
   const lineDistance =
     Math.max(getDotProduct(start, side), getDotProduct(end, side)) +
+    clearance * scale +
     (isOuter ? outerDimensionOffset : dimensionOffset);
   const lineStart = movePoint(start, side, lineDistance - getDotProduct(start, side));
   const lineEnd = movePoint(end, side, lineDistance - getDotProduct(end, side));
@@ -115,6 +118,13 @@ export function renderAngularDimension(dimension: AngularDimension, scale: numbe
       createTerminator(arcEnd, fromPolar(1, endDeg + 90), span),
     ],
   };
+}
+
+/** The leader line is added by `positionLabels`, once the text has a position. */
+export function renderLeaderNote(note: LeaderNote, scale: number): Annotation {
+  const { target, side, text, clearance = 0 } = note;
+  const leaderLength = clearance * scale + minLeaderLength;
+  return { label: { text, side, anchor: scaleVector(target, scale), leaderLength }, lines: [] };
 }
 
 /** The airflow arrow's polygon, as distances along and across its direction. */

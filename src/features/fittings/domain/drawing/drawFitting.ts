@@ -3,9 +3,10 @@ import { scaleToFit, type Extent } from '../../../../domain/Scene';
 import { createFitting, type Fitting, type FittingType } from '../Fitting';
 import { validateFitting } from '../fittingValidation';
 import { resolveFitting, type ResolvedFitting } from '../resolveFitting';
-import { buildRectangularElbowViews, buildRoundElbowViews } from '../views/elbowViews';
 import { buildEndCapViews } from '../views/endCapViews';
 import { buildOffsetViews } from '../views/offsetViews';
+import { buildRectangularElbowViews } from '../views/rectangularElbowViews';
+import { buildRoundElbowViews } from '../views/roundElbowViews';
 import { buildTaperViews } from '../views/taperViews';
 import { buildTeeViews } from '../views/teeViews';
 import type { FittingViews } from './FittingView';
@@ -32,7 +33,7 @@ const printColours: DrawingColours = {
 export const diagramFrame: Extent = { width: 300, height: 230 };
 /** The frame less its margin. */
 const contentExtent: Extent = { width: 294, height: 226 };
-/** The largest that the main view's outline is drawn. */
+/** The largest that the outlines of all views together are drawn. */
 const maxPartExtent: Extent = { width: 190, height: 160 };
 const shrinkFactor = 0.93;
 const maxShrinkCount = 14;
@@ -42,13 +43,25 @@ const toExtent = ({ left, top, right, bottom }: Bounds): Extent => ({
   height: bottom - top,
 });
 
+/** The extent of the views' outlines set edge to edge, in model units. */
+function measureOutlines({ main, secondary }: FittingViews): Extent {
+  const first = toExtent(getBounds(main.outline));
+  if (!secondary) {
+    return first;
+  }
+  const second = toExtent(getBounds(secondary.view.outline));
+  return secondary.position === 'below'
+    ? { width: Math.max(first.width, second.width), height: first.height + second.height }
+    : { width: first.width + second.width, height: Math.max(first.height, second.height) };
+}
+
 /** Over 1 if `rendering` is larger than the frame's content area. */
 const getOverflowRatio = (rendering: Rendering): number =>
   1 / scaleToFit(toExtent(measureRendering(rendering)), contentExtent);
 
 /** Annotations have a fixed size, so the part shrinks stepwise until both fit the frame. */
 function renderToFit(views: FittingViews): Rendering {
-  const maxScale = scaleToFit(toExtent(getBounds(views.main.outline)), maxPartExtent);
+  const maxScale = scaleToFit(measureOutlines(views), maxPartExtent);
   let rendering = renderViews(views, maxScale);
   for (let count = 1; count <= maxShrinkCount && getOverflowRatio(rendering) > 1; count++) {
     rendering = renderViews(views, maxScale * shrinkFactor ** count);
@@ -86,7 +99,7 @@ export function drawTypeIcon(type: FittingType, colour: string): Drawing {
   const { main, secondary } = viewBuilders[type](resolveFitting(fitting));
   // An end cap's face is a plain rectangle; its edge view identifies it.
   const view = type === 'endCap' && secondary ? secondary.view : main;
-  const lines = renderPart(view, scaleToFit(toExtent(getBounds(view.outline)), iconPartExtent));
+  const lines = renderPart(view, scaleToFit(measureOutlines({ main: view }), iconPartExtent));
   const colours = { foreground: colour, annotation: colour, airflow: colour };
   return toDrawing({ lines, labels: [], titles: [] }, iconFrame, colours);
 }

@@ -29,41 +29,47 @@ interface Candidate {
   leader?: Segment;
 }
 
+/** A displacement from a label's preferred position, along and across its `side` vector. */
+interface SearchOffset {
+  outward: number;
+  lateral: number;
+}
+
 const horizontalPadding = 1.5;
 const anchorGap = 3;
-const leaderLength = 16;
 /** A label further than this from its anchor is joined to it by a leader. */
 const maxGapWithoutLeader = 11;
 
 const searchStep = 4;
 const searchStepCount = 30;
-/** Displacements from a label's preferred position, nearest first. */
-const searchOffsets = Array.from({ length: searchStepCount + 1 }, (_row, outwardIndex) =>
-  Array.from({ length: searchStepCount + 1 }, (_column, lateralIndex) => ({
-    outward: outwardIndex * searchStep,
-    lateral: (lateralIndex - searchStepCount / 2) * searchStep,
-  })),
+const outermostOffset: SearchOffset = { outward: searchStep * searchStepCount, lateral: 0 };
+/** Nearest first. */
+const searchOffsets: SearchOffset[] = Array.from(
+  { length: searchStepCount + 1 },
+  (_row, outwardIndex) =>
+    Array.from({ length: searchStepCount + 1 }, (_column, lateralIndex) => ({
+      outward: outwardIndex * searchStep,
+      lateral: (lateralIndex - searchStepCount / 2) * searchStep,
+    })),
 )
   .flat()
   .sort((a, b) => Math.hypot(a.outward, a.lateral) - Math.hypot(b.outward, b.lateral));
 
-/** Returns the nearest candidate that `isFree` accepts, or the preferred one if there is none. */
-function findCandidate(
-  { text, anchor, side, hasLeaderArrow }: LabelRequest,
-  isFree: (candidate: Candidate) => boolean,
-): Candidate {
+/** Returns a function from a search offset to the label's position at that offset. */
+function createCandidateFactory({
+  text,
+  anchor,
+  side,
+  leaderLength,
+}: LabelRequest): (offset: SearchOffset) => Candidate {
   const textLines = text.split('\n');
   const halfWidth =
     Math.max(...textLines.map(line => textWidth(line, labelFontSize))) / 2 + horizontalPadding;
   const halfHeight = (textLines.length * labelFontSize * labelLeading) / 2;
   const centreToEdge = Math.min(halfWidth / Math.abs(side.x), halfHeight / Math.abs(side.y));
-  const preferred = movePoint(
-    anchor,
-    side,
-    centreToEdge + (hasLeaderArrow ? leaderLength : anchorGap),
-  );
+  const preferred = movePoint(anchor, side, centreToEdge + (leaderLength ?? anchorGap));
 
-  const createCandidate = (outward: number, lateral: number): Candidate => {
+  return ({ outward, lateral }) => {
     const { x, y } = movePoint(movePoint(preferred, side, outward), getNormal(side), lateral);
     const bounds = {
       left: x - halfWidth,
@@ -71,21 +77,17 @@ function findCandidate(
       right: x + halfWidth,
       bottom: y + halfHeight,
     };
+    if (leaderLength) {
+      return { bounds, leader: [anchor, movePoint({ x, y }, side, -centreToEdge)] };
+    }
     const nearest = {
       x: clampNumber(anchor.x, bounds.left, bounds.right),
       y: clampNumber(anchor.y, bounds.top, bounds.bottom),
     };
-    if (hasLeaderArrow) {
-      return { bounds, leader: [anchor, movePoint({ x, y }, side, -centreToEdge)] };
-    }
     return getDistance(anchor, nearest) > maxGapWithoutLeader
       ? { bounds, leader: [anchor, nearest] }
       : { bounds };
   };
-  const offset = searchOffsets.find(({ outward, lateral }) =>
-    isFree(createCandidate(outward, lateral)),
-  );
-  return createCandidate(offset?.outward ?? 0, offset?.lateral ?? 0);
 }
 
 /** Greedily positions each label clear of `lines`, and of the labels and leaders before it. */
@@ -102,13 +104,15 @@ export function positionLabels(
     !obstacles.some(segment => crossesBounds(segment, bounds));
 
   for (const request of requests) {
-    const { bounds, leader } = findCandidate(request, isFree);
+    const createCandidate = createCandidateFactory(request);
+    const freeOffset = searchOffsets.find(offset => isFree(createCandidate(offset)));
+    const { bounds, leader } = createCandidate(freeOffset ?? outermostOffset);
     labels.push({ text: request.text, bounds });
     if (leader) {
       obstacles.push(leader);
       leaders.push({ style: 'dimension', points: leader });
     }
-    if (leader && request.hasLeaderArrow) {
+    if (leader && request.leaderLength) {
       leaders.push(createArrowhead(request.anchor, getDirection(leader[1], request.anchor)));
     }
   }

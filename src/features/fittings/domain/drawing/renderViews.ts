@@ -1,6 +1,11 @@
 import { labelLeading } from '../../../../domain/Drawing';
 import { textWidth } from '../../../../domain/services/textWidth';
-import { createAirflowArrow, renderAngularDimension, renderLinearDimension } from './annotations';
+import {
+  createAirflowArrow,
+  renderAngularDimension,
+  renderLeaderNote,
+  renderLinearDimension,
+} from './annotations';
 import type { FittingView, FittingViews, LineStyle, Polyline } from './FittingView';
 import {
   getBounds,
@@ -57,7 +62,9 @@ export const renderPart = ({ outline, seams = [] }: FittingView, scale: number):
 
 function renderView(view: FittingView, scale: number): Rendering {
   const { title, airflow, angle, leaderNotes = [] } = view;
+  // Leader notes come first, because a leader needs a clear path to its target.
   const annotations = [
+    ...leaderNotes.map(note => renderLeaderNote(note, scale)),
     ...view.dimensions.map(dimension => renderLinearDimension(dimension, scale)),
     ...(angle ? [renderAngularDimension(angle, scale)] : []),
   ];
@@ -69,15 +76,7 @@ function renderView(view: FittingView, scale: number): Rendering {
       : []),
     ...annotations.flatMap(annotation => annotation.lines),
   ];
-  const requests = [
-    ...annotations.map(({ label }) => label),
-    ...leaderNotes.map(({ target, side, text }) => ({
-      text,
-      side,
-      anchor: scaleVector(target, scale),
-      hasLeaderArrow: true,
-    })),
-  ];
+  const requests = annotations.map(({ label }) => label);
   const { labels, leaders } = positionLabels(requests, lines);
 
   const part = getBounds(view.outline);

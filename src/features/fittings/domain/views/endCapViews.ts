@@ -22,6 +22,7 @@ function buildFaceView(
     start: { x: left, y: widthY },
     end: { x: right, y: widthY },
     side: directions.down,
+    clearance: bottom - widthY,
     text: isRound ? formatDuctSize(shape, widthIn, heightIn) : formatInches(widthIn),
   };
   const heightDimension: LinearDimension = {

@@ -7,6 +7,8 @@ import { createLengthClamp } from './proportions';
 
 /** The straight section at each end, as a fraction of the length. */
 const straightFraction = 0.16;
+/** Limits the drawn slope, so that the two sloping edges stay apart. */
+const minLengthToShiftRatio = 0.8;
 
 /** The view in the plane of the shift. Air flows to the right from the origin, the inlet's bottom. */
 export function buildOffsetViews(fitting: ResolvedFitting): FittingViews {
@@ -18,7 +20,7 @@ export function buildOffsetViews(fitting: ResolvedFitting): FittingViews {
   const clampLength = createLengthClamp([visibleSide, nominalOffset, nominalLength]);
   const size = clampLength(visibleSide);
   const shift = clampLength(nominalOffset);
-  const length = clampLength(nominalLength);
+  const length = Math.max(clampLength(nominalLength), minLengthToShiftRatio * shift);
 
   const firstBend = { x: straightFraction * length, y: 0 };
   const secondBend = { x: length - firstBend.x, y: -shift };

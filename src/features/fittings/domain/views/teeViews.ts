@@ -49,7 +49,7 @@ export function buildTeeViews(fitting: ResolvedFitting): FittingViews {
   const branchSize = formatSizeLabel(shape, outWidthIn, outHeightIn);
   const offsetText = offsetIn === null ? 'L/2' : formatInches(offsetIn);
   const lengthText = formatLengthLabel(lengthIn);
-  const branchLengthText = formatLengthLabel(fitting.branchLengthIn, 'Branch');
+  const branchLengthText = formatLengthLabel(fitting.branchLengthIn, 'Branch L');
   const { left, right, up, down } = directions;
   return {
     main: {

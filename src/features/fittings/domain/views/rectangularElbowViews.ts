@@ -1,5 +1,4 @@
-import { decimalText } from '../../../../domain/services/numbers';
-import type { FittingView, FittingViews, LeaderNote } from '../drawing/FittingView';
+import type { FittingView, FittingViews } from '../drawing/FittingView';
 import {
   closePolygon,
   directions,
@@ -14,80 +13,17 @@ import {
 } from '../drawing/geometry';
 import { formatInches } from '../inches';
 import type { ResolvedFitting } from '../resolveFitting';
+import {
+  buildCurvedView,
+  createRadiusNote,
+  formatAngleLabel,
+  getDrawnAngle,
+  getFlowDirection,
+  getTurnPoint,
+  inletDeg,
+} from './elbowGeometry';
 import { formatLengthLabel, formatSizeLabel } from './labelText';
 import { createLengthClamp } from './proportions';
-
-// Air enters upward and turns clockwise about the origin. The inlet face lies at this polar angle.
-const inletDeg = 180;
-/** A shallower turn is drawn at this angle, and labelled with its real one. */
-const minDrawnDeg = 20;
-const maxDegPerGoreSeam = 22.5;
-
-const getDrawnAngle = ({ angleDeg }: ResolvedFitting): number => Math.max(minDrawnDeg, angleDeg);
-const formatAngleLabel = ({ angleDeg }: ResolvedFitting): string => `${decimalText(angleDeg)}°`;
-
-/** The point at `radius` from the origin, `turnDeg` past the inlet face. */
-const getTurnPoint = (radius: number, turnDeg: number): Vector =>
-  fromPolar(radius, inletDeg + turnDeg);
-const getFlowDirection = (turnDeg: number): Vector => getTurnPoint(1, turnDeg + 90);
-
-function createRadiusNote(
-  text: string,
-  radius: number,
-  turnDeg: number,
-  side: 'inside' | 'outside',
-): LeaderNote {
-  return {
-    text,
-    target: getTurnPoint(radius, turnDeg),
-    side: getTurnPoint(side === 'inside' ? -1 : 1, turnDeg),
-  };
-}
-
-/** The geometry that radius elbows of both shapes share. Radii are in model units. */
-function buildCurvedView(
-  fitting: ResolvedFitting,
-  throat: number,
-  inletHeel: number,
-  outletHeel: number,
-): Omit<FittingView, 'title'> {
-  const { shape, widthIn, heightIn, outWidthIn, outHeightIn } = fitting;
-  const sweepDeg = getDrawnAngle(fitting);
-  const inletCentre = (throat + inletHeel) / 2;
-  const outletCentre = (throat + outletHeel) / 2;
-  return {
-    outline: closePolygon([
-      ...sampleArc(inletDeg, sweepDeg, inletHeel, outletHeel),
-      ...sampleArc(inletDeg, sweepDeg, throat).reverse(),
-    ]),
-    centrelines: [sampleArc(inletDeg, sweepDeg, inletCentre, outletCentre)],
-    airflow: {
-      position: getTurnPoint((inletCentre + outletCentre) / 2, sweepDeg / 2),
-      direction: getFlowDirection(sweepDeg / 2),
-    },
-    dimensions: [
-      {
-        start: getTurnPoint(throat, 0),
-        end: getTurnPoint(inletHeel, 0),
-        side: directions.down,
-        text: formatSizeLabel(shape, widthIn, heightIn),
-      },
-      {
-        start: getTurnPoint(throat, sweepDeg),
-        end: getTurnPoint(outletHeel, sweepDeg),
-        side: getFlowDirection(sweepDeg),
-        text: formatSizeLabel(shape, outWidthIn, outHeightIn),
-      },
-    ],
-    angle: {
-      startDeg: inletDeg,
-      sweepDeg,
-      startRadius: inletHeel,
-      endRadius: outletHeel,
-      text: formatAngleLabel(fitting),
-    },
-  };
-}
 
 function buildRadiusCheek(fitting: ResolvedFitting): FittingView {
   const { widthIn, outWidthIn, radiusIn } = fitting;
@@ -105,6 +41,17 @@ function buildRadiusCheek(fitting: ResolvedFitting): FittingView {
     // The heel of a reducing elbow has no single radius.
     leaderNotes: widthIn === outWidthIn ? [throatNote, heelNote] : [throatNote],
   };
+}
+
+/** The symbol for turning vanes: a row of arcs between the origin and `heelCorner`. */
+function traceVanes(heelCorner: Vector, sweepDeg: number, radius: number): Vector[][] {
+  const arcMidpoint = getTurnPoint(radius, sweepDeg / 2);
+  const vane = sampleArc(inletDeg, sweepDeg, radius).map(point =>
+    movePoint(point, arcMidpoint, -1),
+  );
+  return [0.25, 0.42, 0.59, 0.76].map(fraction =>
+    vane.map(point => movePoint(point, heelCorner, fraction)),
+  );
 }
 
 /** The throat corner is the origin. */
@@ -133,6 +80,7 @@ function buildSquareCheek(fitting: ResolvedFitting): FittingView {
   return {
     title: 'CHEEK',
     outline: closePolygon([origin, inletThroat, inletHeel, heelCorner, outletHeel, outletThroat]),
+    seams: fitting.hasVanes ? traceVanes(heelCorner, sweepDeg, Math.min(width, outWidth) / 5) : [],
     centrelines: [[inletCentre, turnCentre, getMidpoint(outletThroat, outletHeel)]],
     airflow: { position: getMidpoint(inletCentre, turnCentre), direction: directions.up },
     dimensions: [
@@ -175,37 +123,3 @@ function buildSquareCheek(fitting: ResolvedFitting): FittingView {
 export const buildRectangularElbowViews = (fitting: ResolvedFitting): FittingViews => ({
   main: fitting.throat === 'square' ? buildSquareCheek(fitting) : buildRadiusCheek(fitting),
 });
-
-export function buildRoundElbowViews(fitting: ResolvedFitting): FittingViews {
-  const { widthIn, radiusIn } = fitting;
-  const throatIn = radiusIn - widthIn / 2;
-  const clampLength = createLengthClamp([widthIn, throatIn]);
-  const throat = clampLength(throatIn);
-  const heel = throat + clampLength(widthIn);
-  const sweepDeg = getDrawnAngle(fitting);
-
-  // The two end gores are half gores, and every gore is tangent to the nominal arc.
-  const seamCount = Math.ceil(sweepDeg / maxDegPerGoreSeam);
-  const goreDeg = sweepDeg / seamCount;
-  const seamAngles = Array.from({ length: seamCount }, (_, index) => (index + 0.5) * goreDeg);
-  const getSeamPoint = (radius: number, turnDeg: number): Vector =>
-    getTurnPoint(radius / Math.cos(toRadians(goreDeg / 2)), turnDeg);
-  const traceEdge = (radius: number): Vector[] => [
-    getTurnPoint(radius, 0),
-    ...seamAngles.map(turnDeg => getSeamPoint(radius, turnDeg)),
-    getTurnPoint(radius, sweepDeg),
-  ];
-  const radiusText = `CL R ${formatInches(radiusIn)}`;
-  return {
-    main: {
-      ...buildCurvedView(fitting, throat, heel, heel),
-      title: 'SIDE',
-      outline: closePolygon([...traceEdge(heel), ...traceEdge(throat).reverse()]),
-      seams: seamAngles.map(turnDeg => [
-        getSeamPoint(throat, turnDeg),
-        getSeamPoint(heel, turnDeg),
-      ]),
-      leaderNotes: [createRadiusNote(radiusText, (throat + heel) / 2, sweepDeg / 4, 'inside')],
-    },
-  };
-}
