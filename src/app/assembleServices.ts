@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { container, instanceCachingFactory } from 'tsyringe';
+import { CleanUpFilesUseCase } from '../application/CleanUpFilesUseCase';
 import type { Core } from '../application/Core';
 import { Easel } from '../application/Easel';
 import type { PdfBuilder } from '../application/ports/PdfBuilder';
@@ -21,6 +22,7 @@ import { openStores } from '../infrastructure/storage/openStores';
 
 export interface Services {
   core: Core;
+  cleanUpFiles: CleanUpFilesUseCase;
   crashLog: CrashLog;
   dayPicker: DayPicker;
   formTypes: readonly FormTypeModule[];
@@ -47,6 +49,7 @@ export function assembleServices({ keyValue, dayPicker, ...system }: AppPorts): 
       const catalog = new FormCatalog(formTypes.map(({ definition }) => definition));
       return { ...system, ...openStores(keyValue, catalog), catalog, easel: new Easel() };
     },
+    cleanUpFiles: () => new CleanUpFilesUseCase(get('core')),
     crashLog: () => new CrashLog(get('core')),
     dayPicker: () => dayPicker,
     formTypes: () => formTypes,

@@ -6,6 +6,7 @@ import { usePalette } from '../../theme';
 import { PushButton } from '../buttons';
 import { Glyph, type GlyphShape } from '../Glyph';
 import { Txt } from '../Txt';
+import { RepairButton } from './RepairButton';
 import { ScrollBody } from './ScrollBody';
 
 interface BlankSlateProps {
@@ -59,6 +60,7 @@ export function WhenLoaded<Data>({ source, what, children }: WhenLoadedProps<Dat
     <ScrollBody>
       <BlankSlate icon={TriangleAlert} title={`Could not open ${what}`} text={source.error.message}>
         <PushButton label="Retry" onPress={source.refetch} />
+        <RepairButton error={source.error} onRepaired={source.refetch} />
       </BlankSlate>
     </ScrollBody>
   ) : (
