@@ -20,11 +20,20 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
   kind: NumberKind;
   /** The symbol that people may type with an amount. */
   currency?: string;
+  /** Suppresses the form's error, for a required field that the user has not reached yet. */
+  hideFormError?: boolean;
 }
 
 /** Holds a Figure. While its text is invalid, the value is the one held when it took focus. */
-export function NumberField({ name, kind, currency, ...box }: NumberFieldProps): ReactElement {
+export function NumberField({
+  name,
+  kind,
+  currency,
+  hideFormError,
+  ...box
+}: NumberFieldProps): ReactElement {
   const { value: figure = null, set, leave, error } = useBoundField<Figure | undefined>(name);
+  const formError = hideFormError ? undefined : error;
   const heldAtFocus = useRef<{ value: number | null }>(null);
   const [typing, setTyping] = useState<{ text: string; value: number | null }>();
 
@@ -52,7 +61,7 @@ export function NumberField({ name, kind, currency, ...box }: NumberFieldProps):
             ? typing.text
             : fieldText(figure, kind)
       }
-      error={error ?? (isRejected(figure) ? figure.problem : undefined)}
+      error={formError ?? (isRejected(figure) ? figure.problem : undefined)}
       onChangeText={type}
       onBlur={() => {
         heldAtFocus.current = null;
