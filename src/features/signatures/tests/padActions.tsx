@@ -35,6 +35,10 @@ export const waitForPadToClose = () =>
 export const waitForSigner = name =>
   waitFor(() => expect(screen.getByLabelText('Signer name')).toHaveDisplayValue(name));
 
+/** Includes hidden elements, since the editor renders the image while the pad covers it. */
+const findSignatureImage = signerName =>
+  screen.findByLabelText(`Signature of ${signerName}`, { includeHiddenElements: true });
+
 /** Stores the form that `createForm(actions)` returns, then opens it in the rendered app. */
 export async function openEditor(createForm) {
   const { phone, actions } = launchTestApp();
@@ -42,13 +46,18 @@ export async function openEditor(createForm) {
   const app = renderApp(phone);
   await app.tap(new RegExp(form.number));
   await screen.findByTestId('form-number');
+  for (const { signerName } of form.signatures) {
+    await findSignatureImage(signerName);
+  }
   return {
     ...app,
     readForm: () => phone.launch()('core').formStore.get(form.id),
     async signPad(buttonName = 'Done') {
+      const signerName = screen.getByLabelText('Signer name').props.value;
       await drawStroke();
       await app.tap(buttonName);
       await completeSceneLayout();
+      await findSignatureImage(signerName);
     },
   };
 }
