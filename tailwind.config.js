@@ -8,13 +8,14 @@ module.exports = {
   // Each weight of Inter is its own family, so `font-bold` picks a file and never a faux bold.
   corePlugins: { fontWeight: false },
   theme: {
-    fontFamily: {
-      sans: ['Inter-Regular'],
-      medium: ['Inter-Medium'],
-      semibold: ['Inter-SemiBold'],
-      bold: ['Inter-Bold'],
-    },
     extend: {
+      // Under `extend`, since NativeWind's phone preset extends `sans` to the system font.
+      fontFamily: {
+        sans: ['Inter-Regular'],
+        medium: ['Inter-Medium'],
+        semibold: ['Inter-SemiBold'],
+        bold: ['Inter-Bold'],
+      },
       colors: Object.fromEntries(
         Object.keys(day).map(token => [token, `rgb(var(--${token}) / <alpha-value>)`]),
       ),

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse as parseFont } from 'opentype.js';
+import resolveTailwindConfig from 'tailwindcss/resolveConfig';
 import { version } from '../package.json';
 import { dayPalette, nightPalette, typefaces } from '../src/theme/tokens';
 
@@ -120,4 +121,19 @@ describe('the iOS project', () => {
 test.each(Object.values(typefaces))('%s is both a file name and a PostScript name', fontFamily => {
   const font = parseFont(new Uint8Array(readFileSync(`assets/fonts/${fontFamily}.ttf`)).buffer);
   expect(font.getEnglishName('postScriptName')).toBe(fontFamily);
+});
+
+test("NativeWind's phone preset resolves each font class to Inter", () => {
+  const environment = jest.replaceProperty(process, 'env', {
+    ...process.env,
+    NATIVEWIND_OS: 'ios',
+  });
+  const { theme } = resolveTailwindConfig(require('../tailwind.config'));
+  environment.restore();
+  expect(theme.fontFamily).toMatchObject({
+    sans: [typefaces.regular],
+    medium: [typefaces.medium],
+    semibold: [typefaces.semibold],
+    bold: [typefaces.bold],
+  });
 });
