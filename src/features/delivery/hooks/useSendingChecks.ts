@@ -4,6 +4,7 @@ import { useAskUser } from '../../../components';
 import type { SiteContact } from '../../../domain/entities/JobProject';
 import { crewRulesOf, lacksSignature } from '../../../domain/services/signing';
 import { useService } from '../../../hooks';
+import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
 import { useStack } from '../../../navigation';
 import { recipientsOf } from '../domain/message';
 
@@ -57,6 +58,8 @@ export function useSendingChecks(formId: string): SendingChecks {
       });
       stack.navigate('Sign', { formId });
     });
+    // `focus` is emitted when the signature pad's dismissal starts, not when it ends.
+    await waitForModalDismissal();
     return !unsigned(await open());
   };
 

@@ -8,6 +8,7 @@ import { recordLimitMessage } from '../../../domain/limits';
 import { problemsOf } from '../../../domain/services/problems';
 import { joinParts } from '../../../domain/services/text';
 import { useService } from '../../../hooks';
+import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
 import { EditGate } from '../application/EditGate';
 
 const resolverFor =
@@ -46,13 +47,16 @@ export function useEditorFields({ form, definition }: OpenedForm): {
       new EditGate(form, definition, drafts, {
         read: () => editsOf(fields.getValues()),
         show: edits => fields.reset(edits, { keepErrors: true }),
-        confirmReopening: latest =>
-          ask({
+        confirmReopening: async latest => {
+          // A dropdown reports its change while its own modal is still presented.
+          await waitForModalDismissal({ animated: false });
+          return ask({
             title: `This form has been ${latest.status}`,
             message: reopeningNote(latest),
             yes: 'Edit anyway',
             destructive: true,
-          }),
+          });
+        },
         sayTooLarge: () => ask({ title: 'This form is full', message: recordLimitMessage('form') }),
       }),
   );
