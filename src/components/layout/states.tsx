@@ -59,7 +59,7 @@ export function WhenLoaded<Data>({ source, what, children }: WhenLoadedProps<Dat
   return source.error ? (
     <ScrollBody>
       <BlankSlate icon={TriangleAlert} title={`Could not open ${what}`} text={source.error.message}>
-        <PushButton label="Retry" onPress={source.refetch} />
+        <PushButton label="Retry" className="self-stretch" onPress={source.refetch} />
         <RepairButton error={source.error} onRepaired={source.refetch} />
       </BlankSlate>
     </ScrollBody>

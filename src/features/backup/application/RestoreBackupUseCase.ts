@@ -64,7 +64,7 @@ export class RestoreBackupUseCase {
     // Resets a damaged company to blank. Any other error recurs in the next read.
     await companyStore
       .get()
-      .catch(error => error instanceof RepairableDataError && error.repairData());
+      .catch(error => (error instanceof RepairableDataError ? error.repairData() : undefined));
     const local = await readLocalRecord(companyStore.get());
     if (local.state === 'readable') {
       await this.installFiles(reader, listCompanyFiles(mergeCompany(local.value, incoming)));
