@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ScreenStack } from './src/app/ScreenStack';
+import { AppShell } from './src/app/AppShell';
 import { ServiceRoot } from './src/app/ServiceRoot';
-import { DialogHost, EaselStage } from './src/components';
-import { UnsavedBanner } from './src/features/forms';
 import type { AppPorts } from './src/infrastructure/AppPorts';
 import { ThemeScope } from './src/theme';
 
@@ -15,16 +12,7 @@ export function App({ ports }: { ports: AppPorts }): ReactElement {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeScope>
-            <EaselStage />
-            <View className="flex-1 bg-background">
-              <UnsavedBanner />
-              {/* Measures again, since the banner takes the top inset while it shows. */}
-              <SafeAreaProvider>
-                <DialogHost>
-                  <ScreenStack />
-                </DialogHost>
-              </SafeAreaProvider>
-            </View>
+            <AppShell />
           </ThemeScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost, EaselStage } from '../components';
+import { UnsavedBanner } from '../features/forms';
+import { CrashBoundary } from './CrashBoundary';
+import { ScreenStack } from './ScreenStack';
+import { useCrashHandler } from './useCrashHandler';
+import { useFileCleanUp } from './useFileCleanUp';
+
+/** The navigator, and the parts that stay mounted when it crashes. */
+export function AppShell(): ReactElement {
+  const handleCrash = useCrashHandler();
+  useFileCleanUp();
+  return (
+    <>
+      <EaselStage />
+      <View className="flex-1 bg-background">
+        <UnsavedBanner />
+        {/* Measures again, since the banner takes the top inset while it shows. */}
+        <SafeAreaProvider>
+          <CrashBoundary onCrash={error => handleCrash(error, false)}>
+            <DialogHost>
+              <ScreenStack />
+            </DialogHost>
+          </CrashBoundary>
+        </SafeAreaProvider>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useCallback, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { version as appVersion } from '../../package.json';
+import { useService } from '../hooks';
+
+const environment = `Triplicate ${appVersion} on ${Platform.OS} ${Platform.Version}`;
+
+/**
+ * Returns a function that saves pending edits and then records the crash, and subscribes it to
+ * fatal errors. The function never rejects.
+ */
+export function useCrashHandler(): (error: unknown, isFatal: boolean) => Promise<void> {
+  const { fatalErrors } = useService('core');
+  const { drafts } = useService('forms');
+  const crashLog = useService('crashLog');
+
+  const handleCrash = useCallback(
+    async (error: unknown, isFatal: boolean) => {
+      await drafts.flush();
+      await crashLog.recordCrash(error, { environment, isFatal }).catch(() => undefined);
+    },
+    [crashLog, drafts],
+  );
+  useEffect(
+    () => fatalErrors.subscribe(error => handleCrash(error, true)),
+    [fatalErrors, handleCrash],
+  );
+  return handleCrash;
+}
