@@ -34,7 +34,10 @@ export class StoredCollection<
     try {
       return await this.readRecord(id);
     } catch (error) {
-      if (!(error instanceof DamagedDataError)) {
+      const isListedButAbsent =
+        error instanceof MissingRecordError &&
+        (await this.inTurn(index => this.findDamagedRow(index, id))) !== undefined;
+      if (!(error instanceof DamagedDataError || isListedButAbsent)) {
         throw error;
       }
       // The damage is reported even if the index cannot be written.
@@ -44,7 +47,7 @@ export class StoredCollection<
         ? new RepairableDataError(noun, repair.warning, () =>
             this.repairRecord(id, repair.rebuildItem),
           )
-        : error;
+        : new DamagedDataError(noun);
     }
   }
 
@@ -167,10 +170,10 @@ export class StoredCollection<
     return unseal(text, this.spec.schema, this.spec.noun);
   }
 
-  /** Returns the index row of record `id` only if that record is still damaged. */
+  /** Returns the index row of record `id` only if that record is still damaged or absent. */
   private async findDamagedRow(index: PagedIndex<Row>, id: string): Promise<Row | undefined> {
     const text = await this.disk.read(this.keyOf(id));
-    return text !== null && isDamagedValue(text, this.spec.schema) ? index.find(id) : undefined;
+    return text === null || isDamagedValue(text, this.spec.schema) ? index.find(id) : undefined;
   }
 
   private markRowDamaged(id: string): Promise<void> {
