@@ -17,12 +17,16 @@ export const zipArchiver = (files: ByteVault): Archiver => ({
   listEntries: async zipPath => readZipDirectory(await files.readBytes(zipPath)),
   unpack: async (zipPath, directory, onProgress) => {
     const zip = await files.readBytes(zipPath);
-    const entries = readZipDirectory(zip).filter(entry => !entry.isDirectory);
+    const entries = readZipDirectory(zip);
     const contents = unzipSync(zip);
-    for (const [index, { path, crc, isEncrypted }] of entries.entries()) {
+    for (const [index, { path, crc, isDirectory, isEncrypted }] of entries.entries()) {
       const bytes = contents[path];
-      if (path.split(/[/\\]/).includes('..')) {
-        throw new Error(`Entry "${path}" resolves outside directory "${directory}"`);
+      // Android also rejects an entry for the directory itself, such as `./`.
+      if (path.split(/[/\\]/).includes('..') || /^\.?\/$/.test(path)) {
+        throw new Error(`Entry "${path}" does not resolve inside directory "${directory}"`);
+      }
+      if (isDirectory) {
+        continue;
       }
       if (!bytes || isEncrypted || computeCrc(bytes) !== crc) {
         throw new Error(`Entry "${path}" is encrypted or fails its CRC check`);

@@ -25,11 +25,14 @@ export class BackupReader {
     const manifest = await staging.readJson(manifestPath, manifestSchema);
     const versionRecordSchema = createVersionRecordSchema(catalog);
     for (const [path, size] of Object.entries(manifest.files)) {
-      if (path.endsWith('.json')) {
-        await staging.readJson(path, versionRecordSchema);
-      } else if (staging.getEntry(path).bytes !== size) {
+      if (staging.getEntry(path).bytes === size) {
+        continue;
+      }
+      if (!path.endsWith('.json')) {
         throw new DamagedEntryError(path, 'has changed since the backup was made');
       }
+      // An editor may have changed only the line endings or indentation.
+      await staging.readJson(path, versionRecordSchema);
     }
     return new BackupReader(staging, manifest, catalog);
   }

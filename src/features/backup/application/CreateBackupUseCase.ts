@@ -34,6 +34,7 @@ export class CreateBackupUseCase {
     try {
       const backup = await this.stageBackup(stagingDirectory, scaleProgress(onProgress, 0, 0.5));
       await archiver.pack(stagingDirectory, zipPath, scaleProgress(onProgress, 0.5, 1));
+      await this.verifyZip(stagingDirectory, zipPath);
       // Frees the space for the system's copy of the zip.
       await discardFiles(files, [stagingDirectory]);
 
@@ -45,6 +46,16 @@ export class CreateBackupUseCase {
       return result === 'saved' || result === 'shared' ? backup : null;
     } finally {
       await discardFiles(files, [stagingDirectory, zipPath]);
+    }
+  }
+
+  /** The central directory is written last, so reading it back detects a truncated zip. */
+  private async verifyZip(directory: string, zipPath: string): Promise<void> {
+    const expectedCount = (await this.deps.files.list(directory)).length;
+    const entries = await this.deps.archiver.listEntries(zipPath);
+    const fileCount = entries.filter(entry => !entry.isDirectory).length;
+    if (fileCount < expectedCount) {
+      throw new Error(`The zip holds only ${fileCount} of ${expectedCount} files.`);
     }
   }
 

@@ -22,6 +22,11 @@ test('a restore on a new device gives identical records and files', async () => 
   await expectIdenticalRestore(await source.createBackup());
 });
 
+test('a pasted replacement character is not mistaken for invalid UTF-8', async () => {
+  await source.start('workOrder', { jobDesc: 'Caf\uFFFD' });
+  await expectIdenticalRestore(await source.createBackup());
+});
+
 test('a deleted last number is not reissued after a restore', async () => {
   let lastForm;
   for (let sequence = 2; sequence <= 7; sequence++) {
@@ -57,6 +62,13 @@ test('a backup leaves no temporary file', async () => {
 test('a restore leaves no temporary file', async () => {
   const target = await cloneDevice(source);
   expect(await target.phone.files.list('tmp')).toEqual([]);
+});
+
+test('an incomplete zip is not saved', async () => {
+  source.phone.ports.archiver.pack = (_directory, zipPath) =>
+    source.phone.files.writeBytes(zipPath, zipSync({ 'company.json': strToU8('{}') }));
+  await expect(source.createBackup()).rejects.toThrow('only 1 of 7 files');
+  expect(source.phone.savedFiles).toEqual([]);
 });
 
 test('backup progress rises monotonically to 1', async () => {
