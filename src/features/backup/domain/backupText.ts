@@ -47,7 +47,7 @@ export function describeDuplicates(numbers: string[]): string {
     [numbers.slice(0, maxListedNumbers).join(', '), unlistedCount > 0 && `${unlistedCount} more`],
     ' and ',
   );
-  return `Different forms share ${countText(numbers.length, 'number')}: ${list}. All of these forms are kept.`;
+  return `Different forms share ${countText(numbers.length, 'number')}, and all are kept:\n${list}`;
 }
 
 export interface PlanLine {
