@@ -1,0 +1,48 @@
+import { renameSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { documentsDirectory, nativeFileSystem } from '../../../../test/standIns/nativeFileSystem';
+import { describeOnBothPlatforms } from '../../../../test/standIns/nativeModules';
+import { SampleClock } from '../../../../dev/samples/SampleClock';
+import { seedSampleData } from '../../../../dev/samples/seedSampleData';
+import { testPhone } from '../../../../test/standIns/testPhone';
+
+/** Loads a new adapter instance, since react-native-fs reads its directories once per launch. */
+function launchWithDeviceFiles(phone) {
+  jest.isolateModules(() => {
+    const { deviceFileVault: files } = require('../deviceFileVault');
+    phone.ports.files = {
+      ...files,
+      readBytes: async path => Buffer.from(await files.readBase64(path), 'base64'),
+      writeBytes: (path, bytes) => files.writeBase64(path, bytes.toString('base64')),
+    };
+  });
+  return phone.launch();
+}
+
+async function findForm(formStore, type) {
+  return formStore.get((await formStore.allRows()).find(row => row.type === type).id);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describeOnBothPlatforms(() => {
+  test('the logo, photos and signatures load after the documents directory moves', async () => {
+    const phone = testPhone();
+    await seedSampleData(launchWithDeviceFiles(phone), new SampleClock(phone.time));
+    const movedDirectory = `${documentsDirectory} after update`;
+    renameSync(documentsDirectory, movedDirectory);
+    const constants = { ...nativeFileSystem.getConstants(), DocumentDirectoryPath: movedDirectory };
+    jest.spyOn(nativeFileSystem, 'getConstants').mockReturnValue(constants);
+
+    const { companyStore, formStore, files } = launchWithDeviceFiles(phone)('core');
+
+    const imagePaths = [
+      (await companyStore.get()).logoUri,
+      (await findForm(formStore, 'rfi')).data.photos[0].uri,
+      (await findForm(formStore, 'workOrder')).signatures[0].imageUri,
+    ];
+    for (const path of imagePaths) {
+      expect(fileURLToPath(await files.uriOf(path))).toBe(`${movedDirectory}/${path}`);
+    }
+  });
+});
