@@ -37,7 +37,7 @@ function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip
         block,
         body.width,
         joinParts([
-          `Signed for ${heading.name} ${heading.number} of ${heading.date}`,
+          `Signatures for ${heading.name} ${heading.number} of ${heading.date}`,
           ...heading.keyDetails
             .slice(0, 2)
             .map(({ label, value }) => `${label}: ${shorten(value, 120)}`),
