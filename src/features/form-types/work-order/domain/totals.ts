@@ -30,9 +30,8 @@ export interface OrderTotals {
 export function totalsOf(data: WorkOrderData): OrderTotals {
   const items = data.items.map(({ qty, rate }) => exact(qty).times(exact(rate)));
   const labour = data.labour.map(({ hours, rate }) => exact(hours).times(exact(rate)));
-  const goods = sum(items);
-  const everything = goods.plus(sum(labour));
-  const subtotal = toCents(everything);
+  const itemSubtotal = toCents(sum(items));
+  const subtotal = toCents(sum([...items, ...labour]));
 
   const typedDiscount = toCents(exact(data.discount));
   const discountTooLarge = typedDiscount.gt(subtotal);
@@ -44,12 +43,13 @@ export function totalsOf(data: WorkOrderData): OrderTotals {
     ...(data.secondTax ? [data.secondTax] : []),
   ];
   const taxes = rates.map(({ name, pct, onLabour }) => {
-    const onAll = net.times(exact(pct)).times('0.01');
-    // Taxing the goods' share of the net amount shares the discount pro rata.
-    const sparesLabour = !onLabour && everything.gt(goods);
+    const taxOnNet = net.times(exact(pct)).times('0.01');
+    // Taxing the items' share of `net` splits the discount pro rata. Both terms of the share are
+    // rounded like `net`, so without a discount the taxed amount is exactly `itemSubtotal`.
+    const excludesLabour = !onLabour && subtotal.gt(itemSubtotal);
     return {
-      label: `${name} (${decimalText(exact(pct))}%${sparesLabour ? ', not on labour' : ''})`,
-      amount: toCents(sparesLabour ? onAll.times(goods).div(everything) : onAll),
+      label: `${name} (${decimalText(exact(pct))}%${excludesLabour ? ', not on labour' : ''})`,
+      amount: toCents(excludesLabour ? taxOnNet.times(itemSubtotal).div(subtotal) : taxOnNet),
     };
   });
 
