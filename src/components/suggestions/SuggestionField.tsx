@@ -62,6 +62,8 @@ export function SuggestionField({
   return (
     <View className={className}>
       <TextField
+        // iOS commits a pending autocorrection on blur, which would overwrite the selection.
+        autoCorrect={false}
         {...field}
         onFocus={() => {
           openList();

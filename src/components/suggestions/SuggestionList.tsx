@@ -71,7 +71,7 @@ export function SuggestionList({
           >
             <Glyph icon={History} size={16} colour="accent-foreground" />
             <View className="flex-1">
-              <Txt variant="strong" tone="onAccent" numberOfLines={2}>
+              <Txt variant="strong" tone="onAccent" numberOfLines={3}>
                 {suggestion.text}
               </Txt>
               {detail ? (
