@@ -31,6 +31,7 @@ export const pricingEntrySchema = z.object({
   ),
   taxName: lineSchema,
   defaultTaxPct: settledFigureSchema,
+  taxId: lineSchema,
   taxOnLabour: z.boolean(),
   secondTax: z
     .object({

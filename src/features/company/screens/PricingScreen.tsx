@@ -45,6 +45,15 @@ export function PricingScreen(): ReactElement {
             className="grow basis-28"
           />
         </Cells>
+        <TextField
+          name="taxId"
+          label="Registration number"
+          spoken="Tax registration number"
+          hint="The Tax ID on your letterhead."
+          autoCapitalize="characters"
+          autoCorrect={false}
+          limit={60}
+        />
         <TickField name="taxOnLabour" label="Applies to labour" spoken="Tax applies to labour" />
         <Txt variant="small" tone="muted">
           New work orders start with these rates. Each form keeps the rates that it was made with.
