@@ -4,7 +4,7 @@ import type { JobProject, ProjectListing } from '../entities/JobProject';
 import type { FormDefinition } from '../FormDefinition';
 import { documentNameOf } from './presentation';
 import { signingProgress } from './signing';
-import { shorten } from './text';
+import { joinParts, shorten } from './text';
 
 /** Keeps a page of rows far below the 2 MB that Android can read. */
 const rowTextLength = 120;
@@ -29,11 +29,14 @@ export function formRowOf(form: FieldForm, definition: FormDefinition): FormRow 
   };
 }
 
+export const formatAddressLine = (address: string): string =>
+  joinParts(address.split(/[,\s]*\n/), ', ');
+
 export function projectRowOf(project: JobProject): ProjectListing {
   return {
     name: shorten(project.name, rowTextLength),
     jobNumber: shorten(project.jobNumber, rowTextLength),
-    siteAddress: shorten(project.siteAddress, rowTextLength),
+    siteAddress: shorten(formatAddressLine(project.siteAddress), rowTextLength),
     id: project.id,
     archived: project.archived,
     createdAt: project.createdAt,

@@ -42,7 +42,7 @@ export const FormTile = memo(function FormTileView({
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Txt variant="label" tone="muted" className="shrink grow">
-            {joinParts([revisedNumber(row), !hideDate && row.date && dayText(row.date)])}
+            {revisedNumber(row)}
           </Txt>
           {row.damaged ? (
             <TintTag label="Unreadable" tint="alarm" />
@@ -56,8 +56,13 @@ export const FormTile = memo(function FormTileView({
         <Txt variant="strong" numberOfLines={2}>
           {row.title || row.name}
         </Txt>
-        <Txt variant="small" tone="muted" numberOfLines={2}>
-          {joinParts([row.title && row.name, projectName, row.progress])}
+        <Txt variant="small" tone="muted" numberOfLines={3}>
+          {joinParts([
+            !hideDate && row.date && dayText(row.date),
+            row.title && row.name,
+            projectName,
+            row.progress,
+          ])}
         </Txt>
       </View>
     </Pressable>

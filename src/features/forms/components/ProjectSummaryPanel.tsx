@@ -4,7 +4,8 @@ import { Pressable, View } from 'react-native';
 import { Callout, Txt } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { JobProject } from '../../../domain/entities/JobProject';
-import { countText, groupDigits, joinParts } from '../../../domain/services/text';
+import { formatAddressLine } from '../../../domain/services/listing';
+import { groupDigits, joinParts } from '../../../domain/services/text';
 import type { FormSubset } from '../domain/projectOverview';
 
 const subsetLabels: { subset: FormSubset; singular: string; plural: string }[] = [
@@ -53,6 +54,10 @@ export function ProjectSummaryPanel({
   selectedSubset,
   onSelectSubset,
 }: ProjectSummaryPanelProps): ReactElement {
+  const details = joinParts([
+    project.jobNumber && `Job ${project.jobNumber}`,
+    formatAddressLine(project.siteAddress),
+  ]);
   return (
     <View className="gap-3 pt-4">
       {project.archived && (
@@ -61,13 +66,11 @@ export function ProjectSummaryPanel({
           text="This project is archived, so New Form and Move leave it out. Unarchive it under More."
         />
       )}
-      <Txt variant="small" tone="muted" className="px-1">
-        {joinParts([
-          project.jobNumber && `Job ${project.jobNumber}`,
-          joinParts(project.siteAddress.split('\n'), ', '),
-          countText(project.contacts.length, 'contact'),
-        ])}
-      </Txt>
+      {details ? (
+        <Txt variant="small" tone="muted" className="px-1">
+          {details}
+        </Txt>
+      ) : null}
       {subsets.all.length > 0 && (
         <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2">
           {subsetLabels.map(({ subset, singular, plural }) => (

@@ -48,6 +48,7 @@ export function FormsTab(): ReactElement {
               />
             )}
             empty={empty}
+            scrollResetKey={model.query}
           />
         )}
       </WhenLoaded>

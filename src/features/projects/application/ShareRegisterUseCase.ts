@@ -30,7 +30,7 @@ export class ShareRegisterUseCase {
     >,
   ) {}
 
-  async execute(projectId: string): Promise<void> {
+  async execute(projectId: string, decimalMark = numberMarks().decimal): Promise<void> {
     const { formStore, projectStore, companyStore, files, shareSheet, now } = this.deps;
     const [project, company, allRows] = await Promise.all([
       projectStore.get(projectId),
@@ -46,7 +46,7 @@ export class ShareRegisterUseCase {
     }
 
     const path = temporaryPath(this.deps, 'csv');
-    await files.writeText(path, encodeRegister(entries, numberMarks().decimal));
+    await files.writeText(path, encodeRegister(entries, decimalMark));
     await shareSheet.share({
       path,
       name: safeFileName(

@@ -46,7 +46,7 @@ export function ProjectsTab(): ReactElement {
                   value={joinParts([
                     item.jobNumber,
                     item.siteAddress,
-                    countText(item.contactCount, 'contact'),
+                    item.contactCount > 0 && countText(item.contactCount, 'contact'),
                   ])}
                   onPress={() => model.openProject(item.id)}
                 />
