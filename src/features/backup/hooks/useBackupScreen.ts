@@ -77,6 +77,11 @@ export function useBackupScreen(): BackupScreenModel {
       }),
     confirmRestore: staged =>
       attempt('Could not finish restoring', async () => {
+        await drafts.flush();
+        // A pending draft that is saved after the restore would overwrite the restored form.
+        if (drafts.failure() !== undefined) {
+          throw new Error('Your latest edits must be saved first. Free some space, then retry.');
+        }
         await runTask('Restoring…', onProgress => backup.restore.execute(staged, onProgress));
         setIsRestored(true);
       }),

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+import { createBackup } from '../../../../../test/backupActions';
+import { launchTestApp } from '../../../../../test/launchTestApp';
+import { renderApp } from '../../../../../test/renderApp';
+
+test('a restore does not start while a draft cannot be saved', async () => {
+  const { phone, services, actions } = launchTestApp();
+  const form = await actions.start('transmittal');
+  phone.nextFile = await createBackup(phone, services);
+  phone.beforeWrite = description => {
+    if (description.includes(`form/${form.id}`)) {
+      throw new Error('ENOSPC');
+    }
+  };
+  const { user, tap, fill } = renderApp(phone);
+  await user.press(await screen.findByTestId('form-row'));
+  await fill('Remarks', 'Unsaved remark');
+  await tap('Back');
+  await tap('Settings', 'tab');
+  await tap('Backup and restore');
+  await tap('Choose a backup');
+
+  await tap('Restore');
+
+  expect(await screen.findByText(/Your latest edits must be saved first/)).toBeOnTheScreen();
+});
