@@ -63,7 +63,7 @@ export function InkSurface({
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={name} collapsable={false}>
         <DrawingView drawing={drawing} width={width} />
-        <View style={StyleSheet.absoluteFill}>
+        <View testID="ink-preview" style={StyleSheet.absoluteFill}>
           <DrawingView drawing={preview ?? { ...drawing, paths: [], labels: [] }} width={width} />
         </View>
       </View>

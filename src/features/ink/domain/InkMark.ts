@@ -65,7 +65,7 @@ export function getInkMetrics(sheet: Extent): InkMetrics {
   const scale = Math.max(sheet.width, sheet.height) / referenceLongEdge;
   return {
     strokeWidth: 2.5 * scale,
-    simplifyTolerance: 0.5 * scale,
+    simplifyTolerance: 0.75 * scale,
     fontSize: 15 * scale,
     arrowheadLength: 16 * scale,
     eraserRadius: 12 * scale,
