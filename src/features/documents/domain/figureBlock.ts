@@ -33,7 +33,9 @@ export function figureStrips(
 ): Strip[] {
   const abreast = perPage === 4 ? 2 : 1;
   const width = (body.width - gutter * (abreast - 1)) / abreast;
-  const noteStrips = rowStrips([{ x: 0, width: body.width, runs: [[note, faces.small]] }]);
+  const noteStrips = rowStrips([{ x: 0, width: body.width, runs: [[note, faces.small]] }], {
+    padding: 2,
+  });
   const slot =
     (body.height - titleRoom - heightOf(noteStrips)) * (perPage === 1 ? 0.7 : 0.5) - gutter;
 

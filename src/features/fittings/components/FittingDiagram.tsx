@@ -4,23 +4,26 @@ import { View } from 'react-native';
 import { DrawingView, GlyphTile, Txt } from '../../../components';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
 import { usePalette } from '../../../theme';
-import { diagramFrame, drawFitting } from '../domain/drawing/drawFitting';
+import { compactFrame, drawFitting, standardFrame } from '../domain/drawing/drawFitting';
 import type { Fitting } from '../domain/Fitting';
 import { describeNextStep, summarizeFitting } from '../domain/fittingText';
+
+/** Below this height, in points, the standard frame's labels would be under 9 pt. */
+const compactBelowHeight = 190;
 
 /** The live diagram, scaled to fill its parent. While a field is invalid it shows a prompt instead. */
 export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement {
   const palette = usePalette();
-  const [availableExtent, setAvailableExtent] = useState<Extent>(diagramFrame);
-  const drawing = useMemo(
-    () =>
-      drawFitting(fitting, {
-        foreground: palette.foreground,
-        annotation: palette['muted-foreground'],
-        airflow: palette.primary,
-      }),
-    [fitting, palette],
-  );
+  const [availableExtent, setAvailableExtent] = useState<Extent>(standardFrame);
+  const frame = availableExtent.height < compactBelowHeight ? compactFrame : standardFrame;
+  const drawing = useMemo(() => {
+    const colours = {
+      foreground: palette.foreground,
+      annotation: palette['muted-foreground'],
+      airflow: palette.primary,
+    };
+    return drawFitting(fitting, { colours, frame });
+  }, [fitting, frame, palette]);
   return (
     <View
       className="flex-1 items-center justify-center gap-2 overflow-hidden"

@@ -6,11 +6,18 @@ import { FabricationFields } from './FabricationFields';
 import { FittingDiagram } from './FittingDiagram';
 import { SizeFields } from './SizeFields';
 
+interface FittingEditorProps {
+  /** The react-hook-form path of the fitting. */
+  name: string;
+  /** True from choosing the type until the editor first closes. */
+  isNew: boolean;
+}
+
 /**
  * The diagram is outside the scroll view and takes a share of the height that the keyboard leaves,
  * so it stays visible while typing. In landscape it is beside the fields.
  */
-export function FittingEditor({ name }: { name: string }): ReactNode {
+export function FittingEditor({ name, isNew }: FittingEditorProps): ReactNode {
   const fitting = useWatchedFitting(name);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -26,7 +33,7 @@ export function FittingEditor({ name }: { name: string }): ReactNode {
       </View>
       <View className="flex-1">
         <ScrollBody>
-          <SizeFields name={name} fitting={fitting} />
+          <SizeFields name={name} isNew={isNew} fitting={fitting} />
           <FabricationFields name={name} fitting={fitting} />
         </ScrollBody>
       </View>

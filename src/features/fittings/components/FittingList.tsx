@@ -71,7 +71,9 @@ export function FittingList({ name }: FittingListProps): ReactElement {
         {sheet?.kind === 'allFittings' && (
           <TileList items={rowKeys} keyOf={rowKey => rowKey} render={renderTile} />
         )}
-        {sheet?.kind === 'editor' && <FittingEditor name={`${name}.${sheet.index}`} />}
+        {sheet?.kind === 'editor' && (
+          <FittingEditor name={`${name}.${sheet.index}`} isNew={sheet.isNew} />
+        )}
       </FullSheet>
     </TitledGroup>
   );

@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
-import {
-  Cells,
-  ChoiceField,
-  choicesOf,
-  NumberField,
-  TickField,
-  TitledGroup,
-} from '../../../components';
+import { Cells, ChoiceField, choicesOf, TickField, TitledGroup } from '../../../components';
 import type { Fitting } from '../domain/Fitting';
 import { resolveFitting } from '../domain/resolveFitting';
 import { useFittingEditor } from '../hooks/useFittingEditor';
+import { DimensionInput } from './DimensionInput';
 
 const shapeChoices = choicesOf<Fitting['shape']>({ rectangular: 'Rectangular', round: 'Round' });
 const throatChoices = choicesOf<Fitting['throat']>({ radius: 'Radius', square: 'Square' });
@@ -32,10 +26,11 @@ interface SizeFieldsProps {
   /** The react-hook-form path of `fitting`. */
   name: string;
   fitting: Fitting;
+  isNew: boolean;
 }
 
 /** The dimensions and the options that change the geometry. */
-export function SizeFields({ name, fitting }: SizeFieldsProps): ReactElement {
+export function SizeFields({ name, fitting, isNew }: SizeFieldsProps): ReactElement {
   const { dimensionFields, focusNextField } = useFittingEditor(name, fitting);
   const { type, shape, throat, heightIn, outHeightIn } = resolveFitting(fitting);
   const hasShapeChoice = type === 'reducer' || type === 'endCap' || type === 'tee';
@@ -47,18 +42,15 @@ export function SizeFields({ name, fitting }: SizeFieldsProps): ReactElement {
         <ChoiceField unlabelled name={`${name}.shape`} label="Shape" choices={shapeChoices} />
       )}
       <Cells>
-        {dimensionFields.map(({ key, label, hint, placeholder }, index) => (
-          <NumberField
-            key={key}
-            name={`${name}.${key}`}
-            kind={key === 'angleDeg' ? 'degrees' : 'inches'}
-            label={label}
-            hint={hint}
-            placeholder={placeholder}
-            className="min-w-[40%] grow basis-28"
-            enterKeyHint={index === dimensionFields.length - 1 ? 'done' : 'next'}
-            blurOnSubmit={false}
-            onSubmitEditing={() => focusNextField(key)}
+        {dimensionFields.map((field, index) => (
+          <DimensionInput
+            key={field.key}
+            name={`${name}.${field.key}`}
+            field={field}
+            isBlank={fitting[field.key] === null}
+            isNewFitting={isNew}
+            isLast={index === dimensionFields.length - 1}
+            onSubmit={() => focusNextField(field.key)}
           />
         ))}
       </Cells>

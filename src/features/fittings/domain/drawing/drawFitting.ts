@@ -30,9 +30,10 @@ const printColours: DrawingColours = {
   airflow: '#1E3A8A',
 };
 
-export const diagramFrame: Extent = { width: 300, height: 230 };
-/** The frame less its margin. */
-const contentExtent: Extent = { width: 294, height: 226 };
+export const standardFrame: Extent = { width: 300, height: 230 };
+/** For a short viewport: the part is smaller, so that the text stays legible. */
+export const compactFrame: Extent = { width: 360, height: 175 };
+const frameMargin = 2;
 /** The largest that the outlines of all views together are drawn. */
 const maxPartExtent: Extent = { width: 190, height: 160 };
 const shrinkFactor = 0.93;
@@ -56,29 +57,39 @@ function measureOutlines({ main, secondary }: FittingViews): Extent {
 }
 
 /** Over 1 if `rendering` is larger than the frame's content area. */
-const getOverflowRatio = (rendering: Rendering): number =>
-  1 / scaleToFit(toExtent(measureRendering(rendering)), contentExtent);
+const getOverflowRatio = (rendering: Rendering, { width, height }: Extent): number =>
+  1 /
+  scaleToFit(toExtent(measureRendering(rendering)), {
+    width: width - 2 * frameMargin,
+    height: height - 2 * frameMargin,
+  });
 
 /** Annotations have a fixed size, so the part shrinks stepwise until both fit the frame. */
-function renderToFit(views: FittingViews): Rendering {
+function renderToFit(views: FittingViews, frame: Extent): Rendering {
   const maxScale = scaleToFit(measureOutlines(views), maxPartExtent);
   let rendering = renderViews(views, maxScale);
-  for (let count = 1; count <= maxShrinkCount && getOverflowRatio(rendering) > 1; count++) {
+  for (let count = 1; count <= maxShrinkCount && getOverflowRatio(rendering, frame) > 1; count++) {
     rendering = renderViews(views, maxScale * shrinkFactor ** count);
   }
   return rendering;
 }
 
 /** The dimensioned drawing, or `undefined` if the fitting has a validation error. */
-export function drawFitting(fitting: Fitting, colours = printColours): Drawing | undefined {
+export function drawFitting(
+  fitting: Fitting,
+  {
+    colours = printColours,
+    frame = standardFrame,
+  }: { colours?: DrawingColours; frame?: Extent } = {},
+): Drawing | undefined {
   if (validateFitting(fitting).length > 0) {
     return undefined;
   }
-  const rendering = renderToFit(viewBuilders[fitting.type](resolveFitting(fitting)));
+  const rendering = renderToFit(viewBuilders[fitting.type](resolveFitting(fitting)), frame);
   // If long labels overflow at the smallest part size, the frame grows and the text appears smaller.
-  const growth = Math.max(1, getOverflowRatio(rendering));
-  const frame = { width: diagramFrame.width * growth, height: diagramFrame.height * growth };
-  return toDrawing(rendering, frame, colours);
+  const growth = Math.max(1, getOverflowRatio(rendering, frame));
+  const grownFrame = { width: frame.width * growth, height: frame.height * growth };
+  return toDrawing(rendering, grownFrame, colours);
 }
 
 const iconFrame: Extent = { width: 56, height: 48 };
@@ -97,8 +108,8 @@ const iconProportions: Record<FittingType, Partial<Fitting>> = {
 export function drawTypeIcon(type: FittingType, colour: string): Drawing {
   const fitting = createFitting(type, { widthIn: 12, heightIn: 12, ...iconProportions[type] });
   const { main, secondary } = viewBuilders[type](resolveFitting(fitting));
-  // An end cap's face is a plain rectangle; its edge view identifies it.
-  const view = type === 'endCap' && secondary ? secondary.view : main;
+  // An end cap's face is a plain rectangle; the open channel of its edge view identifies it.
+  const view = type === 'endCap' && secondary ? { ...secondary.view, seams: [] } : main;
   const lines = renderPart(view, scaleToFit(measureOutlines({ main: view }), iconPartExtent));
   const colours = { foreground: colour, annotation: colour, airflow: colour };
   return toDrawing({ lines, labels: [], titles: [] }, iconFrame, colours);
