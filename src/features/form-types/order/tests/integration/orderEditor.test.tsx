@@ -158,6 +158,11 @@ describe('sketch thumbnail', () => {
     await app.expectStored({ data: { ...withThumbnail.data, lines: [{ qty: 9 }] } });
     // The reopened editor queued a capture of its own, whose timeout would keep Jest running.
     await completeSceneLayout();
+    await waitFor(() =>
+      expect(
+        screen.queryAllByTestId('captured-scene', { includeHiddenElements: true }).length,
+      ).toBe(0),
+    );
   });
 });
 
