@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { labelLeading, type Drawing, type DrawnLabel, type DrawnPath } from '../domain/Drawing';
 import { textWidth } from '../domain/services/textWidth';
@@ -38,6 +38,24 @@ const PathShape = memo(function PathShapeView({
   );
 });
 
+/**
+ * Android rounds `fontSize` up to whole pixels, which would make a line wider than its layout.
+ * There the text is set at the rounded size and scaled back to the exact one.
+ */
+function buildFontSizeStyle(fontSize: number): TextStyle {
+  if (Platform.OS !== 'android') {
+    return { fontSize };
+  }
+  const exactPixels = fontSize * PixelRatio.get();
+  const roundedPixels = Math.ceil(exactPixels);
+  return {
+    // Half a pixel less, so that a floating-point error cannot round it up a second time.
+    fontSize: (roundedPixels - 0.5) / PixelRatio.get(),
+    transform: [{ scale: exactPixels / roundedPixels }],
+    transformOrigin: 'left',
+  };
+}
+
 /** React Native's own Text, since svg's breaks Arabic on Android. */
 function LabelLine({ label, scale }: { label: DrawnLabel; scale: number }): ReactElement {
   const { text, x, y, size, bold, colour } = label;
@@ -47,7 +65,7 @@ function LabelLine({ label, scale }: { label: DrawnLabel; scale: number }): Reac
   const face = {
     color: colour,
     fontFamily: bold ? typefaces.bold : typefaces.regular,
-    fontSize: size * scale,
+    ...buildFontSizeStyle(size * scale),
     lineHeight: size * labelLeading * scale,
   };
   return (
