@@ -6,7 +6,17 @@ import { useService } from '../hooks';
 import { dayPalette } from '../theme';
 import { DrawingView } from './DrawingView';
 
+declare module 'react-native' {
+  interface ImagePropsBase {
+    /** A documented Android prop that React Native's TypeScript definitions omit. */
+    resizeMultiplier?: number;
+  }
+}
+
 const drawingTimeout = 20_000;
+
+/** Android may decode a local image at only 3/4 of the size requested, and then upscales it. */
+const decodeSizeMultiplier = 4 / 3;
 
 const styles = StyleSheet.create({
   stage: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
@@ -53,6 +63,7 @@ function SceneView({
           key={index}
           source={{ uri: uris[index] }}
           resizeMode="contain"
+          resizeMultiplier={decodeSizeMultiplier}
           fadeDuration={0}
           style={[
             styles.image,
