@@ -32,7 +32,6 @@ async function readPickerResponse(response: ImagePickerResponse): Promise<PhotoP
   if (response.errorCode === 'camera_unavailable') {
     return { outcome: 'unavailable' };
   }
-  await waitForModalDismissal();
   if (response.errorCode) {
     throw new Error(response.errorMessage ?? 'The photo could not be opened.');
   }
@@ -52,7 +51,11 @@ export const devicePhotoSource: PhotoSource = {
     return readPickerResponse(await launchCamera(resizeOptions));
   },
   // The system's photo picker runs out of process and needs no permission.
-  fromLibrary: async maxCount =>
-    readPickerResponse(await launchImageLibrary({ ...resizeOptions, selectionLimit: maxCount })),
+  fromLibrary: async maxCount => {
+    const response = await launchImageLibrary({ ...resizeOptions, selectionLimit: maxCount });
+    // On iOS this picker replies during its dismissal. The camera replies after its own.
+    await waitForModalDismissal();
+    return readPickerResponse(response);
+  },
   openSettings: () => Linking.openSettings(),
 };

@@ -34,6 +34,7 @@ export const iosMailComposer: MailComposer = {
     if (error === 'not_available') {
       return 'unavailable';
     }
+    // The library replies before it starts to dismiss the composer.
     await waitForModalDismissal();
     if (error) {
       throw new Error(`Mail could not send the message (${error}).`);
