@@ -10,6 +10,8 @@ interface StoredImageProps {
   path: string;
   name: string;
   fit?: 'contain' | 'cover';
+  /** For a zoomable image. Android otherwise decodes it once, for its first size, up to 2048 px. */
+  fullResolution?: boolean;
   /** Gives the frame its size. */
   className: string;
 }
@@ -19,6 +21,7 @@ export function StoredImage({
   path,
   name,
   fit = 'contain',
+  fullResolution = false,
   className,
 }: StoredImageProps): ReactElement {
   const { files } = useService('core');
@@ -44,6 +47,7 @@ export function StoredImage({
           aria-label={name}
           source={{ uri: uri.data }}
           resizeMode={fit}
+          resizeMethod={fullResolution ? 'none' : 'auto'}
           style={StyleSheet.absoluteFill}
           onError={() => setUnreadable(path)}
         />

@@ -34,7 +34,12 @@ export function PdfPage({ pdfPath, index }: { pdfPath: string; index: number }):
       style={{ aspectRatio: page ? page.width / page.height : letterAspect }}
     >
       {page ? (
-        <StoredImage path={page.path} name={`Page ${index + 1}`} className="flex-1" />
+        <StoredImage
+          path={page.path}
+          name={`Page ${index + 1}`}
+          fullResolution
+          className="flex-1"
+        />
       ) : failed ? (
         <BlankSlate icon={TriangleAlert} text={`Could not show page ${index + 1}.`}>
           <PushButton label="Retry" onPress={() => setFailed(false)} />
