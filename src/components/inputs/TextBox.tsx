@@ -53,6 +53,8 @@ export function TextBox({
           aria-label={spoken}
           aria-invalid={Boolean(problem)}
           multiline={multiline}
+          // iOS scrolls the form to the caret only if a multiline input does not scroll itself.
+          scrollEnabled={false}
           placeholderTextColor={palette.placeholder}
           textAlignVertical={multiline ? 'top' : 'center'}
           className={`w-0 flex-1 px-3 py-2.5 font-sans text-[16px] text-foreground ${multiline ? 'min-h-24' : 'min-h-12'}`}
