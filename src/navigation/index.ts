@@ -1,2 +1,3 @@
 export type { RouteProps, StackRoutes, TabRoutes } from './routes';
 export { useStack } from './useStack';
+export { waitForModalScreenDismissal } from './waitForModalScreenDismissal';

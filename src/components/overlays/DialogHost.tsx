@@ -63,14 +63,18 @@ function QuestionSheet({
   );
 }
 
-/** Where dialogs appear. iOS presents only from the topmost modal, so each modal has an outlet. */
-export function DialogOutlet(): ReactNode {
+/**
+ * Where dialogs appear. iOS presents only from the topmost modal, so each modal has an outlet.
+ * While that modal `isClosing` it cannot present, so a question waits for the outlet below.
+ */
+export function DialogOutlet({ isClosing = false }: { isClosing?: boolean }): ReactNode {
   const desk = useDesk();
   const outlet = useId();
   useEffect(() => desk.addOutlet(outlet), [desk, outlet]);
   const question = useSyncExternalStore(desk.subscribe, () => desk.questionFor(outlet));
   return (
-    question && (
+    question &&
+    !isClosing && (
       <QuestionSheet
         key={question.id}
         question={question}

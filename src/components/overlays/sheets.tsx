@@ -14,7 +14,7 @@ export function BottomSheet({ children, ...layer }: ModalLayerProps): ReactEleme
       <SheetCard title={layer.title} onClose={layer.onClose}>
         {children}
       </SheetCard>
-      <DialogOutlet />
+      <DialogOutlet isClosing={!layer.open} />
     </ModalLayer>
   );
 }
@@ -27,7 +27,7 @@ export function FullSheet({
 }: ModalLayerProps & { trailing?: ReactNode }): ReactElement {
   return (
     <ModalLayer {...layer}>
-      <DialogOutlet />
+      <DialogOutlet isClosing={!layer.open} />
       <ScreenFrame>
         <DetailHeading title={layer.title} onBack={layer.onClose} trailing={trailing} />
         {children}

@@ -4,8 +4,7 @@ import { useAskUser } from '../../../components';
 import type { SiteContact } from '../../../domain/entities/JobProject';
 import { crewRulesOf, lacksSignature } from '../../../domain/services/signing';
 import { useService } from '../../../hooks';
-import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
-import { useStack } from '../../../navigation';
+import { useStack, waitForModalScreenDismissal } from '../../../navigation';
 import { recipientsOf } from '../domain/message';
 
 export interface RecipientQuestion {
@@ -51,15 +50,8 @@ export function useSendingChecks(formId: string): SendingChecks {
     ) {
       return false;
     }
-    await new Promise<void>(resolve => {
-      const stop = stack.addListener('focus', () => {
-        stop();
-        resolve();
-      });
-      stack.navigate('Sign', { formId });
-    });
-    // `focus` is emitted when the signature pad's dismissal starts, not when it ends.
-    await waitForModalDismissal();
+    stack.navigate('Sign', { formId });
+    await waitForModalScreenDismissal(stack);
     return !unsigned(await open());
   };
 
