@@ -23,7 +23,9 @@ const layers = [
 ];
 
 const element = (type, more) => ({ element: { type, ...more } });
-const barrelOf = name => element('feature', { captured: { name }, fileInternalPath: 'index.ts' });
+/** `domain/index.ts` is the React-free barrel, for other features' domain and application code. */
+const matchBarrels = name =>
+  element('feature', { captured: { name }, fileInternalPath: ['index.ts', 'domain/index.ts'] });
 
 const policies = [
   ...layers.map((layer, index) => ({
@@ -35,7 +37,7 @@ const policies = [
         .map(type => element(type)),
     },
   })),
-  { from: element('app'), allow: { to: barrelOf('*') } },
+  { from: element('app'), allow: { to: matchBarrels('*') } },
   {
     from: element('device'),
     allow: { to: ['infrastructure', 'application', 'domain'].map(type => element(type)) },
@@ -43,7 +45,7 @@ const policies = [
   { from: element('hooks'), allow: { to: element('app'), dependency: { kind: 'type' } } },
   ...Object.entries(featureImports).map(([name, others]) => ({
     from: element('feature', { captured: { name } }),
-    allow: { to: others.map(barrelOf) },
+    allow: { to: others.map(matchBarrels) },
   })),
 ];
 
@@ -135,11 +137,18 @@ module.exports = [
     files: ['src/**/{domain,application}/**/*.ts'],
     ignores: ['**/tests/**'],
     rules: {
-      '@typescript-eslint/no-restricted-imports': restrictedImports(wiringOnly, {
-        regex:
-          '^[^.].*react|^react|^nativewind|/(components|hooks|navigation|theme|screens|infrastructure)(/|$)',
-        message: 'Rules and use cases run in plain Node.',
-      }),
+      '@typescript-eslint/no-restricted-imports': restrictedImports(
+        wiringOnly,
+        {
+          regex:
+            '^[^.].*react|^react|^nativewind|/(components|hooks|navigation|theme|screens|infrastructure)(/|$)',
+          message: 'Rules and use cases run in plain Node.',
+        },
+        {
+          regex: `^(\\.\\./)+(${Object.values(featureImports).flat().join('|')})$`,
+          message: "A feature's main barrel imports React Native. Import its domain barrel.",
+        },
+      ),
     },
   },
 ];

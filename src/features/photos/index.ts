@@ -1,3 +1,3 @@
 export { AddPhotoUseCase } from './application/AddPhotoUseCase';
 export { PhotosField } from './components/PhotosField';
-export { buildPhotoBlock, formPhotoSchema } from './domain/FormPhoto';
+export * from './domain';

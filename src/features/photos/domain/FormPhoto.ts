@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Drawing } from '../../../domain/Drawing';
 import { keptPathSchema } from '../../../domain/entities/primitives';
 import type { PdfBlock } from '../../../domain/PdfBlock';
-import { buildMarkDrawing, inkMarksSchema } from '../../ink';
+import { buildMarkDrawing, inkMarksSchema } from '../../ink/domain';
 
 export const formPhotoSchema = z.object({
   /** An upright JPEG with no metadata, relative to the documents directory. */

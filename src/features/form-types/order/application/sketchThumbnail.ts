@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import { changeForm, type FormChangeDeps } from '../../../../application/changeForm';
 import { keepScene, type ImageDeps } from '../../../../application/keepImage';
-import { buildMarkDrawing, type InkMark } from '../../../ink';
+import { buildMarkDrawing, type InkMark } from '../../../ink/domain';
 import type { OrderData } from '../domain/OrderData';
 import { sketchSheet } from '../domain/sketch';
 

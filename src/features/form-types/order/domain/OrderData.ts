@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { figureSchema } from '../../../../domain/entities/Figure';
 import { daySchema, keptPathSchema } from '../../../../domain/entities/primitives';
-import { fittingSchema } from '../../../fittings';
-import { inkMarksSchema } from '../../../ink';
+import { fittingSchema } from '../../../fittings/domain';
+import { inkMarksSchema } from '../../../ink/domain';
 
 export const deliveryMethodNames = { deliver: 'Deliver', pickUp: 'Pick up' } as const;
 

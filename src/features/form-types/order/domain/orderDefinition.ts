@@ -11,7 +11,7 @@ import {
   isBlankFitting,
   summarizeFitting,
   type Fitting,
-} from '../../../fittings';
+} from '../../../fittings/domain';
 import { deliveryMethodNames, orderSchema, type OrderData, type OrderLine } from './OrderData';
 import { buildSketchBlock } from './sketch';
 

@@ -1,6 +1,6 @@
 import type { Drawing } from '../../../../domain/Drawing';
 import type { PdfBlock } from '../../../../domain/PdfBlock';
-import { buildMarkDrawing, type InkMark, type InkSheet } from '../../../ink';
+import { buildMarkDrawing, type InkMark, type InkSheet } from '../../../ink/domain';
 
 /** Stored marks are in these coordinates. One unit is about one point on a phone held upright. */
 export const sketchSheet: InkSheet = { width: 360, height: 440, gridSize: 20 };

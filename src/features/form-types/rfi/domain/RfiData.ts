@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daySchema } from '../../../../domain/entities/primitives';
-import { formPhotoSchema } from '../../../photos';
+import { formPhotoSchema } from '../../../photos/domain';
 
 export const rfiSchema = z.object({
   subject: z.string(),

@@ -2,7 +2,7 @@ import type { FormDefinition } from '../../../../domain/FormDefinition';
 import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
 import { dayText } from '../../../../domain/services/calendar';
 import { joinParts } from '../../../../domain/services/text';
-import { buildPhotoBlock } from '../../../photos';
+import { buildPhotoBlock } from '../../../photos/domain';
 import { isAnswered, rfiSchema, type RfiData } from './RfiData';
 
 const emptyAnswer = { answer: '', answeredOn: null };

@@ -1,0 +1,10 @@
+export {
+  createFitting,
+  fittingSchema,
+  isBlankFitting,
+  type Fitting,
+  type FittingType,
+} from './Fitting';
+export { buildFittingBlocks, type FittingMaterials } from './fittingBlocks';
+export { summarizeFitting } from './fittingText';
+export { findFittingProblems, getMissingLengthNotice } from './fittingValidation';

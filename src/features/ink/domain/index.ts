@@ -1,0 +1,3 @@
+export { createPenMark, inkMarksSchema, type InkMark } from './InkMark';
+export { strokePath, type InkStroke } from './InkStroke';
+export { buildMarkDrawing, type InkSheet } from './markDrawing';

@@ -1,0 +1,1 @@
+export { buildPhotoBlock, formPhotoSchema } from './FormPhoto';
