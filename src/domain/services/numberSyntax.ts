@@ -48,6 +48,15 @@ export function readFraction(text: string): Big | undefined {
   return top && bottom && Number(bottom) > 0 ? new Big(top).div(bottom).plus(whole) : undefined;
 }
 
+const isTradeDenominator = (denominator: number): boolean =>
+  denominator <= 16 || denominator === 32 || denominator === 64;
+
+/** Whether `text` has a pair of values ("208/230") or a mixed number with no space ("235/8"). */
+export function hasAmbiguousFraction(text: string): boolean {
+  const [, numerator = 0, denominator = 1] = /(\d+)\/(\d+)/.exec(text)?.map(Number) ?? [];
+  return !isTradeDenominator(denominator) || (numerator >= 10 && numerator >= denominator);
+}
+
 /** "1:30", "1h30", "1 h 30 min" or "45 min". */
 export function readDuration(text: string): Big | undefined {
   const [, hours, minutes] =

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { figureValue, type Figure } from '../entities/Figure';
 import { limits } from '../limits';
 import {
+  hasAmbiguousFraction,
   numberMarks,
   plainNumberText,
   readDecimal,
@@ -26,7 +27,8 @@ interface KindRules {
 }
 
 const kinds: Record<NumberKind, KindRules> = {
-  amount: { unit: /^[A-Z]{0,3}\p{Sc}|\p{Sc} ?[A-Z]{0,3}$/u },
+  // The cent sign is a currency symbol too, but dropping it would multiply the amount by 100.
+  amount: { unit: /^[A-Z]{0,3}(?!¢)\p{Sc}|(?!¢)\p{Sc} ?[A-Z]{0,3}$/u },
   quantity: {},
   count: { problem: value => !value.round().eq(value) && 'Enter a whole number' },
   hours: { unit: /h(ours?|rs?)?\.?$/i, small: true, notation: readDuration },
@@ -88,6 +90,7 @@ export function readNumber(
   }
   const negative = sign === '-' && size.gt(0);
   const refusal =
+    (hasAmbiguousFraction(text) && 'Enter one number, or a fraction like 1 1/2') ||
     (negative && !signed && 'Cannot be negative') ||
     problem?.(size) ||
     (size.gt(limits.amount) && 'Over the limit of 999,999,999.99');

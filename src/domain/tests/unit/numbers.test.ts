@@ -44,3 +44,28 @@ test.each(['en-US', 'de-DE', 'fr-CA'])('a formatted value parses to itself in %s
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([
+  ['208/230', 'reading'],
+  ['50/60', 'reading'],
+  ['24/12', 'inches'],
+  ['235/8', 'inches'],
+  ['2\' 11/2"', 'inches'],
+  ['11/2', 'hours'],
+])('rejects the ambiguous fraction %s in a %s field', (typed, kind) => {
+  expect(readNumber(typed, kind)).toEqual({
+    problem: 'Enter one number, or a fraction like 1 1/2',
+  });
+});
+
+test.each([
+  ['5/4', 1.25],
+  ['15/16', 0.9375],
+  ['1 63/64', 1.984375],
+])('parses the trade fraction %s', (typed, value) => {
+  expect(readNumber(typed, 'inches')).toEqual({ value });
+});
+
+test('does not parse an amount in cents as whole units', () => {
+  expect(readNumber('50¢', 'amount')).toEqual({ problem: 'Not a number' });
+});
