@@ -1,6 +1,6 @@
 import type { Company } from '../../domain/entities/Company';
 import type { FieldForm } from '../../domain/entities/FieldForm';
-import type { ProjectHeading } from '../../domain/entities/JobProject';
+import type { JobProject } from '../../domain/entities/JobProject';
 
 export interface BuiltPdf {
   /** A temporary path that the builder owns. Copy the file to keep it. */
@@ -10,7 +10,7 @@ export interface BuiltPdf {
 }
 
 export interface PdfBuildOptions {
-  project: ProjectHeading;
+  project: JobProject;
   /** From 0 to 1. */
   onProgress(done: number): void;
 }

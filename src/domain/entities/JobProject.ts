@@ -30,6 +30,12 @@ export const projectSchema = filedProjectSchema.extend({
 });
 export type JobProject = z.infer<typeof projectSchema>;
 
+/** A form stores a `snapshot` of its To. The project's entry supersedes it unless it was removed. */
+export const resolveContact = (
+  snapshot: SiteContact | null,
+  project: JobProject,
+): SiteContact | null => project.contacts.find(({ id }) => id === snapshot?.id) ?? snapshot;
+
 /** What lists and pickers show of a project. */
 export const projectRowSchema = filedProjectSchema.extend({
   contactCount: z.number(),

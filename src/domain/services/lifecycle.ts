@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import { letterheadOf, type Company } from '../entities/Company';
 import { editsOf, type FieldForm, type FormEdits, type SentCopy } from '../entities/FieldForm';
-import { projectHeadingSchema, type ProjectHeading } from '../entities/JobProject';
+import { projectHeadingSchema, resolveContact, type JobProject } from '../entities/JobProject';
 import type { Signature } from '../entities/Signature';
 import type { FormDefinition } from '../FormDefinition';
 import { crewRulesOf, slotsOf } from './signing';
@@ -9,7 +9,7 @@ import { crewRulesOf, slotsOf } from './signing';
 /** The details that a form freezes when it is first signed or sent. */
 export interface Surroundings {
   company: Company;
-  project: ProjectHeading;
+  project: JobProject;
 }
 
 function vouchedPart({ date, from, data }: FormEdits, definition: FormDefinition): unknown {
@@ -25,14 +25,13 @@ export const wouldReopen = (
 ): boolean =>
   form.status !== 'draft' && !equal(vouchedPart(form, definition), vouchedPart(edits, definition));
 
-function frozenDetails(form: FieldForm, { company, project }: Surroundings): FieldForm['frozen'] {
-  return (
-    form.frozen ?? {
-      letterhead: letterheadOf(company),
-      project: projectHeadingSchema.parse(project),
-      to: form.to,
-    }
-  );
+/** A To that was blank when the form froze is frozen by the next signature or send. */
+function freezeDetails(form: FieldForm, { company, project }: Surroundings): FieldForm['frozen'] {
+  return {
+    letterhead: form.frozen?.letterhead ?? letterheadOf(company),
+    project: form.frozen?.project ?? projectHeadingSchema.parse(project),
+    to: form.frozen?.to ?? resolveContact(form.to, project),
+  };
 }
 
 /** A copy with other signatures has not gone out, so the form is Signed or Draft again. */
@@ -62,7 +61,6 @@ export function withEdits(
   const edited: FieldForm = {
     ...form,
     ...editsOf(edits),
-    frozen: form.frozen && { ...form.frozen, to: form.frozen.to ?? edits.to },
     sharedAt: printsTheSame ? form.sharedAt : null,
   };
   if (!equal(vouchedPart(form, definition), vouchedPart(edits, definition))) {
@@ -85,7 +83,7 @@ export function withSignature(
   definition: FormDefinition,
   surroundings: Surroundings,
 ): FieldForm {
-  const frozen = frozenDetails(form, surroundings);
+  const frozen = freezeDetails(form, surroundings);
   const rules = crewRulesOf(definition);
   if (!rules) {
     return withSignatures({ ...form, frozen }, [signature]);
@@ -110,7 +108,7 @@ export function withSentCopy(
   return {
     ...form,
     status: 'sent',
-    frozen: frozenDetails(form, surroundings),
+    frozen: freezeDetails(form, surroundings),
     sentAt: copy.sentAt,
     sentTo: copy.sentTo,
     sentCopies: [...form.sentCopies, copy],

@@ -1,6 +1,6 @@
 import { letterheadOf, type Letterhead } from '../entities/Company';
 import type { FieldForm } from '../entities/FieldForm';
-import type { ProjectHeading, SiteContact } from '../entities/JobProject';
+import { resolveContact, type ProjectHeading, type SiteContact } from '../entities/JobProject';
 import type { FormDefinition } from '../FormDefinition';
 import type { Fact, PdfBlock } from '../PdfBlock';
 import { dayText, stampText } from './calendar';
@@ -46,7 +46,7 @@ export function headingOf(
     date: dayText(form.date),
     letterhead,
     project: form.frozen?.project ?? project,
-    to: (form.frozen ?? form).to,
+    to: form.frozen?.to ?? resolveContact(form.to, project),
     from: form.from,
     keyDetails: definition
       .keyDetails(form.data, { currency: letterhead.currency, date: form.date })

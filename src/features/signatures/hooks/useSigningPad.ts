@@ -56,11 +56,12 @@ export function useSigningPad(
   firstSignatureId: string | undefined,
 ): SigningPadModel {
   const { form, definition } = opened;
+  const heading = headingOf(form, definition, opened);
   const { newId } = useService('core');
   const signForm = useService('signForm');
   const { attempt, busy: isSaving } = useAttempt();
   const [[signer, ...waitingSigners], setQueue] = useState(() =>
-    buildSignerQueue(form, definition, { firstSignatureId, newId }),
+    buildSignerQueue({ ...form, to: heading.to }, definition, { firstSignatureId, newId }),
   );
   const [ink, setInk] = useState<PadInk<InkStroke>>(emptyInk);
   const hasInk = !isBlankInk(ink.strokes);
@@ -95,7 +96,6 @@ export function useSigningPad(
     }
   };
 
-  const heading = headingOf(form, definition, opened);
   const details = heading.keyDetails
     .slice(0, maxDetailCount)
     .map(({ label, value }) => `${label}: ${shorten(value, maxDetailLength)}`);

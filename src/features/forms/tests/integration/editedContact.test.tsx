@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { launchTestApp, renderPdfText } from '../../../../../test/launchTestApp';
+import { renderApp } from '../../../../../test/renderApp';
+
+let phone, services, actions, project, form;
+
+beforeEach(async () => {
+  ({ phone, services, actions } = launchTestApp());
+  project = await actions.addProject();
+  const { id } = await actions.start('workOrder', {}, project.id);
+  form = await actions.edit(id, {}, { to: project.contacts[0] });
+});
+
+const saveContacts = contacts => services('projects').save.change(project.id, { contacts });
+const renameContact = name => saveContacts([{ ...project.contacts[0], name }]);
+
+test('a draft prints the current name of its To', async () => {
+  await renameContact('Dana Whitford');
+  expect(await renderPdfText(phone, form.id)).toContain('Dana Whitford');
+});
+
+test('signing freezes the current name of the To', async () => {
+  await renameContact('Dana Whitford');
+  await actions.sign(form.id, 'Omar Haddad');
+  await renameContact('Lee Park');
+  expect(await renderPdfText(phone, form.id)).toContain('Dana Whitford');
+});
+
+test('a draft still prints a To who was removed from the project', async () => {
+  await saveContacts([]);
+  expect(await renderPdfText(phone, form.id)).toContain('Dana Whitfield');
+});
+
+test('the signature pad starts with the current name of the To', async () => {
+  await renameContact('Dana Whitford');
+  const { tap } = renderApp(phone);
+  await tap(/WO-0001/);
+  await tap('Signatures');
+  expect(await screen.findByLabelText('Signer name')).toHaveDisplayValue('Dana Whitford');
+});
+
+describe('a form that was signed with no To', () => {
+  const selectTo = index => actions.edit(form.id, {}, { to: project.contacts[index] });
+
+  beforeEach(async () => {
+    await actions.edit(form.id, {}, { to: null });
+    await actions.sign(form.id, 'Lee Park');
+    await selectTo(0);
+  });
+
+  test('prints a corrected To', async () => {
+    await selectTo(1);
+    expect(await renderPdfText(phone, form.id)).toContain('Omar Haddad');
+  });
+
+  test('freezes its To when it is sent', async () => {
+    await actions.send(form.id);
+    await selectTo(1);
+    expect(await renderPdfText(phone, form.id)).toContain('Dana Whitfield');
+  });
+});
