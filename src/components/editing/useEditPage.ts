@@ -49,8 +49,13 @@ export function useEditPage<Typed extends FieldValues, Clean>({
       focus.request(schema.safeParse(fields.getValues()).error?.issues[0]?.path.join('.') ?? ''),
   );
 
-  usePreventRemove(fields.formState.isDirty, async ({ data }) => {
+  const { isDirty, isSubmitting } = fields.formState;
+  usePreventRemove(isDirty, async ({ data }) => {
     if (!saved.current) {
+      // A second tap on Back: the submit in progress leaves the screen when it succeeds.
+      if (isSubmitting) {
+        return;
+      }
       await submit();
     }
     if (

@@ -23,11 +23,19 @@ export class QuestionDesk {
   private asked = 0;
   readonly subscribe = this.changes.subscribe;
 
-  readonly ask = (question: Question): Promise<boolean> =>
-    new Promise(resolve => {
+  /** A duplicate of a pending `question` resolves false, so a double tap is confirmed only once. */
+  readonly ask = (question: Question): Promise<boolean> => {
+    const isDuplicate = this.waiting.some(
+      ({ title, message }) => title === question.title && message === question.message,
+    );
+    if (isDuplicate) {
+      return Promise.resolve(false);
+    }
+    return new Promise(resolve => {
       this.waiting.push({ ...question, id: ++this.asked, resolve });
       this.changes.emit();
     });
+  };
 
   answer(question: AskedQuestion, answer: boolean): void {
     this.waiting = this.waiting.filter(other => other !== question);

@@ -63,7 +63,15 @@ export function useFittingList(name: string): FittingListModel {
     }
   });
 
+  // Declining to edit a sent form reverts the append, which removes the fitting being edited.
+  const isEditedRowRemoved = sheet?.kind === 'editor' && sheet.index >= list.keys.length;
+  const visibleSheet = isEditedRowRemoved ? undefined : sheet;
+
   const appendFitting = (fitting: Fitting, isNew: boolean): void => {
+    // The second tap of a double tap can arrive before the editor's modal covers the button.
+    if (visibleSheet?.kind === 'editor') {
+      return;
+    }
     const index = list.rows().length;
     if (!list.addRows([fitting])) {
       return;
@@ -74,12 +82,9 @@ export function useFittingList(name: string): FittingListModel {
     setSheet({ kind: 'editor', index, isNew });
   };
 
-  // Declining to edit a sent form reverts the append, which removes the fitting being edited.
-  const isEditedRowRemoved = sheet?.kind === 'editor' && sheet.index >= list.keys.length;
-
   return {
     rowKeys: list.keys,
-    sheet: isEditedRowRemoved ? undefined : sheet,
+    sheet: visibleSheet,
     sheetTitle: getSheetTitle(sheet, list.rows()),
     showTypeGrid: () => setSheet({ kind: 'typeGrid' }),
     showAllFittings: () => setSheet({ kind: 'allFittings' }),

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { formActions } from '../../../../../test/formActions';
 import { renderApp } from '../../../../../test/renderApp';
 import { testPhone } from '../../../../../test/standIns/testPhone';
@@ -103,4 +103,12 @@ test('"Show all" reaches fittings before the last 20', async () => {
   expect(screen.queryByText('1. End cap · C1')).toBeNull();
   await app.tap('Show all');
   expect(await screen.findByText('1. End cap · C1')).toBeOnTheScreen();
+});
+
+test('a double tap on Duplicate adds one copy', async () => {
+  const app = await openFittings([roundElbow]);
+  const button = await screen.findByRole('button', { name: 'Duplicate fitting 1' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await app.expectStoredFittings([roundElbow, roundElbow]);
 });

@@ -1,0 +1,38 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchTestApp } from '../../../../../test/launchTestApp';
+import { renderApp } from '../../../../../test/renderApp';
+
+/** Both presses arrive before a native modal or transition covers the button. */
+async function doubleTap(name) {
+  const button = await screen.findByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+}
+
+test('a double tap on Remove asks once', async () => {
+  const { phone, actions } = launchTestApp();
+  const lines = ['Duct tape', 'Screws'].map(desc => ({ desc, qty: 1, unit: '' }));
+  await actions.start('order', { lines });
+  const { tap } = renderApp(phone);
+  await tap(/ORD-0001/);
+
+  await doubleTap('Remove item 1');
+  await tap('Remove');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Item 1 description')).toHaveDisplayValue('Screws'),
+  );
+  expect(screen.queryByText('Remove item 1?')).not.toBeOnTheScreen();
+});
+
+test('a double tap on Back saves a settings page without offering to discard it', async () => {
+  const { tap, fill } = renderApp();
+  await tap('Settings', 'tab');
+  await tap('Company');
+  await fill('Company name', 'Northline');
+
+  await doubleTap('Back');
+
+  await waitFor(() => expect(screen.queryByLabelText('Company name')).not.toBeOnTheScreen());
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+});
