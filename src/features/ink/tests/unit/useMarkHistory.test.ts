@@ -35,3 +35,13 @@ test('a change that the caller reverts leaves no undo step', () => {
   act(() => history.current.setMarks([{ ...firstMark }]));
   expect(history.current.canUndo).toBe(false);
 });
+
+test('an undo that the caller reverts can be repeated', () => {
+  const history = renderHistory([firstMark]);
+  act(() => history.current.commitMarks([]));
+  act(() => history.current.undoChange());
+  act(() => history.current.setMarks([]));
+
+  act(() => history.current.undoChange());
+  expect(history.current.marks).toEqual([firstMark]);
+});
