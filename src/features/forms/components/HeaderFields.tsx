@@ -9,7 +9,11 @@ import {
   Txt,
   useBoundField,
 } from '../../../components';
-import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
+import {
+  resolveContact,
+  type JobProject,
+  type SiteContact,
+} from '../../../domain/entities/JobProject';
 import { joinParts } from '../../../domain/services/text';
 import { ContactChooser } from '../../projects';
 
@@ -43,7 +47,7 @@ export const HeaderFields = memo(function HeaderFieldsView({
         value={to.value}
         onChange={to.set}
         hint={
-          printedTo && printedTo !== to.value?.name
+          printedTo && printedTo !== resolveContact(to.value, project)?.name
             ? `This changes who gets the e-mail. The PDF still names ${printedTo}.`
             : undefined
         }
