@@ -17,9 +17,12 @@ const compilerPath = join(
   'hermesc',
   compilerByHost[process.platform],
 );
+// The only Linux build of hermesc is for x86-64.
+const needsEmulation = process.platform === 'linux' && process.arch !== 'x64';
+const compilerCommand = needsEmulation ? ['qemu-x86_64', compilerPath] : [compilerPath];
 const cliPath = join(findPackageDirectory('react-native'), 'cli.js');
 
-function runCommand(executable, args) {
+function runCommand([executable, ...args]) {
   execFileSync(executable, args, { stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
@@ -30,7 +33,8 @@ function buildBytecode(platform) {
   const bytecodePath = join(outputDirectory, 'main.hbc');
   mkdirSync(outputDirectory, { recursive: true });
   // The same flags as React Native's Xcode and Gradle release builds.
-  runCommand(process.execPath, [
+  runCommand([
+    process.execPath,
     cliPath,
     'bundle',
     `--platform=${platform}`,
@@ -40,7 +44,7 @@ function buildBytecode(platform) {
     `--bundle-output=${bundlePath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  runCommand(compilerPath, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runCommand([...compilerCommand, '-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
   return bytecodePath;
 }
 
