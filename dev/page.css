@@ -37,6 +37,11 @@ textarea[aria-invalid] {
   outline: none;
 }
 
+/* On a phone a multiline input grows with its text. */
+textarea[aria-invalid] {
+  field-sizing: content;
+}
+
 /* A covered screen stays laid out, as on a phone. Without a height, FlashList mounts every row. */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

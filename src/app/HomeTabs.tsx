@@ -4,7 +4,7 @@ import Files from 'lucide-react-native/icons/files';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Glyph, TitledGroup, Txt, type GlyphShape } from '../components';
+import { Glyph, PinnedTextScope, TitledGroup, Txt, type GlyphShape } from '../components';
 import { BackupRow } from '../features/backup';
 import { SettingsTab } from '../features/company';
 import { CrashReportsRow } from '../features/crash-reports';
@@ -45,9 +45,11 @@ const renderTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactEl
               colour={selected ? 'accent-foreground' : 'muted-foreground'}
             />
           </View>
-          <Txt variant="tag" tone={selected ? 'primary' : 'muted'}>
-            {name}
-          </Txt>
+          <PinnedTextScope>
+            <Txt variant="tag" tone={selected ? 'primary' : 'muted'}>
+              {name}
+            </Txt>
+          </PinnedTextScope>
         </Pressable>
       );
     })}

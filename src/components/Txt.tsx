@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { useMaxFontScale } from './fontScale';
 
 const variants = {
   screenTitle: 'font-bold text-2xl',
@@ -39,5 +40,12 @@ export function Txt({
   className = '',
   ...rest
 }: TxtProps): ReactElement {
-  return <Text className={`${variants[variant]} ${tones[tone]} ${className}`} {...rest} />;
+  const maxFontScale = useMaxFontScale();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      {...rest}
+    />
+  );
 }

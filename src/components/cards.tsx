@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type PressableProps } from 'react-native';
 import { tintFills, type Tint } from './chips';
+import { useIsSingleColumn } from './fontScale';
 import { Glyph, GlyphTile, type GlyphShape } from './Glyph';
 import { Txt } from './Txt';
+
+const cardClasses = 'rounded-2xl border border-border bg-card p-4';
 
 export function Panel({
   children,
@@ -12,10 +15,36 @@ export function Panel({
   children: ReactNode;
   className?: string;
 }): ReactElement {
+  return <View className={`gap-4 ${cardClasses} ${className}`}>{children}</View>;
+}
+
+export function PressableCard({ className = '', ...pressable }: PressableProps): ReactElement {
   return (
-    <View className={`gap-4 rounded-2xl border border-border bg-card p-4 ${className}`}>
-      {children}
-    </View>
+    <Pressable
+      role="button"
+      className={`${cardClasses} active:opacity-70 ${className}`}
+      {...pressable}
+    />
+  );
+}
+
+export function GroupHeading({
+  title,
+  className = '',
+}: {
+  title: string;
+  className?: string;
+}): ReactElement {
+  return (
+    <Txt
+      role="heading"
+      aria-level={2}
+      variant="overline"
+      tone="muted"
+      className={`px-1 ${className}`}
+    >
+      {title}
+    </Txt>
   );
 }
 
@@ -30,43 +59,28 @@ interface TitledGroupProps {
 export function TitledGroup({ title, bare, children }: TitledGroupProps): ReactElement {
   return (
     <View className="gap-2">
-      <Txt role="heading" aria-level={2} variant="overline" tone="muted" className="px-1">
-        {title}
-      </Txt>
+      <GroupHeading title={title} />
       {bare ? children : <Panel>{children}</Panel>}
     </View>
   );
 }
 
-interface LinkRowProps {
+interface IconRowProps {
   icon: GlyphShape;
+  alarm?: boolean;
   label: string;
-  name?: string;
   /** The muted second line. */
   value?: string;
-  onPress(): void;
   /** Shown under the value. */
   children?: ReactNode;
 }
 
-/** A settings row. */
-export function LinkRow({
-  icon,
-  label,
-  name = label,
-  value,
-  onPress,
-  children,
-}: LinkRowProps): ReactElement {
+/** An icon tile beside a label and a value. Large text takes the tile's width. */
+export function IconRow({ icon, alarm, label, value, children }: IconRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
-    <Pressable
-      role="button"
-      aria-label={name}
-      accessibilityHint={value}
-      onPress={() => onPress()}
-      className="flex-row items-center gap-3 rounded-2xl border border-border bg-card p-4 active:opacity-70"
-    >
-      <GlyphTile icon={icon} />
+    <View className="flex-row items-center gap-3">
+      {!isSingleColumn && <GlyphTile icon={icon} alarm={alarm} />}
       <View className="flex-1">
         <Txt variant="strong">{label}</Txt>
         {value ? (
@@ -76,8 +90,30 @@ export function LinkRow({
         ) : null}
         {children}
       </View>
+    </View>
+  );
+}
+
+interface LinkRowProps extends IconRowProps {
+  /** The accessible name, if it differs from `label`. */
+  name?: string;
+  onPress(): void;
+}
+
+/** A card that opens another screen. */
+export function LinkRow({ name, onPress, ...row }: LinkRowProps): ReactElement {
+  return (
+    <PressableCard
+      aria-label={name ?? row.label}
+      accessibilityHint={row.value}
+      onPress={() => onPress()}
+      className="flex-row items-center gap-2"
+    >
+      <View className="flex-1">
+        <IconRow {...row} />
+      </View>
       <Glyph icon={ChevronRight} colour="muted-foreground" />
-    </Pressable>
+    </PressableCard>
   );
 }
 

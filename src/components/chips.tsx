@@ -1,14 +1,26 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, type GlyphShape } from './Glyph';
 import { Txt } from './Txt';
+
+const pillLooks = {
+  off: { box: 'border-input bg-card', tone: 'foreground', glyph: 'muted-foreground' },
+  on: { box: 'border-primary bg-primary', tone: 'onPrimary', glyph: 'primary-foreground' },
+  alarm: {
+    box: 'border-destructive bg-destructive',
+    tone: 'onPrimary',
+    glyph: 'primary-foreground',
+  },
+} as const;
 
 interface PillProps {
   label: string;
   name?: string;
   role?: 'radio' | 'checkbox' | 'tab' | 'button';
   on?: boolean;
+  /** Red while on, for an answer such as Fail. */
+  alarm?: boolean;
+  leadingIcon?: GlyphShape;
   trailingIcon?: GlyphShape;
   onPress(): void;
   className?: string;
@@ -20,10 +32,14 @@ export function Pill({
   name = label,
   role = 'button',
   on = false,
+  alarm,
+  leadingIcon,
   trailingIcon,
   onPress,
   className = '',
 }: PillProps): ReactElement {
+  const selectedLook = alarm ? pillLooks.alarm : pillLooks.on;
+  const { box, tone, glyph } = on ? selectedLook : pillLooks.off;
   return (
     <Pressable
       role={role}
@@ -32,15 +48,17 @@ export function Pill({
       aria-selected={role === 'tab' ? on : undefined}
       aria-checked={role === 'radio' || role === 'checkbox' ? on : undefined}
       onPress={() => onPress()}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1 active:opacity-70 ${on ? 'border-primary bg-primary' : 'border-input bg-card'} ${className}`}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1 active:opacity-70 ${box} ${className}`}
     >
-      {on && role === 'checkbox' && <Glyph icon={Check} size={16} colour="primary-foreground" />}
-      <Txt variant="label" tone={on ? 'onPrimary' : 'foreground'} className="shrink">
+      {leadingIcon && (
+        <View className="-ml-1">
+          <Glyph icon={leadingIcon} size={16} colour={glyph} />
+        </View>
+      )}
+      <Txt variant="label" tone={tone} className="shrink text-center">
         {label}
       </Txt>
-      {trailingIcon && (
-        <Glyph icon={trailingIcon} size={16} colour={on ? 'primary-foreground' : 'foreground'} />
-      )}
+      {trailingIcon && <Glyph icon={trailingIcon} size={16} colour={glyph} />}
     </Pressable>
   );
 }

@@ -1,5 +1,13 @@
 export { GlyphButton, PushButton } from './buttons';
-export { Callout, LinkRow, Panel, TitledGroup } from './cards';
+export {
+  Callout,
+  GroupHeading,
+  IconRow,
+  LinkRow,
+  Panel,
+  PressableCard,
+  TitledGroup,
+} from './cards';
 export { Pill, PillGroup, TintTag, type Tint } from './chips';
 export { DrawingView } from './DrawingView';
 export { EaselStage } from './EaselStage';
@@ -12,25 +20,28 @@ export {
   type EditorSectionProps,
   type FormTypeModule,
 } from './editorScope';
+export { PinnedTextScope, useIsSingleColumn } from './fontScale';
 export { Glyph, GlyphTile, type GlyphShape } from './Glyph';
 export { ChoiceField, TickField, TickRow, TicksField } from './inputs/choices';
 export { DateField } from './inputs/DateField';
 export { EmailField } from './inputs/EmailField';
 export { FocusContext, FocusRequests, useFocusRequest } from './inputs/focusRequests';
-export { Cells, Labelled } from './inputs/Labelled';
+export { Labelled } from './inputs/Labelled';
 export { MoreDetails } from './inputs/MoreDetails';
 export { NumberField } from './inputs/NumberField';
 export { choicesOf, type Choice } from './inputs/OptionMenu';
 export { SearchBox } from './inputs/SearchBox';
-export { PickField, SelectBox, SelectField } from './inputs/selects';
+export { PickField, SelectBox } from './inputs/selects';
 export { TextBox } from './inputs/TextBox';
 export { TextField, type TextFieldProps } from './inputs/TextField';
 export { useBoundField } from './inputs/useBoundField';
+export { Cells } from './layout/Cells';
 export { DetailHeading, TabHeading } from './layout/headers';
 export { ActionBar, ScreenFrame } from './layout/ScreenFrame';
 export { ScrollBody, ScrollToContext } from './layout/ScrollBody';
 export { BlankSlate, Waiting, WhenLoaded } from './layout/states';
 export { TileList } from './layout/TileList';
+export { useIsKeyboardCrowding } from './layout/useIsKeyboardCrowding';
 export { DialogHost, DialogOutlet, useAskUser } from './overlays/DialogHost';
 export { MoreMenu } from './overlays/MoreMenu';
 export { BottomSheet, FullSheet, MenuSheet, type MenuChoice } from './overlays/sheets';

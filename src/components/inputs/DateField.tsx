@@ -41,7 +41,7 @@ export function DateField({
           aria-label={label}
           accessibilityHint={shown}
           onPress={begin}
-          className="min-h-12 flex-1 flex-row items-center gap-2 px-3 active:opacity-60"
+          className="min-h-12 flex-1 flex-row items-center gap-2 px-3 py-2.5 active:opacity-60"
         >
           <Glyph icon={CalendarDays} colour="muted-foreground" />
           <Txt tone={value ? 'foreground' : 'muted'} className="flex-1">

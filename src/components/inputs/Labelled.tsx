@@ -45,8 +45,3 @@ export function Labelled({
 
 export const boxClasses = (error?: string, focused = false): string =>
   `min-h-12 flex-row items-center rounded-xl border bg-card ${error ? 'border-destructive' : focused ? 'border-primary' : 'border-input'}`;
-
-/** Fields side by side. Give each `grow` and a `basis-…`; they wrap on a narrow screen. */
-export function Cells({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row flex-wrap items-start gap-x-2 gap-y-3">{children}</View>;
-}

@@ -1,14 +1,26 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type TextProps,
+} from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
-import { scrimColour, typefaces, usePalette } from '../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinParts } from '../../domain/services/text';
+import { scrimColour, typefaces, usePalette, type ColourToken } from '../../theme';
+import { maxContentFontScale } from '../fontScale';
 import { Glyph } from '../Glyph';
 
 export interface Choice<Value extends string = string> {
   value: Value;
   label: string;
+  /** A second line, shown only in an open dropdown. */
+  detail?: string;
 }
 
 /** Choices from a table of labels by value, in its order. */
@@ -18,27 +30,75 @@ export const choicesOf = <Value extends string>(labels: Record<Value, string>): 
 const styles = StyleSheet.create({
   wide: { flex: 1, minWidth: 0 },
   chevronOnly: { width: 48 },
-  list: { width: 288, maxHeight: '80%', borderRadius: 16, borderWidth: 0, overflow: 'hidden' },
+  // Replaces the library's position under the field, which can be off screen on a tablet.
+  sheet: {
+    position: 'absolute',
+    bottom: 0,
+    left: undefined,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 576,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    borderWidth: 0,
+    overflow: 'hidden',
+  },
+  title: { padding: 24, paddingBottom: 12, fontFamily: typefaces.bold, fontSize: 18 },
   option: {
-    minHeight: 48,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
+    paddingHorizontal: 24,
+    paddingVertical: 10,
   },
-  text: { flex: 1, fontFamily: typefaces.regular, fontSize: 16 },
-  shown: { marginLeft: 12 },
+  label: { fontFamily: typefaces.semibold, fontSize: 16, lineHeight: 24 },
+  detail: { fontFamily: typefaces.regular, fontSize: 14, lineHeight: 20 },
+  selection: { marginLeft: 12, marginVertical: 12, fontFamily: typefaces.regular, fontSize: 16 },
 });
 
-const chevron = (): ReactElement => (
+const renderChevron = (): ReactElement => (
   <View className="h-12 w-12 items-center justify-center">
     <Glyph icon={ChevronDown} colour="muted-foreground" />
   </View>
 );
 
+/** The library's modal is outside the theme's root, so its text takes no class. */
+function ListText({
+  colour = 'foreground',
+  style,
+  ...text
+}: TextProps & { colour?: ColourToken }): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      {...text}
+      maxFontSizeMultiplier={maxContentFontScale}
+      style={[style, { color: palette[colour] }]}
+    />
+  );
+}
+
+function OptionRow({ choice, isSelected }: { choice: Choice; isSelected: boolean }): ReactElement {
+  return (
+    <View style={styles.option}>
+      <View style={styles.wide}>
+        <ListText style={styles.label}>{choice.label}</ListText>
+        {choice.detail ? (
+          <ListText colour="muted-foreground" style={styles.detail}>
+            {choice.detail}
+          </ListText>
+        ) : null}
+      </View>
+      {isSelected && <Glyph icon={Check} />}
+    </View>
+  );
+}
+
 export interface OptionMenuProps<Value extends string> {
   name: string;
+  /** The heading of the open list. */
+  title: string;
   choices: readonly Choice<Value>[];
   value: Value | null;
   onChange(value: Value): void;
@@ -47,9 +107,10 @@ export interface OptionMenuProps<Value extends string> {
   chevronOnly?: boolean;
 }
 
-/** element-dropdown in the app's look. Its list is outside the theme's root, so it takes no class. */
+/** element-dropdown, with its list styled as a bottom sheet. */
 export function OptionMenu<Value extends string>({
   name,
+  title,
   choices,
   value,
   onChange,
@@ -57,39 +118,58 @@ export function OptionMenu<Value extends string>({
   chevronOnly,
 }: OptionMenuProps<Value>): ReactElement {
   const palette = usePalette();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   // The library writes an index into each item.
   const data = useMemo(
-    () => choices.map(choice => ({ ...choice, shown: chevronOnly ? '' : choice.label })),
+    () =>
+      choices.map(choice => ({
+        ...choice,
+        selectionText: chevronOnly ? '' : choice.label,
+        accessibleName: joinParts([choice.label, choice.detail]),
+      })),
     [chevronOnly, choices],
-  );
-  const text = [styles.text, { color: palette.foreground }];
-  const option = (choice: Choice<Value>): ReactElement => (
-    <View style={styles.option}>
-      <Text style={text}>{choice.label}</Text>
-      {choice.value === value && <Glyph icon={Check} />}
-    </View>
   );
   return (
     <Dropdown
-      mode="modal"
+      // The only mode with the same full-width parent on phones and tablets, in both orientations.
+      mode="auto"
       accessibilityLabel={name}
       data={data}
-      labelField="shown"
-      itemAccessibilityLabelField="label"
+      labelField="selectionText"
+      itemAccessibilityLabelField="accessibleName"
       valueField="value"
       value={data.find(choice => choice.value === value) ?? null}
       onChange={(choice: Choice<Value>) => onChange(choice.value)}
+      onFocus={Keyboard.dismiss}
       placeholder={placeholder}
       autoScroll={false}
+      inverted={false}
       style={chevronOnly ? styles.chevronOnly : styles.wide}
-      selectedTextStyle={!chevronOnly && [text, styles.shown]}
-      selectedTextProps={{ numberOfLines: 2 }}
-      placeholderStyle={!chevronOnly && [text, styles.shown, { color: palette.placeholder }]}
-      containerStyle={[styles.list, { backgroundColor: palette.card }]}
+      selectedTextStyle={!chevronOnly && [styles.selection, { color: palette.foreground }]}
+      selectedTextProps={{ maxFontSizeMultiplier: maxContentFontScale }}
+      placeholderStyle={!chevronOnly && [styles.selection, { color: palette.placeholder }]}
+      containerStyle={[
+        styles.sheet,
+        {
+          maxHeight: height * 0.8,
+          paddingBottom: insets.bottom + 12,
+          backgroundColor: palette.card,
+        },
+      ]}
+      flatListProps={{
+        ListHeaderComponent: (
+          <ListText role="heading" style={styles.title}>
+            {title}
+          </ListText>
+        ),
+      }}
       backgroundColor={scrimColour}
       activeColor={palette.muted}
-      renderItem={option}
-      renderRightIcon={chevron}
+      renderItem={(choice: Choice) => (
+        <OptionRow choice={choice} isSelected={choice.value === value} />
+      )}
+      renderRightIcon={renderChevron}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 import { limits } from '../../domain/limits';
 import { groupDigits } from '../../domain/services/text';
 import { usePalette } from '../../theme';
+import { useMaxFontScale } from '../fontScale';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
 
 export interface TextBoxProps
@@ -13,10 +14,21 @@ export interface TextBoxProps
   onBlur?(): void;
   /** In characters. A longer text is refused whole, with a message, and never cut short. */
   limit?: number;
+  /** Soft-wraps a value that has no line breaks, so that all of it is visible. */
+  wraps?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
+
+/** Keeps Return submitting, as on a single line, in an input that is `multiline` only to wrap. */
+const getReturnKeyProps = (input: TextInputProps): TextInputProps => ({
+  enterKeyHint: input.enterKeyHint ?? 'done',
+  submitBehavior: input.blurOnSubmit === false ? 'submit' : 'blurAndSubmit',
+  // react-native-web has no `submitBehavior`, which takes precedence on a phone.
+  blurOnSubmit: true,
+  onSubmitEditing: input.onSubmitEditing ?? Keyboard.dismiss,
+});
 
 export function TextBox({
   label,
@@ -31,10 +43,13 @@ export function TextBox({
   onFocus,
   onBlur,
   multiline,
+  wraps,
   limit = multiline ? limits.notesCharacters : limits.cellCharacters,
   ...input
 }: TextBoxProps): ReactElement {
   const palette = usePalette();
+  const maxFontScale = useMaxFontScale();
+  const isSoftWrapped = wraps && !multiline;
   const [focused, setFocused] = useState(false);
   const [refused, setRefused] = useState(false);
   const problem = refused ? `That would pass the limit of ${groupDigits(limit)} characters` : error;
@@ -50,19 +65,21 @@ export function TextBox({
         {leading}
         <TextInput
           {...input}
+          {...(isSoftWrapped && getReturnKeyProps(input))}
           aria-label={spoken}
           aria-invalid={Boolean(problem)}
-          multiline={multiline}
+          multiline={multiline || wraps}
+          maxFontSizeMultiplier={maxFontScale}
           // iOS scrolls the form to the caret only if a multiline input does not scroll itself.
           scrollEnabled={false}
           placeholderTextColor={palette.placeholder}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={`w-0 flex-1 px-3 py-2.5 font-sans text-[16px] text-foreground ${multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`w-0 flex-1 px-3 py-3.5 font-sans text-[16px] text-foreground ${multiline ? 'min-h-24' : 'min-h-12'}`}
           onChangeText={text => {
             const tooLong = text.length > limit && [...text].length > limit;
             setRefused(tooLong);
             if (!tooLong) {
-              onChangeText(text);
+              onChangeText(isSoftWrapped ? text.replace(/[\r\n]+/g, ' ') : text);
             }
           }}
           onFocus={() => {

@@ -12,6 +12,7 @@ export function TextField({ name, onBlur, ...box }: TextFieldProps): ReactElemen
   const focus = useFieldFocus(name);
   return (
     <TextBox
+      wraps={box.inputMode === undefined}
       {...(box.multiline ? { ref: focus.ref } : focus)}
       {...box}
       value={value}

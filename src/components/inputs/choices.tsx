@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
@@ -14,13 +16,21 @@ interface ChoiceFieldProps extends LabelProps {
   choices: readonly Choice[];
 }
 
-/** One of a few, in one tap. When `clearable`, tapping the chosen one sets it back to `null`. */
+interface SingleChoiceProps extends ChoiceFieldProps {
+  /** Tapping the selected choice sets the value back to `null`. */
+  clearable?: boolean;
+  /** The choice that is red while selected. */
+  alarmValue?: string;
+}
+
+/** One of a few, in one tap. */
 export function ChoiceField({
   name,
   choices,
   clearable,
+  alarmValue,
   ...labels
-}: ChoiceFieldProps & { clearable?: boolean }): ReactElement {
+}: SingleChoiceProps): ReactElement {
   const { value: chosen, set, error } = useBoundField<string | null>(name);
   return (
     <Labelled {...labels} error={error}>
@@ -31,6 +41,8 @@ export function ChoiceField({
             role="radio"
             label={label}
             on={value === chosen}
+            alarm={value === alarmValue}
+            className="grow"
             onPress={() => set(clearable && value === chosen ? null : value)}
           />
         ))}
@@ -53,6 +65,7 @@ export function TicksField({ name, choices, ...labels }: ChoiceFieldProps): Reac
             role="checkbox"
             label={label}
             on={ticked.includes(value)}
+            leadingIcon={ticked.includes(value) ? Check : Plus}
             onPress={() => toggle(value)}
           />
         ))}

@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from './TextField';
 import { useBoundField } from './useBoundField';
 
 type SelectBoxProps<Value extends string> = LabelProps &
-  Omit<OptionMenuProps<Value>, 'name' | 'chevronOnly'>;
+  Omit<OptionMenuProps<Value>, 'name' | 'title' | 'chevronOnly'>;
 
 export function SelectBox<Value extends string>({
   choices,
@@ -20,6 +20,7 @@ export function SelectBox<Value extends string>({
       <View className={boxClasses(labels.error)}>
         <OptionMenu
           name={labels.spoken ?? labels.label}
+          title={labels.label}
           choices={choices}
           value={value}
           onChange={onChange}
@@ -28,15 +29,6 @@ export function SelectBox<Value extends string>({
       </View>
     </Labelled>
   );
-}
-
-/** One of a fixed list. */
-export function SelectField<Value extends string>({
-  name,
-  ...box
-}: Omit<SelectBoxProps<Value>, 'value' | 'onChange'> & { name: string }): ReactElement {
-  const { value, set, error } = useBoundField<Value | null>(name);
-  return <SelectBox<Value> {...box} value={value} onChange={set} error={error} />;
 }
 
 /** Free text, with a pick-list at its end. */
@@ -58,6 +50,7 @@ export function PickField({
         <OptionMenu
           chevronOnly
           name={`${field.spoken ?? field.label} list`}
+          title={field.label}
           choices={choices}
           value={value}
           onChange={set}

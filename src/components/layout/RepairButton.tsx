@@ -29,7 +29,7 @@ export function RepairButton({
     <PushButton
       label={`Repair ${error.noun}`}
       look="outline"
-      className="self-stretch"
+
       onPress={() => attempt('Could not save', repairAfterConfirmation)}
     />
   );

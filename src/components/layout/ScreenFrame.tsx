@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame, type Edge } from 'react-native-safe-area-context';
+import { PinnedTextScope } from '../fontScale';
+import { useIsKeyboardCrowding } from './useIsKeyboardCrowding';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 const aboveTabs: Edge[] = ['top', 'left', 'right'];
@@ -25,12 +27,15 @@ export function ScreenFrame({ tab, children }: ScreenFrameProps): ReactElement {
   );
 }
 
-/** The pinned row of a screen's main buttons. Give each `grow`; they wrap under large text. */
-export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+/** The pinned row of a screen's main buttons; give each `grow`. Hidden while typing on a short screen. */
+export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  if (useIsKeyboardCrowding()) {
+    return null;
+  }
   return (
     <View className="border-t border-border bg-card">
       <View className="w-full max-w-3xl flex-row flex-wrap gap-2 self-center px-4 py-3">
-        {children}
+        <PinnedTextScope>{children}</PinnedTextScope>
       </View>
     </View>
   );

@@ -24,7 +24,11 @@ export function ScrollBody({
     }
   }, []);
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    >
       <View
         ref={content}
         collapsable={false}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GlyphButton } from '../buttons';
+import { PinnedTextScope } from '../fontScale';
 import { Txt } from '../Txt';
 
 interface TabHeadingProps {
@@ -15,12 +16,14 @@ export function TabHeading({ title, subtitle, add }: TabHeadingProps): ReactElem
   return (
     <View className="w-full max-w-3xl flex-row items-center gap-3 self-center px-6 py-4">
       <View className="flex-1">
-        <Txt role="heading" variant="screenTitle">
-          {title}
-        </Txt>
-        <Txt variant="small" tone="muted">
-          {subtitle}
-        </Txt>
+        <PinnedTextScope>
+          <Txt role="heading" variant="screenTitle">
+            {title}
+          </Txt>
+          <Txt variant="small" tone="muted">
+            {subtitle}
+          </Txt>
+        </PinnedTextScope>
       </View>
       {add && <GlyphButton {...add} icon={Plus} look="primary" />}
     </View>
@@ -46,12 +49,16 @@ export function DetailHeading({
     <View className="flex-row items-center gap-1 border-b border-border px-2 py-1.5">
       <GlyphButton name="Back" icon={ArrowLeft} onPress={onBack} />
       <View className="flex-1">
-        <Txt role="heading" variant="title" numberOfLines={2} className="text-center">
-          {title}
-        </Txt>
-        {children ? (
-          <View className="flex-row flex-wrap items-center justify-center gap-x-2">{children}</View>
-        ) : null}
+        <PinnedTextScope>
+          <Txt role="heading" variant="title" numberOfLines={2} className="text-center">
+            {title}
+          </Txt>
+          {children ? (
+            <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+              {children}
+            </View>
+          ) : null}
+        </PinnedTextScope>
       </View>
       <View className="w-12">{trailing}</View>
     </View>

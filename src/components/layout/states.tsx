@@ -19,7 +19,7 @@ interface BlankSlateProps {
 
 export function BlankSlate({ icon, title, text, children }: BlankSlateProps): ReactElement {
   return (
-    <View className="w-full max-w-md items-center gap-3 self-center px-8 py-12">
+    <View className="w-full max-w-sm items-center gap-3 self-center px-4 py-12">
       <View className="h-16 w-16 items-center justify-center rounded-2xl bg-accent">
         <Glyph icon={icon} size={32} colour="accent-foreground" />
       </View>
@@ -31,7 +31,7 @@ export function BlankSlate({ icon, title, text, children }: BlankSlateProps): Re
       <Txt tone="muted" className="text-center">
         {text}
       </Txt>
-      {children}
+      {children ? <View className="mt-2 gap-2 self-stretch">{children}</View> : null}
     </View>
   );
 }
@@ -59,7 +59,7 @@ export function WhenLoaded<Data>({ source, what, children }: WhenLoadedProps<Dat
   return source.error ? (
     <ScrollBody>
       <BlankSlate icon={TriangleAlert} title={`Could not open ${what}`} text={source.error.message}>
-        <PushButton label="Retry" className="self-stretch" onPress={source.refetch} />
+        <PushButton label="Retry" onPress={source.refetch} />
         <RepairButton error={source.error} onRepaired={source.refetch} />
       </BlankSlate>
     </ScrollBody>

@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { PushButton } from '../buttons';
 import { Txt } from '../Txt';
 import { ModalLayer } from './ModalLayer';
@@ -46,18 +46,23 @@ function QuestionSheet({
       onClose={decline}
       onClosed={() => onAnswer(answer ?? false)}
     >
-      <SheetCard title={title} onClose={decline}>
+      <SheetCard
+        title={title}
+        onClose={decline}
+        actions={
+          <>
+            {yes ? (
+              <PushButton
+                label={yes}
+                look={destructive ? 'danger' : 'primary'}
+                onPress={() => setAnswer(given => given ?? true)}
+              />
+            ) : null}
+            <PushButton label={no} look={yes ? 'outline' : 'primary'} onPress={decline} />
+          </>
+        }
+      >
         {message ? <Txt tone="muted">{message}</Txt> : null}
-        <View className="gap-2">
-          {yes ? (
-            <PushButton
-              label={yes}
-              look={destructive ? 'danger' : 'primary'}
-              onPress={() => setAnswer(given => given ?? true)}
-            />
-          ) : null}
-          <PushButton label={no} look={yes ? 'outline' : 'primary'} onPress={decline} />
-        </View>
       </SheetCard>
     </ModalLayer>
   );

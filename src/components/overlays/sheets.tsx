@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, type GlyphShape } from '../Glyph';
@@ -6,12 +7,16 @@ import { ScreenFrame } from '../layout/ScreenFrame';
 import { Txt } from '../Txt';
 import { DialogOutlet } from './DialogHost';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
-import { SheetCard } from './SheetCard';
+import { SheetCard, type SheetCardProps } from './SheetCard';
 
-export function BottomSheet({ children, ...layer }: ModalLayerProps): ReactElement {
+export function BottomSheet({
+  actions,
+  children,
+  ...layer
+}: ModalLayerProps & SheetCardProps): ReactElement {
   return (
     <ModalLayer {...layer}>
-      <SheetCard title={layer.title} onClose={layer.onClose}>
+      <SheetCard title={layer.title} actions={actions} onClose={layer.onClose}>
         {children}
       </SheetCard>
       <DialogOutlet isClosing={!layer.open} />
@@ -40,6 +45,8 @@ export interface MenuChoice {
   label: string;
   icon: GlyphShape;
   destructive?: boolean;
+  /** Set it on every choice of a menu that selects one value. */
+  isSelected?: boolean;
   /** Runs once the menu has gone. */
   run(): void;
 }
@@ -60,7 +67,8 @@ export function MenuSheet({ choices, ...layer }: MenuSheetProps): ReactElement {
         {choices.map(choice => (
           <Pressable
             key={choice.label}
-            role="button"
+            role={choice.isSelected === undefined ? 'button' : 'radio'}
+            aria-checked={choice.isSelected}
             aria-label={choice.label}
             onPress={() => {
               chosen.current = choice;
@@ -79,6 +87,7 @@ export function MenuSheet({ choices, ...layer }: MenuSheetProps): ReactElement {
             >
               {choice.label}
             </Txt>
+            {choice.isSelected && <Glyph icon={Check} />}
           </Pressable>
         ))}
       </View>

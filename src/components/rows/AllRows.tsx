@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { shorten } from '../../domain/services/text';
 import { PushButton } from '../buttons';
+import { useIsSingleColumn } from '../fontScale';
 import { Glyph } from '../Glyph';
 import { TileList } from '../layout/TileList';
 import { BottomSheet } from '../overlays/sheets';
@@ -44,6 +45,7 @@ export function RowSheet<Row>({ list, rowKey, onClose }: RowSheetProps<Row>): Re
 /** A long list as one-line summaries, each opening its row. */
 export function AllRows<Row>({ list }: { list: RowListControl<Row> }): ReactElement {
   const [openKey, setOpenKey] = useState<string>();
+  const isSingleColumn = useIsSingleColumn();
   const rows = list.rows();
   const line = (key: string, index: number): ReactElement => {
     const row = rows[index];
@@ -53,12 +55,14 @@ export function AllRows<Row>({ list }: { list: RowListControl<Row> }): ReactElem
         role="button"
         aria-label={`${list.kind.noun} ${index + 1}: ${summary}`}
         onPress={() => setOpenKey(key)}
-        className="min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-card px-4 py-3 active:opacity-70"
+        className="min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-card p-3 active:opacity-70"
       >
-        <Txt variant="label" tone="muted">
-          {index + 1}
-        </Txt>
-        <Txt numberOfLines={1} className="flex-1">
+        <View className="min-w-8 items-center rounded-lg bg-muted px-1.5 py-1">
+          <Txt variant="label" tone="muted">
+            {index + 1}
+          </Txt>
+        </View>
+        <Txt numberOfLines={isSingleColumn ? 3 : 1} className="flex-1">
           {summary}
         </Txt>
         <Glyph icon={ChevronRight} colour="muted-foreground" />

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GlyphButton } from '../buttons';
+import { useFontScale } from '../fontScale';
 import type { RowFieldsProps } from './rowTypes';
 
 interface RowInputsProps {
@@ -40,6 +41,8 @@ export const RowInputs = memo(function RowInputsView({
   );
 });
 
+const labelLineHeight = 20;
+
 /** A row's main field, with a button such as Remove beside it. */
 export function RowLead({
   button,
@@ -48,10 +51,13 @@ export function RowLead({
   button: ReactElement;
   children: ReactNode;
 }): ReactElement {
+  const belowLabel = { marginTop: labelLineHeight * useFontScale() };
   return (
     <View className="flex-row items-start gap-1">
       <View className="flex-1 gap-2">{children}</View>
-      <View className="-mr-2 pt-7">{button}</View>
+      <View className="-mr-2 pt-2" style={belowLabel}>
+        {button}
+      </View>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import {
   ActionBar,
   Callout,
+  IconRow,
   LinkRow,
   PushButton,
   ScrollBody,
@@ -22,7 +23,6 @@ import {
   reminderText,
 } from '../domain/backupText';
 import type { BackupScreenModel } from '../hooks/useBackupScreen';
-import { PanelHeading } from './PanelHeading';
 
 export function BackupOptions({ model }: { model: BackupScreenModel }): ReactElement {
   const { createdBackup, createBackup, chooseBackup } = model;
@@ -33,10 +33,10 @@ export function BackupOptions({ model }: { model: BackupScreenModel }): ReactEle
     <>
       <ScrollBody>
         <TitledGroup title="Back up">
-          <PanelHeading
+          <IconRow
             icon={DatabaseBackup}
-            title="Keep a spare copy"
-            subtitle={status && describeLastBackup(status.lastBackupAt)}
+            label="Keep a spare copy"
+            value={status && describeLastBackup(status.lastBackupAt)}
           />
           {status?.isReminderDue && <Callout icon={Clock} tint="caution" text={reminderText} />}
           {createdBackup && (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   ActionBar,
   Callout,
+  IconRow,
   Panel,
   PushButton,
   ScrollBody,
@@ -22,7 +23,6 @@ import {
   listPlanLines,
 } from '../domain/backupText';
 import type { BackupScreenModel } from '../hooks/useBackupScreen';
-import { PanelHeading } from './PanelHeading';
 
 interface RestoreSummaryProps {
   backup: StagedBackup;
@@ -38,11 +38,13 @@ export function RestoreSummary({ backup, model }: RestoreSummaryProps): ReactEle
     <>
       <ScrollBody>
         <Panel>
-          <PanelHeading
-            icon={isRestored ? CircleCheck : FileArchive}
-            title={isRestored ? 'Backup restored' : `Backup of ${dayText(manifest.createdAt)}`}
-            subtitle={describeContents(manifest)}
-          />
+          <View aria-live="polite">
+            <IconRow
+              icon={isRestored ? CircleCheck : FileArchive}
+              label={isRestored ? 'Backup restored' : `Backup of ${dayText(manifest.createdAt)}`}
+              value={describeContents(manifest)}
+            />
+          </View>
           {warnings.filter(Boolean).map(warning => (
             <Callout key={warning} icon={TriangleAlert} tint="caution" text={warning} />
           ))}

@@ -7,7 +7,7 @@ import { useNumberingPage } from '../hooks/settingsPages';
 export function NumberingScreen(): ReactElement {
   const { catalog } = useService('core');
   return (
-    <EditPage title="Form Numbers" plan={useNumberingPage()}>
+    <EditPage title="Form numbers" plan={useNumberingPage()}>
       <Callout
         icon={Info}
         text="Raise a next number to carry on from a paper pad. It can never be lowered, so no number is used twice."

@@ -15,7 +15,7 @@ import { useCompanyPage } from '../hooks/settingsPages';
 export function PricingScreen(): ReactElement {
   return (
     <EditPage
-      title="Tax and Currency"
+      title="Tax and currency"
       plan={useCompanyPage(pricingEntrySchema, company => company)}
     >
       <TitledGroup title="Currency">

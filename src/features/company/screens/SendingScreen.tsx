@@ -12,7 +12,7 @@ import { useCompanyPage } from '../hooks/settingsPages';
 
 export function SendingScreen(): ReactElement {
   return (
-    <EditPage title="PDF and E-mail" plan={useCompanyPage(sendingEntrySchema, company => company)}>
+    <EditPage title="PDF and e-mail" plan={useCompanyPage(sendingEntrySchema, company => company)}>
       <TitledGroup title="PDF">
         <ChoiceField name="paper" label="Paper size" choices={choicesOf(paperNames)} />
       </TitledGroup>
@@ -20,7 +20,7 @@ export function SendingScreen(): ReactElement {
         <EmailField
           name="officeEmail"
           label="Office copy"
-          placeholder="office@company.com"
+
           hint="This address is added to every e-mail."
         />
         <TickField

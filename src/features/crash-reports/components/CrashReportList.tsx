@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BlankSlate, GlyphTile, TitledGroup, Txt } from '../../../components';
+import { BlankSlate, IconRow, TitledGroup } from '../../../components';
 import { stampText } from '../../../domain/services/calendar';
 import type { CrashReport } from '../domain/CrashReport';
 
@@ -19,14 +19,13 @@ export function CrashReportList({ reports }: { reports: CrashReport[] }): ReactE
   return (
     <TitledGroup title="Recent crashes">
       {reports.map(report => (
-        <View key={report.id} testID="crash-report" className="flex-row items-center gap-3">
-          <GlyphTile icon={TriangleAlert} alarm />
-          <View className="flex-1">
-            <Txt variant="strong">{report.isFatal ? 'The app closed' : 'A screen stopped'}</Txt>
-            <Txt variant="small" tone="muted">
-              {stampText(report.occurredAt)}
-            </Txt>
-          </View>
+        <View key={report.id} testID="crash-report">
+          <IconRow
+            icon={TriangleAlert}
+            alarm
+            label={report.isFatal ? 'The app closed' : 'A screen stopped'}
+            value={stampText(report.occurredAt)}
+          />
         </View>
       ))}
     </TitledGroup>

@@ -18,7 +18,7 @@ export function CrashReportsScreen(): ReactElement {
   const model = useCrashReportsScreen();
   return (
     <ScreenFrame>
-      <DetailHeading title="Crash Reports" onBack={model.goBack} />
+      <DetailHeading title="Crash reports" onBack={model.goBack} />
       <WhenLoaded source={model.state} what="the crash reports">
         {({ isEnabled, reports }) => (
           <>

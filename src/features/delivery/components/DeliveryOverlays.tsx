@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { BottomSheet, ProgressOverlay, PushButton, TickRow } from '../../../components';
 import { joinParts } from '../../../domain/services/text';
 import type { Delivery } from '../hooks/useDelivery';
@@ -19,6 +18,12 @@ function RecipientSheet({ contacts, answer }: RecipientQuestion): ReactElement {
       title="Who gets this e-mail?"
       onClose={() => close(false)}
       onClosed={() => answer(confirmed.current ? ticked : undefined)}
+      actions={
+        <>
+          <PushButton label="Continue" onPress={() => close(true)} />
+          <PushButton label="Cancel" look="outline" onPress={() => close(false)} />
+        </>
+      }
     >
       {contacts.map(({ id, name, role, email }) => (
         <TickRow
@@ -29,10 +34,6 @@ function RecipientSheet({ contacts, answer }: RecipientQuestion): ReactElement {
           onChange={on => setTicked(on ? [...ticked, id] : ticked.filter(other => other !== id))}
         />
       ))}
-      <View className="gap-2">
-        <PushButton label="Continue" onPress={() => close(true)} />
-        <PushButton label="Cancel" look="outline" onPress={() => close(false)} />
-      </View>
     </BottomSheet>
   );
 }

@@ -26,6 +26,7 @@ export function PdfViewer({ path, pages }: { path: string; pages: number }): Rea
             <ScrollView {...horizontalProps} horizontal scrollEventThrottle={16}>
               <FlatList
                 {...verticalProps}
+                tabIndex={0}
                 style={{ width: viewportWidth * zoom }}
                 data={Array.from({ length: pages }, (_, index) => index)}
                 keyExtractor={index => `${path}#${index}`}

@@ -1,7 +1,7 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DrawingView, GlyphTile, Txt } from '../../../components';
+import { DrawingView, GlyphTile, PinnedTextScope, Txt } from '../../../components';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
 import { usePalette } from '../../../theme';
 import { compactFrame, drawFitting, standardFrame } from '../domain/drawing/drawFitting';
@@ -42,12 +42,12 @@ export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement 
           />
         </View>
       ) : (
-        <>
+        <PinnedTextScope>
           <GlyphTile icon={Ruler} />
           <Txt variant="small" tone="muted" className="px-6 text-center">
             {describeNextStep(fitting)}
           </Txt>
-        </>
+        </PinnedTextScope>
       )}
     </View>
   );

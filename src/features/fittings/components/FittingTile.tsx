@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Glyph, GlyphButton, TintTag, Txt } from '../../../components';
+import { Glyph, GlyphButton, TintTag, Txt, useIsSingleColumn } from '../../../components';
 import { figureText } from '../../../domain/services/numbers';
 import type { Fitting } from '../domain/Fitting';
 import { formatFittingTitle, formatMainSizes, summarizeFitting } from '../domain/fittingText';
@@ -35,11 +35,12 @@ export function FittingTile({
   onRemove,
 }: FittingTileProps): ReactNode {
   const fitting = useWatchedFitting(name);
+  const isSingleColumn = useIsSingleColumn();
   if (!fitting) {
     return null;
   }
   return (
-    <View className="rounded-2xl border border-border bg-card">
+    <View className="rounded-xl border border-border bg-card">
       <Pressable
         role="button"
         aria-label={`Edit fitting ${index + 1}`}
@@ -47,9 +48,9 @@ export function FittingTile({
         onPress={() => onEdit(index)}
         className="flex-row items-center gap-3 p-3 active:opacity-70"
       >
-        <FittingTypeIcon type={fitting.type} width={36} />
+        {!isSingleColumn && <FittingTypeIcon type={fitting.type} width={36} />}
         <View className="flex-1">
-          <Txt variant="strong" numberOfLines={2}>
+          <Txt variant="strong" numberOfLines={3}>
             {formatFittingTitle(fitting, index)}
           </Txt>
           <Txt variant="small" tone="muted">

@@ -1,15 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Files from 'lucide-react-native/icons/files';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
-  BottomSheet,
   choicesOf,
+  MenuSheet,
   Pill,
-  PillGroup,
   SearchBox,
+  useIsSingleColumn,
   type Choice,
 } from '../../../components';
 import { statusNames } from '../../../domain/entities/FieldForm';
+import { useService } from '../../../hooks';
 import type { FormQuery } from '../domain/formSearch';
 
 const statuses = choicesOf(statusNames);
@@ -23,7 +26,14 @@ interface FormFiltersProps {
 
 function TypeFilterChip({ query, types, onChange }: FormFiltersProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const formTypes = useService('formTypes');
   const selected = types.find(({ value }) => value === (query.type ?? ''));
+  const choices = types.map(type => ({
+    label: type.label,
+    icon: formTypes.find(({ definition }) => definition.type === type.value)?.icon ?? Files,
+    isSelected: type === selected,
+    run: () => onChange({ type: type.value || null }),
+  }));
   return (
     <>
       <Pill
@@ -33,35 +43,25 @@ function TypeFilterChip({ query, types, onChange }: FormFiltersProps): ReactElem
         on={query.type !== null}
         onPress={() => setIsOpen(true)}
       />
-      <BottomSheet open={isOpen} title="Filter by type" onClose={() => setIsOpen(false)}>
-        <PillGroup name="Types" role="radiogroup">
-          {types.map(type => (
-            <Pill
-              key={type.value}
-              role="radio"
-              label={type.label}
-              on={type === selected}
-              className="grow"
-              onPress={() => {
-                onChange({ type: type.value || null });
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </PillGroup>
-      </BottomSheet>
+      <MenuSheet
+        open={isOpen}
+        title="Filter by type"
+        choices={choices}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }
 
 /** The search box over one row of chips, which scrolls sideways where it does not fit. */
 export function FormFilters({ query, types, onChange }: FormFiltersProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View className="w-full max-w-3xl gap-2 self-center pb-1">
       <View className="px-4">
         <SearchBox
           label="Search forms"
-          placeholder="Search number, project or title"
+          placeholder={isSingleColumn ? 'Search' : 'Search number, project or title'}
           value={query.text}
           onChangeText={text => onChange({ text })}
         />
@@ -79,6 +79,7 @@ export function FormFilters({ query, types, onChange }: FormFiltersProps): React
               role="checkbox"
               label={label}
               on={query.status === value}
+              leadingIcon={query.status === value ? Check : undefined}
               onPress={() => onChange({ status: query.status === value ? null : value })}
             />
           ))}

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { GlyphTile, TintTag, Txt } from '../../../components';
+import { View } from 'react-native';
+import { GlyphTile, PressableCard, TintTag, Txt, useIsSingleColumn } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { dayText } from '../../../domain/services/calendar';
 import { isAnswerOverdue } from '../../../domain/services/followUp';
@@ -30,15 +30,21 @@ export const FormTile = memo(function FormTileView({
   onDelete,
 }: FormTileProps): ReactElement {
   const icon = useService('formTypes').find(({ definition }) => definition.type === row.type)?.icon;
+  const isSingleColumn = useIsSingleColumn();
+  const detailLines = [
+    joinParts([!hideDate && row.date && dayText(row.date), row.title && row.name]),
+    joinParts([projectName, row.progress]),
+  ];
   return (
-    <Pressable
-      role="button"
+    <PressableCard
       testID="form-row"
       onPress={() => onOpen(row.id)}
       onLongPress={() => onDelete(row.id)}
-      className="flex-row items-center gap-3 rounded-2xl border border-border bg-card p-4 active:opacity-70"
+      className="flex-row items-center gap-3"
     >
-      <GlyphTile icon={icon && !row.damaged ? icon : TriangleAlert} alarm={row.damaged} />
+      {!isSingleColumn && (
+        <GlyphTile icon={icon && !row.damaged ? icon : TriangleAlert} alarm={row.damaged} />
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Txt variant="label" tone="muted" className="shrink grow">
@@ -53,18 +59,13 @@ export const FormTile = memo(function FormTileView({
             </View>
           )}
         </View>
-        <Txt variant="strong" numberOfLines={2}>
+        <Txt variant="strong" numberOfLines={isSingleColumn ? 4 : 2}>
           {row.title || row.name}
         </Txt>
-        <Txt variant="small" tone="muted" numberOfLines={3}>
-          {joinParts([
-            !hideDate && row.date && dayText(row.date),
-            row.title && row.name,
-            projectName,
-            row.progress,
-          ])}
+        <Txt variant="small" tone="muted" numberOfLines={isSingleColumn ? 6 : 4}>
+          {joinParts(detailLines, hideDate ? ' · ' : '\n')}
         </Txt>
       </View>
-    </Pressable>
+    </PressableCard>
   );
 });

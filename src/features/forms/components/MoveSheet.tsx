@@ -32,7 +32,6 @@ function MoveFields({ form, onClose }: MoveProps): ReactElement {
           </Txt>
           <ProjectChooser choice={choice} />
           <PushButton label="Move" busy={busy} onPress={confirm} />
-          <PushButton label="Cancel" look="outline" onPress={onClose} />
         </>
       )}
     </WhenLoaded>

@@ -1,7 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Callout, Txt } from '../../../components';
+import { Callout, Glyph, Txt } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { JobProject } from '../../../domain/entities/JobProject';
 import { formatAddressLine } from '../../../domain/services/listing';
@@ -54,10 +55,10 @@ export function ProjectSummaryPanel({
   selectedSubset,
   onSelectSubset,
 }: ProjectSummaryPanelProps): ReactElement {
-  const details = joinParts([
-    project.jobNumber && `Job ${project.jobNumber}`,
-    formatAddressLine(project.siteAddress),
-  ]);
+  const details = joinParts(
+    [formatAddressLine(project.siteAddress), project.jobNumber && `Job ${project.jobNumber}`],
+    '\n',
+  );
   return (
     <View className="gap-3 pt-4">
       {project.archived && (
@@ -67,9 +68,12 @@ export function ProjectSummaryPanel({
         />
       )}
       {details ? (
-        <Txt variant="small" tone="muted" className="px-1">
-          {details}
-        </Txt>
+        <View className="flex-row items-center gap-2 px-1">
+          {project.siteAddress ? <Glyph icon={MapPin} size={16} colour="muted-foreground" /> : null}
+          <Txt variant="small" tone="muted" className="flex-1">
+            {details}
+          </Txt>
+        </View>
       ) : null}
       {subsets.all.length > 0 && (
         <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2">

@@ -26,13 +26,13 @@ export function FormEditorScreen({ route }: RouteProps<'FormEditor'>): ReactElem
           >
             <PushButton
               label="Restore a backup"
-              className="self-stretch"
+
               onPress={model.openBackup}
             />
             <PushButton
               label="Delete form"
               look="danger"
-              className="self-stretch"
+
               onPress={model.deleteDamagedForm}
             />
           </BlankSlate>

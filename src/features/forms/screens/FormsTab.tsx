@@ -7,6 +7,7 @@ import {
   ScreenFrame,
   TabHeading,
   TileList,
+  useIsKeyboardCrowding,
   WhenLoaded,
 } from '../../../components';
 import { FormFilters } from '../components/FormFilters';
@@ -16,6 +17,7 @@ import { useFormsTab } from '../hooks/useFormsTab';
 
 export function FormsTab(): ReactElement {
   const model = useFormsTab();
+  const isKeyboardCrowding = useIsKeyboardCrowding();
   const empty = model.hasForms ? (
     <BlankSlate icon={SearchX} text="No forms match.">
       <PushButton label="Show all forms" look="tinted" onPress={() => model.filter(everyForm)} />
@@ -25,11 +27,13 @@ export function FormsTab(): ReactElement {
   );
   return (
     <ScreenFrame tab>
-      <TabHeading
-        title="Forms"
-        subtitle={model.subtitle}
-        add={{ name: 'New form', onPress: model.startForm }}
-      />
+      {!isKeyboardCrowding && (
+        <TabHeading
+          title="Forms"
+          subtitle={model.subtitle}
+          add={{ name: 'New form', onPress: model.startForm }}
+        />
+      )}
       {model.hasForms && (
         <FormFilters query={model.query} types={model.types} onChange={model.filter} />
       )}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import {
+  Cells,
   DetailHeading,
   GlyphTile,
   Panel,
+  PressableCard,
   ScreenFrame,
   ScrollBody,
   TitledGroup,
@@ -26,15 +27,14 @@ export function NewFormScreen({ route }: RouteProps<'NewForm'>): ReactElement {
               <ProjectChooser choice={model.project} />
             </Panel>
             <TitledGroup title="Choose a form" bare>
-              <View className="flex-row flex-wrap gap-3">
+              <Cells columnGap={12}>
                 {model.types.map(({ definition: { type, name, purpose }, icon }) => (
-                  <Pressable
+                  <PressableCard
                     key={type}
-                    role="button"
                     aria-label={name}
                     accessibilityHint={purpose}
                     onPress={() => model.start(type)}
-                    className="grow basis-2/5 gap-1 rounded-2xl border border-border bg-card p-4 active:opacity-70"
+                    className="grow basis-2/5 gap-1"
                   >
                     <GlyphTile icon={icon} />
                     <Txt variant="strong" className="mt-1">
@@ -43,9 +43,9 @@ export function NewFormScreen({ route }: RouteProps<'NewForm'>): ReactElement {
                     <Txt variant="small" tone="muted">
                       {purpose}
                     </Txt>
-                  </Pressable>
+                  </PressableCard>
                 ))}
-              </View>
+              </Cells>
             </TitledGroup>
           </ScrollBody>
         )}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PinnedTextScope } from '../../../components';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
 import type { InkColour } from '../domain/InkMark';
 import type { InkSheet } from '../domain/markDrawing';
@@ -68,7 +69,9 @@ export function DrawingEditor({
         )}
       </View>
       <View className={`self-center ${isLandscape ? 'w-64' : 'w-full max-w-xl'}`}>
-        <DrawingToolbar editor={editor} history={history} hasArrowTool={hasArrowTool} />
+        <PinnedTextScope>
+          <DrawingToolbar editor={editor} history={history} hasArrowTool={hasArrowTool} />
+        </PinnedTextScope>
       </View>
       {editor.labelToEdit && (
         <LabelSheet initialText={editor.labelToEdit.label.text} onSubmit={editor.submitLabel} />

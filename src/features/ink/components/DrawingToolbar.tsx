@@ -51,11 +51,7 @@ export function DrawingToolbar({
               className={`min-h-12 min-w-12 flex-1 items-center justify-center rounded-xl active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-card'}`}
             >
               <Glyph icon={icon} colour={isSelected ? 'primary-foreground' : 'foreground'} />
-              <Txt
-                variant="tag"
-                tone={isSelected ? 'onPrimary' : 'foreground'}
-                maxFontSizeMultiplier={1.3}
-              >
+              <Txt variant="tag" tone={isSelected ? 'onPrimary' : 'foreground'}>
                 {label}
               </Txt>
             </Pressable>
@@ -74,7 +70,7 @@ export function DrawingToolbar({
               className="h-12 w-12 items-center justify-center active:opacity-70"
             >
               <View
-                className="h-9 w-9 items-center justify-center rounded-full border border-input"
+                className="h-9 w-9 items-center justify-center rounded-full border-2 border-paper"
                 style={{ backgroundColor: inkColours[value] }}
               >
                 {value === editor.colour && <Glyph icon={Check} colour="paper" />}

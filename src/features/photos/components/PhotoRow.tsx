@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
-import { GlyphButton, PushButton, TextField, Txt } from '../../../components';
+import { Cells, GlyphButton, PushButton, TextField, Txt } from '../../../components';
 import { limits } from '../../../domain/limits';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
 import type { PhotoSheetMode } from '../hooks/usePhotoSheet';
@@ -51,7 +51,7 @@ export function PhotoRow({
       <Txt aria-hidden variant="label" tone="muted">
         {title}
       </Txt>
-      <View className="flex-row items-start gap-2">
+      <Cells>
         <Pressable
           role="button"
           aria-label={`View ${noun}`}
@@ -68,9 +68,9 @@ export function PhotoRow({
           placeholder="Caption"
           multiline
           limit={limits.cellCharacters}
-          className="flex-1"
+          className="grow basis-32"
         />
-      </View>
+      </Cells>
       <View className="-mr-2 flex-row flex-wrap items-center justify-between">
         <PushButton
           label="Mark up"

@@ -13,7 +13,6 @@ import {
   useAttempt,
 } from '../../../components';
 import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
-import { joinParts } from '../../../domain/services/text';
 import { useService } from '../../../hooks';
 import { blankContact, contactEntrySchema } from '../domain/projectEntry';
 
@@ -59,7 +58,7 @@ export function ContactChooser({
   const choices = useMemo(
     () => [
       { value: '', label: 'Nobody' },
-      ...contacts.map(({ id, name, role }) => ({ value: id, label: joinParts([name, role]) })),
+      ...contacts.map(({ id, name, role }) => ({ value: id, label: name, detail: role })),
     ],
     [contacts],
   );

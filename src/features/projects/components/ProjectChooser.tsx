@@ -27,6 +27,7 @@ export function ProjectChooser({ choice }: { choice: ProjectChoice }): ReactElem
           label="Project name"
           placeholder="The job, site or client"
           autoCapitalize="words"
+          wraps
           value={naming.name}
           onChangeText={naming.setName}
           error={refusals && !naming.name.trim() ? missingProjectName : undefined}

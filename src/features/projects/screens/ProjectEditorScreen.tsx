@@ -8,7 +8,7 @@ import { useProjectEditor } from '../hooks/useProjectEditor';
 export function ProjectEditorScreen({ route }: RouteProps<'ProjectEditor'>): ReactElement {
   const { projectId } = route.params;
   return (
-    <EditPage title={projectId ? 'Edit Project' : 'New Project'} plan={useProjectEditor(projectId)}>
+    <EditPage title={projectId ? 'Edit project' : 'New project'} plan={useProjectEditor(projectId)}>
       <Panel>
         <TextField name="name" label="Project name" autoCapitalize="words" />
         <TextField

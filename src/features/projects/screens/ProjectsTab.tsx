@@ -3,11 +3,11 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
 import {
   BlankSlate,
+  GroupHeading,
   LinkRow,
   ScreenFrame,
   TabHeading,
   TileList,
-  Txt,
   WhenLoaded,
 } from '../../../components';
 import { countText, joinParts } from '../../../domain/services/text';
@@ -30,24 +30,21 @@ export function ProjectsTab(): ReactElement {
             kindOf={item => ('heading' in item ? 'heading' : 'project')}
             render={item =>
               'heading' in item ? (
-                <Txt
-                  role="heading"
-                  aria-level={2}
-                  variant="overline"
-                  tone="muted"
-                  className="px-1 pt-3"
-                >
-                  {item.heading}
-                </Txt>
+                <GroupHeading title={item.heading} className="pt-3" />
               ) : (
                 <LinkRow
                   icon={item.archived ? Archive : Building2}
                   label={item.name}
-                  value={joinParts([
-                    item.jobNumber,
-                    item.siteAddress,
-                    item.contactCount > 0 && countText(item.contactCount, 'contact'),
-                  ])}
+                  value={joinParts(
+                    [
+                      item.siteAddress,
+                      joinParts([
+                        item.jobNumber && `Job ${item.jobNumber}`,
+                        item.contactCount > 0 && countText(item.contactCount, 'contact'),
+                      ]),
+                    ],
+                    '\n',
+                  )}
                   onPress={() => model.openProject(item.id)}
                 />
               )
@@ -55,7 +52,7 @@ export function ProjectsTab(): ReactElement {
             empty={
               <BlankSlate
                 icon={Building2}
-                text="Tap + to add your first project and the people who get its forms."
+                text="No projects yet. Tap + to add your first project and the people who get its forms."
               />
             }
           />

@@ -2,7 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
-import { GlyphButton, PushButton, TextBox, Txt } from '../../../components';
+import { GlyphButton, PinnedTextScope, PushButton, TextBox, Txt } from '../../../components';
 import type { SigningPadModel } from '../hooks/useSigningPad';
 
 const styles = StyleSheet.create({
@@ -35,12 +35,14 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
     >
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
-          <Txt role="heading" variant="title">
-            {model.title}
-          </Txt>
-          <Txt variant="small" tone="muted">
-            {model.subtitle}
-          </Txt>
+          <PinnedTextScope>
+            <Txt role="heading" variant="title">
+              {model.title}
+            </Txt>
+            <Txt variant="small" tone="muted">
+              {model.subtitle}
+            </Txt>
+          </PinnedTextScope>
         </View>
         <GlyphButton
           name={model.isCrew ? 'Stop signing' : 'Cancel'}

@@ -7,8 +7,6 @@ import { InkCanvas, type InkStroke } from '../../ink';
 import { fitInkToPad, type PadInk } from '../domain/signatureInk';
 
 const pen = { colour: dayPalette.foreground, width: 3 };
-/** Larger captions would cover the drawing area. The name input scales without a limit. */
-const maxCaptionScale = 1.2;
 
 interface PadSurfaceProps {
   /** Shown under the signature line. */
@@ -30,12 +28,12 @@ export function PadSurface({ signerName, ink, onStroke }: PadSurfaceProps): Reac
     <View className="flex-1 overflow-hidden rounded-2xl border border-input">
       <View aria-hidden className="absolute inset-x-6 bottom-[12%] gap-1">
         {strokes.length === 0 && (
-          <Txt variant="small" tone="muted" maxFontSizeMultiplier={maxCaptionScale}>
+          <Txt variant="small" tone="muted">
             Sign here
           </Txt>
         )}
         <View className="min-h-8 border-t border-input pt-1">
-          <Txt variant="title" numberOfLines={1} maxFontSizeMultiplier={maxCaptionScale}>
+          <Txt variant="title" numberOfLines={1}>
             {signerName}
           </Txt>
         </View>

@@ -15,7 +15,7 @@ export function SignatureDetails({ signature, company }: SignatureDetailsProps):
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Txt variant="strong" className="shrink grow basis-20">
+        <Txt variant="strong" className="shrink grow">
           {signature.signerName}
         </Txt>
         <StoredImage

@@ -69,7 +69,7 @@ function SingleSignerSummary({
         <SignatureDetails signature={signature} />
       ) : (
         <View className="flex-row flex-wrap items-center gap-3">
-          <View className="grow basis-32">
+          <View className="shrink grow">
             <Txt variant="strong">{slot.role}</Txt>
             <Txt variant="small" tone="muted">
               Not signed

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { OpenedForm } from '../../../application/openForm';
-import { PushButton } from '../../../components';
+import { PinnedTextScope, PushButton } from '../../../components';
 import { useSigningPad, type SigningPadModel } from '../hooks/useSigningPad';
 import { PadHeader } from './PadHeader';
 import { PadSurface } from './PadSurface';
@@ -58,8 +58,10 @@ export function SigningPad({ opened, firstSignatureId }: SigningPadProps): React
     >
       <PadHeader model={model} isLandscape={isLandscape} />
       <View className="min-h-[50%] flex-1 gap-3">
-        <PadSurface signerName={model.signer.name} ink={model.ink} onStroke={model.addStroke} />
-        <PadActions model={model} />
+        <PinnedTextScope>
+          <PadSurface signerName={model.signer.name} ink={model.ink} onStroke={model.addStroke} />
+          <PadActions model={model} />
+        </PinnedTextScope>
       </View>
       {/* Blocks touches during a save, which would drop any stroke or name entered meanwhile. */}
       {model.isSaving && <View collapsable={false} className="absolute inset-0 bg-paper/40" />}

@@ -32,6 +32,7 @@ function HazardFields({ name, title, removeButton }: RowFieldsProps): ReactEleme
         label="Risk"
         spoken={`${title} risk`}
         choices={riskChoices}
+        alarmValue="high"
         clearable
       />
       <TextField

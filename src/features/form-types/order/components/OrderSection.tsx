@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { EditorSectionProps } from '../../../../components';
+import { ScrollBody, type EditorSectionProps } from '../../../../components';
 import { FittingList } from '../../../fittings';
 import { useOrderSection } from '../hooks/useOrderSection';
 import { MaterialDetails } from './MaterialDetails';
@@ -9,6 +9,7 @@ import { OrderTabs } from './OrderTabs';
 import { SketchCard } from './SketchCard';
 import { SketchTab } from './SketchTab';
 
+/** Only the first tab has the header fields, which would push the fittings off a small screen. */
 export function OrderSection({ Page }: EditorSectionProps): ReactElement {
   const { activeTab, sketchHistory, selectTab } = useOrderSection();
   return (
@@ -23,11 +24,11 @@ export function OrderSection({ Page }: EditorSectionProps): ReactElement {
       )}
       {activeTab === 'sketch' && <SketchTab history={sketchHistory} />}
       {activeTab === 'fittings' && (
-        <Page>
+        <ScrollBody>
           <FittingList name="data.fittings" />
           <MaterialDetails />
           <OrderDetails />
-        </Page>
+        </ScrollBody>
       )}
     </>
   );

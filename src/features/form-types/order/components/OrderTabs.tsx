@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { choicesOf, Pill } from '../../../../components';
+import { Pressable, View } from 'react-native';
+import { choicesOf, PinnedTextScope, Txt } from '../../../../components';
 import type { OrderTab } from '../hooks/useOrderSection';
 
 const tabs = choicesOf<OrderTab>({
@@ -14,24 +14,34 @@ interface OrderTabsProps {
   onSelect(tab: OrderTab): void;
 }
 
-/** The padding is reduced so that the three labels fit on one line at 320 pt. */
 export function OrderTabs({ activeTab, onSelect }: OrderTabsProps): ReactElement {
   return (
-    <View
-      role="tablist"
-      aria-label="Parts of the order"
-      className="w-full max-w-3xl flex-row flex-wrap gap-1 self-center px-3 py-2"
-    >
-      {tabs.map(({ value, label }) => (
-        <Pill
-          key={value}
-          role="tab"
-          label={label}
-          on={value === activeTab}
-          onPress={() => onSelect(value)}
-          className="grow !px-1.5"
-        />
-      ))}
+    <View className="border-b border-border">
+      <View
+        role="tablist"
+        aria-label="Parts of the order"
+        className="w-full max-w-3xl flex-row self-center"
+      >
+        <PinnedTextScope>
+          {tabs.map(({ value, label }) => {
+            const isSelected = value === activeTab;
+            return (
+              <Pressable
+                key={value}
+                role="tab"
+                aria-label={label}
+                aria-selected={isSelected}
+                onPress={() => onSelect(value)}
+                className={`min-h-12 grow items-center justify-center border-b-[3px] px-1 active:opacity-60 ${isSelected ? 'border-primary' : 'border-background'}`}
+              >
+                <Txt variant="label" tone={isSelected ? 'primary' : 'muted'}>
+                  {label}
+                </Txt>
+              </Pressable>
+            );
+          })}
+        </PinnedTextScope>
+      </View>
     </View>
   );
 }

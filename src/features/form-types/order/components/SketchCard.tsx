@@ -1,18 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
-import { Glyph, StoredImage, Txt } from '../../../../components';
+import { View } from 'react-native';
+import { Glyph, PressableCard, StoredImage, Txt } from '../../../../components';
 
 /** Shows beside the items that the order has a sketch, and opens it. */
 export function SketchCard({ onPress }: { onPress(): void }): ReactElement {
   const sketchUri: string | null = useWatch({ name: 'data.sketchUri' });
   return (
-    <Pressable
-      role="button"
+    <PressableCard
       aria-label="Open sketch"
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-2xl border border-border bg-card p-4 active:opacity-70"
+      className="flex-row items-center gap-3"
     >
       <View className="h-20 w-16 overflow-hidden rounded-lg border border-border bg-paper">
         {sketchUri ? (
@@ -26,6 +25,6 @@ export function SketchCard({ onPress }: { onPress(): void }): ReactElement {
         </Txt>
       </View>
       <Glyph icon={ChevronRight} colour="muted-foreground" />
-    </Pressable>
+    </PressableCard>
   );
 }

@@ -31,6 +31,7 @@ function CheckFields({ name, title, removeButton }: RowFieldsProps): ReactElemen
         unlabelled
         clearable
         choices={resultChoices}
+        alarmValue="fail"
       />
     </>
   );
