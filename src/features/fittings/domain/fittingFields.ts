@@ -82,7 +82,7 @@ export function listDimensionFields({ type, shape, throat }: Fitting): Dimension
         ...branchFields[shape],
         defineLength('lengthIn', 'Length', 'Of the run'),
         defineLength('branchLengthIn', 'Branch length', 'From the run’s side'),
-        defineOptional('offsetIn', 'Inlet to branch centre', 'Middle of the run'),
+        defineOptional('offsetIn', 'Inlet to branch centre', 'Mid-run'),
       ];
   }
 }
