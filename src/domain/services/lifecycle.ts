@@ -115,11 +115,13 @@ export function withSentCopy(
   };
 }
 
-/** A frozen form is only refiled: it still prints the project and the To that were signed. */
+/** Clears the recipients. A frozen form still prints the project and the To that it had. */
 export function movedTo(form: FieldForm, projectId: string): FieldForm {
   if (form.projectId === projectId) {
     return form;
   }
-  const refiled = { ...form, projectId, copyTo: [] };
-  return form.frozen ? refiled : { ...refiled, to: null, sharedAt: null };
+  const moved = { ...form, projectId, to: null, copyTo: [] };
+  return form.frozen
+    ? { ...moved, frozen: { ...form.frozen, to: form.frozen.to ?? form.to } }
+    : { ...moved, sharedAt: null };
 }

@@ -59,3 +59,20 @@ describe('a form that was signed with no To', () => {
     expect(await renderPdfText(phone, form.id)).toContain('Dana Whitfield');
   });
 });
+
+describe('a signed form that was moved to another project', () => {
+  beforeEach(async () => {
+    await actions.sign(form.id, 'Lee Park');
+    const destination = await actions.addProject({ name: 'Mill Road', contacts: [] });
+    await services('forms').move.execute(form.id, destination.id);
+  });
+
+  test('still prints the To that was signed', async () => {
+    expect(await renderPdfText(phone, form.id)).toContain('Dana Whitfield');
+  });
+
+  test('prints no contact of the previous project once it is a draft again', async () => {
+    await actions.edit(form.id, { jobDesc: 'Replace fan motor' });
+    expect(await renderPdfText(phone, form.id)).not.toContain('Dana Whitfield');
+  });
+});
