@@ -19,6 +19,9 @@ export function applyEquipmentTemplate(
   data: StartupData,
   equipmentType: EquipmentType,
 ): StartupData {
+  if (equipmentType === data.equipmentType) {
+    return data;
+  }
   const previousTemplate = templatesByType[data.equipmentType];
   const template = equipmentTemplates[equipmentType];
 

@@ -46,3 +46,11 @@ test('a template does not overwrite a typed equipment name', () => {
 
   expect(applyEquipmentTemplate(data, 'Boiler or pump').equipment).toBe('10-ton package unit');
 });
+
+test('selecting the current type again changes nothing', () => {
+  const data = createRooftopData();
+  data.readings[3].value = 24;
+  data.checks.pop();
+
+  expect(applyEquipmentTemplate(data, 'Rooftop unit')).toEqual(data);
+});
