@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import {
   Cells,
-  NumberField,
-  PickField,
   RowLead,
   RowList,
   SuggestionField,
@@ -12,7 +10,7 @@ import {
 } from '../../../../components';
 import { figureText } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
-import { itemUnits } from '../../units';
+import { QuantityFields } from '../../QuantityFields';
 import type { OrderLine } from '../domain/OrderData';
 
 function OrderLineFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
@@ -30,20 +28,7 @@ function OrderLineFields({ name, title, removeButton }: RowFieldsProps): ReactEl
         />
       </RowLead>
       <Cells>
-        <NumberField
-          name={`${name}.qty`}
-          kind="quantity"
-          label="Quantity"
-          spoken={`${title} quantity`}
-          className="grow basis-20"
-        />
-        <PickField
-          name={`${name}.unit`}
-          options={itemUnits}
-          label="Unit"
-          spoken={`${title} unit`}
-          className="grow basis-32"
-        />
+        <QuantityFields name={name} title={title} />
       </Cells>
     </>
   );

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import {
   Cells,
   NumberField,
-  PickField,
   RowLead,
   RowList,
   SuggestionField,
@@ -19,7 +18,7 @@ import { moneyText } from '../../../../domain/services/money';
 import { figureText } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
 import type { Suggestion } from '../../../../domain/Suggestion';
-import { itemUnits } from '../../units';
+import { QuantityFields } from '../../QuantityFields';
 import { lineAmountText } from '../domain/totals';
 import type { LabourLine, PricedItem } from '../domain/WorkOrderData';
 
@@ -73,20 +72,7 @@ function ItemFields({ name, title, removeButton }: RowFieldsProps): ReactElement
         />
       </RowLead>
       <Cells>
-        <NumberField
-          name={`${name}.qty`}
-          kind="quantity"
-          label="Quantity"
-          spoken={`${title} quantity`}
-          className="grow basis-20"
-        />
-        <PickField
-          name={`${name}.unit`}
-          options={itemUnits}
-          label="Unit"
-          spoken={`${title} unit`}
-          className="grow basis-32"
-        />
+        <QuantityFields name={name} title={title} />
         <PriceCells name={name} title={title} countCell="qty" />
       </Cells>
     </>
