@@ -1,6 +1,7 @@
 import { expect } from '../support/app';
+import { retryWithWorkingStorage, toggleSwitch } from '../support/switches';
 import { callInPage } from './auditScreen';
-import { closeSheet, expandDetails, openView, toggleSwitch, waitForHeading } from './tourSteps';
+import { closeSheet, expandDetails, openView, waitForHeading } from './tourSteps';
 
 export async function tourFreshInstall(app, inspect) {
   await expect(app.text(/No forms yet/)).toBeVisible();
@@ -33,8 +34,7 @@ export async function tourFreshInstall(app, inspect) {
   await app.fill({ 'Item 1 quantity': '1' });
   await expect(app.text('Could not save')).toBeVisible();
   await inspect('unsaved banner');
-  await toggleSwitch(app, 'failSaves');
-  await app.tap('Retry');
+  await retryWithWorkingStorage(app);
   await app.tap('More');
   await openView(app, 'History');
   await inspect('History, empty');

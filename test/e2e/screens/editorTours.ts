@@ -1,5 +1,6 @@
 import { expect } from '../support/app';
-import { closeSheet, openEditor, openView, toggleSwitch, waitForHeading } from './tourSteps';
+import { toggleSwitch } from '../support/switches';
+import { closeSheet, openEditor, openView, waitForHeading } from './tourSteps';
 
 const waitForPdfPage = app =>
   expect(app.page.getByLabel('Page 1', { exact: true }).last()).toBeVisible({ timeout: 120_000 });

@@ -25,6 +25,3 @@ export async function openEditor(app, formNumber) {
 
 /** Escape reaches a modal's `onRequestClose`, as Android's Back button does. */
 export const closeSheet = app => app.page.keyboard.press('Escape');
-
-/** Toggles a checkbox of the development panel, which a phone-sized window hides. */
-export const toggleSwitch = (app, id) => app.page.locator(`#${id}`).dispatchEvent('click');
