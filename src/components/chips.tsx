@@ -21,7 +21,6 @@ interface PillProps {
   /** Red while on, for an answer such as Fail. */
   alarm?: boolean;
   leadingIcon?: GlyphShape;
-  trailingIcon?: GlyphShape;
   onPress(): void;
   className?: string;
 }
@@ -34,7 +33,6 @@ export function Pill({
   on = false,
   alarm,
   leadingIcon,
-  trailingIcon,
   onPress,
   className = '',
 }: PillProps): ReactElement {
@@ -58,7 +56,6 @@ export function Pill({
       <Txt variant="label" tone={tone} className="shrink text-center">
         {label}
       </Txt>
-      {trailingIcon && <Glyph icon={trailingIcon} size={16} colour={glyph} />}
     </Pressable>
   );
 }

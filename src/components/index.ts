@@ -32,6 +32,7 @@ export { NumberField } from './inputs/NumberField';
 export { choicesOf, type Choice } from './inputs/OptionMenu';
 export { SearchBox } from './inputs/SearchBox';
 export { PickField, SelectBox } from './inputs/selects';
+export { SelectChip } from './inputs/SelectChip';
 export { TextBox } from './inputs/TextBox';
 export { TextField, type TextFieldProps } from './inputs/TextField';
 export { useBoundField } from './inputs/useBoundField';

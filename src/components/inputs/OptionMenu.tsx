@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -105,6 +105,11 @@ export interface OptionMenuProps<Value extends string> {
   placeholder?: string;
   /** For the end of a text input, which shows the value itself. */
   chevronOnly?: boolean;
+  /** Overrides the appearance of the closed control. */
+  triggerProps?: Pick<
+    ComponentProps<typeof Dropdown>,
+    'style' | 'selectedTextStyle' | 'renderRightIcon'
+  >;
 }
 
 /** element-dropdown, with its list styled as a bottom sheet. */
@@ -116,6 +121,7 @@ export function OptionMenu<Value extends string>({
   onChange,
   placeholder = '',
   chevronOnly,
+  triggerProps,
 }: OptionMenuProps<Value>): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
@@ -170,6 +176,7 @@ export function OptionMenu<Value extends string>({
         <OptionRow choice={choice} isSelected={choice.value === value} />
       )}
       renderRightIcon={renderChevron}
+      {...triggerProps}
     />
   );
 }

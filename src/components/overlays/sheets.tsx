@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, type GlyphShape } from '../Glyph';
@@ -45,8 +44,6 @@ export interface MenuChoice {
   label: string;
   icon: GlyphShape;
   destructive?: boolean;
-  /** Set it on every choice of a menu that selects one value. */
-  isSelected?: boolean;
   /** Runs once the menu has gone. */
   run(): void;
 }
@@ -67,8 +64,7 @@ export function MenuSheet({ choices, ...layer }: MenuSheetProps): ReactElement {
         {choices.map(choice => (
           <Pressable
             key={choice.label}
-            role={choice.isSelected === undefined ? 'button' : 'radio'}
-            aria-checked={choice.isSelected}
+            role="button"
             aria-label={choice.label}
             onPress={() => {
               chosen.current = choice;
@@ -87,7 +83,6 @@ export function MenuSheet({ choices, ...layer }: MenuSheetProps): ReactElement {
             >
               {choice.label}
             </Txt>
-            {choice.isSelected && <Glyph icon={Check} />}
           </Pressable>
         ))}
       </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { choicesOf, PinnedTextScope, Txt } from '../../../../components';
+import { ScrollView, View } from 'react-native';
+import { choicesOf, Pill, PinnedTextScope } from '../../../../components';
 import type { OrderTab } from '../hooks/useOrderSection';
 
 const tabs = choicesOf<OrderTab>({
@@ -14,34 +14,35 @@ interface OrderTabsProps {
   onSelect(tab: OrderTab): void;
 }
 
+/** The chips' padding is reduced so that they fit at 320 pt. With larger text the row scrolls. */
 export function OrderTabs({ activeTab, onSelect }: OrderTabsProps): ReactElement {
   return (
-    <View className="border-b border-border">
-      <View
-        role="tablist"
-        aria-label="Parts of the order"
-        className="w-full max-w-3xl flex-row self-center"
+    <View className="w-full max-w-3xl self-center">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
       >
-        <PinnedTextScope>
-          {tabs.map(({ value, label }) => {
-            const isSelected = value === activeTab;
-            return (
-              <Pressable
+        <View
+          role="tablist"
+          aria-label="Parts of the order"
+          className="grow flex-row gap-1 px-3 py-2"
+        >
+          <PinnedTextScope>
+            {tabs.map(({ value, label }) => (
+              <Pill
                 key={value}
                 role="tab"
-                aria-label={label}
-                aria-selected={isSelected}
+                label={label}
+                on={value === activeTab}
                 onPress={() => onSelect(value)}
-                className={`min-h-12 grow items-center justify-center border-b-[3px] px-1 active:opacity-60 ${isSelected ? 'border-primary' : 'border-background'}`}
-              >
-                <Txt variant="label" tone={isSelected ? 'primary' : 'muted'}>
-                  {label}
-                </Txt>
-              </Pressable>
-            );
-          })}
-        </PinnedTextScope>
-      </View>
+                className="grow !px-1.5"
+              />
+            ))}
+          </PinnedTextScope>
+        </View>
+      </ScrollView>
     </View>
   );
 }
