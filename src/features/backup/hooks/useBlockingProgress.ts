@@ -2,6 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ProgressListener } from '../application/progress';
 
+/** Rendering costs more than processing a record, so progress is sampled on a timer. */
+const renderIntervalMs = 400;
+
 export interface TaskProgress {
   label: string;
   percent: number;
@@ -18,7 +21,6 @@ interface BlockingProgress {
 /** Tracks a task's progress, and blocks navigation so that no form is edited while it runs. */
 export function useBlockingProgress(): BlockingProgress {
   const [label, setLabel] = useState<string>();
-  // Whole percentages bound the number of renders, however many files there are.
   const [percent, setPercent] = useState(0);
   usePreventRemove(label !== undefined, () => undefined);
   return {
@@ -26,9 +28,17 @@ export function useBlockingProgress(): BlockingProgress {
     runTask: (taskLabel, task) => {
       setLabel(taskLabel);
       setPercent(0);
-      return task(fraction => setPercent(Math.round(fraction * 100))).finally(() =>
-        setLabel(undefined),
+      let latestFraction = 0;
+      const timer = setInterval(
+        () => setPercent(Math.round(latestFraction * 100)),
+        renderIntervalMs,
       );
+      return task(fraction => {
+        latestFraction = fraction;
+      }).finally(() => {
+        clearInterval(timer);
+        setLabel(undefined);
+      });
     },
   };
 }
