@@ -100,10 +100,11 @@ export function useSendingChecks(formId: string): SendingChecks {
   return {
     offerCompany,
     mentionNotice,
+    // The notice is first, because acting on it after signing would clear the signature.
     readyToMail: async () =>
+      (await mentionNotice()) &&
       (await getSignature()) &&
       (await offerCompany()) &&
-      (await mentionNotice()) &&
       getRecipients(),
     recipientQuestion,
   };

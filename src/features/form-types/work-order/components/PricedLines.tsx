@@ -22,6 +22,8 @@ import { QuantityFields } from '../../QuantityFields';
 import { lineAmountText } from '../domain/totals';
 import type { LabourLine, PricedItem } from '../domain/WorkOrderData';
 
+const missingCountLabels = { qty: 'Needs a quantity', hours: 'Needs hours' };
+
 function PriceCells({
   name,
   title,
@@ -31,6 +33,7 @@ function PriceCells({
   const [count = null, rate = null]: Figure[] = useWatch({
     name: [`${name}.${countCell}`, `${name}.rate`],
   });
+  const amountPlaceholder = rate && count === null ? missingCountLabels[countCell] : '–';
   return (
     <>
       <NumberField
@@ -45,7 +48,7 @@ function PriceCells({
         <Txt variant="label" tone="muted">
           Amount
         </Txt>
-        <Txt variant="label">{lineAmountText(count, rate, currency) || '–'}</Txt>
+        <Txt variant="label">{lineAmountText(count, rate, currency) || amountPlaceholder}</Txt>
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { figureValue, type Figure } from '../../../../domain/entities/Figure';
 import type { FieldProblem, FormDefinition } from '../../../../domain/FormDefinition';
 import { limits } from '../../../../domain/limits';
 import { moneyText } from '../../../../domain/services/money';
+import { getMissingQuantityNotice } from './missingQuantityNotice';
 import { totalsOf } from './totals';
 import { workOrderBlocks } from './workOrderBlocks';
 import { kindNames, workOrderSchema, type WorkOrderData } from './WorkOrderData';
@@ -60,6 +61,7 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
       ? [{ path: 'discount', message: 'Cannot be more than the subtotal' }]
       : []),
   ],
+  sendNotice: getMissingQuantityNotice,
   duplicate: data => ({ ...data, source: '' }),
   followOn: (data, sourceNumber) =>
     data.kind === 'invoice'
