@@ -4,7 +4,7 @@ import { inGroupsOf, rowStrips, titled } from './rowStrips';
 import { spaced, type Strip } from './Strip';
 import type { BlockOf } from './textBlocks';
 
-const gutter = 16;
+const gutter = 10;
 
 /** `subject` says what was signed, over a crew that runs on to another page. */
 export function signatureStrips(
@@ -12,11 +12,11 @@ export function signatureStrips(
   pageWidth: number,
   subject: string,
 ): Strip[] {
-  const abreast = boxes.length > 2 ? 3 : 2;
-  const width = (pageWidth - gutter * (abreast - 1)) / abreast;
-  const height = abreast === 3 ? 44 : 56;
+  const columnCount = Math.min(4, Math.max(2, boxes.length));
+  const width = (pageWidth - gutter * (columnCount - 1)) / columnCount;
+  const height = columnCount > 2 ? 43 : 56;
 
-  const rows = inGroupsOf(abreast, boxes).flatMap(row => {
+  const rows = inGroupsOf(columnCount, boxes).flatMap(row => {
     const placed = row.map((box, index) => ({ ...box, x: index * (width + gutter) }));
     const ink: Strip = {
       height,
@@ -44,7 +44,7 @@ export function signatureStrips(
         runs: [
           [name, faces.strong],
           [joinParts([role, detail]), faces.small],
-          [signed?.time ?? '', faces.small],
+          [signed?.time ?? '', { ...faces.small, size: 8 }],
         ],
       })),
       { padding: 3 },
