@@ -38,8 +38,8 @@ export const HeaderFields = memo(function HeaderFieldsView({
         <Txt variant="strong">{joinParts([project.name, project.jobNumber])}</Txt>
       </View>
       <Cells>
-        <DateField name="date" label="Date" className="grow basis-36" />
-        <TextField name="from" label="From" autoCapitalize="words" className="grow basis-36" />
+        <DateField name="date" label="Date" className="grow basis-40" />
+        <TextField name="from" label="From" autoCapitalize="words" className="grow-[4] basis-28" />
       </Cells>
       <ContactChooser
         label="To"
