@@ -15,7 +15,7 @@ export type PricedItem = z.infer<typeof itemSchema>;
 const labourSchema = z.object({ desc: z.string(), hours: figureSchema, rate: figureSchema });
 export type LabourLine = z.infer<typeof labourSchema>;
 
-/** The totals are never stored: `totalsOf` derives them. */
+/** The totals are never stored: `getTotals` derives them. */
 export const workOrderSchema = z.object({
   kind: z.enum(['workOrder', 'invoice', 'quote']),
   jobDesc: z.string(),

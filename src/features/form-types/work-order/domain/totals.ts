@@ -27,11 +27,12 @@ export interface OrderTotals {
 }
 
 /** Exact decimal arithmetic, rounded half up: the subtotal once, and each tax once. */
-export function totalsOf(data: WorkOrderData): OrderTotals {
+function computeTotals(data: WorkOrderData): OrderTotals {
   const items = data.items.map(({ qty, rate }) => exact(qty).times(exact(rate)));
   const labour = data.labour.map(({ hours, rate }) => exact(hours).times(exact(rate)));
-  const itemSubtotal = toCents(sum(items));
-  const subtotal = toCents(sum([...items, ...labour]));
+  const exactItemSum = sum(items);
+  const itemSubtotal = toCents(exactItemSum);
+  const subtotal = toCents(exactItemSum.plus(sum(labour)));
 
   const typedDiscount = toCents(exact(data.discount));
   const discountTooLarge = typedDiscount.gt(subtotal);
@@ -63,13 +64,27 @@ export function totalsOf(data: WorkOrderData): OrderTotals {
   };
 }
 
+let cachedTotals: { key: string; totals: OrderTotals } | undefined;
+
+/**
+ * Caches the last result, since validation and display both need it on every keystroke. The key is
+ * the content of `data`, because react-hook-form mutates it in place.
+ */
+export function getTotals(data: WorkOrderData): OrderTotals {
+  const key = JSON.stringify(data);
+  if (cachedTotals?.key !== key) {
+    cachedTotals = { key, totals: computeTotals(data) };
+  }
+  return cachedTotals.totals;
+}
+
 export interface TotalLine extends Fact {
   id: string;
 }
 
 /** The lines under the tables, in the editor and on the PDF alike. The last is the total. */
 export function totalLines(data: WorkOrderData, currency: string): TotalLine[] {
-  const { rounding, subtotal, discount, taxes, total } = totalsOf(data);
+  const { rounding, subtotal, discount, taxes, total } = getTotals(data);
   const line = (id: string, label: string, amount: Big): TotalLine => ({
     id,
     label,

@@ -3,7 +3,7 @@ import type { FieldProblem, FormDefinition } from '../../../../domain/FormDefini
 import { limits } from '../../../../domain/limits';
 import { moneyText } from '../../../../domain/services/money';
 import { getMissingQuantityNotice } from './missingQuantityNotice';
-import { totalsOf } from './totals';
+import { getTotals } from './totals';
 import { workOrderBlocks } from './workOrderBlocks';
 import { kindNames, workOrderSchema, type WorkOrderData } from './WorkOrderData';
 import { workOrderSuggestions } from './workOrderSuggestions';
@@ -48,16 +48,16 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
   documentName: ({ kind }) => kindNames[kind],
   listTitle: ({ jobDesc, items }) => jobDesc.trim() || (items[0]?.desc ?? ''),
   keyDetails: (data, { currency }) => [
-    { label: 'Total', value: moneyText(totalsOf(data).total, currency) },
+    { label: 'Total', value: moneyText(getTotals(data).total, currency) },
     { label: 'PO number', value: data.po },
     { label: 'Based on', value: data.source },
   ],
   blocks: workOrderBlocks,
-  computeAmounts: totalsOf,
+  computeAmounts: getTotals,
   problems: data => [
     ...data.items.flatMap(({ qty, rate }, index) => lineProblem(`items.${index}`, qty, rate)),
     ...data.labour.flatMap(({ hours, rate }, index) => lineProblem(`labour.${index}`, hours, rate)),
-    ...(figureValue(data.discount) && totalsOf(data).discountTooLarge
+    ...(figureValue(data.discount) && getTotals(data).discountTooLarge
       ? [{ path: 'discount', message: 'Cannot be more than the subtotal' }]
       : []),
   ],
