@@ -10,7 +10,6 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 
 export interface ShelvedFile {
   chunks: Bytes[];
-  modifiedAt: number;
 }
 
 /** Where a ByteVault keeps its files: IndexedDB in a browser, a Map in tests. */
@@ -122,7 +121,7 @@ export class ByteVault implements FileVault {
     for (const path of await this.pathsUnder(folder)) {
       const file = await this.shelf.get(path);
       if (file) {
-        entries.push({ path, bytes: sizeOf(file), modifiedAt: file.modifiedAt });
+        entries.push({ path, bytes: sizeOf(file) });
       }
     }
     return entries;

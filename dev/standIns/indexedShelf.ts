@@ -5,7 +5,6 @@ import type { Bytes, Shelf } from './ByteVault';
 interface Chunk {
   path: string;
   bytes: Bytes;
-  at: number;
 }
 
 /** Files in IndexedDB, a record to each chunk, so that appending rewrites nothing. */
@@ -21,13 +20,12 @@ export function indexedShelf(): Shelf & { clear(): Promise<void> } {
   return {
     get: async path => {
       const chunks = await (await database).getAllFromIndex('chunks', 'path', path);
-      const last = chunks.at(-1);
-      return last && { chunks: chunks.map(({ bytes }) => bytes), modifiedAt: last.at };
+      return chunks.length > 0 ? { chunks: chunks.map(({ bytes }) => bytes) } : undefined;
     },
     has: async path => (await (await database).countFromIndex('chunks', 'path', path)) > 0,
     append: async (path, bytes) => {
       refuseIfFailing();
-      await (await database).add('chunks', { path, bytes, at: Date.now() });
+      await (await database).add('chunks', { path, bytes });
     },
     delete: async path => {
       const { store, done } = (await database).transaction('chunks', 'readwrite');

@@ -4,11 +4,10 @@ import { ByteVault } from '../../dev/standIns/ByteVault';
  * The browser's vault over a Map. `beforeWrite` may throw to fail a write. If the error has
  * `leavesPartialFile`, the first half of the data is written, as after a power cut.
  */
-export function memoryVault(stored = new Map(), beforeWrite = () => {}, now = () => new Date()) {
+export function memoryVault(stored = new Map(), beforeWrite = () => {}) {
   const appendChunk = (path, chunk) =>
     stored.set(path, {
       chunks: [...(stored.get(path)?.chunks ?? []), chunk],
-      modifiedAt: now().getTime(),
     });
 
   const vault = new ByteVault({
@@ -33,7 +32,7 @@ export function memoryVault(stored = new Map(), beforeWrite = () => {}, now = ()
     freeBytes: async () => 8e9,
   });
 
-  // On both phones a move is an atomic rename that preserves the modification time.
+  // On both phones a move is an atomic rename.
   vault.move = async (from, to) => {
     if (!stored.has(from)) {
       throw new Error(`ENOENT: no such file, ${from}`);

@@ -34,7 +34,7 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
   const now = () => phone.time;
   const newId = () => `id-${++idsIssued}`;
   const beforeWrite = write => phone.beforeWrite(write);
-  const files = memoryVault(stored, beforeWrite, now);
+  const files = memoryVault(stored, beforeWrite);
   const takeIn = async (bytes, extension = 'jpg') => {
     const path = `tmp/${newId()}.${extension}`;
     await files.writeBytes(path, bytes);

@@ -4,8 +4,6 @@ export const temporaryFolder = 'tmp';
 export interface VaultEntry {
   path: string;
   bytes: number;
-  /** Milliseconds since the epoch. A moved or copied file may keep its source's time. */
-  modifiedAt: number;
 }
 
 /**

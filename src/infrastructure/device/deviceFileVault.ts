@@ -55,10 +55,9 @@ async function listFilesRecursively(directory: string): Promise<VaultEntry[]> {
   const children = await fs.readDir(toAbsolutePath(directory));
   const files = children
     .filter(child => child.isFile())
-    .map(({ name, size, mtime }) => ({
+    .map(({ name, size }) => ({
       path: `${directory}/${name}`,
       bytes: size,
-      modifiedAt: mtime?.getTime() ?? 0,
     }));
   const nestedFiles = await Promise.all(
     children

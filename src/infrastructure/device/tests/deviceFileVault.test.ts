@@ -1,4 +1,4 @@
-import { readFileSync, utimesSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import {
   cachesDirectory,
   documentsDirectory,
@@ -105,12 +105,9 @@ describeOnBothPlatforms(() => {
     await expect(files.remove('images/a.txt')).rejects.toThrow('EACCES');
   });
 
-  test('lists nested files with their size and modification time', async () => {
+  test('lists nested files with their size', async () => {
     await files.writeText('images/nested/a.txt', 'abc');
-    utimesSync(`${documentsDirectory}/images/nested/a.txt`, 1_800_000_000, 1_800_000_000);
-    expect(await files.list('images')).toEqual([
-      { path: 'images/nested/a.txt', bytes: 3, modifiedAt: 1_800_000_000_000 },
-    ]);
+    expect(await files.list('images')).toEqual([{ path: 'images/nested/a.txt', bytes: 3 }]);
   });
 
   test('lists a missing directory as empty', async () => {
