@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ProgressListener } from '../application/progress';
 
 /** Rendering costs more than processing a record, so progress is sampled on a timer. */
@@ -22,23 +22,29 @@ interface BlockingProgress {
 export function useBlockingProgress(): BlockingProgress {
   const [label, setLabel] = useState<string>();
   const [percent, setPercent] = useState(0);
+  const latestFraction = useRef(0);
+
+  useEffect(() => {
+    if (label === undefined) {
+      return undefined;
+    }
+    const timer = setInterval(
+      () => setPercent(Math.round(latestFraction.current * 100)),
+      renderIntervalMs,
+    );
+    return () => clearInterval(timer);
+  }, [label]);
+
   usePreventRemove(label !== undefined, () => undefined);
   return {
     progress: label === undefined ? undefined : { label, percent },
     runTask: (taskLabel, task) => {
       setLabel(taskLabel);
       setPercent(0);
-      let latestFraction = 0;
-      const timer = setInterval(
-        () => setPercent(Math.round(latestFraction * 100)),
-        renderIntervalMs,
-      );
+      latestFraction.current = 0;
       return task(fraction => {
-        latestFraction = fraction;
-      }).finally(() => {
-        clearInterval(timer);
-        setLabel(undefined);
-      });
+        latestFraction.current = fraction;
+      }).finally(() => setLabel(undefined));
     },
   };
 }
