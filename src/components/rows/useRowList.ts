@@ -17,7 +17,6 @@ export interface RowListControl<Row> {
   addRows(rows: Row[]): boolean;
   /** Adds a blank row and puts the cursor in it. */
   addBlank(): void;
-  replaceRows(rows: Row[]): void;
   removeRow(index: number): Promise<void>;
   /** Moves the cursor to the next cell, and from the last one on to a new row. */
   moveOn(fromField: string): void;
@@ -31,7 +30,7 @@ export function useRowList<Row extends object>(
 ): RowListControl<Row> {
   const { newId } = useService('core');
   const { getValues } = useFormContext();
-  const { fields, append, remove, replace } = useFieldArray({ name });
+  const { fields, append, remove } = useFieldArray({ name });
   const focus = useContext(FocusContext);
   const ask = useAskUser();
 
@@ -95,7 +94,6 @@ export function useRowList<Row extends object>(
     rows,
     addRows,
     addBlank,
-    replaceRows: replace,
     removeRow,
     moveOn,
   };
