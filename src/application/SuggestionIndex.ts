@@ -1,4 +1,5 @@
 import { buildSearchKey, type IndexedSuggestion } from '../domain/services/matchSuggestions';
+import { splitIntoChunks } from '../domain/services/splitIntoChunks';
 import { oneLine } from '../domain/services/text';
 import type { SuggestionCategory, SuggestionSource } from '../domain/Suggestion';
 import type { Core } from './Core';
@@ -32,8 +33,8 @@ export class SuggestionIndex {
     const cache = this.pruneCache(category, formIds);
     const distinct = new Map<string, IndexedSuggestion>();
 
-    for (let start = 0; start < formIds.length; start += readBatchSize) {
-      const batch = formIds.slice(start, start + readBatchSize).map(formId => {
+    for (const batchIds of splitIntoChunks(readBatchSize, formIds)) {
+      const batch = batchIds.map(formId => {
         const suggestions = cache.get(formId) ?? this.readSuggestions(category, formId);
         cache.set(formId, suggestions);
         return suggestions;

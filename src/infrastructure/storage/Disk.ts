@@ -1,5 +1,6 @@
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
 import { TurnQueue } from '../../application/TurnQueue';
+import { splitIntoChunks } from '../../domain/services/splitIntoChunks';
 import { tombstone } from './CollectionSpec';
 
 /** A value can be 1 MB, so few are held in memory at once. */
@@ -23,8 +24,8 @@ export class Disk {
 
   /** Reads `keys` in batches and calls `visit` for each one that is neither absent nor deleted. */
   async forEachValue(keys: string[], visit: (key: string, text: string) => void): Promise<void> {
-    for (let start = 0; start < keys.length; start += readBatchSize) {
-      const batch = await this.port.getMany(keys.slice(start, start + readBatchSize));
+    for (const batchKeys of splitIntoChunks(readBatchSize, keys)) {
+      const batch = await this.port.getMany(batchKeys);
       for (const [key, text] of Object.entries(batch)) {
         if (text !== null && text !== tombstone) {
           visit(key, text);

@@ -5,6 +5,7 @@ import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { blankProject } from '../../../domain/entities/JobProject';
 import { Refusal, RepairableDataError } from '../../../domain/errors';
 import { referencedFiles } from '../../../domain/services/formFiles';
+import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { manifestPath } from '../domain/backupFormat';
 import { listCompanyFiles, mergeCompany } from '../domain/mergeCompany';
 import { mergeForm } from '../domain/mergeForm';
@@ -45,9 +46,11 @@ export class RestoreBackupUseCase {
     await formStore.raiseCounters(manifest.counters);
     await this.restoreCompany(reader);
     await this.restoreProjects(reader);
-    for (let start = 0; start < manifest.forms.length; start += batchSize) {
-      await this.restoreForms(reader, manifest.forms.slice(start, start + batchSize));
-      onProgress(Math.min(1, (start + batchSize) / manifest.forms.length));
+    let restoredCount = 0;
+    for (const paths of splitIntoChunks(batchSize, manifest.forms)) {
+      await this.restoreForms(reader, paths);
+      restoredCount += paths.length;
+      onProgress(restoredCount / manifest.forms.length);
     }
     if (plan.includesAllLocalForms) {
       await this.status.recordBackup(manifest.createdAt);

@@ -7,11 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePinchGesture, type PinchGesture } from 'react-native-gesture-handler';
+import { clampNumber } from '../../../domain/services/math';
 
 export const minZoom = 1;
 export const maxZoom = 4;
 
-const clampZoom = (zoom: number): number => Math.min(maxZoom, Math.max(minZoom, zoom));
+const clampZoom = (zoom: number): number => clampNumber(zoom, minZoom, maxZoom);
 
 interface Offset {
   x: number;

@@ -1,6 +1,6 @@
 import type { Drawing } from '../../../domain/Drawing';
+import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { textWidth } from '../../../domain/services/textWidth';
-import { inGroupsOf } from './rowStrips';
 
 /** A TrueType font whose one glyph is empty and half an em wide. */
 const glyphlessFont =
@@ -37,7 +37,7 @@ export class TextLayer {
 
   /** The font's objects, numbered from `first`, once every page has been through `operators`. */
   fontObjects(first: number): string[] {
-    const mappings = inGroupsOf(100, [...this.codes]).map(
+    const mappings = splitIntoChunks(100, [...this.codes]).map(
       block =>
         `${block.length} beginbfchar\n${block.map(([text, code]) => `<${code}> <${utf16Hex(text)}>\n`).join('')}endbfchar\n`,
     );

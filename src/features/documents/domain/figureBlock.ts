@@ -1,8 +1,9 @@
 import type { PrintedFigure } from '../../../domain/PdfBlock';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
+import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import type { PagePen } from './PagePen';
 import { faces, inks } from './pageStyle';
-import { inGroupsOf, rowStrips, titled, type Run } from './rowStrips';
+import { rowStrips, titled, type Run } from './rowStrips';
 import { heightOf, leadingInto, spaced, type Strip } from './Strip';
 import type { BlockOf } from './textBlocks';
 
@@ -39,7 +40,7 @@ export function figureStrips(
   const slot =
     (body.height - titleRoom - heightOf(noteStrips)) * (perPage === 1 ? 0.7 : 0.5) - gutter;
 
-  const rows = inGroupsOf(abreast, figures).flatMap((row, position) => {
+  const rows = splitIntoChunks(abreast, figures).flatMap((row, position) => {
     const text = (run: (figure: PrintedFigure) => Run): Strip[] =>
       rowStrips(
         row.map((figure, index) => ({ x: index * (width + gutter), width, runs: [run(figure)] })),

@@ -92,9 +92,3 @@ export function titled(
     ? [...head(title, headings), ...body.map(strip => ({ ...strip, repeat }))]
     : [];
 }
-
-export function inGroupsOf<Item>(size: number, items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
-    items.slice(group * size, (group + 1) * size),
-  );
-}

@@ -1,6 +1,8 @@
+import { clampNumber } from '../../../domain/services/math';
+import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { joinParts } from '../../../domain/services/text';
 import { faces, inks } from './pageStyle';
-import { inGroupsOf, rowStrips, titled } from './rowStrips';
+import { rowStrips, titled } from './rowStrips';
 import { spaced, type Strip } from './Strip';
 import type { BlockOf } from './textBlocks';
 
@@ -12,11 +14,11 @@ export function signatureStrips(
   pageWidth: number,
   subject: string,
 ): Strip[] {
-  const columnCount = Math.min(4, Math.max(2, boxes.length));
+  const columnCount = clampNumber(boxes.length, 2, 4);
   const width = (pageWidth - gutter * (columnCount - 1)) / columnCount;
   const height = columnCount > 2 ? 43 : 56;
 
-  const rows = inGroupsOf(columnCount, boxes).flatMap(row => {
+  const rows = splitIntoChunks(columnCount, boxes).flatMap(row => {
     const placed = row.map((box, index) => ({ ...box, x: index * (width + gutter) }));
     const ink: Strip = {
       height,

@@ -1,7 +1,8 @@
 import type { Fact, PdfBlock } from '../../../domain/PdfBlock';
+import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import type { PagePen } from './PagePen';
 import { cellPadding, faces, inks } from './pageStyle';
-import { inGroupsOf, rowStrips, titled, type RowSlice, type Run } from './rowStrips';
+import { rowStrips, titled, type RowSlice, type Run } from './rowStrips';
 import type { Strip } from './Strip';
 
 export type BlockOf<Kind extends PdfBlock['kind']> = Extract<PdfBlock, { kind: Kind }>;
@@ -47,7 +48,9 @@ export function factStrips({ title = '', facts }: BlockOf<'facts'>, width: numbe
   return titled(
     title,
     width,
-    inGroupsOf(filled.length === 4 ? 4 : 3, filled).flatMap(row => boxedRow(row.map(cell), width)),
+    splitIntoChunks(filled.length === 4 ? 4 : 3, filled).flatMap(row =>
+      boxedRow(row.map(cell), width),
+    ),
   );
 }
 
@@ -69,7 +72,7 @@ const tickMark = { d: 'M2.3 5.2l2 2.2l3.6-5', stroke: inks.text, width: 1.5, rou
 export function checklistStrips({ title, items }: BlockOf<'checklist'>, width: number): Strip[] {
   const abreast = items.length === 4 ? 4 : 3;
   const each = width / abreast;
-  const rows = inGroupsOf(abreast, items).flatMap(row =>
+  const rows = splitIntoChunks(abreast, items).flatMap(row =>
     rowStrips(
       row.map(({ label, ticked }, index) => ({
         x: index * each + 15,

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { DrawingView } from '../../../components';
 import type { Drawing } from '../../../domain/Drawing';
-import { clampValue, type InkPoint } from '../domain/geometry';
+import { clampNumber } from '../../../domain/services/math';
+import { type InkPoint } from '../domain/geometry';
 import type { Trail } from '../domain/tools';
 
 interface InkSurfaceProps {
@@ -36,8 +37,8 @@ export function InkSurface({
 
   const extendTrail = ({ x, y }: InkPoint): void => {
     const point = {
-      x: clampValue(x / scale, 0, drawing.width),
-      y: clampValue(y / scale, 0, drawing.height),
+      x: clampNumber(x / scale, 0, drawing.width),
+      y: clampNumber(y / scale, 0, drawing.height),
     };
     trail.current = trail.current ? [...trail.current, point] : [point];
     setPreview(buildPreview(trail.current));

@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 import type { DrawnPath } from '../../../domain/Drawing';
-import { formatPathPoint, measureDistance, moveToward, type InkPoint } from './geometry';
+import { getDistance } from '../../../domain/services/math';
+import { formatPathPoint, moveToward, type InkPoint } from './geometry';
 
 export interface InkStroke {
   colour: string;
@@ -27,10 +28,10 @@ function formatCorner(
   tolerance: number,
 ): string {
   // The distance between the two unit directions: 0 on a straight run, 2 on a reversal.
-  const turn = measureDistance(moveToward(vertex, previous, -1), moveToward(vertex, next, 1));
+  const turn = getDistance(moveToward(vertex, previous, -1), moveToward(vertex, next, 1));
   const maximumInset = (4 * tolerance) / turn;
   const formatCurveEnd = (neighbour: InkPoint): string => {
-    const inset = Math.min(maximumInset, measureDistance(vertex, neighbour) / 2);
+    const inset = Math.min(maximumInset, getDistance(vertex, neighbour) / 2);
     return formatPathPoint(moveToward(vertex, neighbour, inset));
   };
   return `L${formatCurveEnd(previous)}Q${formatPathPoint(vertex)} ${formatCurveEnd(next)}`;

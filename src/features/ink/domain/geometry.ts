@@ -1,4 +1,5 @@
 import type { Extent } from '../../../domain/Scene';
+import { clampNumber, getDistance } from '../../../domain/services/math';
 
 export interface InkPoint {
   x: number;
@@ -8,12 +9,6 @@ export interface InkPoint {
 export type Segment = readonly [start: InkPoint, end: InkPoint];
 export type Rectangle = InkPoint & Extent;
 
-export const clampValue = (value: number, minimum: number, maximum: number): number =>
-  Math.max(minimum, Math.min(maximum, value));
-
-export const measureDistance = (start: InkPoint, end: InkPoint): number =>
-  Math.hypot(end.x - start.x, end.y - start.y);
-
 export const interpolatePoint = (start: InkPoint, end: InkPoint, fraction: number): InkPoint => ({
   x: start.x + (end.x - start.x) * fraction,
   y: start.y + (end.y - start.y) * fraction,
@@ -21,7 +16,7 @@ export const interpolatePoint = (start: InkPoint, end: InkPoint, fraction: numbe
 
 /** Returns the point `distance` from `start` in the direction of `target`. */
 export function moveToward(start: InkPoint, target: InkPoint, distance: number): InkPoint {
-  const length = measureDistance(start, target);
+  const length = getDistance(start, target);
   return length === 0 ? start : interpolatePoint(start, target, distance / length);
 }
 
@@ -36,13 +31,13 @@ export function measureDistanceToSegment(point: InkPoint, [start, end]: Segment)
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   const dotProduct = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
-  const fraction = squaredLength === 0 ? 0 : clampValue(dotProduct / squaredLength, 0, 1);
-  return measureDistance(point, interpolatePoint(start, end, fraction));
+  const fraction = squaredLength === 0 ? 0 : clampNumber(dotProduct / squaredLength, 0, 1);
+  return getDistance(point, interpolatePoint(start, end, fraction));
 }
 
 /** Returns evenly spaced points at most `spacing` apart, including both ends. */
 export function sampleSegment([start, end]: Segment, spacing: number): InkPoint[] {
-  const stepCount = Math.max(1, Math.ceil(measureDistance(start, end) / spacing));
+  const stepCount = Math.max(1, Math.ceil(getDistance(start, end) / spacing));
   return Array.from({ length: stepCount + 1 }, (_, step) =>
     interpolatePoint(start, end, step / stepCount),
   );

@@ -1,8 +1,9 @@
 import { labelLeading, type DrawnLabel } from '../../../domain/Drawing';
 import type { Extent } from '../../../domain/Scene';
+import { clampNumber } from '../../../domain/services/math';
 import { textWidth } from '../../../domain/services/textWidth';
 import { wrapText } from '../../../domain/services/wrapText';
-import { clampValue, type Rectangle } from './geometry';
+import { type Rectangle } from './geometry';
 import { getInkMetrics, inkColours, type LabelMark } from './InkMark';
 
 export interface LabelLayout {
@@ -18,8 +19,8 @@ export function layOutLabel({ text, centre, colour }: LabelMark, sheet: Extent):
   const lines = wrapText(text, sheet.width - 4 * padding, fontSize, true);
   const width = Math.max(0, ...lines.map(line => textWidth(line, fontSize, true))) + 2 * padding;
   const height = lines.length * lineHeight;
-  const x = clampValue(centre.x - width / 2, padding, sheet.width - width - padding);
-  const y = clampValue(centre.y - height / 2, padding, sheet.height - height - padding);
+  const x = clampNumber(centre.x - width / 2, padding, sheet.width - width - padding);
+  const y = clampNumber(centre.y - height / 2, padding, sheet.height - height - padding);
   return {
     bounds: { x, y, width, height },
     lines: lines.map((line, index) => ({

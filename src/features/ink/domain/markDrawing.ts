@@ -1,6 +1,7 @@
 import type { Drawing, DrawnPath } from '../../../domain/Drawing';
 import type { Extent } from '../../../domain/Scene';
-import { formatPathPoint, measureDistance, moveToward } from './geometry';
+import { getDistance } from '../../../domain/services/math';
+import { formatPathPoint, moveToward } from './geometry';
 import { getInkMetrics, inkColours, parsePenPoints, type InkMark, type LineMark } from './InkMark';
 import { strokePath } from './InkStroke';
 import { layOutLabel } from './labelLayout';
@@ -25,7 +26,7 @@ function buildGridPath({ width, height }: Extent, gridSize: number): DrawnPath {
 }
 
 function formatArrowhead({ start, end }: LineMark, sheet: Extent): string {
-  const length = Math.min(getInkMetrics(sheet).arrowheadLength, measureDistance(start, end) / 2);
+  const length = Math.min(getInkMetrics(sheet).arrowheadLength, getDistance(start, end) / 2);
   const base = moveToward(end, start, length);
   const halfWidth = { x: (base.y - end.y) * 0.4, y: (end.x - base.x) * 0.4 };
   const corners = [

@@ -1,7 +1,8 @@
 import type { Drawing } from '../../../domain/Drawing';
+import { getDistance } from '../../../domain/services/math';
 import { oneLine } from '../../../domain/services/text';
 import { eraseMarks } from './eraser';
-import { isPointNearRectangle, measureDistance, type InkPoint, type Segment } from './geometry';
+import { isPointNearRectangle, type InkPoint, type Segment } from './geometry';
 import {
   createPenMark,
   getInkMetrics,
@@ -40,7 +41,7 @@ const eraserTrailColour = '#fbcfe8';
 const getEndpoints = (trail: Trail): Segment => [trail[0], trail.at(-1) ?? trail[0]];
 
 const isTap = (trail: Trail, sheet: InkSheet): boolean =>
-  measureDistance(...getEndpoints(trail)) < getInkMetrics(sheet).touchSlop;
+  getDistance(...getEndpoints(trail)) < getInkMetrics(sheet).touchSlop;
 
 function snapPoint(point: InkPoint, { gridSize, width, height }: InkSheet): InkPoint {
   if (!gridSize) {
@@ -60,7 +61,7 @@ function drawMarks(trail: Trail, { tool, colour, sheet }: ToolContext): InkMark[
   const [first, last] = getEndpoints(trail);
   const start = snapPoint(first, sheet);
   const end = snapPoint(last, sheet);
-  const isEmpty = isTap(trail, sheet) || measureDistance(start, end) === 0;
+  const isEmpty = isTap(trail, sheet) || getDistance(start, end) === 0;
   return isEmpty ? [] : [{ kind: tool, colour, start, end }];
 }
 

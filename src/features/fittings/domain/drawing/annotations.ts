@@ -1,8 +1,8 @@
+import { getDistance } from '../../../../domain/services/math';
 import type { AngularDimension, LeaderNote, LinearDimension, Polyline } from './FittingView';
 import {
   fromPolar,
   getDirection,
-  getDistance,
   getDotProduct,
   getMidpoint,
   getNormal,

@@ -1,3 +1,5 @@
+import { getDistance } from '../../../../domain/services/math';
+
 /** A point or vector. The y axis points down, so angles increase clockwise from the x axis. */
 export interface Vector {
   x: number;
@@ -33,8 +35,6 @@ export const scaleVector = (vector: Vector, factor: number): Vector =>
 export const getDotProduct = (a: Vector, b: Vector): number => a.x * b.x + a.y * b.y;
 
 export const getNormal = ({ x, y }: Vector): Vector => ({ x: -y, y: x });
-
-export const getDistance = (a: Vector, b: Vector): number => Math.hypot(b.x - a.x, b.y - a.y);
 
 export const getMidpoint = (a: Vector, b: Vector): Vector => scaleVector(movePoint(a, b), 0.5);
 
@@ -91,9 +91,6 @@ export const listCorners = ({ left, top, right, bottom }: Bounds): Vector[] => [
 ];
 
 export const closePolygon = (points: Vector[]): Vector[] => [...points, ...points.slice(0, 1)];
-
-export const clampNumber = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 
 export const overlapsBounds = (a: Bounds, b: Bounds): boolean =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;

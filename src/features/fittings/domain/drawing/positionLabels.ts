@@ -1,12 +1,11 @@
 import { labelLeading } from '../../../../domain/Drawing';
+import { clampNumber, getDistance } from '../../../../domain/services/math';
 import { textWidth } from '../../../../domain/services/textWidth';
 import { createArrowhead, type LabelRequest } from './annotations';
 import type { Polyline } from './FittingView';
 import {
-  clampNumber,
   crossesBounds,
   getDirection,
-  getDistance,
   getNormal,
   listSegments,
   movePoint,

@@ -1,5 +1,6 @@
+import { clampNumber } from '../../../../domain/services/math';
 import type { FittingView, FittingViews, LinearDimension } from '../drawing/FittingView';
-import { clampNumber, closePolygon, directions, listCorners, sampleArc } from '../drawing/geometry';
+import { closePolygon, directions, listCorners, sampleArc } from '../drawing/geometry';
 import { formatDuctSize, formatInches } from '../inches';
 import type { ResolvedFitting } from '../resolveFitting';
 import { formatLengthLabel } from './labelText';

@@ -1,5 +1,6 @@
+import { clampNumber } from '../../../../domain/services/math';
 import type { FittingViews } from '../drawing/FittingView';
-import { clampNumber, closePolygon, directions, sampleArc, type Vector } from '../drawing/geometry';
+import { closePolygon, directions, sampleArc, type Vector } from '../drawing/geometry';
 import { formatInches } from '../inches';
 import type { ResolvedFitting } from '../resolveFitting';
 import { formatLengthLabel, formatSizeLabel } from './labelText';
