@@ -1,27 +1,25 @@
-import { describeOnBothPlatforms, nativeModules } from '../../../../test/standIns/nativeModules';
+import {
+  describeOnBothPlatforms,
+  device,
+  nativeModules,
+} from '../../../../test/standIns/nativeModules';
 import { createDevicePorts } from '../createDevicePorts';
 
-const { RNAsyncStorage } = nativeModules;
-
 describeOnBothPlatforms(platform => {
-  test('writes all entries to the "triplicate" database in one call', async () => {
+  test('writes entries to the "triplicate" database', async () => {
+    const entries = { forms: '[]', counters: '{}' };
+    await createDevicePorts().keyValue.setMany(entries);
+    expect(Object.fromEntries(device.getDatabase('triplicate'))).toEqual(entries);
+  });
+
+  test('writes all entries in one native call', async () => {
+    const setValues = jest.spyOn(nativeModules.RNAsyncStorage, 'setValues');
     await createDevicePorts().keyValue.setMany({ forms: '[]', counters: '{}' });
-    expect(RNAsyncStorage.setValues.mock.calls).toEqual([
-      [
-        'triplicate',
-        [
-          { key: 'forms', value: '[]' },
-          { key: 'counters', value: '{}' },
-        ],
-      ],
-    ]);
+    expect(setValues).toHaveBeenCalledTimes(1);
   });
 
   test('reads stored entries as a record', async () => {
-    RNAsyncStorage.getValues.mockResolvedValue([
-      { key: 'forms', value: '[]' },
-      { key: 'company', value: null },
-    ]);
+    device.getDatabase().set('forms', '[]');
     expect(await createDevicePorts().keyValue.getMany(['forms', 'company'])).toEqual({
       forms: '[]',
       company: null,
@@ -29,7 +27,9 @@ describeOnBothPlatforms(platform => {
   });
 
   test('rejects a failed read', async () => {
-    RNAsyncStorage.getValues.mockRejectedValue(new Error('disk I/O error'));
+    jest
+      .spyOn(nativeModules.RNAsyncStorage, 'getValues')
+      .mockRejectedValue(new Error('disk I/O error'));
     await expect(createDevicePorts().keyValue.getMany(['forms'])).rejects.toThrow('disk I/O error');
   });
 

@@ -1,32 +1,25 @@
-import { readdirSync } from 'node:fs';
-import { cachesDirectory } from '../../../../test/standIns/nativeFileSystem';
 import {
   describeOnBothPlatforms,
+  device,
   nativeModules,
   simulatePlatform,
-  writeNativeFile,
 } from '../../../../test/standIns/nativeModules';
 import { deviceFileChooser } from '../deviceFileChooser';
 import { deviceFileVault } from '../deviceFileVault';
 
-const { RNDocumentPicker: picker } = nativeModules;
 const backup = { path: 'tmp/packed.zip', name: 'Backup 1.zip', mimeType: 'application/zip' };
-const cancellation = Object.assign(new Error('canceled'), { code: 'OPERATION_CANCELED' });
-
-beforeEach(async () => {
-  picker.pick.mockResolvedValue([{ uri: 'content://picked', type: 'application/zip' }]);
-  picker.keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => [
-    { status: 'success', localUri: writeNativeFile(`unique/${fileName}`, 'picked zip') },
-  ]);
-  picker.saveDocument.mockResolvedValue({ uri: 'content://target' });
-  picker.writeDocuments.mockResolvedValue([{ uri: 'content://target', error: null }]);
-  await deviceFileVault.writeText(backup.path, 'backup zip');
-});
+const pickedZip = { name: 'a.zip', mimeType: 'application/zip', bytes: Buffer.from('picked zip') };
 
 describeOnBothPlatforms(platform => {
+  beforeEach(async () => {
+    device.user.pickedDocuments = [pickedZip];
+    await deviceFileVault.writeText(backup.path, 'backup zip');
+  });
+
   test('open offers zip files', async () => {
+    const pick = jest.spyOn(nativeModules.RNDocumentPicker, 'pick');
     await deviceFileChooser.open();
-    expect(picker.pick.mock.calls[0][0].type).toContain(
+    expect(pick.mock.calls[0][0].type).toContain(
       platform === 'ios' ? 'public.zip-archive' : 'application/zip',
     );
   });
@@ -39,56 +32,48 @@ describeOnBothPlatforms(platform => {
 
   test('open leaves nothing outside the vault', async () => {
     await deviceFileChooser.open();
-    expect(readdirSync(cachesDirectory)).toEqual(['tmp']);
+    const { caches } = device.directories;
+    expect(device.fileSystem.listChildren(caches)).toEqual([`${caches}/tmp`]);
   });
 
   test('open returns null on cancel', async () => {
-    picker.pick.mockRejectedValue(cancellation);
+    device.user.pickedDocuments = [];
     expect(await deviceFileChooser.open()).toBeNull();
-  });
-
-  test('open rejects when the copy fails', async () => {
-    picker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
-    await expect(deviceFileChooser.open()).rejects.toThrow('No space left');
   });
 
   test('save resolves saved once the file is written', async () => {
     expect(await deviceFileChooser.save(backup)).toBe('saved');
   });
 
-  test('save resolves cancelled on cancel', async () => {
-    const dialog = platform === 'ios' ? picker.writeDocuments : picker.saveDocument;
-    dialog.mockRejectedValue(cancellation);
-    expect(await deviceFileChooser.save(backup)).toBe('cancelled');
-  });
-
-  test('save rejects when the reply contains an error', async () => {
-    picker.writeDocuments.mockResolvedValue([{ error: 'No data was copied' }]);
-    await expect(deviceFileChooser.save(backup)).rejects.toThrow('No data was copied');
-  });
-});
-
-describe('only on ios', () => {
-  simulatePlatform('ios');
-
-  test('save exports a copy that has the display name', async () => {
+  test('save writes the file under its display name', async () => {
     await deviceFileChooser.save(backup);
-    expect(picker.writeDocuments).toHaveBeenCalledWith({
-      sourceUris: [expect.stringMatching(/^file:.*\/Backup%201\.zip$/)],
-      copy: true,
-    });
+    expect(device.savedDocuments).toMatchObject([
+      { name: 'Backup 1.zip', bytes: Buffer.from('backup zip') },
+    ]);
+  });
+
+  test('save leaves the source file in place', async () => {
+    await deviceFileChooser.save(backup);
+    expect(await deviceFileVault.exists(backup.path)).toBe(true);
+  });
+
+  test('save resolves cancelled on cancel', async () => {
+    device.user.saveResult = 'cancelled';
+    expect(await deviceFileChooser.save(backup)).toBe('cancelled');
   });
 });
 
 describe('only on android', () => {
   simulatePlatform('android');
 
-  test('save suggests the display name for the original file', async () => {
-    await deviceFileChooser.save(backup);
-    expect(picker.saveDocument).toHaveBeenCalledWith({
-      sourceUris: [await deviceFileVault.uriOf(backup.path)],
-      fileName: 'Backup 1.zip',
-      mimeType: 'application/zip',
-    });
+  test('open rejects when the copy fails', async () => {
+    device.user.pickedDocuments = [pickedZip];
+    device.fileSystem.availableBytes = 0;
+    await expect(deviceFileChooser.open()).rejects.toThrow('ENOSPC');
+  });
+
+  test('save rejects when the reply contains an error', async () => {
+    await deviceFileVault.writeText(backup.path, '');
+    await expect(deviceFileChooser.save(backup)).rejects.toThrow('No data was copied');
   });
 });

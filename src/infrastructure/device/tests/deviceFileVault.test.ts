@@ -1,21 +1,22 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { parseFileUri } from '../../../../test/nativeModules/MemoryFileSystem';
 import {
-  cachesDirectory,
-  documentsDirectory,
-  nativeFileSystem,
-} from '../../../../test/standIns/nativeFileSystem';
-import { describeOnBothPlatforms, readFileUri } from '../../../../test/standIns/nativeModules';
+  describeOnBothPlatforms,
+  device,
+  nativeModules,
+} from '../../../../test/standIns/nativeModules';
 import { deviceFileVault as files } from '../deviceFileVault';
+
+const readNativeText = (path: string) => device.fileSystem.readFile(path).toString();
 
 describeOnBothPlatforms(() => {
   test('stores a permanent file under the documents directory', async () => {
     await files.writeText('images/a.txt', 'permanent');
-    expect(readFileSync(`${documentsDirectory}/images/a.txt`, 'utf8')).toBe('permanent');
+    expect(readNativeText(`${device.directories.documents}/images/a.txt`)).toBe('permanent');
   });
 
   test('stores a temporary file under the cache directory', async () => {
     await files.writeText('tmp/nested/a.txt', 'temporary');
-    expect(readFileSync(`${cachesDirectory}/tmp/nested/a.txt`, 'utf8')).toBe('temporary');
+    expect(readNativeText(`${device.directories.caches}/tmp/nested/a.txt`)).toBe('temporary');
   });
 
   test('round-trips UTF-8 text', async () => {
@@ -25,7 +26,7 @@ describeOnBothPlatforms(() => {
 
   test('returns a URI that resolves to the file', async () => {
     await files.writeText('images/#1 100%.png', 'image');
-    expect(readFileUri(await files.uriOf('images/#1 100%.png'))).toBe('image');
+    expect(readNativeText(parseFileUri(await files.uriOf('images/#1 100%.png')))).toBe('image');
   });
 
   test('rejects the URI of a missing file', async () => {
@@ -52,10 +53,7 @@ describeOnBothPlatforms(() => {
   });
 
   test('removes the partial file of a failed write', async () => {
-    jest.spyOn(nativeFileSystem, 'writeFile').mockImplementationOnce(async path => {
-      writeFileSync(path, 'part');
-      throw new Error('ENOSPC');
-    });
+    device.fileSystem.availableBytes = 4;
     await expect(files.writeText('images/a.txt', 'partial')).rejects.toThrow('ENOSPC');
     expect(await files.exists('images/a.txt')).toBe(false);
   });
@@ -101,7 +99,7 @@ describeOnBothPlatforms(() => {
 
   test('rejects a removal that leaves the file in place', async () => {
     await files.writeText('images/a.txt', 'a');
-    jest.spyOn(nativeFileSystem, 'unlink').mockRejectedValueOnce(new Error('EACCES'));
+    jest.spyOn(nativeModules.ReactNativeFs, 'unlink').mockRejectedValueOnce(new Error('EACCES'));
     await expect(files.remove('images/a.txt')).rejects.toThrow('EACCES');
   });
 

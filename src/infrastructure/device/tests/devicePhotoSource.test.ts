@@ -1,14 +1,13 @@
+import { Linking } from 'react-native';
+import { readImageSize } from '../../../../test/nativeModules/images';
 import {
   describeOnBothPlatforms,
+  device,
   nativeModules,
-  writeNativeFile,
 } from '../../../../test/standIns/nativeModules';
-import { Linking } from 'react-native';
-import { request } from 'react-native-permissions';
 import { deviceFileVault } from '../deviceFileVault';
 import { devicePhotoSource } from '../devicePhotoSource';
 
-const { launchCamera, launchImageLibrary } = nativeModules.ImagePicker;
 const expectedOptions = {
   mediaType: 'photo',
   maxWidth: 1600,
@@ -18,20 +17,18 @@ const expectedOptions = {
   saveToPhotos: false,
 };
 
-function setPickerReply(reply: object) {
-  launchCamera.mockImplementation((_options, callback) => callback(reply));
-  launchImageLibrary.mockImplementation((_options, callback) => callback(reply));
+function setCameraReply(reply: object) {
+  nativeModules.ImagePicker.launchCamera = (_options, callback) => callback(reply);
+}
+
+async function measurePhoto(path: string) {
+  return readImageSize(Buffer.from(await deviceFileVault.readBase64(path), 'base64'));
 }
 
 describeOnBothPlatforms(platform => {
-  beforeEach(() => {
-    jest.mocked(request).mockResolvedValue('granted');
-    setPickerReply({ didCancel: true });
-  });
-
   test("requests the platform's camera permission", async () => {
     await devicePhotoSource.fromCamera();
-    expect(request).toHaveBeenCalledWith(`${platform}.permission.CAMERA`);
+    expect(device.permissionRequests).toEqual([`${platform}.permission.CAMERA`]);
   });
 
   test.each([
@@ -41,20 +38,20 @@ describeOnBothPlatforms(platform => {
   ] as const)(
     'reads permission status %s as %s without opening the camera',
     async (status, outcome) => {
-      jest.mocked(request).mockResolvedValue(status);
+      device.user.cameraPermission = status;
       expect(await devicePhotoSource.fromCamera()).toEqual({ outcome });
-      expect(launchCamera).not.toHaveBeenCalled();
+      expect(device.photoPickerLaunches).toEqual([]);
     },
   );
 
   test('opens the camera with the resize options', async () => {
     await devicePhotoSource.fromCamera();
-    expect(launchCamera.mock.calls[0][0]).toMatchObject(expectedOptions);
+    expect(device.photoPickerLaunches[0].options).toMatchObject(expectedOptions);
   });
 
   test('opens the library with the resize options and a selection limit', async () => {
     await devicePhotoSource.fromLibrary(4);
-    expect(launchImageLibrary.mock.calls[0][0]).toMatchObject({
+    expect(device.photoPickerLaunches[0].options).toMatchObject({
       ...expectedOptions,
       selectionLimit: 4,
     });
@@ -62,22 +59,22 @@ describeOnBothPlatforms(platform => {
 
   test('requests no permission for the library', async () => {
     await devicePhotoSource.fromLibrary(1);
-    expect(request).not.toHaveBeenCalled();
+    expect(device.permissionRequests).toEqual([]);
   });
 
   test('moves picked photos into the vault in order', async () => {
-    setPickerReply({
-      assets: [
-        { uri: writeNativeFile('b.jpg', 'first') },
-        { uri: writeNativeFile('a.png', 'second') },
-      ],
-    });
+    device.user.pickedPhotos = [
+      { format: 'jpg', width: 4000, height: 3000 },
+      { format: 'png', width: 30, height: 40 },
+    ];
     const { paths } = await devicePhotoSource.fromLibrary(2);
-    expect(await Promise.all(paths.map(deviceFileVault.readText))).toEqual(['first', 'second']);
+    expect(await Promise.all(paths.map(measurePhoto))).toEqual([
+      { width: 1600, height: 1200 },
+      { width: 30, height: 40 },
+    ]);
   });
 
   test('returns a camera photo as a temporary path with its extension', async () => {
-    setPickerReply({ assets: [{ uri: writeNativeFile('photo.jpg', 'photo') }] });
     expect(await devicePhotoSource.fromCamera()).toEqual({
       outcome: 'picked',
       paths: [expect.stringMatching(/^tmp\/[\w-]+\.jpg$/)],
@@ -89,7 +86,7 @@ describeOnBothPlatforms(platform => {
     [{ errorCode: 'permission' }, 'denied'],
     [{ errorCode: 'camera_unavailable' }, 'unavailable'],
   ])('reads the reply %j as %s', async (reply, outcome) => {
-    setPickerReply(reply);
+    setCameraReply(reply);
     expect(await devicePhotoSource.fromCamera()).toEqual({ outcome });
   });
 
@@ -97,8 +94,8 @@ describeOnBothPlatforms(platform => {
     [{ errorCode: 'others', errorMessage: 'Unsupported file type' }, 'Unsupported file type'],
     [{ errorCode: 'others' }, 'The photo could not be opened.'],
   ])('rejects on the reply %j', async (reply, expectedMessage) => {
-    setPickerReply(reply);
-    await expect(devicePhotoSource.fromLibrary(1)).rejects.toThrow(expectedMessage);
+    setCameraReply(reply);
+    await expect(devicePhotoSource.fromCamera()).rejects.toThrow(expectedMessage);
   });
 
   test("opens the app's system settings", async () => {

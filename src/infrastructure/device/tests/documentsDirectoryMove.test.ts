@@ -1,7 +1,6 @@
-import { renameSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { documentsDirectory, nativeFileSystem } from '../../../../test/standIns/nativeFileSystem';
-import { describeOnBothPlatforms } from '../../../../test/standIns/nativeModules';
+import { posix } from 'node:path';
+import { parseFileUri } from '../../../../test/nativeModules/MemoryFileSystem';
+import { describeOnBothPlatforms, device } from '../../../../test/standIns/nativeModules';
 import { SampleClock } from '../../../../dev/samples/SampleClock';
 import { seedSampleData } from '../../../../dev/samples/seedSampleData';
 import { testPhone } from '../../../../test/standIns/testPhone';
@@ -23,16 +22,22 @@ async function findForm(formStore, type) {
   return formStore.get((await formStore.allRows()).find(row => row.type === type).id);
 }
 
-afterEach(() => jest.restoreAllMocks());
+function moveDocumentsDirectory(targetDirectory: string) {
+  const { fileSystem, directories } = device;
+  for (const path of fileSystem.listFiles(directories.documents)) {
+    const targetPath = path.replace(directories.documents, targetDirectory);
+    fileSystem.createDirectory(posix.dirname(targetPath));
+    fileSystem.moveFile(path, targetPath);
+  }
+  directories.documents = targetDirectory;
+}
 
 describeOnBothPlatforms(() => {
   test('the logo, photos and signatures load after the documents directory moves', async () => {
     const phone = testPhone();
     await seedSampleData(launchWithDeviceFiles(phone), new SampleClock(phone.time));
-    const movedDirectory = `${documentsDirectory} after update`;
-    renameSync(documentsDirectory, movedDirectory);
-    const constants = { ...nativeFileSystem.getConstants(), DocumentDirectoryPath: movedDirectory };
-    jest.spyOn(nativeFileSystem, 'getConstants').mockReturnValue(constants);
+    const movedDirectory = '/updated container/Documents';
+    moveDocumentsDirectory(movedDirectory);
 
     const { companyStore, formStore, files } = launchWithDeviceFiles(phone)('core');
 
@@ -42,7 +47,7 @@ describeOnBothPlatforms(() => {
       (await findForm(formStore, 'workOrder')).signatures[0].imageUri,
     ];
     for (const path of imagePaths) {
-      expect(fileURLToPath(await files.uriOf(path))).toBe(`${movedDirectory}/${path}`);
+      expect(parseFileUri(await files.uriOf(path))).toBe(`${movedDirectory}/${path}`);
     }
   });
 });

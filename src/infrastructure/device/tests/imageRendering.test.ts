@@ -1,78 +1,64 @@
-import { fileURLToPath } from 'node:url';
+import { readImageSize } from '../../../../test/nativeModules/images';
 import {
   describeOnBothPlatforms,
+  device,
   nativeModules,
-  writeNativeFile,
 } from '../../../../test/standIns/nativeModules';
 import { deviceFileVault } from '../deviceFileVault';
 import { devicePdfPageImages } from '../devicePdfPageImages';
 import { deviceViewCapture } from '../deviceViewCapture';
 
-const { PdfThumbnail, RNViewShot } = nativeModules;
 const view = {};
 const viewTag = 42;
+const portraitThenLandscapePdf = '%PDF-1.4 /MediaBox[0 0 612 792] /MediaBox[0 0 792 612] %%EOF';
 
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => viewTag);
 
-describeOnBothPlatforms(platform => {
+async function measureImage(path: string) {
+  return readImageSize(Buffer.from(await deviceFileVault.readBase64(path), 'base64'));
+}
+
+describeOnBothPlatforms(() => {
   describe('view capture', () => {
-    let location: string;
-
-    beforeEach(() => {
-      const uri = writeNativeFile('snapshot.jpg', 'pixels');
-      location = platform === 'ios' ? fileURLToPath(uri) : uri;
-      RNViewShot.captureRef.mockResolvedValue(location);
-    });
-
     test.each([{ format: 'jpg', quality: 0.8 }, { format: 'png' }] as const)(
       'captures to a $format file',
       async format => {
         await deviceViewCapture.capture(view, format);
-        expect(RNViewShot.captureRef).toHaveBeenCalledWith(
-          viewTag,
-          expect.objectContaining({ ...format, result: 'tmpfile', useRenderInContext: true }),
-        );
+        expect(device.captures).toMatchObject([
+          { options: { ...format, result: 'tmpfile', useRenderInContext: true } },
+        ]);
       },
     );
 
-    test('moves the capture into the vault', async () => {
+    test("moves the view's image into the vault", async () => {
+      device.measureView = tag => (tag === viewTag ? { width: 30, height: 20 } : undefined);
       const path = await deviceViewCapture.capture(view, { format: 'png' });
-      expect(await deviceFileVault.readText(path)).toBe('pixels');
+      expect(await measureImage(path)).toEqual({ width: 30, height: 20 });
     });
 
     test('releases a capture that cannot be moved', async () => {
-      jest
-        .spyOn(nativeModules.ReactNativeFs, 'moveFile')
-        .mockRejectedValueOnce(new Error('ENOSPC'));
+      jest.spyOn(nativeModules.ReactNativeFs, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
       await expect(deviceViewCapture.capture(view, { format: 'png' })).rejects.toThrow('ENOSPC');
-      expect(RNViewShot.releaseCapture).toHaveBeenCalledWith(location);
+      expect(device.fileSystem.listFiles()).toEqual([]);
     });
   });
 
   describe('PDF page images', () => {
-    beforeEach(async () => {
-      await deviceFileVault.writeText('sent/a.pdf', '%PDF');
-      const uri = writeNativeFile('thumbnail.jpg', 'page');
-      PdfThumbnail.generate.mockResolvedValue({ uri, width: 1836, height: 2376 });
+    beforeEach(() => deviceFileVault.writeText('sent/a.pdf', portraitThenLandscapePdf));
+
+    test('returns the size of the page at the index', async () => {
+      expect(await devicePdfPageImages.render('sent/a.pdf', 1)).toMatchObject({
+        width: 2376,
+        height: 1836,
+      });
     });
 
-    test('passes a file URI, the page index and the quality', async () => {
-      await devicePdfPageImages.render('sent/a.pdf', 2);
-      expect(PdfThumbnail.generate).toHaveBeenCalledWith(
-        await deviceFileVault.uriOf('sent/a.pdf'),
-        2,
-        90,
-      );
-    });
-
-    test('returns the image in the vault with its size', async () => {
-      const { path, ...size } = await devicePdfPageImages.render('sent/a.pdf', 0);
-      expect(await deviceFileVault.readText(path)).toBe('page');
-      expect(size).toEqual({ width: 1836, height: 2376 });
+    test('moves the image into the vault', async () => {
+      const { path } = await devicePdfPageImages.render('sent/a.pdf', 0);
+      expect(await measureImage(path)).toEqual({ width: 1836, height: 2376 });
     });
 
     test('rejects when the page cannot be rendered', async () => {
-      PdfThumbnail.generate.mockRejectedValue(new Error('Page number 9 is invalid'));
       await expect(devicePdfPageImages.render('sent/a.pdf', 9)).rejects.toThrow('Page number 9');
     });
   });

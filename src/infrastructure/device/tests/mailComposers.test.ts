@@ -1,14 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 import { Alert, AppState, Linking } from 'react-native';
-import { cachesDirectory } from '../../../../test/standIns/nativeFileSystem';
-import {
-  nativeModules,
-  readFileUri,
-  simulatePlatform,
-} from '../../../../test/standIns/nativeModules';
+import { device, nativeModules, simulatePlatform } from '../../../../test/standIns/nativeModules';
 import { createDevicePorts } from '../createDevicePorts';
 
-const { RNMail, RNShare } = nativeModules;
+const pdfBytes = Buffer.from('%PDF');
 const draft = {
   to: ['client@example.com', 'office@example.com'],
   subject: 'Work Order WO-0007 – Harbour Tower',
@@ -18,42 +13,37 @@ const draft = {
 };
 const composeDraft = (overrides = {}) =>
   createDevicePorts().mail.compose({ ...draft, ...overrides });
+const writePdf = () => createDevicePorts().files.writeText(draft.attachmentUri, '%PDF');
 
 describe('on ios', () => {
   simulatePlatform('ios');
-  const setComposerReply = (...reply: unknown[]) =>
-    RNMail.mail.mockImplementation((_options, callback) => callback(...reply));
+  beforeEach(writePdf);
 
-  test('fills in the composer and attaches the PDF by its absolute path', async () => {
-    setComposerReply(null, 'sent');
+  test('fills in the composer and attaches the PDF', async () => {
     await composeDraft();
-    expect(RNMail.mail.mock.calls[0][0]).toEqual({
-      recipients: draft.to,
-      subject: draft.subject,
-      body: draft.body,
-      isHTML: false,
-      attachments: [
-        {
-          path: `${cachesDirectory}/tmp/built.pdf`,
-          mimeType: 'application/pdf',
-          name: 'WO-0007.pdf',
-        },
-      ],
-    });
+    expect(device.mails).toEqual([
+      {
+        to: draft.to,
+        subject: draft.subject,
+        body: draft.body,
+        isHtml: false,
+        attachments: [{ name: 'WO-0007.pdf', mimeType: 'application/pdf', bytes: pdfBytes }],
+      },
+    ]);
   });
 
   test.each([
-    [[null, 'sent'], 'sent'],
-    [[null, 'saved'], 'cancelled'],
-    [[null, 'cancelled'], 'cancelled'],
-    [['not_available'], 'unavailable'],
-  ])('reads the reply %j as %s', async (reply, expected) => {
-    setComposerReply(...reply);
+    ['sent', 'sent'],
+    ['saved', 'cancelled'],
+    ['cancelled', 'cancelled'],
+    ['not_available', 'unavailable'],
+  ] as const)('reads the result %s as %s', async (mailResult, expected) => {
+    device.user.mailResult = mailResult;
     expect(await composeDraft()).toBe(expected);
   });
 
   test('rejects when the composer fails', async () => {
-    setComposerReply('failed');
+    device.user.mailResult = 'failed';
     await expect(composeDraft()).rejects.toThrow('Mail could not send the message (failed).');
   });
 });
@@ -69,32 +59,30 @@ describe('on android', () => {
   beforeEach(async () => {
     AppState.currentState = 'active';
     jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
-    RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
     setAlertAnswer('No');
-    await createDevicePorts().files.writeText(draft.attachmentUri, '%PDF');
+    await writePdf();
   });
 
   test('fills in the send intent', async () => {
     await composeDraft();
-    expect(RNShare.open).toHaveBeenCalledWith({
-      title: 'Send with',
-      url: expect.stringMatching(/^file:.*\/Caches\/.*\/WO-0007\.pdf$/),
-      type: 'application/pdf',
-      email: 'client@example.com,office@example.com',
-      subject: draft.subject,
-      message: draft.body,
-      failOnCancel: false,
-    });
+    expect(device.shares).toMatchObject([
+      {
+        intent: { action: 'SEND', type: 'application/pdf' },
+        subject: draft.subject,
+        body: draft.body,
+        attachments: [{ name: 'WO-0007.pdf', bytes: pdfBytes }],
+      },
+    ]);
   });
 
   test('sends no blank address when there are no recipients', async () => {
     await composeDraft({ to: [] });
-    expect(RNShare.open.mock.calls[0][0].email).toBeUndefined();
+    expect(device.shares[0].to).toEqual([]);
   });
 
   test('leaves the attachment readable for a mail app that sends later', async () => {
     await composeDraft();
-    expect(readFileUri(RNShare.open.mock.calls[0][0].url)).toBe('%PDF');
+    expect(device.fileSystem.listFiles()).toContainEqual(expect.stringMatching(/WO-0007\.pdf$/));
   });
 
   test.each([
@@ -103,7 +91,7 @@ describe('on android', () => {
   ])(
     'reads $answer as $expected when success is $success',
     async ({ success, answer, expected }) => {
-      RNShare.open.mockResolvedValue({ success });
+      jest.spyOn(nativeModules.RNShare, 'open').mockResolvedValue({ success });
       setAlertAnswer(answer);
       expect(await composeDraft()).toBe(expected);
     },
@@ -129,11 +117,11 @@ describe('on android', () => {
   test('is unavailable when no app handles mailto', async () => {
     jest.mocked(Linking.canOpenURL).mockResolvedValue(false);
     expect(await composeDraft()).toBe('unavailable');
-    expect(RNShare.open).not.toHaveBeenCalled();
+    expect(device.shares).toEqual([]);
   });
 
   test('rejects when the chooser cannot open', async () => {
-    RNShare.open.mockRejectedValue(new Error('Something went wrong'));
+    device.user.shareResult = 'failed';
     await expect(composeDraft()).rejects.toThrow('Something went wrong');
   });
 });
