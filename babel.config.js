@@ -1,5 +1,9 @@
 module.exports = api => ({
   presets: ['module:@react-native/babel-preset', ...(api.env('test') ? [] : ['nativewind/babel'])],
-  // zod uses `export * as`, which React Native's preset leaves alone.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // With the English stripped, a message that is not in the catalogue would show as its hash.
+    ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+    // zod uses `export * as`, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
 });

@@ -1,5 +1,6 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const boundaries = require('eslint-plugin-boundaries');
+const linguiConfigs = require('./eslint.lingui');
 
 /** The features that each feature may import, through their barrels. */
 const featureImports = {
@@ -71,6 +72,7 @@ const notInHermes = 'Hermes lacks it.';
 module.exports = [
   { ignores: ['android', 'ios', 'dist', 'test-results', 'playwright-report'] },
   ...reactNative,
+  ...linguiConfigs,
   { rules: { 'react/react-in-jsx-scope': 'off' } },
   { files: ['test/jestSetup.js'], languageOptions: { globals: { jest: 'readonly' } } },
   {

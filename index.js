@@ -1,5 +1,7 @@
 // Defines crypto.getRandomValues, so it must load before uuid.
 import 'react-native-get-random-values';
+// Defines Intl.PluralRules, which Lingui needs and Hermes lacks.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';

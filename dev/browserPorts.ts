@@ -4,6 +4,7 @@ import type { AppPorts } from '../src/infrastructure/AppPorts';
 import { dialogMail } from './MailDialog';
 import { browserDayPicker } from './standIns/browserDayPicker';
 import { browserFatalErrors } from './standIns/browserFatalErrors';
+import { browserLocalePreferences } from './standIns/browserLocalePreferences';
 import { browserPhotos } from './standIns/browserPhotos';
 import { ByteVault } from './standIns/ByteVault';
 import { domCapture } from './standIns/domCapture';
@@ -48,6 +49,7 @@ export async function browserPorts(): Promise<AppPorts> {
     archiver: zipArchiver(files),
     fileChooser: browserChooser(files),
     fatalErrors: browserFatalErrors,
+    localePreferences: browserLocalePreferences,
     dayPicker: browserDayPicker,
     now: () => new Date(),
     newId: () => uuid(),

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
+import { createLinguiMacroPlugin } from './linguiMacroPlugin.mts';
 
 const fromHere = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
@@ -16,6 +17,7 @@ const rolldownOptions = {
 
 export default defineConfig(({ mode }) => ({
   root: fromHere('.'),
+  plugins: [createLinguiMacroPlugin()],
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   oxc: { jsx: { runtime: 'automatic' as const, importSource: 'nativewind' } },

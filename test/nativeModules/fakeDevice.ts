@@ -89,6 +89,14 @@ export function createFakeDevice({
     schedule,
     measureView,
     user,
+    /** The language and region settings, which a test may change. */
+    locale: {
+      languageTags: ['en-CA'],
+      country: 'CA',
+      decimalSeparator: '.',
+      groupingSeparator: ',',
+      uses24HourClock: false,
+    },
     directories,
     fileSystem,
     /** Returns the entries of an AsyncStorage database, which a test may also write. */

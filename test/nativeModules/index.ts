@@ -5,6 +5,7 @@ import { createFakeDevice, type FakeDeviceOptions } from './fakeDevice';
 import { createFileSystemModule } from './fileSystem';
 import { createImageLoaderModule } from './imageLoader';
 import { createImagePickerModule } from './imagePicker';
+import { createLocalizeModule } from './localize';
 import { createMailModule } from './mail';
 import { createPdfThumbnailModule } from './pdfThumbnail';
 import { createPermissionsModule } from './permissions';
@@ -30,6 +31,7 @@ export function createNativeModules(options: FakeDeviceOptions) {
     RNAsyncStorage: createAsyncStorageModule(device),
     RNDocumentPicker: createDocumentPickerModule(device),
     RNGetRandomValues: createRandomValuesModule(),
+    RNLocalize: createLocalizeModule(device),
     RNPermissions: createPermissionsModule(device),
     RNShare: createShareModule(device),
     RNViewShot: createViewShotModule(device),

@@ -4,6 +4,7 @@ import { assembleServices } from '../../src/app/assembleServices';
 import { memoryKeyValue } from './memoryKeyValue';
 import { memoryVault } from './memoryVault';
 import { jpegBytes, scenePainter } from './scenePainter';
+import { createMemoryLocalePreferences } from './testLocale';
 
 let idsIssued = 0;
 
@@ -96,6 +97,7 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
         };
       },
     },
+    localePreferences: createMemoryLocalePreferences(),
     dayPicker: {
       presentation: 'dialog',
       Calendar: ({ day, onPick }) => (
@@ -106,6 +108,7 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
 
   return Object.assign(phone, {
     ports,
+    setLocale: ports.localePreferences.setLocale,
     files,
     launch() {
       const services = assembleServices(ports);

@@ -3,6 +3,7 @@ import type { FatalErrorSource } from './FatalErrorSource';
 import type { FileChooser } from './FileChooser';
 import type { FileVault } from './FileVault';
 import type { KeyValuePort } from './KeyValuePort';
+import type { LocalePreferenceSource } from './LocalePreferenceSource';
 import type { MailComposer } from './MailComposer';
 import type { PdfPageImages } from './PdfPageImages';
 import type { PhotoSource } from './PhotoSource';
@@ -21,6 +22,7 @@ export interface SystemPorts {
   archiver: Archiver;
   fileChooser: FileChooser;
   fatalErrors: FatalErrorSource;
+  localePreferences: LocalePreferenceSource;
   now: () => Date;
   newId: () => string;
 }

@@ -8,6 +8,7 @@ import { deviceArchiver } from './deviceArchiver';
 import { deviceFatalErrors } from './deviceFatalErrors';
 import { deviceFileChooser } from './deviceFileChooser';
 import { deviceFileVault } from './deviceFileVault';
+import { deviceLocalePreferences } from './deviceLocalePreferences';
 import { devicePdfPageImages } from './devicePdfPageImages';
 import { devicePhotoSource } from './devicePhotoSource';
 import { deviceShareSheet } from './deviceShareSheet';
@@ -27,6 +28,7 @@ export function createDevicePorts(): AppPorts {
     archiver: deviceArchiver,
     fileChooser: deviceFileChooser,
     fatalErrors: deviceFatalErrors,
+    localePreferences: deviceLocalePreferences,
     dayPicker: isIos ? iosDayPicker : androidDayPicker,
     now: () => new Date(),
     newId: () => uuid(),

@@ -25,12 +25,13 @@
         android:allowBackup="false"
         android:hasFragileUserData="true"
         android:theme="@style/AppTheme"
+        android:localeConfig="@xml/locales_config"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         android:supportsRtl="false">
         <activity
             android:name=".MainActivity"
             android:theme="@style/LaunchTheme"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="keyboard|keyboardHidden|locale|layoutDirection|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:launchMode="singleTask"
             android:windowSoftInputMode="adjustResize"
             android:exported="true">
