@@ -2,17 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { labelLeading, type Drawing, type DrawnLabel, type DrawnPath } from '../domain/Drawing';
+import { getTextDirection } from '../domain/services/textDirection';
 import { textWidth } from '../domain/services/textWidth';
 import { typefaces } from '../theme';
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', pointerEvents: 'none' },
-  label: {
-    position: 'absolute',
-    includeFontPadding: false,
-    textAlign: 'left',
-    writingDirection: 'ltr',
-  },
+  label: { position: 'absolute', includeFontPadding: false },
+  ltr: { writingDirection: 'ltr', textAlign: 'left', transformOrigin: 'left' },
+  rtl: { writingDirection: 'rtl', textAlign: 'right', transformOrigin: 'right' },
 });
 
 const PathShape = memo(function PathShapeView({
@@ -52,16 +50,18 @@ function buildFontSizeStyle(fontSize: number): TextStyle {
     // Half a pixel less, so that a floating-point error cannot round it up a second time.
     fontSize: (roundedPixels - 0.5) / PixelRatio.get(),
     transform: [{ scale: exactPixels / roundedPixels }],
-    transformOrigin: 'left',
   };
 }
 
 /** React Native's own Text, since svg's breaks Arabic on Android. */
 function LabelLine({ label, scale }: { label: DrawnLabel; scale: number }): ReactElement {
   const { text, x, y, size, bold, colour } = label;
-  // The slack keeps a line that runs wider than measured from wrapping.
-  const width = (textWidth(text, size, bold) * 1.25 + size * 2) * scale;
-  const place = { left: x * scale, top: y * scale, width };
+  const direction = getTextDirection(text);
+  const measuredWidth = textWidth(text, size, bold);
+  // Slack at the line's end keeps it from wrapping if it runs wider than measured.
+  const slack = measuredWidth * 0.25 + size * 2;
+  const left = direction === 'rtl' ? x - slack : x;
+  const bounds = { left: left * scale, top: y * scale, width: (measuredWidth + slack) * scale };
   const face = {
     color: colour,
     fontFamily: bold ? typefaces.bold : typefaces.regular,
@@ -69,7 +69,7 @@ function LabelLine({ label, scale }: { label: DrawnLabel; scale: number }): Reac
     lineHeight: size * labelLeading * scale,
   };
   return (
-    <Text allowFontScaling={false} style={[styles.label, place, face]}>
+    <Text allowFontScaling={false} style={[styles.label, styles[direction], bounds, face]}>
       {text}
     </Text>
   );

@@ -1,4 +1,4 @@
-import runs from './interWidths.json';
+import runs from './advanceWidths.json';
 
 type Weight = keyof typeof runs;
 
@@ -12,11 +12,11 @@ function tableOf(weight: Weight): Map<number, number> {
   ));
 }
 
-/** Generous, since the system chooses the font for what Inter lacks. Emoji run widest. */
-function foreignWidth(code: number): number {
-  const isJoiner = code === 0x200d || (code >= 0xfe00 && code <= 0xfe0f);
+/** For a character that the table lacks. Generous, since the system chooses its font. */
+function estimateWidth(code: number): number {
+  const isInvisible = (code >= 0x200b && code <= 0x200f) || (code >= 0xfe00 && code <= 0xfe0f);
   const isEmoji = code > 0xffff || (code >= 0x2190 && code < 0x2c00);
-  return isJoiner ? 0 : isEmoji ? 1400 : 1050;
+  return isInvisible ? 0 : isEmoji ? 1400 : 1050;
 }
 
 /** The width of one line set in Inter, in the units of `size`. The same on every device. */
@@ -25,7 +25,7 @@ export function textWidth(text: string, size: number, bold = false): number {
   let thousandths = 0;
   for (const letter of text) {
     const code = letter.codePointAt(0) ?? 0;
-    thousandths += table.get(code) ?? foreignWidth(code);
+    thousandths += table.get(code) ?? estimateWidth(code);
   }
   return (thousandths * size) / 1000;
 }

@@ -1,32 +1,51 @@
+import { collectGraphemes } from 'unicode-segmenter/grapheme';
+import { splitAtBreakOpportunities } from './lineBreaks';
+import { directionMarks, getTextDirection } from './textDirection';
 import { textWidth } from './textWidth';
 
-/** What must stay on one line: a letter with its marks, a flag, or a joined emoji. */
-const cluster =
-  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]|\u200d.?)*/gsu;
+/** Word pastes its Symbol and Wingdings bullets as private-use characters, which have no glyph. */
+export function replacePrivateUseBullets(text: string): string {
+  return text.replace(/[\uf0a7\uf0b7]/g, '•');
+}
 
-/** Breaks text into lines no wider than `width`. A word too long for a line is split. */
-export function wrapText(text: string, width: number, size: number, bold = false): string[] {
-  const measure = (part: string): number => textWidth(part, size, bold);
+function wrapParagraph(
+  paragraph: string,
+  width: number,
+  measureText: (text: string) => number,
+): string[] {
   const lines: string[] = [];
-  for (const paragraph of text
-    .normalize()
-    .trim()
-    .split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/)) {
-    let line = '';
-    let used = 0;
-    for (const word of paragraph.replace(/\p{Cc}/gu, ' ').match(/ +|[^ ]+/g) ?? []) {
-      for (const part of measure(word) > width ? (word.match(cluster) ?? []) : [word]) {
-        const wanted = measure(part);
-        if (used + wanted > width && line && !/^ +$/.test(part)) {
-          lines.push(line.trimEnd());
-          line = '';
-          used = 0;
-        }
-        line += part;
-        used += wanted;
+  let line = '';
+  let lineWidth = 0;
+  for (const segment of splitAtBreakOpportunities(paragraph)) {
+    for (const part of measureText(segment) > width ? collectGraphemes(segment) : [segment]) {
+      const partWidth = measureText(part);
+      if (lineWidth + partWidth > width && line && !/^ +$/.test(part)) {
+        lines.push(line.trimEnd());
+        line = '';
+        lineWidth = 0;
       }
+      line += part;
+      lineWidth += partWidth;
     }
-    lines.push(line.trimEnd());
   }
-  return text.trim() ? lines : [];
+  return [...lines, line.trimEnd()];
+}
+
+/**
+ * Breaks `text` into lines no wider than `width`. A word too long for a line is split between
+ * graphemes. Each line is drawn by itself, so one whose first letter runs against its paragraph
+ * gets a leading direction mark.
+ */
+export function wrapText(text: string, width: number, size: number, bold = false): string[] {
+  const printableText = replacePrivateUseBullets(text).normalize().trim();
+  if (!printableText) {
+    return [];
+  }
+  const measureText = (part: string): number => textWidth(part, size, bold);
+  return printableText.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/).flatMap(paragraph => {
+    const direction = getTextDirection(paragraph);
+    return wrapParagraph(paragraph.replace(/\p{Cc}/gu, ' '), width, measureText).map(line =>
+      getTextDirection(line) === direction ? line : directionMarks[direction] + line,
+    );
+  });
 }

@@ -1,6 +1,6 @@
 import type { Drawing } from '../../../domain/Drawing';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
-import { textWidth } from '../../../domain/services/textWidth';
+import { getPageDirection, splitIntoTextLayerRuns } from './textLayerRuns';
 
 /** A TrueType font whose one glyph is empty and half an em wide. */
 const glyphlessFont =
@@ -16,21 +16,27 @@ export const utf16Hex = (text: string): string =>
 export const streamObject = (bytes: string, entries = ''): string =>
   `<<${entries}/Length ${bytes.length}>>\nstream\n${bytes}\nendstream`;
 
-/** Readers take Hebrew and Arabic to be stored as seen, and turn them round. */
-const rightToLeftRun =
-  /[\u0590-\u065f\u066e-\u06ef](?:[\u0590-\u065f\u066e-\u06ef ]*[\u0590-\u065f\u066e-\u06ef])?/g;
-
 /** Invisible text over each page's image, so that the PDF can be searched and copied from. */
 export class TextLayer {
   private readonly codes = new Map<string, string>();
 
   /** The operators that lay a page's labels over its image. */
   operators({ labels, height }: Drawing): string {
+    const pageDirection = getPageDirection(labels.map(({ text }) => text));
     let operators = 'BT 3 Tr\n';
     for (const { text, x, y, size, bold } of labels) {
-      const hex = this.encode(text);
-      const stretch = (100 * textWidth(text, 1, bold)) / (hex.length / 8);
-      operators += `/F ${size} Tf ${stretch.toFixed(1)} Tz 1 0 0 1 ${x} ${(height - y - size).toFixed(1)} Tm <${hex}>Tj\n`;
+      const baseline = (height - y - size).toFixed(1);
+      for (const { visualText, offset, width } of splitIntoTextLayerRuns(
+        text,
+        pageDirection,
+        bold,
+      )) {
+        const hex = this.encode(visualText);
+        const stretch = ((100 * width) / (hex.length / 8)).toFixed(1);
+        const left = (x + offset * size).toFixed(2);
+        // Marked content keeps pdf.js from merging adjacent runs and reordering them.
+        operators += `/Span BMC /F ${size} Tf ${stretch} Tz 1 0 0 1 ${left} ${baseline} Tm <${hex}>Tj EMC\n`;
+      }
     }
     return `${operators}ET`;
   }
@@ -58,12 +64,10 @@ export class TextLayer {
 
   /** Readers drop a joiner that has a code to itself, so it shares one with the next character. */
   private encode(text: string): string {
-    return text
-      .replace(rightToLeftRun, run => [...run].reverse().join(''))
-      .replace(/\u200d?(?:[\ud800-\udbff][\udc00-\udfff]|[^])/g, character => {
-        const code = this.codes.get(character) ?? hexWord(this.codes.size + 1);
-        this.codes.set(character, code);
-        return code;
-      });
+    return text.replace(/\u200d?(?:[\ud800-\udbff][\udc00-\udfff]|[^])/g, character => {
+      const code = this.codes.get(character) ?? hexWord(this.codes.size + 1);
+      this.codes.set(character, code);
+      return code;
+    });
   }
 }

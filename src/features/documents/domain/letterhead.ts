@@ -47,6 +47,7 @@ export function letterheadStrips(
     {
       x: left,
       width: width - titleWidth - gutter - left,
+      align: 'left',
       runs: [
         [letterhead.name, faces.lead],
         [letterhead.addressLines.join('\n'), faces.small],

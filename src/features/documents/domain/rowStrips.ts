@@ -1,4 +1,5 @@
 import { labelLeading } from '../../../domain/Drawing';
+import { getTextDirection } from '../../../domain/services/textDirection';
 import { textWidth } from '../../../domain/services/textWidth';
 import { wrapText } from '../../../domain/services/wrapText';
 import type { PagePen } from './PagePen';
@@ -13,6 +14,7 @@ export type Run = [text: string, face: Face];
 export interface TextColumn {
   x: number;
   width: number;
+  /** By default, the side on which each paragraph starts. */
   align?: 'left' | 'right';
   runs: Run[];
 }
@@ -30,12 +32,8 @@ export function drawLine(
   [text, face]: Run,
   y: number,
 ): void {
-  pen.text(
-    text,
-    align === 'right' ? x + width - textWidth(text, face.size, face.bold) : x,
-    y,
-    face,
-  );
+  const isRightAligned = align ? align === 'right' : getTextDirection(text) === 'rtl';
+  pen.text(text, isRightAligned ? x + width - textWidth(text, face.size, face.bold) : x, y, face);
 }
 
 export interface RowSlice {

@@ -77,6 +77,8 @@ export function checklistStrips({ title, items }: BlockOf<'checklist'>, width: n
       row.map(({ label, ticked }, index) => ({
         x: index * each + 15,
         width: each - 20,
+        // Right-aligned, a label would stand beside the next item's checkbox.
+        align: 'left',
         runs: [[label, ticked ? faces.strong : faces.body]],
       })),
       {

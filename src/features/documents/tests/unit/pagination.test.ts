@@ -102,8 +102,8 @@ const hasOverlap = (first, second) =>
 const listTexts = page => page.labels.map(label => label.text);
 
 test('pagination prints every character once and in order', () => {
-  // The fixed text is ASCII or "·", so removing those leaves only the generated text.
-  const removeFixedText = text => text.normalize('NFD').replace(/[\s -~·]/g, '');
+  // The layout adds only ASCII, "·" and direction marks, so the rest is the generated text.
+  const removeFixedText = text => text.normalize('NFD').replace(/[\s -~·\u200e\u200f]/g, '');
   const textArbitrary = createTextArbitrary(
     fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
   );

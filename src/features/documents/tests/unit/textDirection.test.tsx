@@ -1,0 +1,39 @@
+import { render, screen } from '@testing-library/react-native';
+import samples from '../../../../../test/cases/scripts.json';
+import { DrawingView } from '../../../../components/DrawingView';
+import { textWidth } from '../../../../domain/services/textWidth';
+import { PagePen } from '../../domain/PagePen';
+import { faces } from '../../domain/pageStyle';
+import { rowStrips } from '../../domain/rowStrips';
+import { checklistStrips } from '../../domain/textBlocks';
+
+const width = 500;
+
+function drawRows(rows) {
+  const page = { width, height: 100, paths: [], labels: [], images: [] };
+  rows.forEach(row => row.draw(new PagePen(page, 0, 0)));
+  return page;
+}
+
+const drawParagraph = text => drawRows(rowStrips([{ x: 0, width, runs: [[text, faces.body]] }]));
+
+test('a right-to-left paragraph is right-aligned', () => {
+  const [{ x, text, size }] = drawParagraph(samples.hebrew).labels;
+  expect(x + textWidth(text, size)).toBeCloseTo(width, 1);
+});
+
+test('a right-to-left checklist label stays beside its checkbox', () => {
+  const [hebrewX, englishX] = ['קסדה', 'Hard hat'].map(
+    label =>
+      drawRows(checklistStrips({ title: '', items: [{ label, ticked: true }] }, width)).labels[0].x,
+  );
+  expect(hebrewX).toBe(englishX);
+});
+
+test.each([
+  [samples.hebrew, { writingDirection: 'rtl', textAlign: 'right' }],
+  [`Ask ${samples.arabicName}`, { writingDirection: 'ltr', textAlign: 'left' }],
+])('draws "%s" with %j', (text, expectedStyle) => {
+  render(<DrawingView drawing={drawParagraph(text)} width={width} />);
+  expect(screen.getByText(text)).toHaveStyle(expectedStyle);
+});
