@@ -1,10 +1,20 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 import { limits } from '../../domain/limits';
 import { groupDigits } from '../../domain/services/text';
 import { usePalette } from '../../theme';
 import { useMaxFontScale } from '../fontScale';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
+import { WindowFocusContext } from './WindowFocusContext';
 
 export interface TextBoxProps
   extends LabelProps, Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> {
@@ -45,6 +55,8 @@ export function TextBox({
   multiline,
   wraps,
   limit = multiline ? limits.notesCharacters : limits.cellCharacters,
+  autoFocus,
+  ref,
   ...input
 }: TextBoxProps): ReactElement {
   const palette = usePalette();
@@ -53,6 +65,16 @@ export function TextBox({
   const [focused, setFocused] = useState(false);
   const [refused, setRefused] = useState(false);
   const problem = refused ? `That would pass the limit of ${groupDigits(limit)} characters` : error;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+  const hasWindowFocus = useContext(WindowFocusContext);
+  const shouldAutoFocus = autoFocus && hasWindowFocus;
+  // The native `autoFocus` acts only on mount, when an Android modal has no window focus yet.
+  useEffect(() => {
+    if (shouldAutoFocus) {
+      inputRef.current?.focus();
+    }
+  }, [shouldAutoFocus]);
   return (
     <Labelled
       label={label}
@@ -66,6 +88,8 @@ export function TextBox({
         <TextInput
           {...input}
           {...(isSoftWrapped && getReturnKeyProps(input))}
+          ref={inputRef}
+          autoFocus={shouldAutoFocus}
           aria-label={spoken}
           aria-invalid={Boolean(problem)}
           multiline={multiline || wraps}

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
 import { Signal } from '../../domain/Signal';
+import { WindowFocusContext } from './WindowFocusContext';
 
 /**
  * Asks for the cursor to go to a field, by its name. Whatever hides that field (a fold, a sub-tab,
@@ -21,12 +22,16 @@ export const FocusContext = createContext(new FocusRequests());
 /** Hears of a request for one of these fields, or for a field inside one of them. */
 export function useFocusRequest(names: readonly string[], onRequest: (name: string) => void): void {
   const requests = useContext(FocusContext);
+  const hasWindowFocus = useContext(WindowFocusContext);
   const latest = useRef(onRequest);
   useEffect(() => {
     latest.current = onRequest;
   });
   const watched = names.join();
   useEffect(() => {
+    if (!hasWindowFocus) {
+      return;
+    }
     const check = (): void => {
       const { wanted } = requests;
       if (wanted && watched.split(',').some(name => `${wanted}.`.startsWith(`${name}.`))) {
@@ -35,7 +40,7 @@ export function useFocusRequest(names: readonly string[], onRequest: (name: stri
     };
     check();
     return requests.subscribe(check);
-  }, [requests, watched]);
+  }, [requests, watched, hasWindowFocus]);
 }
 
 /** Inside a row list, moves on from the named field when the keyboard's Next key is pressed. */

@@ -1,8 +1,9 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeScope } from '../../theme';
+import { WindowFocusContext } from '../inputs/WindowFocusContext';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
@@ -25,6 +26,10 @@ export function ModalLayer({
   onClosed,
   children,
 }: ModalLayerProps): ReactElement {
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !open) {
+    setIsShown(false);
+  }
   const wasOpen = useRef(open);
   useEffect(() => {
     const closed = wasOpen.current && !open;
@@ -44,11 +49,14 @@ export function ModalLayer({
       animationType={Platform.select({ native: 'fade', default: 'none' } as const)}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={Platform.OS === 'android' ? () => setIsShown(true) : undefined}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
       <GestureHandlerRootView style={styles.fill}>
         <SafeAreaProvider>
-          <ThemeScope>{children}</ThemeScope>
+          <WindowFocusContext.Provider value={isShown || Platform.OS !== 'android'}>
+            <ThemeScope>{children}</ThemeScope>
+          </WindowFocusContext.Provider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
