@@ -6,6 +6,7 @@ import { switches } from './switches';
 
 interface OpenDraft extends MailDraft {
   href: string;
+  additionalLinks: { name: string; href: string }[];
   finish(result: MailResult): void;
 }
 
@@ -14,9 +15,15 @@ const drafts = new Signal<OpenDraft>();
 export const dialogMail = (files: FileVault): MailComposer => ({
   compose: async draft => {
     const href = await files.uriOf(draft.attachmentUri);
+    const additionalLinks = await Promise.all(
+      (draft.additionalAttachments ?? []).map(async ({ name, path }) => ({
+        name,
+        href: await files.uriOf(path),
+      })),
+    );
     return switches.noMailAccount
       ? 'unavailable'
-      : new Promise(finish => drafts.emit({ ...draft, href, finish }));
+      : new Promise(finish => drafts.emit({ ...draft, href, additionalLinks, finish }));
   },
 });
 
@@ -48,6 +55,11 @@ export function MailDialog(): ReactNode {
       <a aria-label="Attachment" href={draft.href} download={draft.attachmentName}>
         Attachment: {draft.attachmentName}
       </a>
+      {draft.additionalLinks.map(({ name, href }, index) => (
+        <a key={index} href={href} download={name}>
+          {name}
+        </a>
+      ))}
       <button onClick={() => finish('sent')}>Send</button>
       <button onClick={() => finish('cancelled')}>Discard</button>
     </dialog>

@@ -71,6 +71,11 @@ export class ByteVault implements FileVault {
     return sizeOf(await this.find(path));
   }
 
+  async hashFile(path: string): Promise<string> {
+    const digest = await crypto.subtle.digest('SHA-256', await this.readBytes(path));
+    return Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
+  }
+
   async readBase64(path: string, range?: { start: number; length: number }): Promise<string> {
     const bytes = await this.readBytes(path);
     return fromByteArray(range ? bytes.subarray(range.start, range.start + range.length) : bytes);

@@ -55,7 +55,9 @@ export function browserPhotos(files: ByteVault): PhotoSource {
     const paths = await Promise.all(
       selectedFiles.map(async file => files.takeIn(await resizeImage(file), 'jpg')),
     );
-    return paths.length > 0 ? { outcome: 'picked', paths } : { outcome: 'cancelled' };
+    return paths.length > 0
+      ? { outcome: 'picked', paths, failedCount: 0 }
+      : { outcome: 'cancelled' };
   };
   return {
     fromCamera: async () => (switches.denyCamera ? { outcome: 'denied' } : pickImages(1)),

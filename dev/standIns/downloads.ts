@@ -27,7 +27,12 @@ async function download(files: ByteVault, { path, name, mimeType }: OutgoingFile
 }
 
 export const downloadShare = (files: ByteVault): ShareSheet => ({
-  share: file => download(files, file).then(() => 'shared'),
+  share: async (mainFile, { additionalFiles = [] } = {}) => {
+    for (const file of [mainFile, ...additionalFiles]) {
+      await download(files, file);
+    }
+    return 'shared';
+  },
 });
 
 export const browserChooser = (files: ByteVault): FileChooser => ({

@@ -32,7 +32,7 @@ function createFileError(code: string, path: string) {
 export class MemoryFileSystem {
   /** How much more can be written. */
   availableBytes = 5e9;
-  /** The part of `availableBytes` that iOS frees on demand and does not report as free. */
+  /** The part of `availableBytes` that iOS frees on demand, which `NSFileSystemFreeSize` omits. */
   purgeableBytes = 0;
 
   private readonly entries = new Map<string, Entry>([

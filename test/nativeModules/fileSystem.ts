@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { posix } from 'node:path';
 import type { FakeDevice } from './fakeDevice';
 import { createNativeError, defineAsyncMethods } from './nativeCalls';
+import { isPatchApplied } from './patches';
 
+const iosSourcePath = '@dr.pogodin/react-native-fs/ios/ReactNativeFs.mm';
 const hashAlgorithms = ['md5', 'sha1', 'sha224', 'sha256', 'sha384', 'sha512'];
 
 /** @dr.pogodin/react-native-fs: ReactNativeFs.mm and ReactNativeFsModule.kt. */
@@ -20,6 +22,12 @@ export function createFileSystemModule(device: FakeDevice) {
     if (isIos && fileSystem.exists(path)) {
       throw createNativeError('NSCocoaErrorDomain:516', `An item already exists at "${path}"`);
     }
+  }
+
+  function getFreeSpace() {
+    const omitsPurgeableSpace =
+      isIos && !isPatchApplied(iosSourcePath, 'NSURLVolumeAvailableCapacityForImportantUsageKey');
+    return fileSystem.availableBytes - (omitsPurgeableSpace ? fileSystem.purgeableBytes : 0);
   }
 
   return {
@@ -64,10 +72,7 @@ export function createFileSystemModule(device: FakeDevice) {
         fileSystem.moveFile(from, to);
       },
       unlink: path => fileSystem.remove(path),
-      getFSInfo: () => ({
-        totalSpace: 64e9,
-        freeSpace: Math.max(0, fileSystem.availableBytes - (isIos ? fileSystem.purgeableBytes : 0)),
-      }),
+      getFSInfo: () => ({ totalSpace: 64e9, freeSpace: getFreeSpace() }),
     }),
   };
 }

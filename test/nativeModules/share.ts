@@ -1,19 +1,18 @@
-import { readFileSync } from 'node:fs';
 import { posix } from 'node:path';
 import type { FakeDevice } from './fakeDevice';
 import { parseFileUri } from './MemoryFileSystem';
 import { createNativeError, defineAsyncMethods } from './nativeCalls';
+import { isPatchApplied } from './patches';
 
 const shareIntentSourcePath =
-  'node_modules/react-native-share/android/src/main/java/cl/json/social/ShareIntent.java';
+  'react-native-share/android/src/main/java/cl/json/social/ShareIntent.java';
 
-/** Follows the installed source, so that a lost patch fails a test. */
 function buildEmailExtra(email: string | undefined) {
   if (email === undefined) {
     return [];
   }
-  const source = readFileSync(shareIntentSourcePath, 'utf8');
-  return source.includes('options.getString("email").split(",")') ? email.split(',') : [email];
+  const splitsAddresses = isPatchApplied(shareIntentSourcePath, 'getString("email").split(",")');
+  return splitsAddresses ? email.split(',') : [email];
 }
 
 /** react-native-share: RNShare.mm, and ShareIntent.java with ShareFiles.java. */

@@ -6,9 +6,11 @@ import { createNativeModules, type FakeDeviceOptions } from '../nativeModules';
 /** The current test's fakes. */
 export let { modules: nativeModules, device } = createNativeModules({ platform: 'ios' });
 
-// Each library keeps the module that it finds at import, so that module forwards to the current fake.
-for (const name of Object.keys(nativeModules)) {
-  NativeModules[name] = new Proxy({}, { get: (_target, member) => nativeModules[name]?.[member] });
+// Each library keeps the methods that it finds at import, so they forward to the current fake.
+for (const [name, fake] of Object.entries(nativeModules)) {
+  NativeModules[name] = Object.fromEntries(
+    Object.keys(fake).map(method => [method, (...args) => nativeModules[name][method](...args)]),
+  );
 }
 
 // Jest resolves the library's iOS files, which omit the Android permission names.

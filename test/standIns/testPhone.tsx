@@ -20,7 +20,7 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     /** Called with a description of each write. Throw to fail it. */
     beforeWrite: () => {},
     mailResult: 'sent',
-    /** The bytes of the photos that the next pick gives, or an outcome such as 'denied'. */
+    /** The next pick: each photo's bytes (null if it fails to load), or an outcome such as 'denied'. */
     nextPick: 'cancelled',
     /** The bytes of the file that the Files dialog gives. */
     nextFile: null,
@@ -41,13 +41,16 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     await files.writeBytes(path, bytes);
     return path;
   };
-  const pick = async most =>
-    typeof phone.nextPick === 'string'
-      ? { outcome: phone.nextPick }
-      : {
-          outcome: 'picked',
-          paths: await Promise.all(phone.nextPick.slice(0, most).map(bytes => takeIn(bytes))),
-        };
+  const pick = async maxCount => {
+    if (typeof phone.nextPick === 'string') {
+      return { outcome: phone.nextPick };
+    }
+    const photos = phone.nextPick.slice(0, maxCount);
+    const paths = await Promise.all(photos.filter(Boolean).map(bytes => takeIn(bytes)));
+    return { outcome: 'picked', paths, failedCount: photos.length - paths.length };
+  };
+  const readOutgoingFile = async file => ({ ...file, bytes: await files.readBytes(file.path) });
+  const readOutgoingFiles = (list = []) => Promise.all(list.map(readOutgoingFile));
 
   const ports = {
     now,
@@ -57,20 +60,28 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     archiver: zipArchiver(files),
     mail: {
       async compose(draft) {
-        phone.mailed.push({ ...draft, bytes: await files.readBytes(draft.attachmentUri) });
+        phone.mailed.push({
+          ...draft,
+          bytes: await files.readBytes(draft.attachmentUri),
+          additionalAttachments: await readOutgoingFiles(draft.additionalAttachments),
+        });
         return phone.mailResult;
       },
     },
     shareSheet: {
-      async share(file, note) {
-        phone.shared.push({ ...file, ...note, bytes: await files.readBytes(file.path) });
+      async share(file, options) {
+        phone.shared.push({
+          ...(await readOutgoingFile(file)),
+          ...options,
+          additionalFiles: await readOutgoingFiles(options?.additionalFiles),
+        });
         return 'shared';
       },
     },
     fileChooser: {
       open: async () => phone.nextFile && takeIn(phone.nextFile, 'zip'),
       async save(file) {
-        phone.savedFiles.push({ ...file, bytes: await files.readBytes(file.path) });
+        phone.savedFiles.push(await readOutgoingFile(file));
         return 'saved';
       },
     },

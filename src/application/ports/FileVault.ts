@@ -15,6 +15,8 @@ export interface FileVault {
   uriOf(path: string): Promise<string>;
   exists(path: string): Promise<boolean>;
   sizeOf(path: string): Promise<number>;
+  /** The SHA-256 digest in lowercase hexadecimal. The file does not pass through JavaScript. */
+  hashFile(path: string): Promise<string>;
   /** A range that passes the end of the file is cut short. */
   readBase64(path: string, range?: { start: number; length: number }): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;

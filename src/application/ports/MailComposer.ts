@@ -1,3 +1,5 @@
+import type { OutgoingFile } from './ShareSheet';
+
 export interface MailDraft {
   to: string[];
   subject: string;
@@ -6,6 +8,8 @@ export interface MailDraft {
   /** The PDF's path in the vault, and the name that the recipient sees. */
   attachmentUri: string;
   attachmentName: string;
+  /** Attached after the PDF, in order. */
+  additionalAttachments?: OutgoingFile[];
 }
 
 export type MailResult = 'sent' | 'cancelled' | 'unavailable';

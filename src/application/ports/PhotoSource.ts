@@ -5,8 +5,10 @@ export type PhotoPick =
   /**
    * Temporary paths in the vault, resized to `photoLongEdge`. Only the bytes tell the format: a
    * PNG stays a PNG, a JPEG may carry an EXIF rotation, and a file may be no image at all.
+   * `failedCount` is the number of picked photos that the system could not load.
    */
-  { outcome: 'picked'; paths: string[] } | { outcome: 'cancelled' | 'denied' | 'unavailable' };
+  | { outcome: 'picked'; paths: string[]; failedCount: number }
+  | { outcome: 'cancelled' | 'denied' | 'unavailable' };
 
 export interface PhotoSource {
   fromCamera(): Promise<PhotoPick>;

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import type { PhotoPick } from '../../application/ports/PhotoSource';
+import { countText } from '../../domain/services/text';
 import { useService } from '../../hooks';
 import { useAskUser } from './DialogHost';
 
@@ -28,7 +29,15 @@ const wording = {
   },
 };
 
-/** Gives a pick's files. Where access was denied, it explains and offers Open Settings. */
+function describeFailedPhotos(failedCount: number): { title: string; message: string } {
+  return {
+    title: `${countText(failedCount, 'photo')} could not be loaded`,
+    message:
+      'A photo kept in iCloud or another online library needs a connection. Pick it again when you are online.',
+  };
+}
+
+/** Returns a pick's paths, after a dialog for denied access or for photos that failed to load. */
 export function usePickedPaths(): (
   from: keyof typeof wording,
   pick: PhotoPick,
@@ -44,6 +53,8 @@ export function usePickedPaths(): (
         (await ask({ ...wording[from].denied, yes: 'Open Settings', no: 'Not now' }))
       ) {
         await photoSource.openSettings();
+      } else if (pick.outcome === 'picked' && pick.failedCount > 0) {
+        await ask(describeFailedPhotos(pick.failedCount));
       }
       return pick.outcome === 'picked' ? pick.paths : [];
     },

@@ -1,7 +1,7 @@
 import { Alert, AppState, Linking } from 'react-native';
 import Share from 'react-native-share';
 import type { MailComposer } from '../../application/ports/MailComposer';
-import { exportNamedCopy } from './fileTransfer';
+import { buildShareFileOptions } from './buildShareFileOptions';
 
 async function waitForForeground(): Promise<void> {
   if (AppState.currentState === 'active') {
@@ -38,10 +38,15 @@ export const androidMailComposer: MailComposer = {
     if (!(await Linking.canOpenURL('mailto:'))) {
       return 'unavailable';
     }
+    const pdf = {
+      path: draft.attachmentUri,
+      name: draft.attachmentName,
+      mimeType: 'application/pdf',
+    };
     await Share.open({
       title: 'Send with',
-      url: await exportNamedCopy(draft.attachmentUri, draft.attachmentName),
-      type: 'application/pdf',
+      ...(await buildShareFileOptions(pdf, draft.additionalAttachments)),
+      // The library's patch splits `email` on commas.
       email: draft.to.length > 0 ? draft.to.join(',') : undefined,
       subject: draft.subject,
       message: draft.body,

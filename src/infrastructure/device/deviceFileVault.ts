@@ -74,6 +74,7 @@ export const deviceFileVault: FileVault = {
   },
   exists: async path => fs.exists(toAbsolutePath(path)),
   sizeOf: getFileSize,
+  hashFile: async path => fs.hash(toAbsolutePath(path), 'sha256'),
   readBase64: async (path, range) =>
     range
       ? readBase64Range(path, range.start, range.length)

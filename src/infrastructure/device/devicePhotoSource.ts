@@ -1,3 +1,4 @@
+import { CachesDirectoryPath, readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { Linking, Platform } from 'react-native';
 import {
   launchCamera,
@@ -22,6 +23,16 @@ const resizeOptions: OptionsCommon = {
   quality: photoQuality,
 };
 
+/** Android's picker leaves a full-size copy of each library photo, with its GPS data, in the cache. */
+async function removePickerCopies(): Promise<void> {
+  const entries = await readDir(CachesDirectoryPath);
+  await Promise.allSettled(
+    entries
+      .filter(({ name }) => name.startsWith('rn_image_picker_lib_temp_'))
+      .map(({ path }) => unlink(path)),
+  );
+}
+
 async function readPickerResponse(response: ImagePickerResponse): Promise<PhotoPick> {
   if (response.didCancel) {
     return { outcome: 'cancelled' };
@@ -35,8 +46,11 @@ async function readPickerResponse(response: ImagePickerResponse): Promise<PhotoP
   if (response.errorCode) {
     throw new Error(response.errorMessage ?? 'The photo could not be opened.');
   }
-  const uris = (response.assets ?? []).flatMap(({ uri }) => uri ?? []);
-  return { outcome: 'picked', paths: await Promise.all(uris.map(importNativeFile)) };
+  const assets = response.assets ?? [];
+  // A cloud photo that fails to download has a URI, but no file on iOS and an empty one on Android.
+  const uris = assets.flatMap(({ uri, fileSize }) => (uri && fileSize ? uri : []));
+  const paths = await Promise.all(uris.map(importNativeFile));
+  return { outcome: 'picked', paths, failedCount: assets.length - paths.length };
 }
 
 export const devicePhotoSource: PhotoSource = {
@@ -48,14 +62,16 @@ export const devicePhotoSource: PhotoSource = {
     if (status !== RESULTS.GRANTED) {
       return { outcome: status === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied' };
     }
-    return readPickerResponse(await launchCamera(resizeOptions));
+    // iOS's camera supports only full screen, and the library's default is a page sheet.
+    const response = await launchCamera({ ...resizeOptions, presentationStyle: 'fullScreen' });
+    return readPickerResponse(response);
   },
   // The system's photo picker runs out of process and needs no permission.
   fromLibrary: async maxCount => {
     const response = await launchImageLibrary({ ...resizeOptions, selectionLimit: maxCount });
     // On iOS this picker replies during its dismissal. The camera replies after its own.
     await waitForModalDismissal();
-    return readPickerResponse(response);
+    return readPickerResponse(response).finally(removePickerCopies);
   },
   openSettings: () => Linking.openSettings(),
 };

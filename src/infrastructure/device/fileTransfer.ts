@@ -32,7 +32,7 @@ async function removeExpiredExports(): Promise<void> {
  * the name on disk, and react-native-share's Android file provider serves only the cache.
  */
 export async function exportNamedCopy(path: string, fileName: string): Promise<string> {
-  const copyPath = `${exportDirectory}/${uuid()}/${fileName}`;
+  const copyPath = `${exportDirectory}/${uuid()}/${fileName.replaceAll('/', '-')}`;
   await deviceFileVault.copy(path, copyPath);
   await removeExpiredExports();
   return toFileUri(copyPath);

@@ -9,11 +9,14 @@ interface ComposerReply {
 }
 
 function presentComposer(draft: MailDraft): Promise<ComposerReply> {
-  const attachment = {
-    path: toAbsolutePath(draft.attachmentUri),
-    mimeType: 'application/pdf',
+  const pdf = {
+    path: draft.attachmentUri,
     name: draft.attachmentName,
+    mimeType: 'application/pdf',
   };
+  const attachments = [pdf, ...(draft.additionalAttachments ?? [])].map(
+    ({ path, name, mimeType }) => ({ path: toAbsolutePath(path), name, mimeType }),
+  );
   return new Promise(resolve =>
     Mailer.mail(
       {
@@ -21,7 +24,7 @@ function presentComposer(draft: MailDraft): Promise<ComposerReply> {
         subject: draft.subject,
         body: draft.body,
         isHTML: false,
-        attachments: [attachment],
+        attachments,
       },
       (error, event) => resolve({ error, event }),
     ),

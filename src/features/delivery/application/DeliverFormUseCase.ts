@@ -94,13 +94,14 @@ export class DeliverFormUseCase {
   }
 
   /** Never blocked, and never changes the status. Resolves whether it may have gone out. */
-  async share(parcel: Parcel): Promise<boolean> {
+  async share(parcel: Parcel, { isMailFallback = false } = {}): Promise<boolean> {
     const file = {
       path: parcel.pdf.uri,
       name: pdfFileName(parcel.form),
       mimeType: 'application/pdf',
     };
-    return (await this.deps.shareSheet.share(file, messageOf(parcel))) === 'shared';
+    const options = { ...messageOf(parcel), isMailFallback };
+    return (await this.deps.shareSheet.share(file, options)) === 'shared';
   }
 
   /** Sharing is no edit, so the form's time stays as it is. */

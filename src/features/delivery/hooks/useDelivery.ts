@@ -48,8 +48,8 @@ export function useDelivery(formId: string): Delivery {
     );
   };
 
-  const shareParcel = async (parcel: Parcel): Promise<void> => {
-    if (await deliver.share(parcel)) {
+  const shareParcel = async (parcel: Parcel, { isMailFallback = false } = {}): Promise<void> => {
+    if (await deliver.share(parcel, { isMailFallback })) {
       await attemptToRecord('Could not save', () => deliver.recordShared(parcel));
     }
   };
@@ -74,7 +74,7 @@ export function useDelivery(formId: string): Delivery {
             message: 'No mail account on this device. Use Share instead.',
             no: 'Share',
           });
-          await shareParcel(parcel);
+          await shareParcel(parcel, { isMailFallback: true });
         }
       }),
     share: () =>

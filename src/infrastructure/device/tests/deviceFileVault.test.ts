@@ -4,6 +4,7 @@ import {
   device,
   nativeModules,
 } from '../../../../test/standIns/nativeModules';
+import { memoryVault } from '../../../../test/standIns/memoryVault';
 import { deviceFileVault as files } from '../deviceFileVault';
 
 const readNativeText = (path: string) => device.fileSystem.readFile(path).toString();
@@ -112,7 +113,23 @@ describeOnBothPlatforms(() => {
     expect(await files.list('sent')).toEqual([]);
   });
 
-  test('reports the free space of internal storage', async () => {
-    expect(await files.freeBytes()).toBe(5e9);
+  test('counts purgeable space as free', async () => {
+    Object.assign(device.fileSystem, { availableBytes: 9e9, purgeableBytes: 8e9 });
+    expect(await files.freeBytes()).toBe(9e9);
+  });
+
+  test.each([
+    ['the adapter', () => files],
+    ['the stand-in', memoryVault],
+  ])('%s hashes a file with SHA-256', async (_name, getVault) => {
+    const vault = getVault();
+    await vault.writeText('sent/a.pdf', 'abc');
+    expect(await vault.hashFile('sent/a.pdf')).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
+  });
+
+  test('rejects the hash of a missing file', async () => {
+    await expect(files.hashFile('sent/a.pdf')).rejects.toThrow('ENOENT');
   });
 });

@@ -49,6 +49,11 @@ describeOnBothPlatforms(platform => {
     expect(device.photoPickerLaunches[0].options).toMatchObject(expectedOptions);
   });
 
+  test('opens the camera full screen', async () => {
+    await devicePhotoSource.fromCamera();
+    expect(device.photoPickerLaunches[0].options.presentationStyle).toBe('fullScreen');
+  });
+
   test('opens the library with the resize options and a selection limit', async () => {
     await devicePhotoSource.fromLibrary(4);
     expect(device.photoPickerLaunches[0].options).toMatchObject({
@@ -74,10 +79,33 @@ describeOnBothPlatforms(platform => {
     ]);
   });
 
+  test('keeps the other photos and counts one that cannot be downloaded', async () => {
+    const photo = { format: 'jpg', width: 40, height: 30 } as const;
+    device.user.pickedPhotos = [photo, { ...photo, isUnavailable: true }, photo];
+    expect(await devicePhotoSource.fromLibrary(3)).toEqual({
+      outcome: 'picked',
+      paths: [expect.any(String), expect.any(String)],
+      failedCount: 1,
+    });
+  });
+
+  test('leaves no full-size copy of a library photo', async () => {
+    const { paths } = await devicePhotoSource.fromLibrary(1);
+    expect(device.fileSystem.listFiles()).toEqual([`${device.directories.caches}/${paths[0]}`]);
+  });
+
+  test("does not delete another library's cache file", async () => {
+    const path = `${device.directories.caches}/thumbnail.jpg`;
+    device.fileSystem.writeFile(path, 'page');
+    await devicePhotoSource.fromLibrary(1);
+    expect(device.fileSystem.exists(path)).toBe(true);
+  });
+
   test('returns a camera photo as a temporary path with its extension', async () => {
     expect(await devicePhotoSource.fromCamera()).toEqual({
       outcome: 'picked',
       paths: [expect.stringMatching(/^tmp\/[\w-]+\.jpg$/)],
+      failedCount: 0,
     });
   });
 

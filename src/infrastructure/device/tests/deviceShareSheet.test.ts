@@ -1,5 +1,9 @@
 import dayjs from 'dayjs';
-import { describeOnBothPlatforms, device } from '../../../../test/standIns/nativeModules';
+import {
+  describeOnBothPlatforms,
+  device,
+  nativeModules,
+} from '../../../../test/standIns/nativeModules';
 import { deviceFileVault } from '../deviceFileVault';
 import { deviceShareSheet } from '../deviceShareSheet';
 
@@ -8,9 +12,36 @@ const file = { path: 'sent/copy.pdf', name: 'Nº #7 Rev 1.pdf', mimeType: 'appli
 describeOnBothPlatforms(platform => {
   beforeEach(() => deviceFileVault.writeText(file.path, '%PDF'));
 
-  test('passes the subject and body', async () => {
+  test('passes the body only on Android, where it does not displace the file', async () => {
     await deviceShareSheet.share(file, { subject: 'Subject', body: 'Body' });
+    expect(device.shares).toMatchObject([
+      { subject: 'Subject', body: platform === 'android' ? 'Body' : undefined },
+    ]);
+  });
+
+  test('passes the body when the share replaces a mail', async () => {
+    await deviceShareSheet.share(file, { subject: 'Subject', body: 'Body', isMailFallback: true });
     expect(device.shares).toMatchObject([{ subject: 'Subject', body: 'Body' }]);
+  });
+
+  test('shares several files in order, even under one name', async () => {
+    await deviceFileVault.writeText('sent/other.pdf', 'other');
+    await deviceShareSheet.share(file, { additionalFiles: [{ ...file, path: 'sent/other.pdf' }] });
+    expect(device.shares[0].attachments).toEqual([
+      { name: file.name, bytes: Buffer.from('%PDF') },
+      { name: file.name, bytes: Buffer.from('other') },
+    ]);
+  });
+
+  test('reads no file into JavaScript', async () => {
+    const readFile = jest.spyOn(nativeModules.ReactNativeFs, 'readFile');
+    await deviceShareSheet.share(file, { additionalFiles: [file] });
+    expect(readFile).not.toHaveBeenCalled();
+  });
+
+  test('replaces the slashes in a display name', async () => {
+    await deviceShareSheet.share({ ...file, name: 'Duct 3/4 to 1/2.pdf' });
+    expect(device.shares[0].attachments[0].name).toBe('Duct 3-4 to 1-2.pdf');
   });
 
   test('shares a permanent file under its display name', async () => {

@@ -1,6 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import { Alert, AppState, Linking } from 'react-native';
-import { device, nativeModules, simulatePlatform } from '../../../../test/standIns/nativeModules';
+import {
+  describeOnBothPlatforms,
+  device,
+  nativeModules,
+  simulatePlatform,
+} from '../../../../test/standIns/nativeModules';
 import { createDevicePorts } from '../createDevicePorts';
 
 const pdfBytes = Buffer.from('%PDF');
@@ -15,7 +20,35 @@ const composeDraft = (overrides = {}) =>
   createDevicePorts().mail.compose({ ...draft, ...overrides });
 const writePdf = () => createDevicePorts().files.writeText(draft.attachmentUri, '%PDF');
 
-describe('on ios', () => {
+const alert = jest.spyOn(Alert, 'alert');
+const setAlertAnswer = (label: string) =>
+  alert.mockImplementation((_title, _message, buttons) =>
+    buttons!.find(button => button.text === label)!.onPress!(),
+  );
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
+  setAlertAnswer('No');
+});
+
+describeOnBothPlatforms(platform => {
+  test('attaches additional files after the PDF', async () => {
+    const drawing = { path: 'images/a.png', name: 'Level 2 #3.png', mimeType: 'image/png' };
+    await writePdf();
+    await createDevicePorts().files.writeText(drawing.path, 'drawing');
+
+    await composeDraft({ additionalAttachments: [drawing] });
+
+    const [{ attachments }] = platform === 'ios' ? device.mails : device.shares;
+    expect(attachments).toMatchObject([
+      { name: 'WO-0007.pdf', bytes: pdfBytes },
+      { name: drawing.name, bytes: Buffer.from('drawing') },
+    ]);
+  });
+});
+
+describe('only on ios', () => {
   simulatePlatform('ios');
   beforeEach(writePdf);
 
@@ -48,20 +81,9 @@ describe('on ios', () => {
   });
 });
 
-describe('on android', () => {
+describe('only on android', () => {
   simulatePlatform('android');
-  const alert = jest.spyOn(Alert, 'alert');
-  const setAlertAnswer = (label: string) =>
-    alert.mockImplementation((_title, _message, buttons) =>
-      buttons!.find(button => button.text === label)!.onPress!(),
-    );
-
-  beforeEach(async () => {
-    AppState.currentState = 'active';
-    jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
-    setAlertAnswer('No');
-    await writePdf();
-  });
+  beforeEach(writePdf);
 
   test('fills in the send intent', async () => {
     await composeDraft();
@@ -73,6 +95,11 @@ describe('on android', () => {
         attachments: [{ name: 'WO-0007.pdf', bytes: pdfBytes }],
       },
     ]);
+  });
+
+  test('gives the intent one address for each recipient', async () => {
+    await composeDraft();
+    expect(device.shares[0].to).toEqual(['client@example.com', 'office@example.com']);
   });
 
   test('sends no blank address when there are no recipients', async () => {

@@ -49,6 +49,16 @@ test.each([
   await waitFor(() => expect(phone.settingsOpened).toBe(1));
 });
 
+test('the user is told how many photos could not be loaded, and the others are added', async () => {
+  const { phone, readForm } = await createRfi();
+  phone.nextPick = [null, photoBytes, null];
+  const { tap } = await openRfiEditor(phone);
+  await tap('From library');
+  await screen.findByText('2 photos could not be loaded');
+  await tap('OK');
+  await waitForPhotoCount(readForm, 1);
+});
+
 test('the library still works after the camera was denied', async () => {
   const { phone, readForm } = await createRfi();
   phone.nextPick = 'denied';
