@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, PinnedTextScope, TitledGroup, Txt, type GlyphShape } from '../components';
-import { BackupRow } from '../features/backup';
+import { BackupRow, MissingRecordsNotice } from '../features/backup';
 import { SettingsTab } from '../features/company';
 import { CrashReportsRow } from '../features/crash-reports';
 import { FormsTab } from '../features/forms';
@@ -56,6 +56,10 @@ const renderTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactEl
   </View>
 );
 
+function ComposedFormsTab(): ReactElement {
+  return <FormsTab notice={<MissingRecordsNotice />} />;
+}
+
 function ComposedSettingsTab(): ReactElement {
   return (
     <SettingsTab>
@@ -70,7 +74,7 @@ function ComposedSettingsTab(): ReactElement {
 export function HomeTabs(): ReactElement {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Forms" component={FormsTab} />
+      <Tabs.Screen name="Forms" component={ComposedFormsTab} />
       <Tabs.Screen name="Projects" component={ProjectsTab} />
       <Tabs.Screen name="Settings" component={ComposedSettingsTab} />
     </Tabs.Navigator>

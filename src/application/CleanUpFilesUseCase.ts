@@ -4,6 +4,7 @@ import type { RecordStore } from '../domain/repositories/RecordStore';
 import type { ValueStore } from '../domain/repositories/ValueStore';
 import { dayOf } from '../domain/services/calendar';
 import type { Core, Stores } from './Core';
+import { readJsonFile, writeJsonFile } from './jsonFiles';
 import { discardFiles } from './keptFiles';
 import { temporaryFolder } from './ports/FileVault';
 
@@ -12,6 +13,10 @@ const maxCandidateCount = 5000;
 
 const stateKey = 'fileCleanUp';
 const stateSchema = z.object({ lastRunDay: z.string(), candidatePaths: z.array(z.string()) });
+
+/** Lists the paths that no run deletes. It is a file because it can exceed a value's 1 MB limit. */
+const retainedListPath = 'retained-files.json';
+const retainedListSchema = z.array(z.string());
 
 async function canReadAllRecords(store: RecordStore<unknown, { id: string }>): Promise<boolean> {
   let failureCount = 0;
@@ -26,6 +31,9 @@ async function canReadAllRecords(store: RecordStore<unknown, { id: string }>): P
  * Deletes orphaned and temporary files, at most once a day. A file is deleted only if the previous
  * run, in an earlier launch, also found it unreferenced. File names are unique, so the files of an
  * unsaved draft, a staged backup or a cached page are never candidates.
+ *
+ * A permanent file that is unreferenced at a store's first run is never deleted: it may have come
+ * from another phone without its record, and be the only copy.
  */
 export class CleanUpFilesUseCase {
   private readonly stateStore: ValueStore<z.infer<typeof stateSchema>>;
@@ -52,6 +60,9 @@ export class CleanUpFilesUseCase {
     if (state.lastRunDay === today) {
       return;
     }
+    if (state.lastRunDay === '') {
+      await this.retainUnreferencedFiles();
+    }
     const remainingPaths = (await this.canReadAllStores())
       ? await this.deps.fileLock.run(() => this.deleteCandidates(new Set(state.candidatePaths)))
       : [];
@@ -71,17 +82,42 @@ export class CleanUpFilesUseCase {
     return results.every(result => result.status === 'fulfilled' && result.value);
   }
 
-  /** Deletes the `candidatePaths` that are still unreferenced. Returns the other unreferenced paths. */
-  private async deleteCandidates(candidatePaths: Set<string>): Promise<string[]> {
-    const { files } = this.deps;
+  private async listUnreferencedPaths(directories: readonly string[]): Promise<string[]> {
     const listings = await Promise.all(
-      [...keptFolders, temporaryFolder].map(directory => files.list(directory)),
+      directories.map(directory => this.deps.files.list(directory)),
     );
     const referencedPaths = await this.deps.findReferencedFiles({ excludedKey: stateKey });
-    const unreferencedPaths = listings
+    return listings
       .flat()
       .map(entry => entry.path)
       .filter(path => !referencedPaths.has(path));
+  }
+
+  /** If this fails or is interrupted, the state stays blank and the next launch repeats it. */
+  private async retainUnreferencedFiles(): Promise<void> {
+    const { files } = this.deps;
+    const paths = await this.listUnreferencedPaths(keptFolders);
+    await files.remove(retainedListPath);
+    if (paths.length > 0) {
+      await writeJsonFile(files, retainedListPath, paths);
+    }
+  }
+
+  private async readRetainedPaths(): Promise<string[]> {
+    const { files } = this.deps;
+    return (await files.exists(retainedListPath))
+      ? retainedListSchema.parse(await readJsonFile(files, retainedListPath))
+      : [];
+  }
+
+  /** Deletes the `candidatePaths` that are still unreferenced. Returns the next run's candidates. */
+  private async deleteCandidates(candidatePaths: Set<string>): Promise<string[]> {
+    const { files } = this.deps;
+    const retainedPaths = new Set(await this.readRetainedPaths());
+    const directories = [...keptFolders, temporaryFolder];
+    const unreferencedPaths = (await this.listUnreferencedPaths(directories)).filter(
+      path => !retainedPaths.has(path),
+    );
     await discardFiles(
       files,
       unreferencedPaths.filter(path => candidatePaths.has(path)),

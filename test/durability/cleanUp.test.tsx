@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { cleanUpDelayMs } from '../../src/app/useFileCleanUp';
 import { createBackup, inspectBackup } from '../backupActions';
 import { renderApp } from '../renderApp';
@@ -14,6 +14,7 @@ let phone, form;
 beforeEach(async () => {
   const app = launchApp();
   phone = app.phone;
+  await app.services('cleanUpFiles').execute();
   await app.services('settings').company({ name: 'Northline Mechanical' });
   const { id } = await app.actions.start('workOrder');
   await app.actions.sign(id);
@@ -210,7 +211,7 @@ test('the app runs the clean-up from a timer, after the forms list has loaded', 
   await screen.findByTestId('form-row', {}, { timeout: 10_000 });
   expect(listRemainingOrphans()).toEqual(orphanPaths);
 
-  await fireTimer();
+  await act(fireTimer);
 
   expect(listRemainingOrphans()).toEqual([]);
 });

@@ -22,6 +22,9 @@ describe.each(scenarioNames)('%s', name => {
 
   beforeAll(async () => {
     ({ initialPhone, operation } = await createScenario(name));
+    // A store's first clean-up retains every file that it finds.
+    await launchApp(initialPhone).services('cleanUpFiles').execute();
+    advanceDays(initialPhone, 1);
     snapshotBefore = await readSnapshot(initialPhone);
     const phone = clonePhone(initialPhone);
     await runOperation(launchApp(phone), operation);

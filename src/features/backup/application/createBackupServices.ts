@@ -2,6 +2,7 @@ import type { Core } from '../../../application/Core';
 import { BackupStatusTracker } from './BackupStatusTracker';
 import { CreateBackupUseCase } from './CreateBackupUseCase';
 import { InspectBackupUseCase } from './InspectBackupUseCase';
+import { MissingRecordsDetector } from './MissingRecordsDetector';
 import { RestoreBackupUseCase } from './RestoreBackupUseCase';
 
 export interface BackupServices {
@@ -9,6 +10,7 @@ export interface BackupServices {
   inspect: InspectBackupUseCase;
   restore: RestoreBackupUseCase;
   status: BackupStatusTracker;
+  missingRecords: MissingRecordsDetector;
 }
 
 export function createBackupServices(core: Core): BackupServices {
@@ -18,5 +20,6 @@ export function createBackupServices(core: Core): BackupServices {
     inspect: new InspectBackupUseCase(core),
     restore: new RestoreBackupUseCase(core, status),
     status,
+    missingRecords: new MissingRecordsDetector(core),
   };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import {
   LinkRow,
   ScreenFrame,
@@ -29,7 +30,8 @@ export function SettingsTab({ children }: { children?: ReactNode }): ReactElemen
         {children}
         <Txt variant="small" tone="muted" className="px-4 text-center">
           Triplicate has no account and no server. Your forms leave this device only when you send
-          them.
+          them, back them up or move to a new phone.
+          {Platform.OS === 'ios' && ' If iCloud Backup is on, it can hold a copy of them too.'}
         </Txt>
       </ScrollBody>
     </ScreenFrame>

@@ -15,7 +15,8 @@ import { FormTile } from '../components/FormTile';
 import { everyForm } from '../domain/formSearch';
 import { useFormsTab } from '../hooks/useFormsTab';
 
-export function FormsTab(): ReactElement {
+/** `notice` is another feature's message, shown above the rows. */
+export function FormsTab({ notice }: { notice: ReactElement }): ReactElement {
   const model = useFormsTab();
   const isKeyboardCrowding = useIsKeyboardCrowding();
   const empty = model.hasForms ? (
@@ -51,6 +52,7 @@ export function FormsTab(): ReactElement {
                 onDelete={model.deleteForm}
               />
             )}
+            header={notice}
             empty={empty}
             scrollResetKey={model.query}
           />

@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+import { useAttempt } from '../../../components';
+import { cacheKeys, useService } from '../../../hooks';
+import { useStack } from '../../../navigation';
+
+interface MissingRecordsNoticeModel {
+  isVisible: boolean;
+  openBackupScreen(): void;
+  dismissNotice(): void;
+}
+
+/** Refetches whenever the screen gains focus, since a restore ends the notice. */
+export function useMissingRecordsNotice(): MissingRecordsNoticeModel {
+  const stack = useStack();
+  const { missingRecords } = useService('backup');
+  const { attempt } = useAttempt();
+  const { data: isVisible, refetch } = useQuery({
+    queryKey: cacheKeys.visit(useId()),
+    queryFn: () => missingRecords.isNoticeDue(),
+    initialData: false,
+    subscribed: useIsFocused(),
+    staleTime: 0,
+  });
+  return {
+    isVisible,
+    openBackupScreen: () => stack.navigate('Backup'),
+    dismissNotice: () =>
+      attempt('Could not save', async () => {
+        await missingRecords.dismissNotice();
+        await refetch();
+      }),
+  };
+}
