@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse as parseFont } from 'opentype.js';
 import resolveTailwindConfig from 'tailwindcss/resolveConfig';
-import { version } from '../package.json';
+import { devDependencies, version } from '../package.json';
 import { dayPalette, nightPalette, typefaces } from '../src/theme/tokens';
 
 function parseXmlFile(path: string) {
@@ -83,6 +83,40 @@ describe('the Android project', () => {
     });
   });
 
+  describe('the system backup', () => {
+    const dataDomains = ['root', 'file', 'database', 'sharedpref', 'external'];
+    const buildRules = (attributes = {}) =>
+      dataDomains.map(domain => ({ domain, path: '.', ...attributes }));
+    const parseResource = (path: string) => parseXmlFile(`android/app/src/main/res/${path}.xml`);
+
+    test('is governed by the rule files', () => {
+      expect(parseXmlFile(getAppManifestPath('main')).manifest.application).toMatchObject({
+        allowBackup: 'true',
+        dataExtractionRules: '@xml/data_extraction_rules',
+        fullBackupContent: '@xml/backup_rules',
+      });
+    });
+
+    test('on Android 12 and later, copies everything to a new phone and nothing to the cloud', () => {
+      expect(parseResource('xml/data_extraction_rules')['data-extraction-rules']).toEqual({
+        'cloud-backup': { exclude: buildRules() },
+        'device-transfer': { include: buildRules() },
+      });
+    });
+
+    test('on Android 9 to 11, copies data only to a new phone', () => {
+      expect(parseResource('xml-v28/backup_rules')['full-backup-content']).toEqual({
+        include: buildRules({ requireFlags: 'deviceToDeviceTransfer' }),
+      });
+    });
+
+    test('on Android 7 and 8, copies nothing', () => {
+      expect(parseResource('xml/backup_rules')['full-backup-content']).toEqual({
+        exclude: buildRules(),
+      });
+    });
+  });
+
   test.each([
     ['values', dayPalette],
     ['values-night', nightPalette],
@@ -104,6 +138,19 @@ describe('the iOS project', () => {
     expect(project.match(/(?<=MARKETING_VERSION = )[^;]+/g)).toEqual([version, version]);
   });
 
+  test("raises every pod target to the app's deployment target", () => {
+    const podfile = readFileSync('ios/Podfile', 'utf8');
+    const appTargets = new Set(project.match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = )[^;]+/g));
+    expect(podfile.match(/(?<=^MIN_IOS_VERSION = ')[^']+/gm)).toEqual([...appTargets]);
+    expect(podfile).toMatch(/react_native_post_install\(.*\n\s+raise_deployment_targets\(/);
+  });
+
+  // Before 20.2, `run-ios` opens Simulator.app, which Xcode 27 does not have.
+  test('is run by version 20.2 or later of the CLI', () => {
+    const cliVersion = devDependencies['@react-native-community/cli-platform-ios'];
+    expect(cliVersion.localeCompare('20.2.0', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  });
+
   test('has usage descriptions for the camera and photo library only', () => {
     expect(infoPlist.match(/\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
@@ -115,6 +162,10 @@ describe('the iOS project', () => {
     expect(project).toContain(`/* ${fontFamily}.ttf in Resources */,`);
     expect(infoPlist).toContain(`<string>${fontFamily}.ttf</string>`);
   });
+});
+
+test.each(readdirSync('patches'))('docs/phone-builds.md explains %s', fileName => {
+  expect(readFileSync('docs/phone-builds.md', 'utf8')).toContain(fileName);
 });
 
 // Android finds a font by its file name, and iOS by its PostScript name.

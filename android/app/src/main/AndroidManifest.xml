@@ -17,12 +17,15 @@
         </intent>
     </queries>
 
+    <!-- allowBackup enables device transfer before Android 12. The rules exclude cloud backup. -->
     <!-- supportsRtl is false because a right-to-left locale would mirror the captured PDF pages. -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
         android:icon="@mipmap/ic_launcher"
-        android:allowBackup="false"
+        android:allowBackup="true"
+        android:dataExtractionRules="@xml/data_extraction_rules"
+        android:fullBackupContent="@xml/backup_rules"
         android:hasFragileUserData="true"
         android:theme="@style/AppTheme"
         android:localeConfig="@xml/locales_config"
