@@ -6,7 +6,8 @@ const linguiConfigs = require('./eslint.lingui');
 const featureImports = {
   forms: ['projects', 'signatures', 'delivery'],
   'form-types': ['ink', 'fittings', 'photos', 'signatures'],
-  signatures: ['ink'],
+  signatures: ['ink', 'documents'],
+  documents: ['photos'],
   photos: ['ink'],
 };
 
@@ -43,7 +44,7 @@ const policies = [
     from: element('device'),
     allow: { to: ['infrastructure', 'application', 'domain'].map(type => element(type)) },
   },
-  { from: element('hooks'), allow: { to: element('app'), dependency: { kind: 'type' } } },
+
   ...Object.entries(featureImports).map(([name, others]) => ({
     from: element('feature', { captured: { name } }),
     allow: { to: others.map(matchBarrels) },
@@ -67,6 +68,17 @@ const restrictedImports = (...more) => [
   },
 ];
 const wiringOnly = { group: ['tsyringe'], message: 'Only assembleServices uses the container.' };
+const useCasesOnly = [
+  {
+    regex: '/application/Core$',
+    message: 'UI code gets a service by its token, never the stores or the ports.',
+  },
+  {
+    regex: '/application/ServiceToken$',
+    importNames: ['createServiceToken'],
+    message: 'Declare a token beside its service, in an application directory.',
+  },
+];
 const notInHermes = 'Hermes lacks it.';
 
 module.exports = [
@@ -129,6 +141,13 @@ module.exports = [
           message: notInHermes,
         },
       ],
+    },
+  },
+  {
+    files: ['src/**/{app,components,hooks,screens}/**/*.{ts,tsx}'],
+    ignores: ['**/tests/**', 'src/components/serviceTokens.ts'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': restrictedImports(wiringOnly, ...useCasesOnly),
     },
   },
   {

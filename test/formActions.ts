@@ -1,12 +1,28 @@
-import { editsOf } from '../src/domain/entities/FieldForm';
+import { coreToken } from '../dev/coreToken';
+import { acceptingPrompts } from '../dev/standIns/acceptingPrompts';
+import { saveSettingsToken } from '../src/features/company/application/SaveSettingsUseCase';
+import { sendFormsToken } from '../src/features/delivery/application/SendFormsUseCase';
+import { startFormToken } from '../src/features/forms/application/StartFormUseCase';
+import { addPhotoToken } from '../src/features/photos/application/AddPhotoUseCase';
+import { saveProjectToken } from '../src/features/projects/application/SaveProjectUseCase';
+import { signFormToken } from '../src/features/signatures/application/SignFormUseCase';
 import { jpegBytes } from './standIns/scenePainter';
 
-/** What a user does, through the services of a launched test phone. */
+/**
+ * What a user does, through the services of a launched test phone. The user goes on at every
+ * question, unless `prompts` says otherwise. An action on a form returns it as stored afterwards.
+ */
 export function formActions(services) {
-  const { formStore, files, newId } = services('core');
+  const { formStore, sessions, files, newId } = services(coreToken);
+  const readSavedForm = async formId => {
+    await sessions.saveChanges();
+    return formStore.get(formId);
+  };
   const actions = {
+    saveCompany: change => services(saveSettingsToken).saveCompany(change),
+
     addProject: (entry = {}) =>
-      services('projects').save.add({
+      services(saveProjectToken).add({
         name: 'Harbour View',
         jobNumber: '2614',
         contacts: [
@@ -15,53 +31,58 @@ export function formActions(services) {
         ],
         ...entry,
       }),
+
     async start(type, data = {}, projectId = undefined) {
-      const form = await services('forms').start.execute({
+      const form = await services(startFormToken).execute({
         type,
         projectId: projectId ?? (await actions.addProject()).id,
       });
       return actions.edit(form.id, data);
     },
+
     async edit(formId, data, header = {}) {
-      const form = await formStore.get(formId);
-      return services('forms').saveEdits.execute(formId, {
-        ...editsOf(form),
-        ...header,
-        data: { ...form.data, ...data },
-      });
+      await sessions.runInSession(formId, session =>
+        session.requestEdit(
+          { ...header, data: { ...session.getState().form.data, ...data } },
+          acceptingPrompts,
+        ),
+      );
+      return readSavedForm(formId);
     },
-    /** Adds a picked image to an RFI, and returns the saved form. */
+
     async addPhoto(formId, caption = '', bytes = jpegBytes(1600, 1200)) {
       const pickedPath = `tmp/${newId()}.jpg`;
       await files.writeBase64(pickedPath, Buffer.from(bytes).toString('base64'));
-      let form = await formStore.get(formId);
-      await services('addPhoto').execute(pickedPath, {
-        getPhotos: () => form.data.photos,
-        async appendPhoto(photo) {
-          form = await actions.edit(formId, {
-            photos: [...form.data.photos, { ...photo, caption }],
-          });
-        },
-      });
-      return form;
+      await services(addPhotoToken).execute(formId, pickedPath, acceptingPrompts);
+      const form = await readSavedForm(formId);
+      return caption
+        ? actions.edit(formId, {}, { [`photos.${form.photos.length - 1}.caption`]: caption })
+        : form;
     },
-    sign: (formId, signerName = 'Dana Whitfield', signatureId = undefined) =>
-      services('signForm').execute({
-        formId,
-        signerName,
-        signatureId,
-        ink: {
-          width: 900,
-          height: 300,
-          images: [],
-          labels: [],
-          paths: [{ d: `M0 0L${[...Buffer.from(signerName)].join(' 9 ')} 9`, stroke: '#000000' }],
-        },
-      }),
-    async send(formId) {
-      const { deliver } = services('delivery');
-      const parcel = await deliver.pack(formId);
-      return (await deliver.compose(parcel)) === 'sent' ? deliver.recordSent(parcel) : parcel.form;
+
+    async sign(formId, signerName = 'Dana Whitfield', signatureId = undefined) {
+      const ink = {
+        width: 900,
+        height: 300,
+        images: [],
+        labels: [],
+        paths: [{ d: `M0 0L${[...Buffer.from(signerName)].join(' 9 ')} 9`, stroke: '#000000' }],
+      };
+      await services(signFormToken).execute(
+        { formId, signerName, signatureId, ink },
+        acceptingPrompts,
+      );
+      return readSavedForm(formId);
+    },
+
+    async send(formId, prompts = {}) {
+      await services(sendFormsToken).emailForms([formId], { ...acceptingPrompts, ...prompts });
+      return readSavedForm(formId);
+    },
+
+    async share(formId, prompts = {}) {
+      await services(sendFormsToken).shareForms([formId], { ...acceptingPrompts, ...prompts });
+      return readSavedForm(formId);
     },
   };
   return actions;

@@ -1,16 +1,19 @@
+import { coreToken } from '../dev/coreToken';
 import { formActions } from './formActions';
 import { testPhone } from './standIns/testPhone';
 
 /** Starts the services on `phone` without rendering. Passing a used `phone` simulates a restart. */
 export function launchTestApp(phone = testPhone()) {
   const services = phone.launch();
-  return { phone, services, core: services('core'), actions: formActions(services) };
+  return { phone, services, core: services(coreToken), actions: formActions(services) };
 }
 
 /** Builds the PDF of `formId` with an empty page cache, and returns its page scenes. */
 export async function renderPdfPages(phone, formId) {
   const firstPageIndex = phone.painted.length;
-  await phone.launch()('delivery').deliver.pack(formId);
+  const { sessions, pdfBuilder } = phone.launch()(coreToken);
+  const { form, company, project } = await sessions.readForm(formId);
+  await pdfBuilder.build(form, company, { project });
   return phone.painted.slice(firstPageIndex);
 }
 

@@ -1,3 +1,4 @@
+import type { FormPhoto } from '../../src/domain/entities/FormPhoto';
 export interface SampleForm<Data = object> {
   type: string;
   project: 'clinic' | 'school';
@@ -5,6 +6,7 @@ export interface SampleForm<Data = object> {
   hour: number;
   /** Merged onto the type's blank data. */
   data: Partial<Data>;
+  photos?: FormPhoto[];
   signerNames?: string[];
   isSent?: boolean;
 }

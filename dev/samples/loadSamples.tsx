@@ -10,7 +10,11 @@ import { seedSampleData } from './seedSampleData';
 /** Seeds the stores through a second set of services. The page must be reloaded afterwards. */
 export async function loadSamples(ports: AppPorts): Promise<void> {
   const clock = new SampleClock(ports.now());
-  const services = assembleServices({ ...ports, now: () => clock.getTime() });
+  const services = assembleServices({
+    ...ports,
+    now: () => clock.getTime(),
+    mail: { compose: async () => 'sent' },
+  });
   const root = createRoot(document.getElementById('sample-capture')!);
   flushSync(() =>
     root.render(

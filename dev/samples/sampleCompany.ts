@@ -12,7 +12,7 @@ export const sampleCompany: Partial<Company> = {
   defaultTaxPct: 5,
 };
 
-export const clinicProject: ProjectEntry = {
+export const clinicProject: Partial<ProjectEntry> = {
   name: 'Harbour View Clinic',
   jobNumber: '2614',
   siteAddress: '220 Esplanade, North Vancouver',
@@ -32,7 +32,7 @@ export const clinicProject: ProjectEntry = {
   ],
 };
 
-export const schoolProject: ProjectEntry = {
+export const schoolProject: Partial<ProjectEntry> = {
   name: 'Mill Road School',
   jobNumber: '2631',
   siteAddress: '75 Mill Road, Coquitlam',

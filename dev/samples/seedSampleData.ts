@@ -1,10 +1,16 @@
-import type { ServiceLookup } from '../../src/app/assembleServices';
 import { keepScene } from '../../src/application/keepImage';
 import { photoQuality } from '../../src/application/ports/PhotoSource';
-import { editsOf } from '../../src/domain/entities/FieldForm';
+import type { ServiceResolver } from '../../src/application/ServiceToken';
+import { editFields } from '../../src/domain/commands/editCommands';
 import type { JobProject } from '../../src/domain/entities/JobProject';
 import { dayOf, daysAfter } from '../../src/domain/services/calendar';
-import { slotsOf } from '../../src/domain/services/signing';
+import { saveSettingsToken } from '../../src/features/company/application/SaveSettingsUseCase';
+import { sendFormsToken } from '../../src/features/delivery/application/SendFormsUseCase';
+import { startFormToken } from '../../src/features/forms/application/StartFormUseCase';
+import { saveProjectToken } from '../../src/features/projects/application/SaveProjectUseCase';
+import { signFormToken } from '../../src/features/signatures/application/SignFormUseCase';
+import { coreToken } from '../coreToken';
+import { acceptingPrompts } from '../standIns/acceptingPrompts';
 import { createSampleRfi, sampleOrder, sampleTransmittal, sampleWorkOrder } from './officeForms';
 import type { SampleClock } from './SampleClock';
 import { clinicProject, sampleCompany, schoolProject } from './sampleCompany';
@@ -13,43 +19,43 @@ import { createSignatureScene, ductPhotoScene, logoScene } from './sampleScenes'
 import { sampleHazard, sampleStartup, sampleToolbox } from './siteForms';
 
 async function seedForm(
-  services: ServiceLookup,
+  services: ServiceResolver,
   sample: SampleForm,
   project: JobProject,
 ): Promise<void> {
-  const draft = await services('forms').start.execute({ type: sample.type, projectId: project.id });
-  const form = await services('forms').saveEdits.execute(draft.id, {
-    ...editsOf(draft),
-    to: project.contacts[0] ?? null,
-    data: { ...(draft.data as object), ...sample.data },
+  const { id: formId, data } = await services(startFormToken).execute({
+    type: sample.type,
+    projectId: project.id,
   });
-
-  const slots = slotsOf(form, services('core').catalog.of(form.type));
+  await services(coreToken).sessions.runCommand(
+    formId,
+    editFields({
+      to: project.contacts[0] ?? null,
+      data: { ...(data as object), ...sample.data },
+      photos: sample.photos ?? [],
+    }),
+  );
   for (const signerName of sample.signerNames ?? []) {
-    await services('signForm').execute({
-      formId: form.id,
-      signatureId: slots.find(({ slot }) => slot.name === signerName)?.slot.signatureId,
-      signerName,
-      ink: createSignatureScene(signerName),
-    });
+    await services(signFormToken).execute(
+      { formId, signerName, ink: createSignatureScene(signerName) },
+      acceptingPrompts,
+    );
   }
-
   if (sample.isSent) {
-    const { deliver } = services('delivery');
-    await deliver.recordSent(await deliver.pack(form.id));
+    await services(sendFormsToken).emailForms([formId], acceptingPrompts);
   }
 }
 
 /** Adds two projects and one form of each type through the use cases. Keeps an existing company. */
-export async function seedSampleData(services: ServiceLookup, clock: SampleClock): Promise<void> {
-  const core = services('core');
+export async function seedSampleData(services: ServiceResolver, clock: SampleClock): Promise<void> {
+  const core = services(coreToken);
   if (!(await core.companyStore.get()).name) {
     const logoUri = await keepScene(core, logoScene, logoScene.width, { format: 'png' });
-    await services('settings').company({ ...sampleCompany, logoUri, logoAspect: 1 });
+    await services(saveSettingsToken).saveCompany({ ...sampleCompany, logoUri, logoAspect: 1 });
   }
   const projects = {
-    clinic: await services('projects').save.add(clinicProject),
-    school: await services('projects').save.add(schoolProject),
+    clinic: await services(saveProjectToken).add(clinicProject),
+    school: await services(saveProjectToken).add(schoolProject),
   };
   const photoUri = await keepScene(core, ductPhotoScene, ductPhotoScene.width, {
     format: 'jpg',

@@ -6,12 +6,12 @@ import { UnsavedBanner } from '../features/forms';
 import { CrashBoundary } from './CrashBoundary';
 import { ScreenStack } from './ScreenStack';
 import { useCrashHandler } from './useCrashHandler';
-import { useFileCleanUp } from './useFileCleanUp';
+import { useMaintenanceTasks } from './useMaintenanceTasks';
 
 /** The navigator, and the parts that stay mounted when it crashes. */
 export function AppShell(): ReactElement {
   const handleCrash = useCrashHandler();
-  useFileCleanUp();
+  useMaintenanceTasks();
   return (
     <>
       <EaselStage />

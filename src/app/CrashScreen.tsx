@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionBar, BlankSlate, PushButton, ScreenFrame, ScrollBody } from '../components';
-import { useService } from '../hooks';
+import { useSaveFailure } from '../hooks';
 
 interface CrashScreenProps {
   isSaving: boolean;
@@ -9,8 +9,7 @@ interface CrashScreenProps {
 }
 
 export function CrashScreen({ isSaving, onReset }: CrashScreenProps): ReactElement {
-  const { drafts } = useService('forms');
-  const saveFailure = useSyncExternalStore(drafts.subscribe, drafts.failure);
+  const saveFailure = useSaveFailure();
   const resultText =
     saveFailure === undefined
       ? 'Your forms and your latest edits to them are saved.'

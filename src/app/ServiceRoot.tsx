@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { recordQueriesToken } from '../application/RecordQueries';
 import { followStores, ServiceContext } from '../hooks';
 import type { AppPorts } from '../infrastructure/AppPorts';
 import { assembleServices } from './assembleServices';
@@ -27,7 +28,7 @@ export function ServiceRoot({
         defaultOptions: { queries: localReads, mutations: { networkMode: 'always' } },
       }),
   );
-  useEffect(() => followStores(cache, services('core')), [cache, services]);
+  useEffect(() => followStores(cache, services(recordQueriesToken)), [cache, services]);
   return (
     <ServiceContext.Provider value={services}>
       <QueryClientProvider client={cache}>{children}</QueryClientProvider>

@@ -1,6 +1,8 @@
 import { useCallback, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { version as appVersion } from '../../package.json';
+import { fatalErrorsToken, formSessionsToken } from '../application/sharedTokens';
+import { crashLogToken } from '../features/crash-reports';
 import { useService } from '../hooks';
 
 const environment = `Triplicate ${appVersion} on ${Platform.OS} ${Platform.Version}`;
@@ -10,16 +12,16 @@ const environment = `Triplicate ${appVersion} on ${Platform.OS} ${Platform.Versi
  * fatal errors. The function never rejects.
  */
 export function useCrashHandler(): (error: unknown, isFatal: boolean) => Promise<void> {
-  const { fatalErrors } = useService('core');
-  const { drafts } = useService('forms');
-  const crashLog = useService('crashLog');
+  const fatalErrors = useService(fatalErrorsToken);
+  const sessions = useService(formSessionsToken);
+  const crashLog = useService(crashLogToken);
 
   const handleCrash = useCallback(
     async (error: unknown, isFatal: boolean) => {
-      await drafts.flush();
+      await sessions.flushChanges();
       await crashLog.recordCrash(error, { environment, isFatal }).catch(() => undefined);
     },
-    [crashLog, drafts],
+    [crashLog, sessions],
   );
   useEffect(
     () => fatalErrors.subscribe(error => handleCrash(error, true)),

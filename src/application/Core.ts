@@ -4,7 +4,9 @@ import type { FormStore } from '../domain/repositories/FormStore';
 import type { ProjectStore } from '../domain/repositories/ProjectStore';
 import type { OpenValue, ValueStore } from '../domain/repositories/ValueStore';
 import type { Easel } from './Easel';
+import type { PdfBuilder } from './ports/PdfBuilder';
 import type { SystemPorts } from './ports/SystemPorts';
+import type { FormSessions } from './sessions/FormSessions';
 import type { TurnQueue } from './TurnQueue';
 
 export interface Stores {
@@ -22,4 +24,6 @@ export interface Stores {
 export interface Core extends Omit<SystemPorts, 'keyValue'>, Stores {
   catalog: FormCatalog;
   easel: Easel;
+  sessions: FormSessions;
+  pdfBuilder: PdfBuilder;
 }

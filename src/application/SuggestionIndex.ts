@@ -3,6 +3,7 @@ import { splitIntoChunks } from '../domain/services/splitIntoChunks';
 import { oneLine } from '../domain/services/text';
 import type { SuggestionCategory, SuggestionSource } from '../domain/Suggestion';
 import type { Core } from './Core';
+import { createServiceToken } from './ServiceToken';
 
 /** Per category: how many of the newest forms are read, and how many suggestions are kept. */
 export const suggestionLimits = { formCount: 300, suggestionCount: 2000 } as const;
@@ -93,3 +94,8 @@ export class SuggestionIndex {
     this.caches.forEach(cache => cache.delete(formId));
   }
 }
+
+export const suggestionIndexToken = createServiceToken(
+  'suggestionIndex',
+  core => new SuggestionIndex(core),
+);

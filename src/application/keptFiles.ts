@@ -12,6 +12,10 @@ export const keptPath = (
 export const temporaryPath = ({ newId }: Pick<Core, 'newId'>, extension: string): string =>
   `${temporaryFolder}/${newId()}.${extension}`;
 
+/** Holds a form's page images and unsent PDFs, and is removed with the form. */
+export const getFormCacheDirectory = (formId: string): string =>
+  `${temporaryFolder}/forms/${formId}`;
+
 /** Removes files that nothing refers to. One that will not go is left for the clean-up. */
 export async function discardFiles(files: FileVault, paths: string[]): Promise<void> {
   await Promise.allSettled(paths.map(path => files.remove(path)));

@@ -1,19 +1,9 @@
-import type { Company } from '../domain/entities/Company';
-import type { FieldForm } from '../domain/entities/FieldForm';
-import type { JobProject } from '../domain/entities/JobProject';
-import type { FormDefinition } from '../domain/FormDefinition';
+import type { OpenedForm } from '../domain/OpenedForm';
 import type { Core } from './Core';
-
-/** A form with all that it takes to show, sign or send it. */
-export interface OpenedForm {
-  form: FieldForm;
-  definition: FormDefinition;
-  project: JobProject;
-  company: Company;
-}
 
 export type FormOpenDeps = Pick<Core, 'formStore' | 'projectStore' | 'companyStore' | 'catalog'>;
 
+/** Reads a form as it is stored. Its session may hold newer changes. */
 export async function openForm(
   { formStore, projectStore, companyStore, catalog }: FormOpenDeps,
   formId: string,

@@ -1,6 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { UnreadableImageError } from '../application/Easel';
+import {
+  fileUriResolverToken,
+  idGeneratorToken,
+  sceneCaptureToken,
+} from '../application/sharedTokens';
 import type { Extent, Scene } from '../domain/Scene';
 import { useService } from '../hooks';
 import { dayPalette } from '../theme';
@@ -92,15 +97,16 @@ const unreadable = (): never => {
  * it. A full-screen modal needs its own, since iOS takes what lies beneath out of the window.
  */
 export function EaselStage(): ReactNode {
-  const { easel, files, viewCapture, newId } = useService('core');
+  const { easel, viewCapture } = useService(sceneCaptureToken);
+  const resolveFileUri = useService(fileUriResolverToken);
+  const newId = useService(idGeneratorToken);
   const [staged, setStaged] = useState<StagedScene>();
 
   useEffect(
     () =>
       easel.attach({
         measure: path =>
-          files
-            .uriOf(path)
+          resolveFileUri(path)
             .then(
               uri =>
                 new Promise<Extent>((resolve, reject) =>
@@ -114,9 +120,9 @@ export function EaselStage(): ReactNode {
             )
             .catch(unreadable),
         paint: async (scene, pixelWidth, format) => {
-          const uris = await Promise.all(scene.images.map(({ path }) => files.uriOf(path))).catch(
-            unreadable,
-          );
+          const uris = await Promise.all(
+            scene.images.map(({ path }) => resolveFileUri(path)),
+          ).catch(unreadable);
           let timer: ReturnType<typeof setTimeout> | undefined;
           try {
             const view = await new Promise<View>((onReady, onFailure) => {
@@ -141,7 +147,7 @@ export function EaselStage(): ReactNode {
           }
         },
       }),
-    [easel, files, newId, viewCapture],
+    [easel, newId, resolveFileUri, viewCapture],
   );
 
   return (

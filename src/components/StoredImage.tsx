@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { fileUriResolverToken } from '../application/sharedTokens';
 import { cacheKeys, useService } from '../hooks';
 import { Glyph } from './Glyph';
 import { Txt } from './Txt';
@@ -24,8 +25,8 @@ export function StoredImage({
   fullResolution = false,
   className,
 }: StoredImageProps): ReactElement {
-  const { files } = useService('core');
-  const uri = useQuery({ queryKey: cacheKeys.fileUri(path), queryFn: () => files.uriOf(path) });
+  const resolveFileUri = useService(fileUriResolverToken);
+  const uri = useQuery({ queryKey: cacheKeys.fileUri(path), queryFn: () => resolveFileUri(path) });
   const [unreadable, setUnreadable] = useState<string>();
   return (
     <View className={`overflow-hidden ${className}`}>

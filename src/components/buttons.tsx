@@ -51,7 +51,7 @@ export function PushButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-12 min-w-12 items-center justify-center rounded-xl active:opacity-70 ${layout} ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl active:opacity-70 ${layout} ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[glyph]} />

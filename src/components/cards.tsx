@@ -117,21 +117,24 @@ export function LinkRow({ name, onPress, ...row }: LinkRowProps): ReactElement {
   );
 }
 
-export function Callout({
-  icon,
-  text,
-  tint = 'info',
-}: {
+interface CalloutProps {
   icon: GlyphShape;
   text: string;
   tint?: Tint;
-}): ReactElement {
+  /** Buttons under the text. Give each `grow`. */
+  children?: ReactNode;
+}
+
+export function Callout({ icon, text, tint = 'info', children }: CalloutProps): ReactElement {
   return (
-    <View className={`flex-row items-center gap-3 rounded-xl p-3 ${tintFills[tint]}`}>
-      <Glyph icon={icon} colour={`${tint}-foreground`} />
-      <Txt variant="small" tone={tint} className="flex-1">
-        {text}
-      </Txt>
+    <View className={`gap-3 rounded-xl p-3 ${tintFills[tint]}`}>
+      <View className="flex-row items-center gap-3">
+        <Glyph icon={icon} colour={`${tint}-foreground`} />
+        <Txt variant="small" tone={tint} className="flex-1">
+          {text}
+        </Txt>
+      </View>
+      {children ? <View className="flex-row flex-wrap gap-2">{children}</View> : null}
     </View>
   );
 }

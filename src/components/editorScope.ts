@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+import type { FormSession } from '../application/sessions/FormSession';
 import type { FormDefinition } from '../domain/FormDefinition';
 import type { GlyphShape } from './Glyph';
 
@@ -18,10 +19,7 @@ export interface FormTypeModule {
 export interface EditorScope {
   formId: string;
   currency: string;
-  /** Saves pending edits at once, and says whether that worked. */
-  saveNow(): Promise<boolean>;
-  /** Adds a job to finish before the editor is left, signed, previewed or sent. Returns its undo. */
-  beforeLeaving(job: () => Promise<void>): () => void;
+  session: FormSession;
 }
 
 export const EditorScopeContext = createContext<EditorScope | null>(null);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formShellSchema, type FieldForm } from './entities/FieldForm';
-import { NewerDataError } from './errors';
 import type { FormDefinition } from './FormDefinition';
+import { unknownDefinition } from './unknownDefinition';
 
 /** The registered form types, in the order that New Form shows them. */
 export class FormCatalog {
@@ -10,24 +10,16 @@ export class FormCatalog {
 
   constructor(readonly all: readonly FormDefinition[]) {
     this.formSchema = formShellSchema.transform((form, context) => {
-      const data = all.find(({ type }) => type === form.type)?.schema.safeParse(form.data);
-      if (data?.success) {
+      const data = this.of(form.type).schema.safeParse(form.data);
+      if (data.success) {
         return { ...form, data: data.data };
       }
-      context.addIssue({
-        code: 'custom',
-        path: ['data'],
-        message: data?.error.message ?? 'Unknown form type',
-      });
+      context.addIssue({ code: 'custom', path: ['data'], message: data.error.message });
       return z.NEVER;
     });
   }
 
   of(type: string): FormDefinition {
-    const definition = this.all.find(candidate => candidate.type === type);
-    if (!definition) {
-      throw new NewerDataError();
-    }
-    return definition;
+    return this.all.find(candidate => candidate.type === type) ?? unknownDefinition;
   }
 }

@@ -1,11 +1,12 @@
 import type Big from 'big.js';
 import type { z } from 'zod';
 import type { Company } from './entities/Company';
+import type { FormRow } from './entities/FormRow';
 import type { CrewMember, SignatureSlot } from './entities/Signature';
 import type { Fact, PdfBlock } from './PdfBlock';
 import type { SuggestionSource } from './Suggestion';
 
-/** A red field. `path` is dotted, such as `items.0.qty`. */
+/** A message about one field. `path` is dotted, such as `items.0.qty`. */
 export interface FieldProblem {
   path: string;
   message: string;
@@ -17,9 +18,19 @@ export interface PrintContext {
   date: string;
 }
 
-/** A list of people who each sign. Changing the list is not an edit. */
-export interface CrewRules<Data> {
-  role: string;
+/** How a field of `data` relates to signatures and revisions. */
+export type FieldKind =
+  /** What a signer agrees to. */
+  | 'content'
+  /** Changes with no effect on signatures, status or revision. The next PDF says "As of". */
+  | 'printedTracking'
+  /** Likewise, and is not printed. */
+  | 'tracking'
+  /** Computed from content and not printed, such as a thumbnail. */
+  | 'derived';
+
+/** A list of people who each sign. A change to the list is an addition. */
+export interface CrewRules<Data> extends Pick<SignatureSlot, 'role' | 'roleName'> {
   /** The heading over their signatures, such as "Attendees". */
   title: string;
   read(data: Data): CrewMember[];
@@ -48,14 +59,17 @@ export interface FormDefinition<Data = unknown> {
   /** One line on its use, for New Form. */
   purpose: string;
   defaultPrefix: string;
-  /** Who is ticked under "Copy to" the first time on a project. */
-  firstCopyTo: 'everyone' | 'nobody';
+
   schema: z.ZodType<Data>;
   /** Either one signer or a crew. */
   signedBy: SignatureSlot | CrewRules<Data>;
   /** What its forms offer to a `SuggestionField` in other forms. */
   suggestions?: SuggestionSource<Data>[];
 
+  /** The top-level fields of `data` that are not content. */
+  fieldKinds?: Record<string, FieldKind>;
+  /** For a type whose documents go by several names, such as Invoice and Quote. */
+  kinds?: { names: Record<string, string>; getKind(data: Data): string };
   blank(company: Company): Data;
   /** Whether E-mail waits for at least one signature. */
   needsSignature(data: Data, company: Company): boolean;
@@ -65,20 +79,17 @@ export interface FormDefinition<Data = unknown> {
   /** What stands between the project block and the signatures. */
   blocks(data: Data, context: PrintContext): PdfBlock[];
   /** What Duplicate keeps. It must refer to no file. */
-  duplicate(data: Data): Data;
-
-  /** The PDF's title, where it is not `name`. */
-  documentName?(data: Data): string;
+  duplicate(data: Data, company: Company): Data;
+  /** A statement that leads the PDF, in a box, and the e-mail's body. Blank is left out. */
+  getNotice?(data: Data, context: PrintContext): string;
   /** The images that go when the form does. */
   files?(data: Data): string[];
   /** Rules across fields. Each number field's own range is checked as it is typed. */
   problems?(data: Data): FieldProblem[];
-  /** The data with whatever a signature does not vouch for blanked out. */
-  vouched?(data: Data): Data;
-  /** Something to mention once before sending, which does not block it. */
-  sendNotice?(data: Data): string | undefined;
-  /** Present while the form waits for an answer, with the day it is needed by. */
-  awaiting?(data: Data): { by: string | null } | undefined;
+  /** What looks unfinished. It is listed before signing and sending, and blocks neither. */
+  listReviewItems?(data: Data): FieldProblem[];
+  /** For a type that asks for an answer. */
+  getFollowUp?(data: Data): NonNullable<FormRow['followUp']>;
   computeAmounts?(data: Data): FormAmounts;
   followOn?(data: Data, sourceNumber: string): FollowOn<Data> | undefined;
 }

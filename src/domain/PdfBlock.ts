@@ -37,7 +37,7 @@ export interface SignatureBox {
  * with nothing in it, title included, so a type need not check for them.
  */
 export type PdfBlock =
-  /** A boxed warning. Its `text` is also the first paragraph of the e-mail body. */
+  /** A boxed statement. */
   | { kind: 'notice'; text: string }
   | { kind: 'facts'; title?: string; facts: Fact[] }
   | { kind: 'text'; title: string; text: string }

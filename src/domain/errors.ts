@@ -8,7 +8,11 @@ export class MissingRecordError extends Refusal {
 }
 
 export class DamagedDataError extends Refusal {
-  constructor(readonly noun: string) {
+  constructor(
+    readonly noun: string,
+    /** The dotted path of the first field that failed validation, if the text was valid JSON. */
+    readonly invalidField?: string,
+  ) {
     super(`The stored ${noun} is damaged and cannot be read. It has been kept as it is.`);
   }
 }
@@ -30,6 +34,12 @@ export class NewerDataError extends Refusal {
     super('This data was saved by a newer version of Triplicate. Update the app to open it.');
   }
 }
+
+/** Changes are still in memory because a write failed. The message is that write's. */
+export class UnsavedChangesError extends Error {}
+
+/** The caller aborted the operation, so there is nothing to report. */
+export class CancelledError extends Error {}
 
 export const reasonOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);

@@ -1,2 +1,4 @@
-/** The version of the stored records and of backups. Raising it takes a tested migration. */
-export const formatVersion = 1;
+import { migrations } from './format/migrations';
+
+/** The version of the stored records and of backups. Each migration raises it by one. */
+export const formatVersion = migrations.length + 1;

@@ -4,7 +4,10 @@ export const limits = {
   notesCharacters: 20_000,
   amount: 999_999_999.99,
   photos: 10,
+  /** What typing may fill. */
   recordBytes: 1_000_000,
+  /** Leaves a full form room for signatures and History, below the 2 MB that Android can read. */
+  storedFormBytes: 1_500_000,
 } as const;
 
 export const byteLength = (text: string): number => new TextEncoder().encode(text).length;

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Stores } from '../application/Core';
-import type { RecordStore } from '../domain/repositories/RecordStore';
+import type { RecordQueries } from '../application/RecordQueries';
+import type { StoreChange } from '../domain/repositories/RecordStore';
 
 export type Collection = 'forms' | 'projects';
 
@@ -18,33 +18,31 @@ export const cacheKeys = {
 } as const;
 
 /** Keeps the cache in step with the stores, so that no use case or screen has to. */
-export function followStores(cache: QueryClient, stores: Stores): () => void {
-  const follow = <Item extends { id: string }, Row>(
+export function followStores(cache: QueryClient, queries: RecordQueries): () => void {
+  const updateCache = (
     collection: Collection,
-    store: RecordStore<Item, Row>,
-  ): (() => void) =>
-    store.subscribe(({ saved, removed, rowsChanged }) => {
-      for (const item of saved) {
-        const key = cacheKeys.record(collection, item.id);
-        if (cache.getQueryState(key)) {
-          cache.setQueryData(key, item);
-        }
+    { saved, removed, rowsChanged }: StoreChange<{ id: string }>,
+  ): void => {
+    for (const item of saved) {
+      const key = cacheKeys.record(collection, item.id);
+      if (cache.getQueryState(key)) {
+        cache.setQueryData(key, item);
       }
-      for (const id of removed) {
-        cache.invalidateQueries({
-          queryKey: cacheKeys.record(collection, id),
-          refetchType: 'none',
-        });
-      }
-      if (rowsChanged) {
-        cache.invalidateQueries({ queryKey: cacheKeys.rows(collection) });
-      }
-    });
-
+    }
+    for (const id of removed) {
+      cache.invalidateQueries({
+        queryKey: cacheKeys.record(collection, id),
+        refetchType: 'none',
+      });
+    }
+    if (rowsChanged) {
+      cache.invalidateQueries({ queryKey: cacheKeys.rows(collection) });
+    }
+  };
   const stops = [
-    follow('forms', stores.formStore),
-    follow('projects', stores.projectStore),
-    stores.companyStore.subscribe(company => cache.setQueryData(cacheKeys.company, company)),
+    queries.subscribeToForms(change => updateCache('forms', change)),
+    queries.subscribeToProjects(change => updateCache('projects', change)),
+    queries.subscribeToCompany(company => cache.setQueryData(cacheKeys.company, company)),
   ];
   return () => stops.forEach(stop => stop());
 }

@@ -5,8 +5,7 @@ export {
   useCounters,
   useFormRows,
   useProjectDirectory,
-  useStoredForm,
   useStoredProject,
 } from './storeQueries';
-export { useOpenedForm } from './useOpenedForm';
+export { useFormSession, useOpenedForm, useSaveFailure } from './sessionHooks';
 export { ServiceContext, useService } from './useService';

@@ -1,13 +1,13 @@
 import { createContext, useContext } from 'react';
-import type { ServiceLookup, Services } from '../app/assembleServices';
+import type { ServiceResolver, ServiceToken } from '../application/ServiceToken';
 
-export const ServiceContext = createContext<ServiceLookup | null>(null);
+export const ServiceContext = createContext<ServiceResolver | null>(null);
 
-/** The one way from a hook to the ports, the stores and each feature's use cases. */
-export function useService<Name extends keyof Services>(name: Name): Services[Name] {
-  const lookUp = useContext(ServiceContext);
-  if (!lookUp) {
+/** The one way from a hook to a use case or another service. */
+export function useService<Service>(token: ServiceToken<Service>): Service {
+  const resolveService = useContext(ServiceContext);
+  if (!resolveService) {
     throw new Error('useService needs a ServiceContext above it');
   }
-  return lookUp(name);
+  return resolveService(token);
 }

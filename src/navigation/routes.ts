@@ -10,7 +10,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewForm: { projectId?: string };
-  FormEditor: { formId: string };
+  /** Each new `focusRequest` object moves to the field with that dotted name. */
+  FormEditor: { formId: string; focusRequest?: { fieldName?: string } };
   /** `signatureId` starts on that crew member, not on the first who has yet to sign. */
   Sign: { formId: string; signatureId?: string };
   Preview: { formId: string };

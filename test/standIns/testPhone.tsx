@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { coreToken } from '../../dev/coreToken';
 import { zipArchiver } from '../../dev/standIns/zipArchiver';
 import { assembleServices } from '../../src/app/assembleServices';
 import { memoryKeyValue } from './memoryKeyValue';
@@ -123,7 +124,7 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     files,
     launch() {
       const services = assembleServices(ports);
-      services('core').easel.attach(scenePainter(ports, phone.painted));
+      services(coreToken).easel.attach(scenePainter(ports, phone.painted));
       return services;
     },
   });

@@ -12,7 +12,11 @@ export interface BuiltPdf {
 export interface PdfBuildOptions {
   project: JobProject;
   /** From 0 to 1. */
-  onProgress(done: number): void;
+  onProgress?(done: number): void;
+  /** Once aborted, the build rejects with CancelledError before its next page. */
+  signal?: AbortSignal;
+  /** A `YYYY-MM-DD` date to print, which tells this copy from others of its revision. */
+  asOfDate?: string;
 }
 
 export interface PdfBuilder {

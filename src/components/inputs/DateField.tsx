@@ -2,11 +2,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { clockToken } from '../../application/sharedTokens';
 import { dayOf, dayText } from '../../domain/services/calendar';
 import { useService } from '../../hooks';
 import { GlyphButton, PushButton } from '../buttons';
 import { Glyph } from '../Glyph';
 import { BottomSheet } from '../overlays/sheets';
+import { dayPickerToken } from '../serviceTokens';
 import { Txt } from '../Txt';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
 import { useBoundField } from './useBoundField';
@@ -17,8 +19,8 @@ export function DateField({
   clearable,
   ...labels
 }: LabelProps & { name: string; clearable?: boolean }): ReactElement {
-  const { now } = useService('core');
-  const { Calendar, presentation } = useService('dayPicker');
+  const now = useService(clockToken);
+  const { Calendar, presentation } = useService(dayPickerToken);
   const { value, set, error } = useBoundField<string | null>(name);
   const [open, setOpen] = useState(false);
   const [day, setDay] = useState('');

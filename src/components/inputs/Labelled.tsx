@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Txt } from '../Txt';
 
@@ -21,9 +21,10 @@ export function Labelled({
   error,
   className = '',
   children,
-}: LabelProps & { children: ReactNode }): ReactElement {
+  ref,
+}: LabelProps & { children: ReactNode; ref?: Ref<View> }): ReactElement {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={ref} className={`gap-1.5 ${className}`}>
       {!unlabelled && (
         <Txt aria-hidden variant="label" tone="muted">
           {label}

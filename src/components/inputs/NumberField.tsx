@@ -1,7 +1,18 @@
+import equal from 'fast-deep-equal';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
-import { figureValue, isRejected, type Figure } from '../../domain/entities/Figure';
-import { fieldText, readNumber, type NumberKind } from '../../domain/services/numbers';
+import {
+  getExactValue,
+  isInvalidInput,
+  type ExactValue,
+  type NumericInput,
+} from '../../domain/entities/NumericInput';
+import {
+  formatFieldValue,
+  numberProblemMessages,
+  readNumber,
+  type NumberKind,
+} from '../../domain/services/numbers';
 import { TextBox } from './TextBox';
 import type { TextFieldProps } from './TextField';
 import { useBoundField } from './useBoundField';
@@ -24,7 +35,7 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'onFocus' | 'onBlur'> {
   hideFormError?: boolean;
 }
 
-/** Holds a Figure. While its text is invalid, the value is the one held when it took focus. */
+/** Holds a NumericInput. While its text is invalid, the value is the one held when it took focus. */
 export function NumberField({
   name,
   kind,
@@ -32,13 +43,13 @@ export function NumberField({
   hideFormError,
   ...box
 }: NumberFieldProps): ReactElement {
-  const { value: figure = null, set, leave, error } = useBoundField<Figure | undefined>(name);
+  const { value: input = null, set, leave, error } = useBoundField<NumericInput | undefined>(name);
   const formError = hideFormError ? undefined : error;
-  const heldAtFocus = useRef<{ value: number | null }>(null);
-  const [typing, setTyping] = useState<{ text: string; value: number | null }>();
+  const heldAtFocus = useRef<{ value: ExactValue }>(null);
+  const [typing, setTyping] = useState<{ text: string; value: ExactValue }>();
 
-  const type = (text: string): void => {
-    heldAtFocus.current ??= { value: figureValue(figure) };
+  const changeText = (text: string): void => {
+    heldAtFocus.current ??= { value: getExactValue(input) };
     const reading = readNumber(text, kind, { currency });
     if ('problem' in reading) {
       set({ typed: text, problem: reading.problem, held: heldAtFocus.current.value });
@@ -47,6 +58,8 @@ export function NumberField({
       set(reading.value);
     }
   };
+  const formatValue = (value: ExactValue): string =>
+    typing && equal(typing.value, value) ? typing.text : formatFieldValue(value, kind);
 
   return (
     <TextBox
@@ -54,15 +67,11 @@ export function NumberField({
       {...box}
       keyboardType={keypadFor(kind)}
       autoCorrect={false}
-      value={
-        isRejected(figure)
-          ? figure.typed
-          : typing?.value === figure
-            ? typing.text
-            : fieldText(figure, kind)
+      value={isInvalidInput(input) ? input.typed : formatValue(input)}
+      error={
+        formError ?? (isInvalidInput(input) ? numberProblemMessages[input.problem] : undefined)
       }
-      error={formError ?? (isRejected(figure) ? figure.problem : undefined)}
-      onChangeText={type}
+      onChangeText={changeText}
       onBlur={() => {
         heldAtFocus.current = null;
         setTyping(undefined);

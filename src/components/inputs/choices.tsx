@@ -10,6 +10,7 @@ import { Txt } from '../Txt';
 import { Labelled, type LabelProps } from './Labelled';
 import type { Choice } from './OptionMenu';
 import { useBoundField } from './useBoundField';
+import { useScrollOnFocusRequest } from './useFieldFocus';
 
 interface ChoiceFieldProps extends LabelProps {
   name: string;
@@ -33,7 +34,7 @@ export function ChoiceField({
 }: SingleChoiceProps): ReactElement {
   const { value: chosen, set, error } = useBoundField<string | null>(name);
   return (
-    <Labelled {...labels} error={error}>
+    <Labelled ref={useScrollOnFocusRequest(name)} {...labels} error={error}>
       <PillGroup role="radiogroup" name={labels.spoken ?? labels.label}>
         {choices.map(({ value, label }) => (
           <Pill
@@ -54,7 +55,7 @@ export function ChoiceField({
 /** Any of several, held as a list of their values. */
 export function TicksField({ name, choices, ...labels }: ChoiceFieldProps): ReactElement {
   const { value: ticked, set, error } = useBoundField<string[]>(name);
-  const toggle = (value: string): void =>
+  const toggle = (value: string): Promise<boolean> =>
     set(ticked.includes(value) ? ticked.filter(other => other !== value) : [...ticked, value]);
   return (
     <Labelled {...labels} error={error}>
@@ -79,20 +80,33 @@ interface TickRowProps {
   spoken?: string;
   hint?: string;
   on: boolean;
+  disabled?: boolean;
   onChange(on: boolean): void;
 }
 
-export function TickRow({ label, spoken = label, hint, on, onChange }: TickRowProps): ReactElement {
+export function TickRow({
+  label,
+  spoken = label,
+  hint,
+  on,
+  disabled,
+  onChange,
+}: TickRowProps): ReactElement {
   return (
     <Pressable
       role="checkbox"
       aria-label={spoken}
       accessibilityHint={hint}
       aria-checked={on}
+      disabled={disabled}
       onPress={() => onChange(!on)}
       className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >
-      <Glyph icon={on ? SquareCheckBig : Square} size={24} colour={on ? 'primary' : 'input'} />
+      <Glyph
+        icon={on ? SquareCheckBig : Square}
+        size={24}
+        colour={on && !disabled ? 'primary' : 'input'}
+      />
       <View className="flex-1">
         <Txt>{label}</Txt>
         {hint ? (

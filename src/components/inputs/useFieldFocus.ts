@@ -1,5 +1,5 @@
 import { useContext, useRef, type RefObject } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps, View } from 'react-native';
 import { ScrollToContext } from '../layout/ScrollBody';
 import { FocusContext, NextFieldContext, useFocusRequest } from './focusRequests';
 
@@ -22,4 +22,16 @@ export function useFieldFocus(name: string): FocusProps {
   return moveOn
     ? { ref, enterKeyHint: 'next', blurOnSubmit: false, onSubmitEditing: () => moveOn(name) }
     : { ref };
+}
+
+/** Makes a control with no cursor answer requests for its focus by scrolling into view. */
+export function useScrollOnFocusRequest(name: string): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  const requests = useContext(FocusContext);
+  const scrollTo = useContext(ScrollToContext);
+  useFocusRequest([name], () => {
+    requests.wanted = undefined;
+    requestAnimationFrame(() => ref.current && scrollTo(ref.current));
+  });
+  return ref;
 }

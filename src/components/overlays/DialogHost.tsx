@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useId,
@@ -8,93 +9,71 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard } from 'react-native';
-import { PushButton } from '../buttons';
-import { Txt } from '../Txt';
-import { ModalLayer } from './ModalLayer';
-import { QuestionDesk, type Question } from './QuestionDesk';
-import { SheetCard } from './SheetCard';
+import { DialogQueue } from './DialogQueue';
+import { DialogSheet } from './DialogSheet';
 
-const DeskContext = createContext<QuestionDesk | null>(null);
+const DialogQueueContext = createContext<DialogQueue | null>(null);
 
-function useDesk(): QuestionDesk {
-  const desk = useContext(DeskContext);
-  if (!desk) {
+function useDialogQueue(): DialogQueue {
+  const queue = useContext(DialogQueueContext);
+  if (!queue) {
     throw new Error('Dialogs need a DialogHost above them');
   }
-  return desk;
+  return queue;
 }
 
-/** Asks in a dialog. The answer comes once the dialog has gone, so anything may be opened next. */
-export const useAskUser = (): ((question: Question) => Promise<boolean>) => useDesk().ask;
+/** The answer comes once the dialog has gone, so anything may be opened next. */
+export const useShowDialog = (): DialogQueue['showDialog'] => useDialogQueue().showDialog;
 
-function QuestionSheet({
-  question,
-  onAnswer,
-}: {
-  question: Question;
-  onAnswer(answer: boolean): void;
-}): ReactElement {
-  const { title, message, yes, no = yes ? 'Cancel' : 'OK', destructive } = question;
-  const [answer, setAnswer] = useState<boolean>();
-  const decline = (): void => setAnswer(given => given ?? false);
-  useEffect(() => Keyboard.dismiss(), []);
-  return (
-    <ModalLayer
-      open={answer === undefined}
-      title={title}
-      onClose={decline}
-      onClosed={() => onAnswer(answer ?? false)}
-    >
-      <SheetCard
-        title={title}
-        onClose={decline}
-        actions={
-          <>
-            {yes ? (
-              <PushButton
-                label={yes}
-                look={destructive ? 'danger' : 'primary'}
-                onPress={() => setAnswer(given => given ?? true)}
-              />
-            ) : null}
-            <PushButton label={no} look={yes ? 'outline' : 'primary'} onPress={decline} />
-          </>
-        }
-      >
-        {message ? <Txt tone="muted">{message}</Txt> : null}
-      </SheetCard>
-    </ModalLayer>
+export interface Question {
+  title: string;
+  message?: string;
+  /** The button that answers yes. Without one the dialog only informs. */
+  yes?: string;
+  /** The button that answers no: "Cancel", or "OK" where there is no yes. */
+  no?: string;
+  destructive?: boolean;
+}
+
+/** `useShowDialog` for a question with a yes and a no. */
+export function useAskUser(): (question: Question) => Promise<boolean> {
+  const showDialog = useShowDialog();
+  return useCallback(
+    async ({ title, message, yes, no, destructive }) => {
+      const buttons = yes ? [{ label: yes, answer: true, destructive }] : [];
+      return (await showDialog({ title, message, buttons, dismissLabel: no })) ?? false;
+    },
+    [showDialog],
   );
 }
 
 /**
  * Where dialogs appear. iOS presents only from the topmost modal, so each modal has an outlet.
- * While that modal `isClosing` it cannot present, so a question waits for the outlet below.
+ * While that modal `isClosing` it cannot present, so a dialog waits for the outlet below.
  */
 export function DialogOutlet({ isClosing = false }: { isClosing?: boolean }): ReactNode {
-  const desk = useDesk();
+  const queue = useDialogQueue();
   const outlet = useId();
-  useEffect(() => desk.addOutlet(outlet), [desk, outlet]);
-  const question = useSyncExternalStore(desk.subscribe, () => desk.questionFor(outlet));
+  useEffect(() => queue.addOutlet(outlet), [queue, outlet]);
+  const dialog = useSyncExternalStore(queue.subscribe, () => queue.getDialog(outlet));
   return (
-    question &&
+    dialog &&
     !isClosing && (
-      <QuestionSheet
-        key={question.id}
-        question={question}
-        onAnswer={answer => desk.answer(question, answer)}
+      <DialogSheet
+        key={dialog.id}
+        dialog={dialog}
+        onAnswer={answer => queue.closeDialog(dialog, answer)}
       />
     )
   );
 }
 
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
-  const [desk] = useState(() => new QuestionDesk());
+  const [queue] = useState(() => new DialogQueue());
   return (
-    <DeskContext.Provider value={desk}>
+    <DialogQueueContext.Provider value={queue}>
       <DialogOutlet />
       {children}
-    </DeskContext.Provider>
+    </DialogQueueContext.Provider>
   );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { reasonOf, Refusal } from '../../domain/errors';
+import { CancelledError, reasonOf, Refusal, UnsavedChangesError } from '../../domain/errors';
 import { useAskUser } from './DialogHost';
 
 export interface Attempt {
@@ -19,18 +19,20 @@ export function useAttempt(): Attempt {
 
   const attempt = useCallback<Attempt['attempt']>(
     async (title, job) => {
-      let wanted = !running.current;
-      while (wanted) {
+      let shouldRun = !running.current;
+      while (shouldRun) {
         running.current = true;
         setBusy(true);
         try {
           return await job();
         } catch (error) {
-          wanted = await ask({
-            title,
-            message: reasonOf(error),
-            yes: error instanceof Refusal ? undefined : 'Retry',
-          });
+          shouldRun =
+            !(error instanceof CancelledError) &&
+            (await ask({
+              title: error instanceof UnsavedChangesError ? 'Could not save' : title,
+              message: reasonOf(error),
+              yes: error instanceof Refusal ? undefined : 'Retry',
+            }));
         } finally {
           running.current = false;
           setBusy(false);

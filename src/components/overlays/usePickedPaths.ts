@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { PhotoPick } from '../../application/ports/PhotoSource';
 import { countText } from '../../domain/services/text';
+import { photoSourceToken } from '../../application/sharedTokens';
 import { useService } from '../../hooks';
 import { useAskUser } from './DialogHost';
 
@@ -42,7 +43,7 @@ export function usePickedPaths(): (
   from: keyof typeof wording,
   pick: PhotoPick,
 ) => Promise<string[]> {
-  const { photoSource } = useService('core');
+  const photoSource = useService(photoSourceToken);
   const ask = useAskUser();
   return useCallback(
     async (from, pick) => {

@@ -1,9 +1,11 @@
 import { useCallback, useContext } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
+import { idGeneratorToken } from '../../application/sharedTokens';
 import { limits } from '../../domain/limits';
 import { shorten } from '../../domain/services/text';
 import { useService } from '../../hooks';
 import { FocusContext } from '../inputs/focusRequests';
+import { ChangeHandlerContext } from '../inputs/useFieldWriter';
 import { useAskUser } from '../overlays/DialogHost';
 import type { RowKind } from './rowTypes';
 
@@ -13,8 +15,8 @@ export interface RowListControl<Row> {
   /** A stable key for each row. */
   keys: string[];
   rows(): Row[];
-  /** Adds rows at the end, or says that they would pass the limit and returns false. */
-  addRows(rows: Row[]): boolean;
+  /** Adds rows at the end. Resolves false if they would pass the limit, or the user declines. */
+  addRows(rows: Row[]): Promise<boolean>;
   /** Adds a blank row and puts the cursor in it. */
   addBlank(): void;
   removeRow(index: number): Promise<void>;
@@ -22,50 +24,59 @@ export interface RowListControl<Row> {
   moveOn(fromField: string): void;
 }
 
-/** `removalNote` adds a warning to the question asked before a row is removed. */
+/** `isSigned` marks a row whose removal the form's session confirms, so that the list does not. */
 export function useRowList<Row extends object>(
   name: string,
   kind: RowKind<Row>,
-  removalNote?: (row: Row) => string | undefined,
+  isSigned?: (row: Row) => boolean,
 ): RowListControl<Row> {
-  const { newId } = useService('core');
+  const newId = useService(idGeneratorToken);
   const { getValues } = useFormContext();
   const { fields, append, remove } = useFieldArray({ name });
   const focus = useContext(FocusContext);
+  const handleChanges = useContext(ChangeHandlerContext);
   const ask = useAskUser();
 
   const rows = useCallback((): Row[] => getValues(name), [getValues, name]);
 
-  const addRows = useCallback(
-    (added: Row[]) => {
-      const fits = rows().length + added.length <= limits.rows;
-      if (fits) {
-        append(added, { shouldFocus: false });
-      } else {
-        ask({ title: 'This list is full', message: `A list can hold up to ${limits.rows} rows.` });
+  const appendRows = useCallback(
+    async (added: Row[], focusedCell?: string) => {
+      const firstIndex = rows().length;
+      if (firstIndex + added.length > limits.rows) {
+        return ask({
+          title: 'This list is full',
+          message: `A list can hold up to ${limits.rows} rows.`,
+        });
       }
-      return fits;
+      const changes = Object.fromEntries(
+        added.map((row, offset) => [`${name}.${firstIndex + offset}`, row]),
+      );
+      return handleChanges(changes, () => {
+        append(added, { shouldFocus: false });
+        if (focusedCell) {
+          focus.request(`${name}.${firstIndex}.${focusedCell}`);
+        }
+      });
     },
-    [append, ask, rows],
+    [append, ask, focus, handleChanges, name, rows],
   );
 
-  const addBlank = useCallback(() => {
-    const index = rows().length;
-    if (addRows([kind.blank(newId)])) {
-      focus.request(`${name}.${index}.${kind.cells[0]}`);
-    }
-  }, [addRows, focus, kind, name, newId, rows]);
+  const addBlank = useCallback(
+    () => appendRows([kind.blank(newId)], kind.cells[0]),
+    [appendRows, kind, newId],
+  );
 
   const removeRow = useCallback(
     async (index: number) => {
       const row = rows()[index];
-      const message = row && (removalNote?.(row) ?? shorten(kind.summary(row), 120));
+      const message = row && !isSigned?.(row) && shorten(kind.summary(row), 120);
       const title = `Remove ${kind.noun.toLowerCase()} ${index + 1}?`;
       if (!message || (await ask({ title, message, yes: 'Remove', destructive: true }))) {
-        remove(index);
+        const remainingRows = rows().filter((_row, otherIndex) => otherIndex !== index);
+        await handleChanges({ [name]: remainingRows }, () => remove(index));
       }
     },
-    [ask, kind, removalNote, remove, rows],
+    [ask, handleChanges, isSigned, kind, name, remove, rows],
   );
 
   const moveOn = useCallback(
@@ -92,7 +103,7 @@ export function useRowList<Row extends object>(
     kind,
     keys: fields.map(field => field.id),
     rows,
-    addRows,
+    addRows: appendRows,
     addBlank,
     removeRow,
     moveOn,

@@ -1,9 +1,11 @@
 import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { isBlankCell } from '../../domain/services/text';
 import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
 import { FocusContext } from '../inputs/focusRequests';
 import { TextField, type TextFieldProps } from '../inputs/TextField';
+import { useFieldWriter } from '../inputs/useFieldWriter';
 import { SuggestionList } from './SuggestionList';
 
 /** Lets the press that took the focus finish before the layout shifts under it. */
@@ -11,10 +13,12 @@ const closeDelayMs = 200;
 
 interface SuggestionFieldProps extends TextFieldProps {
   category: SuggestionCategory;
-  /** The other cells of the same row that a suggestion fills, such as `['unit', 'rate']`. */
+  /** The other cells of the same row that a suggestion fills if they are blank, such as `['unit', 'rate']`. */
   cellNames?: readonly string[];
   /** The cell of the same row that takes the focus once a suggestion is selected. */
   nextCellName?: string;
+  /** Leaves out a suggestion by its text, such as a person who is already listed. */
+  isExcluded?(text: string): boolean;
   /** Formats a suggestion's second line. The default joins its cells. */
   formatDetail?(cells: Suggestion['cells']): string;
 }
@@ -29,13 +33,15 @@ export function SuggestionField({
   category,
   cellNames = [],
   nextCellName,
+  isExcluded,
   formatDetail = joinCells,
   className = '',
   onFocus,
   onBlur,
   ...field
 }: SuggestionFieldProps): ReactElement {
-  const { setValue } = useFormContext();
+  const { getValues } = useFormContext();
+  const writeFields = useFieldWriter();
   const focusRequests = useContext(FocusContext);
   const [isOpen, setIsOpen] = useState(false);
   const closeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -50,11 +56,13 @@ export function SuggestionField({
     closeTimer.current = setTimeout(() => setIsOpen(false), closeDelayMs);
   };
 
-  const applySuggestion = ({ text, cells }: Suggestion): void => {
+  const applySuggestion = async ({ text, cells }: Suggestion): Promise<void> => {
     const rowName = field.name.slice(0, field.name.lastIndexOf('.'));
-    setValue(field.name, text);
-    Object.entries(cells).forEach(([cellName, value]) => setValue(`${rowName}.${cellName}`, value));
-    if (nextCellName) {
+    const blankCells = Object.entries(cells)
+      .map(([cellName, value]) => [`${rowName}.${cellName}`, value] as const)
+      .filter(([fieldName]) => isBlankCell(getValues(fieldName)));
+    const isAccepted = await writeFields({ [field.name]: text, ...Object.fromEntries(blankCells) });
+    if (isAccepted && nextCellName) {
       focusRequests.request(`${rowName}.${nextCellName}`);
     }
   };
@@ -79,6 +87,7 @@ export function SuggestionField({
           fieldName={field.name}
           category={category}
           cellNames={cellNames}
+          isExcluded={isExcluded}
           formatDetail={formatDetail}
           onSelect={applySuggestion}
           onFocus={openList}

@@ -13,6 +13,7 @@ interface SuggestionListProps {
   fieldName: string;
   category: SuggestionCategory;
   cellNames: readonly string[];
+  isExcluded?(text: string): boolean;
   formatDetail(cells: Suggestion['cells']): string;
   onSelect(suggestion: Suggestion): void;
   onFocus(): void;
@@ -24,6 +25,7 @@ export function SuggestionList({
   fieldName,
   category,
   cellNames,
+  isExcluded,
   formatDetail,
   onSelect,
   onFocus,
@@ -31,7 +33,12 @@ export function SuggestionList({
 }: SuggestionListProps): ReactElement | null {
   const text: string = useWatch({ name: fieldName }) ?? '';
   const [acceptedText, setAcceptedText] = useState(text);
-  const suggestions = useSuggestions(category, text === acceptedText ? '' : text, cellNames);
+  const suggestions = useSuggestions(
+    category,
+    text === acceptedText ? '' : text,
+    cellNames,
+    isExcluded,
+  );
   const scrollTo = useContext(ScrollToContext);
   const listRef = useRef<View>(null);
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { suggestionIndexToken } from '../../application/SuggestionIndex';
 import { matchSuggestions } from '../../domain/services/matchSuggestions';
 import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
 import { cacheKeys, useService } from '../../hooks';
@@ -9,14 +10,15 @@ export function useSuggestions(
   category: SuggestionCategory,
   query: string,
   cellNames: readonly string[],
+  isExcluded?: (text: string) => boolean,
 ): Suggestion[] {
   const { formId } = useEditorScope();
-  const index = useService('suggestions');
+  const index = useService(suggestionIndexToken);
   const { data: candidates = [] } = useQuery({
     queryKey: cacheKeys.suggestions(category, formId),
     queryFn: () => index.listSuggestions(category, formId),
     gcTime: 0,
     structuralSharing: false,
   });
-  return matchSuggestions(candidates, query, cellNames);
+  return matchSuggestions(candidates, query, cellNames, isExcluded);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { joinParts } from '../services/text';
 import { keptPathSchema } from './primitives';
 
 const brandingSchema = z.object({
@@ -34,6 +35,10 @@ export const companySchema = brandingSchema.extend({
     .nullable(),
   /** By form type. A type that is absent uses its default prefix. */
   prefixes: z.record(z.string(), z.string()),
+  /** By form type, the lowest sequence that the next form may take. */
+  startingNumbers: z.record(z.string(), z.int().positive()),
+  /** The currency of a draft that records none. */
+  fallbackCurrency: z.string(),
   paper: z.enum(['letter', 'a4']),
   officeEmail: z.string(),
   pricesNeedSignature: z.boolean(),
@@ -60,12 +65,20 @@ export const blankCompany: Company = {
   taxOnLabour: true,
   secondTax: null,
   prefixes: {},
+  startingNumbers: {},
+  fallbackCurrency: '$',
   paper: 'letter',
   officeEmail: '',
   pricesNeedSignature: true,
   crashReports: true,
   firstLetterhead: null,
 };
+
+export const formatCompanyTaxes = ({ taxName, defaultTaxPct, secondTax }: Company): string =>
+  joinParts([
+    `${taxName || 'Tax'} ${defaultTaxPct}%`,
+    secondTax && `${secondTax.name} ${secondTax.pct}%`,
+  ]);
 
 const taxIdLabel = (taxName = ''): string => (taxName ? `${taxName} no.` : 'Tax ID');
 

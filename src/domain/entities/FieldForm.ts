@@ -1,36 +1,30 @@
 import { z } from 'zod';
+import { attachedFileSchema } from './AttachedFile';
 import { letterheadSchema } from './Company';
+import { formPhotoSchema } from './FormPhoto';
+import { formVersionSchema } from './FormVersion';
 import { contactSchema, projectHeadingSchema } from './JobProject';
-import { daySchema, idSchema, instantSchema, keptPathSchema } from './primitives';
+import { daySchema, idSchema, instantSchema } from './primitives';
+import { sentCopySchema } from './SentCopy';
 import { signatureSchema } from './Signature';
+import { versionVectorSchema } from './VersionVector';
 
 export const formStatusSchema = z.enum(['draft', 'signed', 'sent']);
 export type FormStatus = z.infer<typeof formStatusSchema>;
+
 export const statusNames: Record<FormStatus, string> = {
   draft: 'Draft',
   signed: 'Signed',
   sent: 'Sent',
 };
 
-/** The exact PDF that went out. */
-const sentCopySchema = z.object({
-  id: idSchema,
-  sentAt: instantSchema,
-  sentTo: z.array(z.string()),
-  revision: z.int(),
-  pdfUri: keptPathSchema,
-  pages: z.int(),
+const printedDetailsSchema = z.object({
+  letterhead: letterheadSchema,
+  project: projectHeadingSchema,
+  to: contactSchema.nullable(),
 });
-export type SentCopy = z.infer<typeof sentCopySchema>;
-
-/** A state of the form that a restore set aside: its record as a JSON file, and the files it needs. */
-const otherVersionSchema = z.object({
-  id: idSchema,
-  updatedAt: instantSchema,
-  recordUri: keptPathSchema,
-  files: z.array(keptPathSchema),
-});
-export type OtherVersion = z.infer<typeof otherVersionSchema>;
+/** What a form prints of the company and the project. */
+export type PrintedDetails = z.infer<typeof printedDetailsSchema>;
 
 /** The part that every type shares. `data` is checked by the type's own schema. */
 export const formShellSchema = z.object({
@@ -39,6 +33,7 @@ export const formShellSchema = z.object({
   number: z.string(),
   /** The counter's value inside `number`. */
   sequence: z.int().positive(),
+  /** The result of `computeRevision` at the last save. */
   revision: z.int(),
   projectId: idSchema,
   date: daySchema,
@@ -46,41 +41,50 @@ export const formShellSchema = z.object({
   from: z.string(),
   /** Ids of the project's contacts. */
   copyTo: z.array(idSchema),
+  /** False if `copyTo` may hold people whom the user did not choose. */
+  isCopyToConfirmed: z.boolean(),
+  /** The symbol that the form was made with. `null` until `pinPrintedState` runs. */
+  currency: z.string().nullable(),
   status: formStatusSchema,
   signatures: z.array(signatureSchema),
   data: z.unknown(),
-  /** What a signed or sent form prints, whatever changes later. */
-  frozen: z
-    .object({
-      letterhead: letterheadSchema,
-      project: projectHeadingSchema,
-      to: contactSchema.nullable(),
+  photos: z.array(formPhotoSchema),
+  attachments: z.array(attachedFileSchema),
+  /** What a signed or sent form prints, whatever changes later. `null` in Draft. */
+  frozen: printedDetailsSchema
+    .extend({
+      /** Signed before any company was set, and not sent: it prints the company's first letterhead. */
+      isLetterheadProvisional: z.boolean(),
     })
     .nullable(),
+  /** The ids of the review items that the user last accepted. */
+  acceptedReview: z.array(z.string()),
+  voidedOn: daySchema.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  versionVector: versionVectorSchema,
+  /** `sentAt` and `sentTo` describe the delivery that made the form Sent. */
   sentAt: instantSchema.nullable(),
   sentTo: z.array(z.string()),
-  /** Set by Share, and cleared by any change to what the form prints. */
-  sharedAt: instantSchema.nullable(),
   sentCopies: z.array(sentCopySchema),
-  otherVersions: z.array(otherVersionSchema),
+  versions: z.array(formVersionSchema),
 });
 
 export type FieldForm<Data = unknown> = Omit<z.infer<typeof formShellSchema>, 'data'> & {
   data: Data;
 };
 
-/** The fields that the editor holds. */
+/** The fields that the editor shows. */
 export type FormEdits<Data = unknown> = Pick<
   FieldForm<Data>,
-  'date' | 'to' | 'from' | 'copyTo' | 'data'
+  'date' | 'to' | 'from' | 'copyTo' | 'photos' | 'data'
 >;
 
-export const editsOf = <Data>({
+export const getFormEdits = <Data>({
   date,
   to,
   from,
   copyTo,
+  photos,
   data,
-}: FormEdits<Data>): FormEdits<Data> => ({ date, to, from, copyTo, data });
+}: FormEdits<Data>): FormEdits<Data> => ({ date, to, from, copyTo, photos, data });

@@ -5,8 +5,8 @@ import { formStatusSchema } from './FieldForm';
 export const formRowSchema = z.object({
   id: z.string(),
   type: z.string(),
-  /** The document's name, such as "Invoice". */
-  name: z.string(),
+  /** A key of the definition's `kinds.names`, such as `invoice`. */
+  kind: z.string().optional(),
   number: z.string(),
   sequence: z.number(),
   revision: z.number(),
@@ -16,10 +16,13 @@ export const formRowSchema = z.object({
   title: z.string(),
   createdAt: z.string(),
   sentAt: z.string().optional(),
-  /** "2 of 3 signed", on a crew form. */
-  progress: z.string().optional(),
-  /** Present while the form waits for an answer. */
-  awaiting: z.object({ by: z.string().nullable() }).optional(),
+  /** Present once a crew has begun to sign. */
+  progress: z.object({ signedCount: z.number(), slotCount: z.number() }).optional(),
+  /** Present on a form that asks for an answer, once it is sent or answered. */
+  followUp: z.object({ isAnswered: z.boolean(), neededBy: z.string().nullable() }).optional(),
+  isVoid: z.literal(true).optional(),
+  /** Set by a migration, until the row is rebuilt from its record. */
+  isStale: z.literal(true).optional(),
   damaged: z.literal(true).optional(),
 });
 export type FormRow = z.infer<typeof formRowSchema>;

@@ -25,8 +25,10 @@ const filedProjectSchema = projectHeadingSchema.extend({
 
 export const projectSchema = filedProjectSchema.extend({
   contacts: z.array(contactSchema),
-  /** By form type, the contact ids last ticked under "Copy to". */
-  lastCopyTo: z.record(z.string(), z.array(idSchema)),
+  /** By form type, the contact ids last chosen. They are offered first, and never preselected. */
+  lastRecipients: z.record(z.string(), z.array(idSchema)),
+  /** By form type, the contact ids that a new form starts with. The first is its To. */
+  standingRecipients: z.record(z.string(), z.array(idSchema)),
 });
 export type JobProject = z.infer<typeof projectSchema>;
 
@@ -49,7 +51,8 @@ export const blankProject = (id: string, now: Date): JobProject => ({
   jobNumber: '',
   siteAddress: '',
   contacts: [],
-  lastCopyTo: {},
+  lastRecipients: {},
+  standingRecipients: {},
   archived: false,
   createdAt: now.toISOString(),
 });

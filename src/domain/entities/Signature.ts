@@ -3,6 +3,7 @@ import { idSchema, instantSchema, keptPathSchema } from './primitives';
 
 export const signatureSchema = z.object({
   id: idSchema,
+  /** The `role` key of the slot that it fills. */
   role: z.string(),
   signerName: z.string(),
   imageUri: keptPathSchema,
@@ -13,8 +14,10 @@ export type Signature = z.infer<typeof signatureSchema>;
 
 /** A place for one signature. */
 export interface SignatureSlot {
-  /** As printed: "Customer", "Worker". */
+  /** A stable key, such as `customer`. */
   role: string;
+  /** As shown and printed: "Customer", "Received by". */
+  roleName: string;
   /** A crew member's slot takes the signature with this id. Any other takes the one in its role. */
   signatureId?: string;
   /** The crew member's name, and the line printed under it. */

@@ -5,9 +5,24 @@ import type { RecordStore } from './RecordStore';
 /** By form type, the sequence that the next form takes. An absent type starts at 1. */
 export type Counters = Record<string, number>;
 
+/** The numbers that one form type issues. */
+export interface NumberSeries {
+  type: string;
+  prefix: string;
+  /** The lowest sequence to issue, whatever the counter is. */
+  startingNumber: number;
+}
+
 export interface FormStore extends RecordStore<FieldForm, FormRow> {
-  /** Takes the type's next sequence, and writes the counter and the new form together. */
-  create(type: string, build: (sequence: number) => FieldForm): Promise<FieldForm>;
+  /** Takes the next number that no form has, and writes the counter and the new form together. */
+  create(
+    series: NumberSeries,
+    build: (number: Pick<FieldForm, 'number' | 'sequence'>) => FieldForm,
+  ): Promise<FieldForm>;
+  /** Replaces records that the caller has read and alone writes, in one transaction. */
+  overwrite(forms: FieldForm[]): Promise<void>;
+  /** Rebuilds the rows that a migration marked stale. It resumes where an earlier call stopped. */
+  rebuildStaleRows(): Promise<void>;
   counters(): Promise<Counters>;
   /** Each counter takes the higher of its value and the one given. */
   raiseCounters(floor: Counters): Promise<void>;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { ValueFormat } from '../format/codec';
 
 /** One value under one key. */
 export interface ValueStore<Value> {
@@ -7,11 +7,8 @@ export interface ValueStore<Value> {
   subscribe(listener: (value: Value) => void): () => void;
 }
 
-export interface ValueSpec<Value> {
+export interface ValueSpec<Value> extends ValueFormat<Value> {
   key: string;
-  /** What an error message calls it. */
-  noun: string;
-  schema: z.ZodType<Value>;
   blank: Value;
   /** A convenience that the user never typed, so damage reads as blank. */
   disposable?: boolean;

@@ -1,9 +1,35 @@
 import { z } from 'zod';
 
-/** Takes an address as people paste it: with a name around it, `mailto:`, or a trailing mark. */
-function bareAddress(typed: string): string {
-  const text = typed.replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '').replace(/[\s.,;]+$/, '');
-  return (/^[^<>]*<([^<>]*)>$/.exec(text)?.[1] ?? text).trim().replace(/^mailto:/i, '');
+const normalizeText = (typed: string): string =>
+  typed
+    .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”«»]/g, '"')
+    .replace(/[\s.,;]+$/, '')
+    .trim();
+
+const removeQuotes = (text: string): string =>
+  text
+    .trim()
+    .replace(/^(['"])(.*)\1$/, '$2')
+    .trim();
+
+/** Counts distinct addresses, since Outlook repeats an address as its display name. */
+const countAddresses = (text: string): number =>
+  new Set(
+    text
+      .split(/[\s<>(),;:"]+/)
+      .filter(word => word.includes('@') && word !== '@')
+      .map(word => removeQuotes(word).toLowerCase()),
+  ).size;
+
+/** Takes an address as people paste it: in quotes, with a display name, or after `mailto:`. */
+function extractAddress(text: string): string {
+  const unquoted = removeQuotes(text);
+  return removeQuotes(/^[^<>]*<([^<>]*)>$/.exec(unquoted)?.[1] ?? unquoted).replace(
+    /^mailto:/i,
+    '',
+  );
 }
 
 const address =
@@ -12,6 +38,7 @@ const address =
 /** One address, or blank. */
 export const emailAddressSchema = z
   .string()
-  .transform(bareAddress)
-  .refine(text => text.split('@').length <= 2, { error: 'Enter one address only', abort: true })
+  .transform(normalizeText)
+  .refine(text => countAddresses(text) <= 1, { error: 'Enter one address only', abort: true })
+  .transform(extractAddress)
   .refine(text => !text || address.test(text), 'Enter an address like name@company.com');

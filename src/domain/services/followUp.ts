@@ -1,13 +1,25 @@
+import type { FieldForm } from '../entities/FieldForm';
 import type { FormRow } from '../entities/FormRow';
+import type { FormDefinition } from '../FormDefinition';
+import { listCopies } from './revisions';
 
-type FollowUpFields = Pick<FormRow, 'status' | 'awaiting'>;
+export const followUpNames = { open: 'Open', overdue: 'Overdue', answered: 'Answered' } as const;
 
-/** Whether the form was sent and has no answer yet. */
-export const isAwaitingAnswer = ({ status, awaiting }: FollowUpFields): boolean =>
-  status === 'sent' && awaiting !== undefined;
+/** A request is open from its first confirmed copy until it has an answer, whatever its status. */
+export function getFollowUp(form: FieldForm, definition: FormDefinition): FormRow['followUp'] {
+  const followUp = form.voidedOn ? undefined : definition.getFollowUp?.(form.data);
+  return followUp?.isAnswered || listCopies(form, 'confirmed').length > 0 ? followUp : undefined;
+}
 
-/** Whether the answer was needed before `today`, a local `YYYY-MM-DD` date. */
-export function isAnswerOverdue(row: FollowUpFields, today: string): boolean {
-  const neededBy = row.awaiting?.by;
-  return isAwaitingAnswer(row) && !!neededBy && neededBy < today;
+export const isAwaitingAnswer = ({ followUp }: FormRow): boolean => followUp?.isAnswered === false;
+
+/** `today` is a local `YYYY-MM-DD` date. */
+export function getFollowUpState(
+  { isAnswered, neededBy }: NonNullable<FormRow['followUp']>,
+  today: string,
+): keyof typeof followUpNames {
+  if (isAnswered) {
+    return 'answered';
+  }
+  return neededBy !== null && neededBy < today ? 'overdue' : 'open';
 }

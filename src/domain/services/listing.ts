@@ -2,19 +2,19 @@ import type { FieldForm } from '../entities/FieldForm';
 import type { FormRow } from '../entities/FormRow';
 import type { JobProject, ProjectListing } from '../entities/JobProject';
 import type { FormDefinition } from '../FormDefinition';
-import { documentNameOf } from './presentation';
-import { signingProgress } from './signing';
+import { getFollowUp } from './followUp';
+import { getSigningProgress } from './signing';
 import { joinParts, shorten } from './text';
 
 /** Keeps a page of rows far below the 2 MB that Android can read. */
 const rowTextLength = 120;
 
-export function formRowOf(form: FieldForm, definition: FormDefinition): FormRow {
+export function buildFormRow(form: FieldForm, definition: FormDefinition): FormRow {
   const { id, type, number, sequence, revision, projectId, date, status, createdAt } = form;
   return {
     id,
     type,
-    name: documentNameOf(form, definition),
+    kind: definition.kinds?.getKind(form.data),
     number,
     sequence,
     revision,
@@ -24,8 +24,9 @@ export function formRowOf(form: FieldForm, definition: FormDefinition): FormRow 
     title: shorten(definition.listTitle(form.data), rowTextLength),
     createdAt,
     sentAt: form.sentAt ?? undefined,
-    progress: signingProgress(form, definition),
-    awaiting: definition.awaiting?.(form.data),
+    progress: getSigningProgress(form, definition),
+    followUp: getFollowUp(form, definition),
+    isVoid: form.voidedOn ? true : undefined,
   };
 }
 
@@ -50,7 +51,7 @@ const unknownTime = new Date(0).toISOString();
 export const damagedFormRow = (id: string): FormRow => ({
   id,
   type: '',
-  name: 'Form',
+
   number: '',
   sequence: 0,
   revision: 0,

@@ -29,6 +29,7 @@ export function matchSuggestions(
   candidates: readonly IndexedSuggestion[],
   query: string,
   cellNames: readonly string[],
+  isExcluded?: (text: string) => boolean,
 ): Suggestion[] {
   const queryKey = buildSearchKey(query);
   if (queryKey.trim().length < minQueryLength) {
@@ -47,7 +48,7 @@ export function matchSuggestions(
     }
   }
 
-  const matches = [...matchesByKey.values()];
+  const matches = [...matchesByKey.values()].filter(({ text }) => !isExcluded?.(text));
   return [
     ...matches.filter(({ searchKey }) => searchKey.startsWith(queryKey)),
     ...matches.filter(({ searchKey }) => !searchKey.startsWith(queryKey)),

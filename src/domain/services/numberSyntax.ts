@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { Ratio } from '../entities/NumericInput';
 
 /** How a locale writes numbers. */
 export interface NumberMarks {
@@ -12,6 +13,13 @@ export function numberMarks(locale?: string): NumberMarks {
   return { group: marks.length > 1 ? (marks[0] ?? '') : '', decimal: marks.at(-1) ?? '.' };
 }
 
+/** Unicode encodes each script's digits in order, with 0 at offset 6 in the Indic blocks. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  const isIndic = codePoint >= 0x0966 && codePoint <= 0x0def;
+  return String((codePoint - (isIndic ? 6 : 0)) % 16);
+}
+
 /** Brings keyboards' and word processors' variants of digits, signs and quotes down to ASCII. */
 export function plainNumberText(typed: string): string {
   return typed
@@ -20,7 +28,7 @@ export function plainNumberText(typed: string): string {
     .replace(/[“”″]|['’′]{2}/g, '"')
     .replace(/[‘’′]/g, "'")
     .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/(?!\d)\p{Nd}/gu, toAsciiDigit)
     .replace(/\u066b/g, '.')
     .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/[−‐-—]/g, '-')
@@ -43,9 +51,12 @@ export function readDecimal(text: string, groupMark: string): Big | undefined {
 }
 
 /** "5/8", "23 5/8" or "23-5/8". */
-export function readFraction(text: string): Big | undefined {
+export function readFraction(text: string): Ratio | undefined {
   const [, whole = '0', top, bottom] = /^(?:(\d+)(?: ?- ?| ))?(\d+)\/(\d+)$/.exec(text) ?? [];
-  return top && bottom && Number(bottom) > 0 ? new Big(top).div(bottom).plus(whole) : undefined;
+  const denominator = Number(bottom);
+  return denominator > 0
+    ? { numerator: Number(whole) * denominator + Number(top), denominator, notation: 'fraction' }
+    : undefined;
 }
 
 const isTradeDenominator = (denominator: number): boolean =>
@@ -57,14 +68,29 @@ export function hasAmbiguousFraction(text: string): boolean {
   return !isTradeDenominator(denominator) || (numerator >= 10 && numerator >= denominator);
 }
 
+/** Whether `text` lists readings, such as three legs' volts, that would parse as one number. */
+export const hasSeveralValues = (text: string): boolean =>
+  /\d([., ;/]) ?\d+\1 ?\d|^\d{3} \d{3}$/.test(text);
+
 /** "1:30", "1h30", "1 h 30 min" or "45 min". */
-export function readDuration(text: string): Big | undefined {
+export function readDuration(text: string): Ratio | undefined {
   const [, hours, minutes] =
     /^(\d*):([0-5]\d)$/.exec(text) ??
     /^(\d+) ?h(?:ours?|rs?)? ?([0-5]?\d) ?(?:m|mins?)?$/i.exec(text) ??
     /^()(\d+) ?(?:m|mins?)$/i.exec(text) ??
     [];
-  return minutes ? new Big(minutes).div(60).plus(hours || 0) : undefined;
+  return minutes
+    ? { numerator: Number(hours) * 60 + Number(minutes), denominator: 60, notation: 'minutes' }
+    : undefined;
+}
+
+/** A term too long for a double is clamped, so that the range checks reject it. */
+export function toBig(value: Big | Ratio): Big {
+  return value instanceof Big
+    ? value
+    : new Big(Math.min(value.numerator, Number.MAX_VALUE) || 0).div(
+        Math.min(value.denominator, Number.MAX_VALUE),
+      );
 }
 
 /** `2'`, `2' 6` or `2'-6 1/2`, in inches. */
@@ -74,5 +100,5 @@ export function readFeet(text: string): Big | undefined {
   const [feet, inches] = [feetText, inchText || '0'].map(
     part => readFraction(part) ?? readDecimal(part, ''),
   );
-  return feet && inches && feet.times(12).plus(inches);
+  return feet && inches && toBig(feet).times(12).plus(toBig(inches));
 }

@@ -1,14 +1,23 @@
 import Big from 'big.js';
-import { figureValue, type Figure } from '../entities/Figure';
+import {
+  getExactValue,
+  isRatio,
+  type ExactValue,
+  type NumberProblem,
+  type NumericInput,
+  type Ratio,
+} from '../entities/NumericInput';
 import { limits } from '../limits';
 import {
   hasAmbiguousFraction,
+  hasSeveralValues,
   numberMarks,
   plainNumberText,
   readDecimal,
   readDuration,
   readFeet,
   readFraction,
+  toBig,
   type NumberMarks,
 } from './numberSyntax';
 
@@ -22,41 +31,55 @@ interface KindRules {
   small?: boolean;
   signed?: boolean;
   /** A notation of the kind's own, tried first. */
-  notation?: (text: string) => Big | undefined;
-  problem?: (value: Big) => string | false;
+  notation?: (text: string) => Big | Ratio | undefined;
+  /** Keeps a value with no exact decimal form as a ratio. Other kinds round it to six decimals. */
+  keepsRatio?: boolean;
+  problem?: (value: Big) => NumberProblem | false;
 }
+
+export const numberProblemMessages: Record<NumberProblem, string> = {
+  notNumber: 'Not a number',
+  ambiguousFraction: 'Enter one number, or a fraction like 1 1/2',
+  severalValues: 'Enter one value. Add a reading for each of the others.',
+  negative: 'Cannot be negative',
+  notInteger: 'Enter a whole number',
+  notPositive: 'Must be over 0',
+  overPercentLimit: 'Cannot be over 100',
+  tooManyDecimals: 'Use at most three decimals',
+  overInchLimit: 'Cannot be over 200 in',
+  angleOutOfRange: 'Must be from 1 to 180°',
+  overAmountLimit: 'Over the limit of 999,999,999.99',
+};
 
 const kinds: Record<NumberKind, KindRules> = {
   // The cent sign is a currency symbol too, but dropping it would multiply the amount by 100.
   amount: { unit: /^[A-Z]{0,3}(?!¢)\p{Sc}|(?!¢)\p{Sc} ?[A-Z]{0,3}$/u },
-  quantity: {},
-  count: { problem: value => !value.round().eq(value) && 'Enter a whole number' },
-  hours: { unit: /h(ours?|rs?)?\.?$/i, small: true, notation: readDuration },
-  reading: { signed: true },
+  quantity: { keepsRatio: true },
+  count: { problem: value => !value.round().eq(value) && 'notInteger' },
+  hours: { unit: /h(ours?|rs?)?\.?$/i, small: true, notation: readDuration, keepsRatio: true },
+  reading: { signed: true, keepsRatio: true },
   percent: {
     unit: /%$/,
     small: true,
     problem: value =>
-      value.gt(100)
-        ? 'Cannot be over 100'
-        : !value.round(3).eq(value) && 'Use at most three decimals',
+      value.gt(100) ? 'overPercentLimit' : !value.round(3).eq(value) && 'tooManyDecimals',
   },
   inches: {
     unit: /("|in(ch(es)?)?\.?)$/i,
     small: true,
     notation: readFeet,
-    problem: value => (value.gt(200) ? 'Cannot be over 200 in' : value.eq(0) && 'Must be over 0'),
+    problem: value => (value.gt(200) ? 'overInchLimit' : value.eq(0) && 'notPositive'),
   },
   degrees: {
     unit: /(°|o|deg(rees?)?\.?)$/i,
     small: true,
-    problem: value => (value.lt(1) || value.gt(180)) && 'Must be from 1 to 180°',
+    problem: value => (value.lt(1) || value.gt(180)) && 'angleOutOfRange',
   },
 };
 
 const deviceMarks = numberMarks();
 
-export type NumberReading = { value: number | null } | { problem: string };
+export type NumberReading = { value: ExactValue } | { problem: NumberProblem };
 
 interface ReadOptions {
   marks?: NumberMarks;
@@ -70,7 +93,7 @@ export function readNumber(
   kind: NumberKind,
   { marks = deviceMarks, currency = '' }: ReadOptions = {},
 ): NumberReading {
-  const { unit = '', small, signed, notation, problem } = kinds[kind];
+  const { unit = '', small, signed, notation, keepsRatio, problem } = kinds[kind];
   const plain = plainNumberText(typed);
   if (!plain) {
     return { value: null };
@@ -80,21 +103,27 @@ export function readNumber(
   const text = withoutAffix((before + after).trim(), currency)
     .replace(unit, '')
     .trim();
-  const size = (
-    notation?.(text) ??
-    readFraction(text) ??
-    readDecimal(text, small ? '' : marks.group)
-  )?.round(6);
-  if (!size) {
-    return { problem: 'Not a number' };
+  if (kind === 'reading' && hasSeveralValues(text)) {
+    return { problem: 'severalValues' };
   }
-  const negative = sign === '-' && size.gt(0);
-  const refusal =
-    (hasAmbiguousFraction(text) && 'Enter one number, or a fraction like 1 1/2') ||
-    (negative && !signed && 'Cannot be negative') ||
-    problem?.(size) ||
-    (size.gt(limits.amount) && 'Over the limit of 999,999,999.99');
-  return refusal ? { problem: refusal } : { value: (negative ? size.neg() : size).toNumber() };
+  const parsed =
+    notation?.(text) ?? readFraction(text) ?? readDecimal(text, small ? '' : marks.group);
+  if (!parsed) {
+    return { problem: 'notNumber' };
+  }
+  const magnitude = toBig(parsed).round(6);
+  const factor = sign === '-' && magnitude.gt(0) ? -1 : 1;
+  const violation =
+    (hasAmbiguousFraction(text) && 'ambiguousFraction') ||
+    (factor < 0 && !signed && 'negative') ||
+    problem?.(magnitude) ||
+    (magnitude.gt(limits.amount) && 'overAmountLimit');
+  if (violation) {
+    return { problem: violation };
+  }
+  return keepsRatio && !(parsed instanceof Big) && !magnitude.eq(toBig(parsed))
+    ? { value: { ...parsed, numerator: factor * parsed.numerator } }
+    : { value: factor * magnitude.toNumber() };
 }
 
 function withoutAffix(text: string, affix: string): string {
@@ -111,20 +140,36 @@ export function decimalText(value: Big | number, fewest = 0): string {
   return exact.round(fewest).eq(exact) ? exact.toFixed(fewest) : exact.toFixed();
 }
 
-/** A figure as it prints. Blank stays blank. */
-export function figureText(figure: Figure): string {
-  const value = figureValue(figure);
+/** "1:20", "1/3" or "2-1/3", whose hyphen keeps it from being read as 21/3. */
+function formatRatio({ numerator, denominator, notation }: Ratio): string {
+  const sign = numerator < 0 ? '-' : '';
+  const whole = Math.floor(Math.abs(numerator) / denominator);
+  const remainder = Math.abs(numerator) % denominator;
+  return notation === 'minutes'
+    ? `${sign}${whole}:${String(remainder).padStart(2, '0')}`
+    : `${sign}${whole > 0 ? `${whole}-` : ''}${remainder}/${denominator}`;
+}
+
+/** A number field's value as it prints. Blank stays blank. */
+export function formatNumericInput(input: NumericInput): string {
+  const value = getExactValue(input);
+  if (isRatio(value)) {
+    return formatRatio(value);
+  }
   return value === null ? '' : decimalText(value);
 }
 
 /** What a field shows for a value, written so that reading it gives the same value. */
-export function fieldText(
-  value: number | null,
+export function formatFieldValue(
+  value: ExactValue,
   kind: NumberKind,
   marks: NumberMarks = deviceMarks,
 ): string {
   if (value === null) {
     return '';
+  }
+  if (isRatio(value)) {
+    return formatRatio(value);
   }
   const text = kind === 'inches' ? inchText(value) : decimalText(value, kind === 'amount' ? 2 : 0);
   return text.replace('.', marks.decimal);

@@ -1,81 +1,53 @@
-import { letterheadOf, type Letterhead } from '../entities/Company';
-import type { FieldForm } from '../entities/FieldForm';
-import { resolveContact, type ProjectHeading, type SiteContact } from '../entities/JobProject';
-import type { FormDefinition } from '../FormDefinition';
-import type { Fact, PdfBlock } from '../PdfBlock';
-import { dayText, stampText } from './calendar';
-import type { Surroundings } from './lifecycle';
+import type { FieldForm, PrintedDetails } from '../entities/FieldForm';
+import type { FormDefinition, PrintContext } from '../FormDefinition';
+import type { OpenedForm } from '../OpenedForm';
+import type { Fact } from '../PdfBlock';
+import { dayText } from './calendar';
 import { revisedNumber } from './numbering';
-import { crewRulesOf, signingProgress, slotsOf } from './signing';
-import { joinParts } from './text';
+import { getPrintedDetails } from './printedDetails';
 
 /** What a form says of itself, on the PDF, in the e-mail and on the signature pad alike. */
-export interface FormHeading {
+export interface FormHeading extends PrintedDetails {
   name: string;
-  /** With its revision. */
+  /** With its revision, and marked if the form is void. */
   number: string;
   date: string;
-  letterhead: Letterhead;
-  project: ProjectHeading;
-  to: SiteContact | null;
+  /** Dates a copy whose tracking differs from an earlier copy of the same revision. */
+  asOf?: string;
   from: string;
+  /** Statements that lead the PDF and the e-mail. */
+  notices: string[];
   keyDetails: Fact[];
 }
 
-export const documentNameOf = (form: FieldForm, definition: FormDefinition): string =>
-  definition.documentName?.(form.data) ?? definition.name;
+/** "Work Order WO-0001", or "RFI-0001" where the number already starts with the name. */
+export const formatReference = ({ name, number }: FormHeading): string =>
+  number.toLowerCase().startsWith(name.toLowerCase()) ? number : `${name} ${number}`;
 
-export function letterheadFor({ frozen }: FieldForm, company: Surroundings['company']): Letterhead {
-  if (!frozen) {
-    return letterheadOf(company);
-  }
-  return frozen.letterhead.name
-    ? frozen.letterhead
-    : (company.firstLetterhead ?? frozen.letterhead);
-}
+export const getKindName = (definition: FormDefinition, kind: string | undefined): string =>
+  definition.kinds?.names[kind ?? ''] ?? definition.name;
 
-export function headingOf(
-  form: FieldForm,
-  definition: FormDefinition,
-  { company, project }: Surroundings,
-): FormHeading {
-  const letterhead = letterheadFor(form, company);
+export const getDocumentName = (form: FieldForm, definition: FormDefinition): string =>
+  getKindName(definition, definition.kinds?.getKind(form.data));
+
+export const getPrintContext = (opened: OpenedForm): PrintContext => ({
+  currency: getPrintedDetails(opened).letterhead.currency,
+  date: opened.form.date,
+});
+
+export function buildHeading(opened: OpenedForm): FormHeading {
+  const { form, definition } = opened;
+  const context = getPrintContext(opened);
   return {
-    name: documentNameOf(form, definition),
-    number: revisedNumber(form),
+    ...getPrintedDetails(opened),
+    name: getDocumentName(form, definition),
+    number: form.voidedOn ? `${revisedNumber(form)} VOID` : revisedNumber(form),
     date: dayText(form.date),
-    letterhead,
-    project: form.frozen?.project ?? project,
-    to: form.frozen?.to ?? resolveContact(form.to, project),
     from: form.from,
-    keyDetails: definition
-      .keyDetails(form.data, { currency: letterhead.currency, date: form.date })
-      .filter(({ value }) => value.trim()),
+    notices: [
+      form.voidedOn ? `VOID. This form was cancelled on ${dayText(form.voidedOn)}.` : '',
+      definition.getNotice?.(form.data, context) ?? '',
+    ].filter(notice => notice.trim()),
+    keyDetails: definition.keyDetails(form.data, context).filter(({ value }) => value.trim()),
   };
-}
-
-/** The type's blocks, then the signatures. */
-export function blocksOf(
-  form: FieldForm,
-  definition: FormDefinition,
-  currency: string,
-): PdfBlock[] {
-  const boxes = slotsOf(form, definition)
-    .filter(({ slot, signature }) => signature || !slot.optional)
-    .map(({ slot, signature }) => ({
-      role: slot.role,
-      name: signature?.signerName ?? slot.name ?? '',
-      detail: slot.detail ?? '',
-      signed: signature
-        ? { imagePath: signature.imageUri, time: stampText(signature.signedAt) }
-        : null,
-    }));
-  const title = joinParts([
-    crewRulesOf(definition)?.title ?? 'Signature',
-    signingProgress(form, definition),
-  ]);
-  return [
-    ...definition.blocks(form.data, { currency, date: form.date }),
-    { kind: 'signatures', title, boxes },
-  ];
 }

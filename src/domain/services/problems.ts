@@ -1,9 +1,11 @@
-import { isRejected } from '../entities/Figure';
+import { isInvalidInput } from '../entities/NumericInput';
 import type { FieldProblem, FormDefinition } from '../FormDefinition';
 
+import { numberProblemMessages } from './numbers';
+
 function collectRejected(value: object, path: string, found: FieldProblem[]): void {
-  if (isRejected(value)) {
-    found.push({ path: path.slice(1), message: value.problem });
+  if (isInvalidInput(value)) {
+    found.push({ path: path.slice(1), message: numberProblemMessages[value.problem] });
     return;
   }
   for (const [key, child] of Object.entries(value)) {
@@ -14,7 +16,7 @@ function collectRejected(value: object, path: string, found: FieldProblem[]): vo
 }
 
 /** Every red field in a form's data, one problem to a field. */
-export function problemsOf(data: unknown, definition: FormDefinition): FieldProblem[] {
+export function listFieldProblems(data: unknown, definition: FormDefinition): FieldProblem[] {
   const rejected: FieldProblem[] = [];
   collectRejected(data as object, '', rejected);
   const across = definition.problems?.(data) ?? [];

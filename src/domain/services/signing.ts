@@ -1,8 +1,14 @@
 import type { Company } from '../entities/Company';
 import type { FieldForm } from '../entities/FieldForm';
+import type { FormRow } from '../entities/FormRow';
 import type { CrewMember, Signature, SignatureSlot } from '../entities/Signature';
 import type { CrewRules, FormDefinition } from '../FormDefinition';
 import type { Suggestion } from '../Suggestion';
+
+import { foldText, oneLine } from './text';
+
+/** Names that differ only in case, accents or spacing are one person's. */
+export const normalizeName = (name: string): string => foldText(oneLine(name));
 
 export const crewRulesOf = <Data>({
   signedBy,
@@ -26,7 +32,7 @@ const findMemberSignature = (form: Signable, member: CrewMember): Signature | un
  * one unnamed slot so that its PDF prints "Not signed".
  */
 export function slotsOf(form: Signable, { signedBy }: FormDefinition): SlotState[] {
-  const { role } = signedBy;
+  const { role, roleName } = signedBy;
   if (!('read' in signedBy)) {
     return [
       { slot: signedBy, signature: form.signatures.find(signature => signature.role === role) },
@@ -35,10 +41,10 @@ export function slotsOf(form: Signable, { signedBy }: FormDefinition): SlotState
   const crewSlots = signedBy.read(form.data).flatMap(member => {
     const signature = findMemberSignature(form, member);
     const { signatureId, name, company } = member;
-    const slot = { role, signatureId, name: name.trim(), detail: company.trim() };
+    const slot = { role, roleName, signatureId, name: name.trim(), detail: company.trim() };
     return signature || !isBlankMember(member) ? [{ slot, signature }] : [];
   });
-  return crewSlots.length > 0 ? crewSlots : [{ slot: { role }, signature: undefined }];
+  return crewSlots.length > 0 ? crewSlots : [{ slot: { role, roleName }, signature: undefined }];
 }
 
 /** In list order, without blank rows. Empty for a form type with a single signer. */
@@ -56,8 +62,14 @@ export const lacksSignature = (
   company: Company,
 ): boolean => form.signatures.length === 0 && definition.needsSignature(form.data, company);
 
-/** "2 of 3 signed", once a crew has begun to sign. */
-export const signingProgress = (form: Signable, definition: FormDefinition): string | undefined =>
+/** Present once a crew has begun to sign. */
+export const getSigningProgress = (
+  form: Signable,
+  definition: FormDefinition,
+): FormRow['progress'] =>
   crewRulesOf(definition) && form.signatures.length > 0
-    ? `${form.signatures.length} of ${slotsOf(form, definition).length} signed`
+    ? { signedCount: form.signatures.length, slotCount: slotsOf(form, definition).length }
     : undefined;
+
+export const formatSigningProgress = (progress: FormRow['progress']): string | undefined =>
+  progress && `${progress.signedCount} of ${progress.slotCount} signed`;

@@ -56,6 +56,8 @@ export const joinParts = (
   separator = ' · ',
 ): string => parts.filter(part => part && part.trim()).join(separator);
 
+export const isBlankCell = (cell: unknown): boolean =>
+  cell === null || (typeof cell === 'string' && !cell.trim());
+
 /** Whether every cell is empty. Such a row is not printed. */
-export const isBlankRow = (row: object): boolean =>
-  Object.values(row).every(cell => cell === null || (typeof cell === 'string' && !cell.trim()));
+export const isBlankRow = (row: object): boolean => Object.values(row).every(isBlankCell);

@@ -1,4 +1,3 @@
-export { createBackupServices, type BackupServices } from './application/createBackupServices';
 export { BackupRow } from './components/BackupRow';
 export { MissingRecordsNotice } from './components/MissingRecordsNotice';
 export { BackupScreen } from './screens/BackupScreen';

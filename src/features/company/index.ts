@@ -1,4 +1,3 @@
-export { SaveSettingsUseCase } from './application/SaveSettingsUseCase';
 export { CompanyProfileScreen } from './screens/CompanyProfileScreen';
 export { NumberingScreen } from './screens/NumberingScreen';
 export { PricingScreen } from './screens/PricingScreen';

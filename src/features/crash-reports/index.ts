@@ -1,3 +1,3 @@
-export { CrashLog } from './application/CrashLog';
+export { crashLogToken } from './application/CrashLog';
 export { CrashReportsRow } from './components/CrashReportsRow';
 export { CrashReportsScreen } from './screens/CrashReportsScreen';

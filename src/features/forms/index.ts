@@ -1,4 +1,3 @@
-export { formServices, type FormServices } from './application/formServices';
 export { UnsavedBanner } from './components/UnsavedBanner';
 export { FormEditorScreen } from './screens/FormEditorScreen';
 export { FormsTab } from './screens/FormsTab';

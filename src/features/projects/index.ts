@@ -1,4 +1,4 @@
-export { projectServices, type ProjectServices } from './application/projectServices';
+export { shareRegisterToken } from './application/ShareRegisterUseCase';
 export { ContactChooser } from './components/ContactChooser';
 export { ProjectChooser } from './components/ProjectChooser';
 export { ProjectMenu } from './components/ProjectMenu';

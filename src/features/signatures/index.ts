@@ -1,5 +1,5 @@
-export { SignFormUseCase } from './application/SignFormUseCase';
 export { CrewList } from './components/CrewList';
 export { createCrewRowKind } from './components/CrewMemberFields';
 export { SignatureSummary } from './components/SignatureSummary';
+export { useStartSigning } from './hooks/useStartSigning';
 export { SignScreen } from './screens/SignScreen';

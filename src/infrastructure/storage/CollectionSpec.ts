@@ -1,12 +1,11 @@
-import type { z } from 'zod';
+import type { ValueFormat } from '../../domain/format/codec';
 
-export interface CollectionSpec<Item, Row> {
+/** Each record's key is `<noun>/<id>`. */
+export interface CollectionSpec<Item, Row> extends ValueFormat<Item> {
   /** Holds the list of pages. */
   key: string;
-  /** What a message calls one record. Each record's key is `<noun>/<id>`. */
-  noun: string;
-  schema: z.ZodType<Item>;
-  pageSchema: z.ZodType<Row[]>;
+  pageFormat: ValueFormat<Row[]>;
+  maxStoredBytes: number;
   rowOf(item: Item): Row;
   damagedRow(id: string): Row;
   /** If present, the user may replace a damaged record with one rebuilt from its index row. */

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { DamagedDataError } from '../../domain/errors';
+import { decodeRecord, serializeRecord, type ValueFormat } from '../../domain/format/codec';
 import type { Disk, Entries } from './Disk';
-import { seal, unseal } from './envelope';
 
 const pageRows = 250;
-const headSchema = z.object({ pages: z.array(z.int()) });
+const headFormat = { noun: 'list', schema: z.object({ pages: z.array(z.int()) }) };
 
 export interface IndexRow {
   id: string;
@@ -30,7 +30,7 @@ export class PagedIndex<Row extends IndexRow> {
   private constructor(
     private readonly disk: Disk,
     private readonly key: string,
-    private readonly pageSchema: z.ZodType<Row[]>,
+    private readonly pageFormat: ValueFormat<Row[]>,
     private pages: Page<Row>[],
   ) {}
 
@@ -38,13 +38,13 @@ export class PagedIndex<Row extends IndexRow> {
   static async open<Row extends IndexRow>(
     disk: Disk,
     key: string,
-    pageSchema: z.ZodType<Row[]>,
+    pageFormat: ValueFormat<Row[]>,
   ): Promise<PagedIndex<Row>> {
-    const head = unseal((await disk.read(key)) ?? '', headSchema, 'list');
+    const head = decodeRecord((await disk.read(key)) ?? '', headFormat);
     return new PagedIndex(
       disk,
       key,
-      pageSchema,
+      pageFormat,
       head.pages.map(number => ({ number })),
     );
   }
@@ -52,10 +52,10 @@ export class PagedIndex<Row extends IndexRow> {
   static async of<Row extends IndexRow>(
     disk: Disk,
     key: string,
-    pageSchema: z.ZodType<Row[]>,
+    pageFormat: ValueFormat<Row[]>,
     rows: Row[],
   ): Promise<PagedIndex<Row>> {
-    const index = new PagedIndex(disk, key, pageSchema, []);
+    const index = new PagedIndex(disk, key, pageFormat, []);
     for (const row of [...rows].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))) {
       await index.insert(row);
     }
@@ -134,12 +134,12 @@ export class PagedIndex<Row extends IndexRow> {
   /** What to write for the changes so far, and the keys of pages that they emptied. */
   takeWrites(): { entries: Entries; emptied: string[] } {
     const entries: Entries = this.headTouched
-      ? { [this.key]: seal({ pages: this.pages.map(page => page.number) }) }
+      ? { [this.key]: serializeRecord({ pages: this.pages.map(page => page.number) }) }
       : {};
     const emptied: string[] = [];
     for (const page of this.touched) {
       if (page.rows?.length) {
-        entries[this.keyOf(page)] = seal(page.rows);
+        entries[this.keyOf(page)] = serializeRecord(page.rows);
       } else {
         emptied.push(this.keyOf(page));
       }
@@ -155,7 +155,7 @@ export class PagedIndex<Row extends IndexRow> {
 
   private async rowsOf(page: Page<Row>): Promise<Row[]> {
     if (!page.rows) {
-      const rows = unseal((await this.disk.read(this.keyOf(page))) ?? '', this.pageSchema, 'list');
+      const rows = decodeRecord((await this.disk.read(this.keyOf(page))) ?? '', this.pageFormat);
       if (rows.length === 0) {
         throw new DamagedDataError('list');
       }

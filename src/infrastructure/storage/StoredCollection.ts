@@ -4,12 +4,12 @@ import {
   Refusal,
   RepairableDataError,
 } from '../../domain/errors';
-import { exceedsBytes, limits, recordLimitMessage } from '../../domain/limits';
+import { exceedsBytes, recordLimitMessage } from '../../domain/limits';
 import type { RecordStore, StoreChange } from '../../domain/repositories/RecordStore';
 import { Signal } from '../../domain/Signal';
+import { decodeRecord, serializeRecord } from '../../domain/format/codec';
 import { tombstone, type CollectionSpec } from './CollectionSpec';
 import type { Disk, Entries } from './Disk';
-import { seal, unseal } from './envelope';
 import { PagedIndex, type IndexRow } from './PagedIndex';
 import { assertNotNewer, buildQuarantineEntries, isDamagedValue } from './quarantine';
 import { rebuildRows } from './rebuildRows';
@@ -27,7 +27,7 @@ export class StoredCollection<
 
   constructor(
     protected readonly disk: Disk,
-    private readonly spec: CollectionSpec<Item, Row>,
+    protected readonly spec: CollectionSpec<Item, Row>,
   ) {}
 
   async get(id: string): Promise<Item> {
@@ -88,10 +88,10 @@ export class StoredCollection<
 
   /** Runs a job in the queue. If the index proves broken, it is rebuilt and the job runs again. */
   protected inTurn<Result>(job: (index: PagedIndex<Row>) => Promise<Result>): Promise<Result> {
-    const { key, pageSchema } = this.spec;
+    const { key, pageFormat } = this.spec;
     return this.disk.queue.run(async () => {
       try {
-        this.index ??= await PagedIndex.open(this.disk, key, pageSchema);
+        this.index ??= await PagedIndex.open(this.disk, key, pageFormat);
         return await job(this.index);
       } catch (error) {
         if (!(error instanceof DamagedDataError && error.noun === 'list')) {
@@ -101,7 +101,7 @@ export class StoredCollection<
         this.index = await PagedIndex.of(
           this.disk,
           key,
-          pageSchema,
+          pageFormat,
           await rebuildRows(this.disk, this.spec),
         );
         return job(this.index);
@@ -116,7 +116,7 @@ export class StoredCollection<
     extraEntries: Entries = {},
   ): Promise<void> {
     const keys = items.map(item => this.keyOf(item.id));
-    const quarantineEntries = await buildQuarantineEntries(this.disk, keys, this.spec.schema);
+    const quarantineEntries = await buildQuarantineEntries(this.disk, keys, this.spec);
     await this.save(index, items, { also: { ...quarantineEntries, ...extraEntries } });
   }
 
@@ -127,8 +127,10 @@ export class StoredCollection<
     { also = {}, isNew = false }: { also?: Entries; isNew?: boolean } = {},
   ): Promise<Item[]> {
     const saved = items.map(item => this.spec.schema.parse(item));
-    const records = Object.fromEntries(saved.map(item => [this.keyOf(item.id), seal(item)]));
-    if (Object.values(records).some(text => exceedsBytes(text, limits.recordBytes))) {
+    const records = Object.fromEntries(
+      saved.map(item => [this.keyOf(item.id), serializeRecord(item)]),
+    );
+    if (Object.values(records).some(text => exceedsBytes(text, this.spec.maxStoredBytes))) {
       throw new Refusal(recordLimitMessage(this.spec.noun));
     }
     let rowsChanged = isNew;
@@ -143,6 +145,25 @@ export class StoredCollection<
     });
     this.changes.emit({ saved, removed: [], rowsChanged });
     return saved;
+  }
+
+  /** Replaces the rows of `ids` that are still listed. `text` is the stored record, if there is one. */
+  protected updateRows(
+    ids: string[],
+    buildRow: (row: Row, text: string | null) => Row,
+  ): Promise<void> {
+    return this.inTurn(async index => {
+      const texts = await this.disk.port.getMany(ids.map(id => this.keyOf(id)));
+      await this.commit(index, {}, async () => {
+        for (const id of ids) {
+          const row = await index.find(id);
+          if (row) {
+            await index.set(buildRow(row, texts[this.keyOf(id)] ?? null));
+          }
+        }
+      });
+      this.changes.emit({ saved: [], removed: [], rowsChanged: true });
+    });
   }
 
   private async commit(
@@ -167,13 +188,13 @@ export class StoredCollection<
     if (text === null || text === tombstone) {
       throw new MissingRecordError(this.spec.noun);
     }
-    return unseal(text, this.spec.schema, this.spec.noun);
+    return decodeRecord(text, this.spec);
   }
 
   /** Returns the index row of record `id` only if that record is still damaged or absent. */
   private async findDamagedRow(index: PagedIndex<Row>, id: string): Promise<Row | undefined> {
     const text = await this.disk.read(this.keyOf(id));
-    return text === null || isDamagedValue(text, this.spec.schema) ? index.find(id) : undefined;
+    return text === null || isDamagedValue(text, this.spec) ? index.find(id) : undefined;
   }
 
   private markRowDamaged(id: string): Promise<void> {

@@ -1,36 +1,73 @@
 import { z } from 'zod';
 import type { FieldForm } from '../../domain/entities/FieldForm';
 import { formRowSchema, type FormRow } from '../../domain/entities/FormRow';
+import { decodeRecord } from '../../domain/format/codec';
+import { getFormFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
-import type { Counters, FormStore } from '../../domain/repositories/FormStore';
-import { damagedFormRow, formRowOf } from '../../domain/services/listing';
+import { limits } from '../../domain/limits';
+import type { Counters, FormStore, NumberSeries } from '../../domain/repositories/FormStore';
+import { buildFormRow, damagedFormRow } from '../../domain/services/listing';
+import { formNumber } from '../../domain/services/numbering';
+import { splitIntoChunks } from '../../domain/services/splitIntoChunks';
 import { buildCounterEntries, readCounters } from './counters';
 import type { Disk } from './Disk';
 import { StoredCollection } from './StoredCollection';
+
+/** Rows per transaction, so that an autosave never waits long for the rebuild. */
+const rebuildBatchSize = 50;
 
 /** The forms, and the counters that are written with them and never go back. */
 export class StoredForms extends StoredCollection<FieldForm, FormRow> implements FormStore {
   constructor(disk: Disk, catalog: FormCatalog) {
     super(disk, {
+      ...getFormFormat(catalog),
       key: 'forms',
-      noun: 'form',
-      schema: catalog.formSchema,
-      pageSchema: z.array(formRowSchema),
-      rowOf: form => formRowOf(form, catalog.of(form.type)),
+      pageFormat: { noun: 'list', kind: 'formRows', schema: z.array(formRowSchema) },
+      maxStoredBytes: limits.storedFormBytes,
+      rowOf: form => buildFormRow(form, catalog.of(form.type)),
       damagedRow: damagedFormRow,
     });
   }
 
-  create(type: string, build: (sequence: number) => FieldForm): Promise<FieldForm> {
+  create(
+    { type, prefix, startingNumber }: NumberSeries,
+    build: (number: Pick<FieldForm, 'number' | 'sequence'>) => FieldForm,
+  ): Promise<FieldForm> {
     return this.inTurn(async index => {
       const counters = await readCounters(this.disk, index);
-      const form = build(counters[type] ?? 1);
+      const rows = await index.newest(Infinity);
+      const isTaken = (number: string): boolean => rows.some(row => row.number === number);
+      let sequence = Math.max(counters[type] ?? 1, startingNumber);
+      while (isTaken(formNumber(prefix, sequence))) {
+        sequence++;
+      }
+      const form = build({ sequence, number: formNumber(prefix, sequence) });
       await this.save(index, [form], {
         isNew: true,
         also: buildCounterEntries(counters, [[type, form.sequence + 1]]),
       });
       return form;
     });
+  }
+
+  async overwrite(forms: FieldForm[]): Promise<void> {
+    await this.inTurn(index => this.save(index, forms));
+  }
+
+  async rebuildStaleRows(): Promise<void> {
+    const staleRows = (await this.allRows()).filter(row => row.isStale);
+    for (const batch of splitIntoChunks(rebuildBatchSize, staleRows)) {
+      await this.updateRows(
+        batch.map(({ id }) => id),
+        (row, text) => {
+          try {
+            return this.spec.rowOf(decodeRecord(text ?? '', this.spec));
+          } catch {
+            return { ...row, isStale: undefined, damaged: true };
+          }
+        },
+      );
+    }
   }
 
   override put(forms: FieldForm[]): Promise<void> {

@@ -2,8 +2,8 @@ import { DamagedDataError, Refusal, RepairableDataError } from '../../domain/err
 import { exceedsBytes, limits } from '../../domain/limits';
 import type { ValueSpec, ValueStore } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
+import { decodeRecord, serializeRecord } from '../../domain/format/codec';
 import type { Disk } from './Disk';
-import { seal, unseal } from './envelope';
 import { buildQuarantineEntries } from './quarantine';
 
 export class StoredValue<Value> implements ValueStore<Value> {
@@ -16,10 +16,10 @@ export class StoredValue<Value> implements ValueStore<Value> {
   ) {}
 
   async get(): Promise<Value> {
-    const { key, schema, noun, blank, disposable, repairWarning } = this.spec;
+    const { key, noun, blank, disposable, repairWarning } = this.spec;
     const text = await this.disk.read(key);
     try {
-      return text === null ? blank : unseal(text, schema, noun);
+      return text === null ? blank : decodeRecord(text, this.spec);
     } catch (error) {
       if (disposable && error instanceof DamagedDataError) {
         return blank;
@@ -39,7 +39,7 @@ export class StoredValue<Value> implements ValueStore<Value> {
         return latest;
       }
       const value = this.spec.schema.parse(changed);
-      const text = seal(value);
+      const text = serializeRecord(value);
       if (exceedsBytes(text, limits.recordBytes)) {
         throw new Refusal(`The ${this.spec.noun} can hold up to 1 MB.`);
       }
@@ -51,11 +51,11 @@ export class StoredValue<Value> implements ValueStore<Value> {
 
   /** Quarantines a damaged value and stores `blank`. A value that is valid by now is unchanged. */
   private resetIfDamaged(): Promise<void> {
-    const { key, schema, blank } = this.spec;
+    const { key, blank } = this.spec;
     return this.disk.queue.run(async () => {
-      const quarantineEntries = await buildQuarantineEntries(this.disk, [key], schema);
+      const quarantineEntries = await buildQuarantineEntries(this.disk, [key], this.spec);
       if (Object.keys(quarantineEntries).length > 0) {
-        await this.disk.port.setMany({ ...quarantineEntries, [key]: seal(blank) });
+        await this.disk.port.setMany({ ...quarantineEntries, [key]: serializeRecord(blank) });
         this.changes.emit(blank);
       }
     });

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { FormRow } from '../../domain/entities/FormRow';
 import type { Counters } from '../../domain/repositories/FormStore';
+import { decodeRecord, serializeRecord } from '../../domain/format/codec';
 import type { Disk, Entries } from './Disk';
-import { seal, unseal } from './envelope';
 import type { PagedIndex } from './PagedIndex';
 import { isDamagedValue } from './quarantine';
 
 const countersSchema = z.record(z.string(), z.int().positive());
+const countersFormat = { noun: 'numbering', schema: countersSchema };
 
 /** Nothing else records the numbers of deleted forms, so the counters are stored twice. */
 const counterKeys = ['counters', 'counters/replica'];
@@ -25,8 +26,8 @@ function applyMinimums(counters: Counters, minimums: CounterMinimum[]): Counters
 export async function readCounters(disk: Disk, index: PagedIndex<FormRow>): Promise<Counters> {
   const copies: Counters[] = [];
   await disk.forEachValue(counterKeys, (_key, text) => {
-    if (!isDamagedValue(text, countersSchema)) {
-      copies.push(unseal(text, countersSchema, 'numbering'));
+    if (!isDamagedValue(text, countersFormat)) {
+      copies.push(decodeRecord(text, countersFormat));
     }
   });
   if (copies.length > 0) {
@@ -44,6 +45,6 @@ export async function readCounters(disk: Disk, index: PagedIndex<FormRow>): Prom
 
 /** Returns the entries that store `counters`, each raised to at least its value in `minimums`. */
 export function buildCounterEntries(counters: Counters, minimums: CounterMinimum[]): Entries {
-  const text = seal(countersSchema.parse(applyMinimums(counters, minimums)));
+  const text = serializeRecord(countersSchema.parse(applyMinimums(counters, minimums)));
   return Object.fromEntries(counterKeys.map(key => [key, text]));
 }

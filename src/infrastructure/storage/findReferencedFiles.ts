@@ -1,7 +1,5 @@
-import { keptFolders } from '../../domain/entities/primitives';
+import { findKeptPaths } from '../../domain/entities/primitives';
 import type { Disk } from './Disk';
-
-const keptPathPattern = new RegExp(`(${keptFolders.join('|')})/[\\w-]+\\.\\w+`, 'g');
 
 /**
  * Returns every file path that occurs in a stored value other than `excludedKey`. It searches the
@@ -11,7 +9,7 @@ export async function findReferencedFiles(disk: Disk, excludedKey: string): Prom
   const paths = new Set<string>();
   const keys = (await disk.port.getAllKeys()).filter(key => key !== excludedKey);
   await disk.forEachValue(keys, (_key, text) => {
-    text.match(keptPathPattern)?.forEach(path => paths.add(path));
+    findKeptPaths(text).forEach(path => paths.add(path));
   });
   return paths;
 }

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import type { Stores } from '../../application/Core';
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
 import { TurnQueue } from '../../application/TurnQueue';
-import { blankCompany, companySchema } from '../../domain/entities/Company';
+import { blankCompany } from '../../domain/entities/Company';
 import { projectRowSchema, projectSchema } from '../../domain/entities/JobProject';
+import { companyFormat, projectFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
+import { limits } from '../../domain/limits';
 import { damagedProjectRow, projectRowOf } from '../../domain/services/listing';
 import { Disk } from './Disk';
 import { findReferencedFiles } from './findReferencedFiles';
@@ -18,22 +20,22 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
   return {
     formStore: new StoredForms(disk, catalog),
     projectStore: new StoredCollection(disk, {
+      ...projectFormat,
       key: 'projects',
-      noun: 'project',
-      schema: projectSchema,
-      pageSchema: z.array(projectRowSchema),
+      pageFormat: { noun: 'list', schema: z.array(projectRowSchema) },
+      maxStoredBytes: limits.recordBytes,
       rowOf: projectRowOf,
       damagedRow: damagedProjectRow,
       repair: {
         warning:
           'Its forms will open again, but you will need to add its contacts and check its details. If you have a backup, restore that instead.',
-        rebuildItem: row => projectSchema.parse({ ...row, contacts: [], lastCopyTo: {} }),
+        rebuildItem: row =>
+          projectSchema.parse({ ...row, contacts: [], lastRecipients: {}, standingRecipients: {} }),
       },
     }),
     companyStore: new StoredValue(disk, {
+      ...companyFormat,
       key: 'company',
-      noun: 'company profile',
-      schema: companySchema,
       blank: blankCompany,
       repairWarning:
         'Your forms will open again, but you will need to fill in Settings once more. If you have a backup, restore that instead.',

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { DamagedDataError } from '../../domain/errors';
+import { decodeRecord, type ValueFormat } from '../../domain/format/codec';
 import type { Disk, Entries } from './Disk';
-import { unseal } from './envelope';
 
 const quarantinePrefix = 'damaged/';
 
 /** Returns whether `text` fails validation. Throws NewerDataError if its format version is newer. */
-export function isDamagedValue(text: string, schema: z.ZodType): boolean {
+export function isDamagedValue(text: string, format: ValueFormat<unknown>): boolean {
   try {
-    unseal(text, schema, 'value');
+    decodeRecord(text, format);
     return false;
   } catch (error) {
     if (error instanceof DamagedDataError) {
@@ -20,7 +20,7 @@ export function isDamagedValue(text: string, schema: z.ZodType): boolean {
 
 /** Throws NewerDataError if `text` is from a newer format version. Damaged text passes. */
 export function assertNotNewer(text: string): void {
-  isDamagedValue(text, z.unknown());
+  isDamagedValue(text, { noun: 'value', schema: z.unknown() });
 }
 
 /**
@@ -30,11 +30,11 @@ export function assertNotNewer(text: string): void {
 export async function buildQuarantineEntries(
   disk: Disk,
   keys: string[],
-  schema: z.ZodType,
+  format: ValueFormat<unknown>,
 ): Promise<Entries> {
   const damagedEntries: [key: string, text: string][] = [];
   await disk.forEachValue(keys, (key, text) => {
-    if (isDamagedValue(text, schema)) {
+    if (isDamagedValue(text, format)) {
       damagedEntries.push([key, text]);
     }
   });

@@ -1,6 +1,6 @@
+import { decodeRecord } from '../../domain/format/codec';
 import type { CollectionSpec } from './CollectionSpec';
 import type { Disk } from './Disk';
-import { unseal } from './envelope';
 
 /** Rebuilds every index row from the records. An unreadable record yields `spec.damagedRow`. */
 export async function rebuildRows<Item, Row>(
@@ -11,7 +11,7 @@ export async function rebuildRows<Item, Row>(
   const rows: Row[] = [];
   await disk.forEachValue(await disk.listKeys(prefix), (key, text) => {
     try {
-      rows.push(spec.rowOf(unseal(text, spec.schema, spec.noun)));
+      rows.push(spec.rowOf(decodeRecord(text, spec)));
     } catch {
       rows.push(spec.damagedRow(key.slice(prefix.length)));
     }

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
-import { referencedFiles } from '../../../src/domain/services/formFiles';
-import { formRowOf } from '../../../src/domain/services/listing';
+import { listRequiredFiles } from '../../../src/domain/services/formFiles';
+import { buildFormRow } from '../../../src/domain/services/listing';
 
 /** How a complete file ends. The painter stand-in writes JPEG bytes for both image formats. */
 const fileEndings = { jpg: /\xff\xd9$/, png: /\xff\xd9$/, pdf: /%%EOF\s*$/, json: /\n}\s*$/ };
@@ -12,7 +12,7 @@ async function assertFileIsComplete({ phone }, path) {
 
 export function listReferencedFiles({ catalog }, { forms, company }) {
   const logoPaths = [company.logoUri, company.firstLetterhead?.logoUri].filter(Boolean);
-  const formPaths = forms.flatMap(form => referencedFiles(form, catalog.of(form.type)));
+  const formPaths = forms.flatMap(form => listRequiredFiles(form, catalog.of(form.type)));
   return [...new Set([...logoPaths, ...formPaths])];
 }
 
@@ -35,7 +35,7 @@ export async function readVerifiedState(app) {
   for (const [index, form] of forms.entries()) {
     assert.equal(
       JSON.stringify(rows[index]),
-      JSON.stringify(formRowOf(form, catalog.of(form.type))),
+      JSON.stringify(buildFormRow(form, catalog.of(form.type))),
     );
     assert.ok(
       state.counters[form.type] > form.sequence,

@@ -1,10 +1,13 @@
-import { editsOf } from '../../../src/domain/entities/FieldForm';
+import { getFormEdits } from '../../../src/domain/entities/FieldForm';
 import { inspectBackup } from '../../backupActions';
 import { injectWriteFault } from '../../standIns/faultInjector';
 import { jpegBytes } from '../../standIns/scenePainter';
 
 function holdEdits({ services }, form, data) {
-  services('forms').drafts.hold(form.id, { ...editsOf(form), data: { ...form.data, ...data } });
+  services('forms').drafts.hold(form.id, {
+    ...getFormEdits(form),
+    data: { ...form.data, ...data },
+  });
 }
 
 async function flushDrafts({ services }) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import numberCases from '../../../../test/cases/numbers.json';
-import { fieldText, readNumber } from '../../services/numbers';
+import { formatFieldValue, readNumber } from '../../services/numbers';
 import { numberMarks } from '../../services/numberSyntax';
 
 const messagesByError = {
@@ -38,7 +38,9 @@ test.each(['en-US', 'de-DE', 'fr-CA'])('a formatted value parses to itself in %s
       fc.integer({ min: 1, max: 100_000 }),
       (kind, thousandths) => {
         const value = thousandths / 1000;
-        expect(readNumber(fieldText(value, kind, marks), kind, { marks })).toEqual({ value });
+        expect(readNumber(formatFieldValue(value, kind, marks), kind, { marks })).toEqual({
+          value,
+        });
       },
     ),
     { seed: 1, numRuns: 500 },

@@ -1,16 +1,19 @@
-import { z } from 'zod';
-import { companySchema, type Company } from '../../../domain/entities/Company';
+import type { Company } from '../../../domain/entities/Company';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { projectSchema, type JobProject } from '../../../domain/entities/JobProject';
-import { createVersionRecordSchema } from '../../../domain/entities/VersionRecord';
+import type { JobProject } from '../../../domain/entities/JobProject';
+import { companyFormat, getFormFormat, projectFormat } from '../../../domain/format/valueFormats';
 import type { FormCatalog } from '../../../domain/FormCatalog';
-import { referencedFiles } from '../../../domain/services/formFiles';
-import { DamagedEntryError, NewerBackupError } from '../domain/backupErrors';
-import { manifestPath, manifestSchema, type BackupManifest } from '../domain/backupFormat';
+import { listRequiredFiles } from '../../../domain/services/formFiles';
+import { isPinned, pinPrintedState } from '../../../domain/services/revisions';
+import { DamagedEntryError } from '../domain/backupErrors';
+import {
+  getProjectPath,
+  manifestFormat,
+  manifestPath,
+  type BackupManifest,
+} from '../domain/backupFormat';
 import { listCompanyFiles } from '../domain/mergeCompany';
 import type { StagingDirectory } from './StagingDirectory';
-
-const formTypeSchema = z.object({ type: z.string() });
 
 /** Reads a staged backup's records. Each method rejects with a Refusal on invalid content. */
 export class BackupReader {
@@ -22,8 +25,7 @@ export class BackupReader {
 
   /** Validates the manifest and every image, PDF and version record that it lists. */
   static async open(staging: StagingDirectory, catalog: FormCatalog): Promise<BackupReader> {
-    const manifest = await staging.readJson(manifestPath, manifestSchema);
-    const versionRecordSchema = createVersionRecordSchema(catalog);
+    const manifest = await staging.readRecord(manifestPath, manifestFormat);
     for (const [path, size] of Object.entries(manifest.files)) {
       if (staging.getEntry(path).bytes === size) {
         continue;
@@ -32,7 +34,7 @@ export class BackupReader {
         throw new DamagedEntryError(path, 'has changed since the backup was made');
       }
       // An editor may have changed only the line endings or indentation.
-      await staging.readJson(path, versionRecordSchema);
+      await staging.readRecord(path, getFormFormat(catalog));
     }
     return new BackupReader(staging, manifest, catalog);
   }
@@ -41,24 +43,34 @@ export class BackupReader {
     if (this.manifest.company === null) {
       return null;
     }
-    const company = await this.staging.readJson(this.manifest.company, companySchema);
+    const company = await this.staging.readRecord(this.manifest.company, companyFormat);
     this.assertListed(listCompanyFiles(company));
     return company;
   }
 
   readProject(path: string): Promise<JobProject> {
-    return this.staging.readJson(path, projectSchema);
+    return this.staging.readRecord(path, projectFormat);
   }
 
   async readForm(path: string): Promise<FieldForm> {
-    const form = await this.staging.readJson(path, this.catalog.formSchema).catch(async error => {
-      // A later release can add a form type without raising the format version.
-      const { type } = await this.staging.readJson(path, formTypeSchema);
-      const isKnownType = this.catalog.all.some(definition => definition.type === type);
-      throw isKnownType ? error : new NewerBackupError();
-    });
-    this.assertListed(referencedFiles(form, this.catalog.of(form.type)));
-    return form;
+    const form = await this.staging.readRecord(path, getFormFormat(this.catalog));
+    this.assertListed(listRequiredFiles(form, this.catalog.of(form.type)));
+    return this.pinForm(form);
+  }
+
+  /** A migrated form keeps the currency and details of the phone that made the backup. */
+  private async pinForm(form: FieldForm): Promise<FieldForm> {
+    const projectPath = getProjectPath(form.projectId);
+    const canPin = !isPinned(form) && this.manifest.projects.includes(projectPath);
+    const company = canPin && (await this.readCompany());
+    return company
+      ? pinPrintedState({
+          form,
+          company,
+          project: await this.readProject(projectPath),
+          definition: this.catalog.of(form.type),
+        })
+      : form;
   }
 
   private assertListed(paths: string[]): void {

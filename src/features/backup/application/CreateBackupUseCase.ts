@@ -1,5 +1,5 @@
 import type { Core } from '../../../application/Core';
-import { writeJsonFile } from '../../../application/jsonFiles';
+import { writeRecordFile } from '../../../application/recordFiles';
 import { discardFiles, temporaryPath } from '../../../application/keptFiles';
 import { keptFolders } from '../../../domain/entities/primitives';
 import { formatVersion } from '../../../domain/formatVersion';
@@ -29,6 +29,7 @@ export class CreateBackupUseCase {
     onProgress = ignoreProgress,
   ): Promise<CreatedBackup | null> {
     const { files, archiver, fileChooser, shareSheet } = this.deps;
+    await this.deps.sessions.flushChanges();
     const stagingDirectory = temporaryPath(this.deps, 'backup');
     const zipPath = temporaryPath(this.deps, 'zip');
     try {
@@ -92,7 +93,7 @@ export class CreateBackupUseCase {
       files: sizes,
       missingFiles: [...referencedPaths].filter(path => !(path in sizes)),
     };
-    await writeJsonFile(files, `${directory}/${manifestPath}`, manifest);
+    await writeRecordFile(files, `${directory}/${manifestPath}`, manifest);
     return { manifest, unreadableCount };
   }
 }

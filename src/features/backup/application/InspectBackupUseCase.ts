@@ -22,6 +22,7 @@ export class InspectBackupUseCase {
   /** Opens the file picker. Resolves `null` on cancel, and rejects an invalid file with a Refusal. */
   async execute(onProgress = ignoreProgress): Promise<StagedBackup | null> {
     const { deps } = this;
+    await deps.sessions.flushChanges();
     const zipPath = await deps.fileChooser.open();
     if (zipPath === null) {
       return null;

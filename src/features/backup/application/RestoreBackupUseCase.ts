@@ -1,10 +1,10 @@
 import type { Core } from '../../../application/Core';
-import { writeJsonFile } from '../../../application/jsonFiles';
 import { discardFiles } from '../../../application/keptFiles';
+import { writeVersionFile } from '../../../application/recordFiles';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { blankProject } from '../../../domain/entities/JobProject';
 import { Refusal, RepairableDataError } from '../../../domain/errors';
-import { referencedFiles } from '../../../domain/services/formFiles';
+import { listRequiredFiles } from '../../../domain/services/formFiles';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { manifestPath } from '../domain/backupFormat';
 import { listCompanyFiles, mergeCompany } from '../domain/mergeCompany';
@@ -38,11 +38,12 @@ export class RestoreBackupUseCase {
     { reader, plan }: StagedBackup,
     onProgress: ProgressListener,
   ): Promise<void> {
-    const { files, formStore } = this.deps;
+    const { files, formStore, sessions } = this.deps;
     const { manifest, staging } = reader;
     if (!(await files.exists(staging.getEntry(manifestPath).path))) {
       throw new Refusal('This device has cleared its temporary files. Choose the backup again.');
     }
+    await sessions.saveChanges();
     await formStore.raiseCounters(manifest.counters);
     await this.restoreCompany(reader);
     await this.restoreProjects(reader);
@@ -95,9 +96,9 @@ export class RestoreBackupUseCase {
         continue;
       }
       await this.ensureProject(incoming);
-      await this.installFiles(reader, referencedFiles(incoming, catalog.of(incoming.type)));
+      await this.installFiles(reader, listRequiredFiles(incoming, catalog.of(incoming.type)));
       if (local.state === 'readable') {
-        await this.saveMergedForm(reader, local.value, incoming);
+        await this.saveMergedForm(incoming);
       } else {
         addedForms.push(incoming);
       }
@@ -107,27 +108,18 @@ export class RestoreBackupUseCase {
     }
   }
 
-  private async saveMergedForm(
-    { staging }: BackupReader,
-    local: FieldForm,
-    incoming: FieldForm,
-  ): Promise<void> {
-    const { formStore, catalog, files, newId } = this.deps;
-    const { form, superseded } = mergeForm(local, incoming, catalog.of(incoming.type));
-    if (superseded && !(await files.exists(superseded.entry.recordUri))) {
-      // Write, then rename: a partial file must never exist under the final name.
-      const stagedPath = `${staging.path}/${newId()}.json`;
-      await writeJsonFile(files, stagedPath, superseded.record);
-      await files.move(stagedPath, superseded.entry.recordUri);
-    }
-    if (form !== local) {
-      await formStore.update(form.id, latest => {
-        if (latest.updatedAt !== local.updatedAt) {
-          throw new Error(`${form.number} was edited during the restore.`);
-        }
-        return form;
-      });
-    }
+  private async saveMergedForm(incoming: FieldForm): Promise<void> {
+    const { sessions } = this.deps;
+    await sessions.runInIdleSession(incoming.id, async session => {
+      const { form: local, definition } = session.getState();
+      const { form, superseded } = mergeForm(local, incoming, definition);
+      if (superseded) {
+        await writeVersionFile(this.deps, superseded);
+      }
+      const project = await this.deps.projectStore.get(form.projectId);
+      session.applyCommand(() => ({ form, project, isMerged: true }));
+    });
+    await sessions.saveChanges();
   }
 
   /** A backup omits a project that was unreadable, and a form cannot open without its project. */

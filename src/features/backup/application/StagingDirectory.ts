@@ -1,11 +1,9 @@
-import { z } from 'zod';
-import { readJsonFile } from '../../../application/jsonFiles';
 import type { FileVault, VaultEntry } from '../../../application/ports/FileVault';
-import { formatVersion } from '../../../domain/formatVersion';
+import { readRecordFile } from '../../../application/recordFiles';
+import { DamagedDataError, NewerDataError } from '../../../domain/errors';
+import type { ValueFormat } from '../../../domain/format/codec';
 import { normalizeEntryPath } from '../domain/archiveLayout';
 import { DamagedEntryError, NewerBackupError } from '../domain/backupErrors';
-
-const newerFormatSchema = z.object({ version: z.number().gt(formatVersion) });
 
 /** An extracted backup, addressed by paths relative to its manifest. */
 export class StagingDirectory {
@@ -36,18 +34,18 @@ export class StagingDirectory {
     return entry;
   }
 
-  async readJson<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {
-    const json = await readJsonFile(this.files, this.getEntry(path).path).catch(() => {
-      throw new DamagedEntryError(path, 'cannot be read as UTF-8 JSON');
+  async readRecord<Value>(path: string, format: ValueFormat<Value>): Promise<Value> {
+    return readRecordFile(this.files, this.getEntry(path).path, format).catch(error => {
+      if (error instanceof NewerDataError) {
+        throw new NewerBackupError();
+      }
+      const field = error instanceof DamagedDataError && error.invalidField;
+      throw new DamagedEntryError(
+        path,
+        field
+          ? `has no valid “${field}”`
+          : 'is too large, or cannot be read as a record in UTF-8 JSON',
+      );
     });
-    if (newerFormatSchema.safeParse(json).success) {
-      throw new NewerBackupError();
-    }
-    const result = schema.safeParse(json);
-    if (!result.success) {
-      const field = result.error.issues[0]?.path.join('.');
-      throw new DamagedEntryError(path, field ? `has no valid “${field}”` : 'is not a record');
-    }
-    return result.data;
   }
 }

@@ -1,6 +1,6 @@
 import type { Core } from '../../../application/Core';
-import { writeJsonFile } from '../../../application/jsonFiles';
-import { referencedFiles } from '../../../domain/services/formFiles';
+import { writeRecordFile } from '../../../application/recordFiles';
+import { listRequiredFiles } from '../../../domain/services/formFiles';
 import {
   companyPath,
   getFormPath,
@@ -13,7 +13,7 @@ import { readLocalRecord } from './readLocalRecord';
 
 export type RecordDeps = Pick<
   Core,
-  'formStore' | 'projectStore' | 'companyStore' | 'catalog' | 'files'
+  'formStore' | 'projectStore' | 'companyStore' | 'catalog' | 'files' | 'sessions'
 >;
 
 export interface ExportedRecords {
@@ -42,7 +42,7 @@ export async function exportRecords(
       return null;
     }
     const path = getPath(record.value);
-    await writeJsonFile(files, `${directory}/${path}`, record.value);
+    await writeRecordFile(files, `${directory}/${path}`, record.value);
     listFiles(record.value).forEach(file => referencedPaths.add(file));
     return path;
   }
@@ -59,7 +59,7 @@ export async function exportRecords(
   for (const { id } of formRows) {
     forms.push(
       await exportRecord(formStore.get(id), getFormPath, form =>
-        referencedFiles(form, catalog.of(form.type)),
+        listRequiredFiles(form, catalog.of(form.type)),
       ),
     );
     onProgress(forms.length / formRows.length);

@@ -1,5 +1,5 @@
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { formatVersion } from '../../../domain/formatVersion';
+import { serializeRecord } from '../../../domain/format/codec';
 import { exceedsBytes, limits } from '../../../domain/limits';
 import { DamagedEntryError, OversizedRecordError } from '../domain/backupErrors';
 import { mergeCompany } from '../domain/mergeCompany';
@@ -16,26 +16,31 @@ import type { ProgressListener } from './progress';
 import { isReplaceable, readLocalRecord } from './readLocalRecord';
 
 /** Applies the store's size limit in advance, so that it cannot interrupt the restore. */
-function assertRecordSize(name: string, value: unknown): void {
-  if (exceedsBytes(JSON.stringify({ version: formatVersion, value }), limits.recordBytes)) {
+function assertRecordSize(name: string, value: unknown, maxBytes: number): void {
+  if (exceedsBytes(serializeRecord(value), maxBytes)) {
     throw new OversizedRecordError(name);
   }
 }
 
 async function planForm(
-  { formStore, catalog }: RecordDeps,
+  { formStore, sessions, catalog }: RecordDeps,
   incoming: FieldForm,
 ): Promise<FormOutcome> {
   const local = await readLocalRecord(formStore.get(incoming.id));
   if (local.state !== 'readable') {
-    assertRecordSize(incoming.number, incoming);
+    assertRecordSize(incoming.number, incoming, limits.storedFormBytes);
     return ({ missing: 'added', damaged: 'repaired', newerFormat: 'skipped' } as const)[
       local.state
     ];
   }
-  const { form } = mergeForm(local.value, incoming, catalog.of(incoming.type));
-  assertRecordSize(form.number, form);
-  if (form === local.value) {
+  // A form whose project or company is damaged has no session until the restore repairs those.
+  const localForm = await sessions.readForm(incoming.id).then(
+    opened => opened.form,
+    () => local.value,
+  );
+  const { form } = mergeForm(localForm, incoming, catalog.of(incoming.type));
+  assertRecordSize(form.number, form, limits.storedFormBytes);
+  if (form === localForm) {
     return 'unchanged';
   }
   return form.updatedAt === local.value.updatedAt ? 'historyExtended' : 'updated';
@@ -54,7 +59,7 @@ export async function planRestore(
   let addedProjectCount = 0;
   for (const path of reader.manifest.projects) {
     const project = await reader.readProject(path);
-    assertRecordSize(project.name, project);
+    assertRecordSize(project.name, project, limits.recordBytes);
     if (isReplaceable(await readLocalRecord(projectStore.get(project.id)))) {
       addedProjectCount++;
     }

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { instantSchema, keptPathSchema } from '../../../domain/entities/primitives';
+import type { ValueFormat } from '../../../domain/format/codec';
 import { dayOf } from '../../../domain/services/calendar';
 
 export const manifestPath = 'triplicate-backup.json';
 export const companyPath = 'company.json';
 
 /** The backup's inventory. All paths are relative to the manifest's directory. */
-export const manifestSchema = z.object({
+const manifestSchema = z.object({
   version: z.int().positive(),
   createdAt: instantSchema,
   counters: z.record(z.string(), z.int().positive()),
@@ -21,6 +22,13 @@ export const manifestSchema = z.object({
   missingFiles: z.array(keptPathSchema),
 });
 export type BackupManifest = z.infer<typeof manifestSchema>;
+
+/** `maxBytes` allows for about half a million files. */
+export const manifestFormat: ValueFormat<BackupManifest> = {
+  noun: 'backup',
+  schema: manifestSchema,
+  maxBytes: 50_000_000,
+};
 
 export const getProjectPath = (projectId: string): string => `projects/${projectId}.json`;
 

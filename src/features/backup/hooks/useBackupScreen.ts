@@ -4,6 +4,12 @@ import { useAskUser, useAttempt } from '../../../components';
 import { useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import type { BackupStatus } from '../application/BackupStatusTracker';
+import {
+  backupStatusToken,
+  createBackupToken,
+  inspectBackupToken,
+  restoreBackupToken,
+} from '../application/backupTokens';
 import type { BackupDestination, CreatedBackup } from '../application/CreateBackupUseCase';
 import type { StagedBackup } from '../application/InspectBackupUseCase';
 import { useBackupStatus } from './useBackupStatus';
@@ -25,8 +31,10 @@ export interface BackupScreenModel {
 
 export function useBackupScreen(): BackupScreenModel {
   const stack = useStack();
-  const backup = useService('backup');
-  const { drafts } = useService('forms');
+  const createBackup = useService(createBackupToken);
+  const inspectBackup = useService(inspectBackupToken);
+  const restoreBackup = useService(restoreBackupToken);
+  const statusTracker = useService(backupStatusToken);
   const ask = useAskUser();
   const { attempt } = useAttempt();
   const status = useBackupStatus();
@@ -38,10 +46,10 @@ export function useBackupScreen(): BackupScreenModel {
   useEffect(
     () => () => {
       if (stagedBackup) {
-        backup.inspect.discardStagedBackup(stagedBackup);
+        inspectBackup.discardStagedBackup(stagedBackup);
       }
     },
-    [backup, stagedBackup],
+    [inspectBackup, stagedBackup],
   );
 
   /** Android's share sheet reports success even when it is dismissed. */
@@ -58,31 +66,24 @@ export function useBackupScreen(): BackupScreenModel {
     isRestored,
     createBackup: destination =>
       attempt('Could not back up', async () => {
-        await drafts.flush();
         const result = await runTask('Making the backup…', onProgress =>
-          backup.create.execute(destination, onProgress),
+          createBackup.execute(destination, onProgress),
         );
         if (result && (await confirmDelivery(destination))) {
-          await backup.status.recordBackup(result.manifest.createdAt);
+          await statusTracker.recordBackup(result.manifest.createdAt);
           setCreatedBackup(result);
           status.refetch();
         }
       }),
     chooseBackup: () =>
       attempt('Nothing was restored', async () => {
-        await drafts.flush();
         setStagedBackup(
-          await runTask('Checking the backup…', onProgress => backup.inspect.execute(onProgress)),
+          await runTask('Checking the backup…', onProgress => inspectBackup.execute(onProgress)),
         );
       }),
     confirmRestore: staged =>
       attempt('Could not finish restoring', async () => {
-        await drafts.flush();
-        // A pending draft that is saved after the restore would overwrite the restored form.
-        if (drafts.failure() !== undefined) {
-          throw new Error('Your latest edits must be saved first. Free some space, then retry.');
-        }
-        await runTask('Restoring…', onProgress => backup.restore.execute(staged, onProgress));
+        await runTask('Restoring…', onProgress => restoreBackup.execute(staged, onProgress));
         setIsRestored(true);
       }),
     cancelRestore: () => setStagedBackup(null),

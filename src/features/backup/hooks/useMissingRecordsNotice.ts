@@ -4,6 +4,7 @@ import { useId } from 'react';
 import { useAttempt } from '../../../components';
 import { cacheKeys, useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
+import { missingRecordsToken } from '../application/backupTokens';
 
 interface MissingRecordsNoticeModel {
   isVisible: boolean;
@@ -14,7 +15,7 @@ interface MissingRecordsNoticeModel {
 /** Refetches whenever the screen gains focus, since a restore ends the notice. */
 export function useMissingRecordsNotice(): MissingRecordsNoticeModel {
   const stack = useStack();
-  const { missingRecords } = useService('backup');
+  const missingRecords = useService(missingRecordsToken);
   const { attempt } = useAttempt();
   const { data: isVisible, refetch } = useQuery({
     queryKey: cacheKeys.visit(useId()),

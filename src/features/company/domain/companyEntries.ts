@@ -1,14 +1,18 @@
 import { z } from 'zod';
-import { figureSchema, figureValue, isRejected } from '../../../domain/entities/Figure';
+import {
+  numericInputSchema,
+  getNumericValue,
+  isInvalidInput,
+} from '../../../domain/entities/NumericInput';
 import { emailAddressSchema } from '../../../domain/services/emailAddress';
 import { lineSchema, oneLine } from '../../../domain/services/text';
 
 /** A number field that is not red. Blank counts as 0. */
-export const settledFigureSchema = figureSchema.transform((figure, context) => {
-  if (isRejected(figure)) {
+export const validNumberSchema = numericInputSchema.transform((figure, context) => {
+  if (isInvalidInput(figure)) {
     context.addIssue({ code: 'custom', message: figure.problem });
   }
-  return figureValue(figure) ?? 0;
+  return getNumericValue(figure) ?? 0;
 });
 
 export const profileEntrySchema = z.object({
@@ -30,13 +34,13 @@ export const pricingEntrySchema = z.object({
     'Use a symbol or letters, such as $ or CHF',
   ),
   taxName: lineSchema,
-  defaultTaxPct: settledFigureSchema,
+  defaultTaxPct: validNumberSchema,
   taxId: lineSchema,
   taxOnLabour: z.boolean(),
   secondTax: z
     .object({
       name: lineSchema.refine(Boolean, 'Name this tax, such as PST'),
-      pct: settledFigureSchema,
+      pct: validNumberSchema,
       onLabour: z.boolean(),
       taxId: lineSchema,
     })

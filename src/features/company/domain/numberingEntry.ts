@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import type { Figure } from '../../../domain/entities/Figure';
+import type { NumericInput } from '../../../domain/entities/NumericInput';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { Counters } from '../../../domain/repositories/FormStore';
 import { formNumber } from '../../../domain/services/numbering';
 import { lineSchema } from '../../../domain/services/text';
-import { settledFigureSchema } from './companyEntries';
+import { validNumberSchema } from './companyEntries';
 
 /** By form type. */
 export type NumberingEntry<Next = number> = Record<string, { prefix: string; next: Next }>;
@@ -13,9 +13,9 @@ export type NumberingEntry<Next = number> = Record<string, { prefix: string; nex
 export function numberingEntrySchema(
   counters: Counters,
   rows: FormRow[],
-): z.ZodType<NumberingEntry, NumberingEntry<Figure>> {
+): z.ZodType<NumberingEntry, NumberingEntry<NumericInput>> {
   return z
-    .record(z.string(), z.object({ prefix: lineSchema, next: settledFigureSchema }))
+    .record(z.string(), z.object({ prefix: lineSchema, next: validNumberSchema }))
     .superRefine((entry, context) => {
       const types = Object.entries(entry);
       for (const [type, { prefix, next }] of types) {

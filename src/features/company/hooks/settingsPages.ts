@@ -1,8 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { catalogToken } from '../../../application/sharedTokens';
 import type { EditPlan } from '../../../components';
 import type { Company } from '../../../domain/entities/Company';
-import type { Figure } from '../../../domain/entities/Figure';
+import type { NumericInput } from '../../../domain/entities/NumericInput';
 import { prefixOf } from '../../../domain/services/numbering';
 import {
   together,
@@ -12,6 +13,7 @@ import {
   useService,
   type Loadable,
 } from '../../../hooks';
+import { saveSettingsToken } from '../application/SaveSettingsUseCase';
 import { numberingEntrySchema, type NumberingEntry } from '../domain/numberingEntry';
 
 /** A page that edits the part of the company that `schema` covers. */
@@ -19,18 +21,20 @@ export function useCompanyPage<Typed extends FieldValues>(
   schema: z.ZodType<Partial<Company>, Typed>,
   asTyped: (company: Company) => NoInfer<Typed>,
 ): Loadable<EditPlan<Typed, Partial<Company>>> {
-  const settings = useService('settings');
+  const settings = useService(saveSettingsToken);
   const { data, error, refetch } = useCompany();
   return {
     error,
     refetch,
-    data: data && { initial: asTyped(data), schema, save: change => settings.company(change) },
+    data: data && { initial: asTyped(data), schema, save: change => settings.saveCompany(change) },
   };
 }
 
-export function useNumberingPage(): Loadable<EditPlan<NumberingEntry<Figure>, NumberingEntry>> {
-  const { catalog } = useService('core');
-  const settings = useService('settings');
+export function useNumberingPage(): Loadable<
+  EditPlan<NumberingEntry<NumericInput>, NumberingEntry>
+> {
+  const catalog = useService(catalogToken);
+  const settings = useService(saveSettingsToken);
   const { data, ...state } = together({
     company: useCompany(),
     counters: useCounters(),
@@ -42,11 +46,17 @@ export function useNumberingPage(): Loadable<EditPlan<NumberingEntry<Figure>, Nu
       initial: Object.fromEntries(
         catalog.all.map(definition => [
           definition.type,
-          { prefix: prefixOf(definition, data.company), next: data.counters[definition.type] ?? 1 },
+          {
+            prefix: prefixOf(definition, data.company),
+            next: Math.max(
+              data.counters[definition.type] ?? 1,
+              data.company.startingNumbers[definition.type] ?? 1,
+            ),
+          },
         ]),
       ),
       schema: numberingEntrySchema(data.counters, data.rows),
-      save: entry => settings.numbering(entry),
+      save: entry => settings.saveNumbering(entry),
     },
   };
 }

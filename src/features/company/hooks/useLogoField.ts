@@ -1,9 +1,7 @@
-import { keepImage } from '../../../application/keepImage';
+import { photoSourceToken } from '../../../application/sharedTokens';
 import { useAttempt, useBoundField, usePickedPaths } from '../../../components';
 import { useService } from '../../../hooks';
-
-/** About twice what the widest logo takes on a page. */
-const logoLongEdge = 1000;
+import { importLogoToken } from '../application/importLogoToken';
 
 interface LogoFieldModel {
   path: string | null;
@@ -13,7 +11,8 @@ interface LogoFieldModel {
 }
 
 export function useLogoField(): LogoFieldModel {
-  const core = useService('core');
+  const photoSource = useService(photoSourceToken);
+  const importLogo = useService(importLogoToken);
   const uri = useBoundField<string | null>('logoUri');
   const aspect = useBoundField<number>('logoAspect');
   const pathsOf = usePickedPaths();
@@ -23,9 +22,9 @@ export function useLogoField(): LogoFieldModel {
     busy,
     choose: () =>
       attempt('Could not add the logo', async () => {
-        const [picked] = await pathsOf('library', await core.photoSource.fromLibrary(1));
+        const [picked] = await pathsOf('library', await photoSource.fromLibrary(1));
         if (picked) {
-          const logo = await keepImage(core, picked, logoLongEdge, { format: 'png' });
+          const logo = await importLogo(picked);
           uri.set(logo.path);
           aspect.set(logo.width / logo.height);
         }

@@ -2,7 +2,9 @@ import Building from 'lucide-react-native/icons/building';
 import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
 import Percent from 'lucide-react-native/icons/percent';
+import { catalogToken } from '../../../application/sharedTokens';
 import type { GlyphShape } from '../../../components';
+import { formatCompanyTaxes } from '../../../domain/entities/Company';
 import { prefixOf } from '../../../domain/services/numbering';
 import { joinParts } from '../../../domain/services/text';
 import { useCompany, useService, type Loadable } from '../../../hooks';
@@ -18,7 +20,7 @@ interface SettingsLink {
 
 export function useSettingsTab(): Loadable<SettingsLink[]> {
   const stack = useStack();
-  const { catalog } = useService('core');
+  const catalog = useService(catalogToken);
   const { data: company, error, refetch } = useCompany();
   const links = company && [
     {
@@ -30,11 +32,7 @@ export function useSettingsTab(): Loadable<SettingsLink[]> {
     {
       icon: Percent,
       label: 'Tax and currency',
-      value: joinParts([
-        `${company.taxName || 'Tax'} ${company.defaultTaxPct}%`,
-        company.secondTax && `${company.secondTax.name} ${company.secondTax.pct}%`,
-        company.currency,
-      ]),
+      value: joinParts([formatCompanyTaxes(company), company.currency]),
       onPress: () => stack.navigate('Pricing'),
     },
     {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Core } from '../../../application/Core';
 import { temporaryPath } from '../../../application/keptFiles';
+import { createServiceToken } from '../../../application/ServiceToken';
 import type { ValueStore } from '../../../domain/repositories/ValueStore';
 import { stampOf } from '../../../domain/services/calendar';
 import {
@@ -69,3 +70,5 @@ export class CrashLog {
     });
   }
 }
+
+export const crashLogToken = createServiceToken('crashLog', core => new CrashLog(core));

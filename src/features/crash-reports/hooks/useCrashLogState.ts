@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { together, useCompany, useService, type Loadable } from '../../../hooks';
+import { crashLogToken } from '../application/CrashLog';
 import type { CrashReport } from '../domain/CrashReport';
 
 const queryKey = ['crashReports'];
@@ -11,7 +12,7 @@ export interface CrashLogState {
 }
 
 export function useCrashLogState(): Loadable<CrashLogState> {
-  const crashLog = useService('crashLog');
+  const crashLog = useService(crashLogToken);
   const cache = useQueryClient();
   useEffect(
     () => crashLog.subscribe(reports => cache.setQueryData(queryKey, reports)),

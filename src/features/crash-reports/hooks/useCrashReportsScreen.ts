@@ -1,6 +1,7 @@
 import { useAskUser, useAttempt } from '../../../components';
 import { countText } from '../../../domain/services/text';
 import { useService, type Loadable } from '../../../hooks';
+import { crashLogToken } from '../application/CrashLog';
 import { useStack } from '../../../navigation';
 import { useCrashLogState, type CrashLogState } from './useCrashLogState';
 
@@ -13,7 +14,7 @@ export interface CrashReportsModel {
 
 export function useCrashReportsScreen(): CrashReportsModel {
   const stack = useStack();
-  const crashLog = useService('crashLog');
+  const crashLog = useService(crashLogToken);
   const state = useCrashLogState();
   const ask = useAskUser();
   const { attempt } = useAttempt();

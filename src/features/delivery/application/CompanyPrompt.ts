@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { Core } from '../../../application/Core';
+import { createServiceToken } from '../../../application/ServiceToken';
 import type { ValueStore } from '../../../domain/repositories/ValueStore';
+import type { SendPrompts } from './SendPrompts';
 
 /** The one-time prompt to fill in Settings. */
 export class CompanyPrompt {
@@ -16,12 +18,17 @@ export class CompanyPrompt {
     });
   }
 
-  /** True once, if no company is set. Failing to note that must not hold up a PDF. */
-  async takeTurn(): Promise<boolean> {
+  /** Resolves whether to go on. Failing to note that the prompt was shown must not hold up a PDF. */
+  async checkCompany(prompts: SendPrompts): Promise<boolean> {
     if ((await this.deps.companyStore.get()).name || (await this.shown.get())) {
-      return false;
+      return true;
     }
     await this.shown.update(() => true).catch(() => undefined);
-    return true;
+    return prompts.offerCompanySetup();
   }
 }
+
+export const companyPromptToken = createServiceToken(
+  'companyPrompt',
+  core => new CompanyPrompt(core),
+);

@@ -1,61 +1,98 @@
 import type { Core } from '../../../application/Core';
-import { readJsonFile } from '../../../application/jsonFiles';
-import { openForm, type FormOpenDeps, type OpenedForm } from '../../../application/openForm';
-import type { PdfBuilder } from '../../../application/ports/PdfBuilder';
-import type { FieldForm, OtherVersion, SentCopy } from '../../../domain/entities/FieldForm';
-import { createVersionRecordSchema } from '../../../domain/entities/VersionRecord';
-import { DamagedDataError, MissingRecordError, Refusal } from '../../../domain/errors';
-import { dayOf } from '../../../domain/services/calendar';
-import { pdfFileName, revisedNumber, safeFileName } from '../../../domain/services/numbering';
-import {
-  describeOtherVersion,
-  describeSentCopy,
-  type HistoryEntry,
-} from '../domain/historyEntries';
+import { readRecordFile } from '../../../application/recordFiles';
+import { createServiceToken } from '../../../application/ServiceToken';
+import type { ChangePrompts } from '../../../application/sessions/FormSession';
+import { resolveAttempts } from '../../../domain/commands/deliveryCommands';
+import { restoreVersion } from '../../../domain/commands/restoreVersion';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
+import type { FormVersion } from '../../../domain/entities/FormVersion';
+import type { SentCopy } from '../../../domain/entities/SentCopy';
+import { MissingRecordError, Refusal } from '../../../domain/errors';
+import { getFormFormat } from '../../../domain/format/valueFormats';
+import type { OpenedForm } from '../../../domain/OpenedForm';
+import { pdfFileName } from '../../../domain/services/numbering';
+import { describeCopy, describeVersion, type HistoryEntry } from '../domain/historyEntries';
 
 export interface HistoryPdf {
   entry: HistoryEntry;
   path: string;
-  fileName: string;
   pageCount: number;
 }
 
-/** Opens and shares a form's sent copies and superseded versions. It never changes the form. */
-export class FormHistoryUseCase {
-  constructor(
-    private readonly deps: FormOpenDeps & Pick<Core, 'files' | 'shareSheet'>,
-    private readonly pdfBuilder: PdfBuilder,
-  ) {}
-
-  async openEntry(formId: string, entryId: string): Promise<HistoryPdf> {
-    const form = await this.deps.formStore.get(formId);
-    const copy = form.sentCopies.find(({ id }) => id === entryId);
-    if (copy) {
-      return this.openSentCopy(form, copy);
-    }
-    const version = form.otherVersions.find(({ id }) => id === entryId);
-    if (version) {
-      return this.renderVersion(await openForm(this.deps, formId), version);
-    }
+function findEntry<Entry extends { id: string }>(entries: Entry[], entryId: string): Entry {
+  const entry = entries.find(({ id }) => id === entryId);
+  if (!entry) {
     throw new MissingRecordError('copy');
   }
+  return entry;
+}
 
-  async shareEntry(formId: string, entryId: string): Promise<void> {
-    const { path, fileName } = await this.openEntry(formId, entryId);
-    await this.deps.shareSheet.share({ path, name: fileName, mimeType: 'application/pdf' });
+/** Opens a form's stored copies and earlier versions, and acts on them. */
+export class FormHistoryUseCase {
+  constructor(
+    private readonly deps: Pick<
+      Core,
+      'sessions' | 'files' | 'projectStore' | 'catalog' | 'shareSheet' | 'pdfBuilder'
+    >,
+  ) {}
+
+  async openEntry(formId: string, entryId: string, signal?: AbortSignal): Promise<HistoryPdf> {
+    const opened = await this.deps.sessions.readForm(formId);
+    const { form } = opened;
+    const copy = form.sentCopies.find(({ id }) => id === entryId);
+    return copy
+      ? {
+          entry: describeCopy(form, copy),
+          path: await this.locateFile(copy.pdfUri),
+          pageCount: copy.pages,
+        }
+      : this.renderVersion(opened, findEntry(form.versions, entryId), signal);
   }
 
-  private async openSentCopy(form: FieldForm, copy: SentCopy): Promise<HistoryPdf> {
-    await this.assertFileExists(copy.pdfUri);
-    return {
-      entry: describeSentCopy(form, copy),
-      path: copy.pdfUri,
-      fileName: pdfFileName({ number: form.number, revision: copy.revision }),
-      pageCount: copy.pages,
-    };
+  /** Only a confirmed copy is offered, since any other's revision may be given to other content. */
+  async shareCopy(formId: string, copyId: string): Promise<void> {
+    const { form } = await this.deps.sessions.readForm(formId);
+    const { pdfUri, revision, attachments } = findEntry(form.sentCopies, copyId);
+    await this.deps.shareSheet.share(
+      {
+        path: await this.locateFile(pdfUri),
+        name: pdfFileName({ number: form.number, revision }),
+        mimeType: 'application/pdf',
+      },
+      { additionalFiles: attachments },
+    );
   }
 
-  private async renderVersion(current: OpenedForm, version: OtherVersion): Promise<HistoryPdf> {
+  /** Records the user's word on whether a pending copy went out. */
+  resolveCopy(
+    formId: string,
+    { attempts }: SentCopy,
+    state: 'confirmed' | 'withdrawn',
+  ): Promise<void> {
+    return this.deps.sessions.runCommand(
+      formId,
+      resolveAttempts(
+        attempts.map(({ id }) => id),
+        state,
+      ),
+    );
+  }
+
+  /** Resolves whether the user went on. */
+  restoreVersion(formId: string, versionId: string, prompts: ChangePrompts): Promise<boolean> {
+    return this.deps.sessions.runInIdleSession(formId, async session => {
+      const record = await this.readVersion(findEntry(session.getState().form.versions, versionId));
+      const isRestored = await session.requestChange(restoreVersion(record), prompts);
+      await this.deps.sessions.flushChanges();
+      return isRestored;
+    });
+  }
+
+  private async renderVersion(
+    current: OpenedForm,
+    version: FormVersion,
+    signal: AbortSignal | undefined,
+  ): Promise<HistoryPdf> {
     const form = await this.readVersion(version);
     const project = await this.deps.projectStore.get(form.projectId).catch(error => {
       // The form may have been moved, and its previous project deleted.
@@ -64,33 +101,36 @@ export class FormHistoryUseCase {
       }
       throw error;
     });
-    const pdf = await this.pdfBuilder.build(form, current.company, {
-      project,
-      onProgress: () => undefined,
+    const pdf = await this.deps.pdfBuilder.build(form, current.company, { project, signal });
+    return { entry: describeVersion(version), path: pdf.uri, pageCount: pdf.pages };
+  }
+
+  private async readVersion({ recordUri }: FormVersion): Promise<FieldForm> {
+    const { sessions, files, catalog } = this.deps;
+    // A version's file is written by the save that first lists it.
+    await sessions.flushChanges();
+    return readRecordFile(files, await this.locateFile(recordUri), {
+      ...getFormFormat(catalog),
+      noun: 'version',
     });
-    return {
-      entry: describeOtherVersion(version),
-      path: pdf.uri,
-      fileName: safeFileName(`${revisedNumber(form)} as of ${dayOf(version.updatedAt)}`, 'pdf'),
-      pageCount: pdf.pages,
-    };
   }
 
-  private async readVersion({ recordUri }: OtherVersion): Promise<FieldForm> {
-    const { files, catalog } = this.deps;
-    await this.assertFileExists(recordUri);
-    try {
-      return createVersionRecordSchema(catalog).parse(await readJsonFile(files, recordUri)).form;
-    } catch {
-      throw new DamagedDataError('version');
+  private async locateFile(path: string | null): Promise<string> {
+    if (path === null) {
+      throw new Refusal(
+        'This copy was shared with an earlier version of Triplicate, which did not keep the PDF.',
+      );
     }
-  }
-
-  private async assertFileExists(path: string): Promise<void> {
     if (!(await this.deps.files.exists(path))) {
       throw new Refusal(
         'This copy is missing from this device. Restore a backup to bring it back.',
       );
     }
+    return path;
   }
 }
+
+export const formHistoryToken = createServiceToken(
+  'formHistory',
+  core => new FormHistoryUseCase(core),
+);

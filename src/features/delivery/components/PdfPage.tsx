@@ -1,16 +1,17 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { discardFiles } from '../../../application/keptFiles';
+
 import type { RenderedPage } from '../../../application/ports/PdfPageImages';
 import { BlankSlate, PushButton, StoredImage, Waiting } from '../../../components';
 import { useService } from '../../../hooks';
+import { pageRendererToken } from '../application/pageRendererToken';
 
 const letterAspect = 8.5 / 11;
 
 /** One page, drawn when it nears the view. Its image is removed when it leaves. */
 export function PdfPage({ pdfPath, index }: { pdfPath: string; index: number }): ReactElement {
-  const { pdfPageImages, files } = useService('core');
+  const { renderPage, releasePage } = useService(pageRendererToken);
   const [page, setPage] = useState<RenderedPage>();
   const [failed, setFailed] = useState(false);
 
@@ -18,15 +19,12 @@ export function PdfPage({ pdfPath, index }: { pdfPath: string; index: number }):
     if (failed) {
       return undefined;
     }
-    const rendering = pdfPageImages.render(pdfPath, index);
+    const rendering = renderPage(pdfPath, index);
     rendering.then(setPage, () => setFailed(true));
     return () => {
-      rendering.then(
-        ({ path }) => discardFiles(files, [path]),
-        () => undefined,
-      );
+      rendering.then(releasePage, () => undefined);
     };
-  }, [failed, files, index, pdfPageImages, pdfPath]);
+  }, [failed, index, pdfPath, releasePage, renderPage]);
 
   return (
     <View

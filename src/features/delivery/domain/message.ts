@@ -1,41 +1,18 @@
-import type { OpenedForm } from '../../../application/openForm';
-import type { SiteContact } from '../../../domain/entities/JobProject';
-import { headingOf } from '../../../domain/services/presentation';
-import { lacksSignature } from '../../../domain/services/signing';
+import type { OpenedForm } from '../../../domain/OpenedForm';
+import {
+  buildHeading,
+  formatReference,
+  type FormHeading,
+} from '../../../domain/services/presentation';
 import { joinParts, oneLine, shorten } from '../../../domain/services/text';
 
-/** The form's To and those ticked, as the project lists them now. */
-export function recipientsOf({ form, project }: OpenedForm): SiteContact[] {
-  return [...new Set([form.to?.id, ...form.copyTo])].flatMap(
-    id => project.contacts.find(contact => contact.id === id && contact.email) ?? [],
-  );
-}
+const maxProjectNameLength = 200;
 
-/** The recipients and the office, each once. */
-export function addressesOf(opened: OpenedForm): string[] {
-  const addresses = [
-    ...recipientsOf(opened).map(({ email }) => email),
-    opened.company.officeEmail,
-  ].filter(Boolean);
-  return addresses.filter(
-    (address, index) =>
-      addresses.findIndex(other => other.toLowerCase() === address.toLowerCase()) === index,
-  );
-}
+const joinDistinct = (parts: string[], separator: string): string =>
+  joinParts([...new Set(parts)], separator);
 
-function listNotices({ form, definition }: OpenedForm, currency: string): string[] {
-  return definition
-    .blocks(form.data, { currency, date: form.date })
-    .flatMap(block => (block.kind === 'notice' ? [oneLine(block.text)] : []));
-}
-
-/** The body stands on its own, since some apps drop a shared subject. */
-export function messageOf(opened: OpenedForm): { subject: string; body: string } {
-  const { name, number, date, project, to, from, letterhead, keyDetails } = headingOf(
-    opened.form,
-    opened.definition,
-    opened,
-  );
+function buildSummary(heading: FormHeading): string {
+  const { name, number, date, project, to, notices, keyDetails } = heading;
   const facts = [
     { label: 'Type', value: name },
     { label: 'Number', value: number },
@@ -45,23 +22,38 @@ export function messageOf(opened: OpenedForm): { subject: string; body: string }
     { label: 'To', value: to?.name ?? '' },
     ...keyDetails,
   ];
+  return joinParts(
+    [
+      ...notices.map(oneLine),
+      `${formatReference(heading)} is attached as a PDF.`,
+      joinParts(
+        facts.map(({ label, value }) => value && `${label}: ${oneLine(value)}`),
+        '\n',
+      ),
+    ],
+    '\n\n',
+  );
+}
+
+const buildSignOff = ({ from, letterhead }: FormHeading): string =>
+  joinParts([from, letterhead.name, letterhead.phone].map(oneLine), '\n');
+
+/** The e-mail for one or more forms. The body stands on its own, since some apps drop a subject. */
+export function buildMessage(forms: OpenedForm[]): { subject: string; body: string } {
+  const headings = forms.map(opened => ({
+    ...buildHeading(opened),
+    baseNumber: opened.form.number,
+  }));
+  const references = headings.map(({ name, baseNumber }) => `${name} ${baseNumber}`).join(', ');
+  const projectNames = joinDistinct(
+    headings.map(({ project }) => project.name),
+    ', ',
+  );
   return {
-    subject: oneLine(`${name} ${opened.form.number} – ${shorten(project.name, 200)}`),
+    subject: oneLine(`${references} – ${shorten(projectNames, maxProjectNameLength)}`),
     body: joinParts(
-      [
-        ...listNotices(opened, letterhead.currency),
-        `${name} ${number} is attached as a PDF.`,
-        joinParts(
-          facts.map(({ label, value }) => value && `${label}: ${oneLine(value)}`),
-          '\n',
-        ),
-        joinParts([from, letterhead.name, letterhead.phone].map(oneLine), '\n'),
-      ],
+      [...headings.map(buildSummary), joinDistinct(headings.map(buildSignOff), '\n\n')],
       '\n\n',
     ),
   };
 }
-
-/** For phones where no composer can report: shared as it now stands, and lacking no signature. */
-export const canMarkAsSent = ({ form, definition, company }: OpenedForm): boolean =>
-  form.status !== 'sent' && form.sharedAt !== null && !lacksSignature(form, definition, company);

@@ -1,19 +1,22 @@
-import { useStoredForm, type Loadable } from '../../../hooks';
+import type { FormSession } from '../../../application/sessions/FormSession';
+import { useOpenedForm } from '../../../hooks';
 import { useStack } from '../../../navigation';
-import { buildFormHistory, type FormHistory } from '../domain/historyEntries';
+import { listHistoryEntries, type HistoryEntry } from '../domain/historyEntries';
 
 interface HistoryModel {
-  history: Loadable<FormHistory>;
+  number: string;
+  entries: HistoryEntry[];
   openEntry(entryId: string): void;
   goBack(): void;
 }
 
-export function useHistory(formId: string): HistoryModel {
+export function useHistory(session: FormSession): HistoryModel {
   const stack = useStack();
-  const { data: form, error, refetch } = useStoredForm(formId);
+  const { form } = useOpenedForm(session);
   return {
-    history: { data: form && buildFormHistory(form), error, refetch },
-    openEntry: entryId => stack.navigate('HistoryEntry', { formId, entryId }),
+    number: form.number,
+    entries: listHistoryEntries(form),
+    openEntry: entryId => stack.navigate('HistoryEntry', { formId: form.id, entryId }),
     goBack: stack.goBack,
   };
 }

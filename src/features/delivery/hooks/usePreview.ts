@@ -1,27 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
-import { cacheKeys, useService, type Loadable } from '../../../hooks';
-import { useStack } from '../../../navigation';
-import type { Parcel } from '../application/DeliverFormUseCase';
+import { useId, useMemo, useState } from 'react';
+import type { FormSession } from '../../../application/sessions/FormSession';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
+import { planCopy } from '../../../domain/services/revisions';
+import { cacheKeys, useOpenedForm, useService, type Loadable } from '../../../hooks';
+import type { PreparedDocument } from '../application/prepareDocument';
+import { previewFormToken } from '../application/PreviewFormUseCase';
 import { useDelivery, type Delivery } from './useDelivery';
 
 interface PreviewModel {
-  parcel: Loadable<Parcel>;
+  form: FieldForm;
+  prepared: Loadable<PreparedDocument>;
   progress: number;
   delivery: Delivery;
-  goBack(): void;
 }
 
-export function usePreview(formId: string): PreviewModel {
-  const { deliver } = useService('delivery');
+/** The PDF is made again whenever what it prints changes, as when sending fills in the To. */
+export function usePreview(session: FormSession): PreviewModel {
+  const previewForm = useService(previewFormToken);
+  const opened = useOpenedForm(session);
+  const { form } = opened;
+  const { revision, revisionDigest, trackingDigest } = useMemo(() => planCopy(opened), [opened]);
   const [progress, setProgress] = useState(0);
-  const parcel = useQuery({
-    queryKey: cacheKeys.visit(useId()),
-    queryFn: () => deliver.pack(formId, setProgress),
+  const prepared = useQuery({
+    queryKey: [...cacheKeys.visit(useId()), revision, revisionDigest, trackingDigest],
+    queryFn: ({ signal }) => previewForm.execute(form.id, { signal, onProgress: setProgress }),
     subscribed: useIsFocused(),
-    staleTime: 0,
+    gcTime: 0,
     structuralSharing: false,
   });
-  return { parcel, progress, delivery: useDelivery(formId), goBack: useStack().goBack };
+  return { form: { ...form, revision }, prepared, progress, delivery: useDelivery(form.id) };
 }

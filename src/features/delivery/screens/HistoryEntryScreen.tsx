@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import {
@@ -14,7 +15,8 @@ import { useHistoryEntry } from '../hooks/useHistoryEntry';
 
 export function HistoryEntryScreen({ route }: RouteProps<'HistoryEntry'>): ReactElement {
   const { formId, entryId } = route.params;
-  const { pdf, isSharing, sharePdf, goBack } = useHistoryEntry(formId, entryId);
+  const { pdf, isBusy, shareCopy, restoreVersion, goBack } = useHistoryEntry(formId, entryId);
+  const kind = pdf.data?.entry.kind;
   return (
     <ScreenFrame>
       <DetailHeading title={pdf.data?.entry.title ?? 'History'} onBack={goBack}>
@@ -25,16 +27,28 @@ export function HistoryEntryScreen({ route }: RouteProps<'HistoryEntry'>): React
       <WhenLoaded source={pdf} what="the PDF">
         {({ path, pageCount }) => <PdfViewer path={path} pages={pageCount} />}
       </WhenLoaded>
-      <ActionBar>
-        <PushButton
-          label="Share"
-          icon={Share}
-          className="grow"
-          disabled={!pdf.data}
-          busy={isSharing}
-          onPress={sharePdf}
-        />
-      </ActionBar>
+      {kind === 'confirmed' && (
+        <ActionBar>
+          <PushButton
+            label="Share"
+            icon={Share}
+            className="grow"
+            busy={isBusy}
+            onPress={shareCopy}
+          />
+        </ActionBar>
+      )}
+      {kind === 'version' && (
+        <ActionBar>
+          <PushButton
+            label="Restore this version"
+            icon={RotateCcw}
+            className="grow"
+            busy={isBusy}
+            onPress={restoreVersion}
+          />
+        </ActionBar>
+      )}
     </ScreenFrame>
   );
 }

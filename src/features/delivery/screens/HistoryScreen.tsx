@@ -1,48 +1,57 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
 import History from 'lucide-react-native/icons/history';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
-import {
-  BlankSlate,
-  DetailHeading,
-  ScreenFrame,
-  ScrollBody,
-  Txt,
-  WhenLoaded,
-} from '../../../components';
+import type { FormSession } from '../../../application/sessions/FormSession';
+import { BlankSlate, DetailHeading, FormScreenFrame, ScrollBody, Txt } from '../../../components';
 import type { RouteProps } from '../../../navigation';
 import { HistoryGroup } from '../components/HistoryGroup';
 import { useHistory } from '../hooks/useHistory';
 
-export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
-  const { history, openEntry, goBack } = useHistory(route.params.formId);
+const groups = [
+  { kind: 'pending', title: 'Not confirmed', icon: MailQuestionMark },
+  { kind: 'confirmed', title: 'Sent', icon: MailCheck },
+  { kind: 'withdrawn', title: 'Not sent', icon: MailX },
+  { kind: 'version', title: 'Earlier versions', icon: FileClock },
+] as const;
+
+function HistoryContent({ session }: { session: FormSession }): ReactElement {
+  const { number, entries, openEntry, goBack } = useHistory(session);
   return (
-    <ScreenFrame>
+    <>
       <DetailHeading title="History" onBack={goBack}>
         <Txt variant="label" tone="muted">
-          {history.data?.number}
+          {number}
         </Txt>
       </DetailHeading>
-      <WhenLoaded source={history} what="the history">
-        {({ sentCopies, otherVersions }) => (
-          <ScrollBody>
-            {sentCopies.length + otherVersions.length === 0 && (
-              <BlankSlate
-                icon={History}
-                title="Not sent yet"
-                text="Each time you e-mail this form, the exact PDF is kept here with its time and recipients."
-              />
-            )}
-            <HistoryGroup title="Sent" icon={MailCheck} entries={sentCopies} onOpen={openEntry} />
-            <HistoryGroup
-              title="Set aside by a restore"
-              icon={FileClock}
-              entries={otherVersions}
-              onOpen={openEntry}
-            />
-          </ScrollBody>
+      <ScrollBody>
+        {entries.length === 0 && (
+          <BlankSlate
+            icon={History}
+            title="Not sent yet"
+            text="Each time you e-mail or share this form, the exact PDF is kept here. So is each signed version that you change."
+          />
         )}
-      </WhenLoaded>
-    </ScreenFrame>
+        {groups.map(({ kind, title, icon }) => (
+          <HistoryGroup
+            key={kind}
+            title={title}
+            icon={icon}
+            entries={entries.filter(entry => entry.kind === kind)}
+            onOpen={openEntry}
+          />
+        ))}
+      </ScrollBody>
+    </>
+  );
+}
+
+export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
+  return (
+    <FormScreenFrame formId={route.params.formId} title="History">
+      {session => <HistoryContent session={session} />}
+    </FormScreenFrame>
   );
 }

@@ -2,30 +2,36 @@ import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { FormSession } from '../../../application/sessions/FormSession';
 import {
   ActionBar,
   DetailHeading,
+  FormScreenFrame,
   ProgressLine,
   PushButton,
-  ScreenFrame,
   WhenLoaded,
 } from '../../../components';
 import { pdfFileName } from '../../../domain/services/numbering';
 import type { RouteProps } from '../../../navigation';
+import { DeliveryBanner } from '../components/DeliveryBanner';
 import { DeliveryOverlays } from '../components/DeliveryOverlays';
 import { PdfViewer } from '../components/PdfViewer';
 import { usePreview } from '../hooks/usePreview';
 
-export function PreviewScreen({ route }: RouteProps<'Preview'>): ReactElement {
-  const { parcel, progress, delivery, goBack } = usePreview(route.params.formId);
+function PreviewContent({
+  session,
+  onBack,
+}: {
+  session: FormSession;
+  onBack(): void;
+}): ReactElement {
+  const { form, prepared, progress, delivery } = usePreview(session);
   return (
-    <ScreenFrame>
-      <DetailHeading
-        title={parcel.data ? pdfFileName(parcel.data.form) : 'Preview'}
-        onBack={goBack}
-      />
-      {parcel.data || parcel.error ? (
-        <WhenLoaded source={parcel} what="the PDF">
+    <>
+      <DetailHeading title={pdfFileName(form)} onBack={onBack} />
+      <DeliveryBanner form={form} />
+      {prepared.data || prepared.error ? (
+        <WhenLoaded source={prepared} what="the PDF">
           {({ pdf }) => <PdfViewer path={pdf.uri} pages={pdf.pages} />}
         </WhenLoaded>
       ) : (
@@ -39,11 +45,19 @@ export function PreviewScreen({ route }: RouteProps<'Preview'>): ReactElement {
           icon={Share}
           look="tinted"
           className="grow"
-          onPress={delivery.share}
+          onPress={delivery.shareForm}
         />
-        <PushButton label="E-mail" icon={Mail} className="grow" onPress={delivery.email} />
+        <PushButton label="E-mail" icon={Mail} className="grow" onPress={delivery.emailForm} />
       </ActionBar>
-      <DeliveryOverlays delivery={delivery} />
-    </ScreenFrame>
+      <DeliveryOverlays sender={delivery} />
+    </>
+  );
+}
+
+export function PreviewScreen({ route, navigation }: RouteProps<'Preview'>): ReactElement {
+  return (
+    <FormScreenFrame formId={route.params.formId} title="Preview">
+      {session => <PreviewContent session={session} onBack={navigation.goBack} />}
+    </FormScreenFrame>
   );
 }

@@ -1,12 +1,15 @@
 import type { Core } from '../../../application/Core';
-import { discardFiles, temporaryPath } from '../../../application/keptFiles';
+import { discardFiles, getFormCacheDirectory } from '../../../application/keptFiles';
 import type { BuiltPdf, PdfBuilder, PdfBuildOptions } from '../../../application/ports/PdfBuilder';
 import { TurnQueue } from '../../../application/TurnQueue';
 import type { Company } from '../../../domain/entities/Company';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
+import { CancelledError } from '../../../domain/errors';
 import type { Scene } from '../../../domain/Scene';
-import { blocksOf, headingOf } from '../../../domain/services/presentation';
+import { dayText } from '../../../domain/services/calendar';
+import { buildHeading, formatReference } from '../../../domain/services/presentation';
 import { oneLine } from '../../../domain/services/text';
+import { buildContentBlocks, buildSignatureBlock } from '../domain/formBlocks';
 import { layOutPages } from '../domain/layOutPages';
 import { papers } from '../domain/pageStyle';
 import { writePdf, type CapturedPage, type PdfDetails } from './writePdf';
@@ -23,69 +26,81 @@ export class CapturedPdfBuilder implements PdfBuilder {
   private readonly builds = new TurnQueue();
   /** From a scene's JSON to its JPEG, least recently used first. */
   private readonly captures = new Map<string, string>();
-  private last: { key: string; pdf: BuiltPdf } | undefined;
+  /** By form id. */
+  private readonly lastPdfs = new Map<string, { key: string; pdf: BuiltPdf }>();
 
   constructor(private readonly deps: Pick<Core, 'catalog' | 'easel' | 'files' | 'newId'>) {}
 
   build(
     form: FieldForm,
     company: Company,
-    { project, onProgress }: PdfBuildOptions,
+    { project, onProgress, signal, asOfDate }: PdfBuildOptions,
   ): Promise<BuiltPdf> {
     return this.builds.run(async () => {
-      const definition = this.deps.catalog.of(form.type);
-      const heading = headingOf(form, definition, { company, project });
+      const opened = { form, company, project, definition: this.deps.catalog.of(form.type) };
+      const heading = { ...buildHeading(opened), asOf: asOfDate && `As of ${dayText(asOfDate)}` };
       const scenes = layOutPages(
         heading,
-        blocksOf(form, definition, heading.letterhead.currency),
+        [...buildContentBlocks(opened, heading), buildSignatureBlock(opened)],
         papers[company.paper],
       );
 
       const pages: CapturedPage[] = [];
       for (const scene of scenes) {
-        onProgress((pages.length + 0.5) / (scenes.length + 0.5));
-        pages.push({ scene, jpegPath: await this.capture(scene) });
+        if (signal?.aborted) {
+          throw new CancelledError();
+        }
+        onProgress?.((pages.length + 0.5) / (scenes.length + 0.5));
+        pages.push({ scene, jpegPath: await this.capture(form.id, scene) });
       }
-      const pdf = await this.assemble(pages, {
-        title: `${heading.name} ${heading.number}`,
+      const pdf = await this.assemble(form.id, pages, {
+        title: formatReference(heading),
         author: oneLine(heading.letterhead.name || heading.from),
       });
       await this.forgetAllBut(Math.max(pagesKept, pages.length));
-      onProgress(1);
+      onProgress?.(1);
       return pdf;
     });
   }
 
-  private async capture(scene: Scene): Promise<string> {
+  private createCachePath(formId: string, extension: string): string {
+    return `${getFormCacheDirectory(formId)}/${this.deps.newId()}.${extension}`;
+  }
+
+  private async capture(formId: string, scene: Scene): Promise<string> {
     const { easel, files } = this.deps;
     const key = JSON.stringify(scene);
-    const known = this.captures.get(key);
-    const path =
-      known && (await files.exists(known))
-        ? known
-        : await easel.paint(scene, Math.round(scene.width * pixelsPerPoint), {
-            format: 'jpg',
-            quality: pageQuality,
-          });
+    let path = this.captures.get(key);
+    if (!path || !(await files.exists(path))) {
+      path = this.createCachePath(formId, 'jpg');
+      const pixelWidth = Math.round(scene.width * pixelsPerPoint);
+      await files.move(
+        await easel.paint(scene, pixelWidth, { format: 'jpg', quality: pageQuality }),
+        path,
+      );
+    }
     this.captures.delete(key);
     this.captures.set(key, path);
     return path;
   }
 
-  private async assemble(pages: CapturedPage[], details: PdfDetails): Promise<BuiltPdf> {
+  private async assemble(
+    formId: string,
+    pages: CapturedPage[],
+    details: PdfDetails,
+  ): Promise<BuiltPdf> {
     const { files } = this.deps;
     const key = JSON.stringify([details, pages.map(page => page.jpegPath)]);
-    if (this.last?.key === key && (await files.exists(this.last.pdf.uri))) {
-      return this.last.pdf;
+    const last = this.lastPdfs.get(formId);
+    if (last?.key === key && (await files.exists(last.pdf.uri))) {
+      return last.pdf;
     }
-    await discardFiles(files, this.last ? [this.last.pdf.uri] : []);
-    const uri = temporaryPath(this.deps, 'pdf');
+    await discardFiles(files, last ? [last.pdf.uri] : []);
+    const uri = this.createCachePath(formId, 'pdf');
     try {
-      this.last = {
-        key,
-        pdf: { uri, pages: pages.length, bytes: await writePdf(files, uri, pages, details) },
-      };
-      return this.last.pdf;
+      const pdf = { uri, pages: pages.length, bytes: await writePdf(files, uri, pages, details) };
+      this.lastPdfs.set(formId, { key, pdf });
+      return pdf;
     } catch (error) {
       // A bad capture must not fail the retry too.
       await Promise.all([discardFiles(files, [uri]), this.forgetAllBut(0)]);

@@ -1,6 +1,6 @@
 import type { PdfBlock } from '../../../domain/PdfBlock';
 import type { Extent, Scene } from '../../../domain/Scene';
-import type { FormHeading } from '../../../domain/services/presentation';
+import { formatReference, type FormHeading } from '../../../domain/services/presentation';
 import { joinParts, shorten } from '../../../domain/services/text';
 import { figureStrips } from './figureBlock';
 import { letterheadStrips, partyStrips } from './letterhead';
@@ -37,7 +37,7 @@ function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip
         block,
         body.width,
         joinParts([
-          `Signatures for ${heading.name} ${heading.number} of ${heading.date}`,
+          `Signatures for ${formatReference(heading)} of ${heading.date}`,
           ...heading.keyDetails
             .slice(0, 2)
             .map(({ label, value }) => `${label}: ${shorten(value, 120)}`),
@@ -64,7 +64,7 @@ function bodyStrips(heading: FormHeading, blocks: PdfBlock[], body: Extent): Str
 /** Lays a form out as pages. It is pure, so the same form gives the same pages on every device. */
 export function layOutPages(heading: FormHeading, blocks: PdfBlock[], paper: Extent): Scene[] {
   const width = paper.width - 2 * margin;
-  const reference = `${heading.name} ${heading.number}`;
+  const reference = formatReference(heading);
   const twoEnds = (
     left: string,
     right: string,

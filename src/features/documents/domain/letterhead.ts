@@ -33,7 +33,7 @@ function stack(column: TextColumn, top: number): Strip & { rest: TextColumn } {
 
 /** The logo and company at the left; the title, number and date at the right. */
 export function letterheadStrips(
-  { letterhead, name, number, date }: FormHeading,
+  { letterhead, name, number, date, asOf = '' }: FormHeading,
   width: number,
 ): Strip[] {
   const { logoUri, logoAspect } = letterhead;
@@ -69,6 +69,7 @@ export function letterheadStrips(
         [name, faces.title],
         [number, faces.lead],
         [date, faces.body],
+        [asOf, faces.strong],
       ],
     },
     0,

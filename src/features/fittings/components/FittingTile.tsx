@@ -4,10 +4,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, GlyphButton, TintTag, Txt, useIsSingleColumn } from '../../../components';
-import { figureText } from '../../../domain/services/numbers';
+import { formatNumericInput } from '../../../domain/services/numbers';
 import type { Fitting } from '../domain/Fitting';
 import { formatFittingTitle, formatMainSizes, summarizeFitting } from '../domain/fittingText';
-import { hasMissingLength, validateFitting } from '../domain/fittingValidation';
+import { findMissingLength, validateFitting } from '../domain/fittingValidation';
 import { useWatchedFitting } from '../hooks/useWatchedFitting';
 import { FittingTypeIcon } from './FittingTypeIcon';
 
@@ -15,7 +15,7 @@ function ValidationTag({ fitting }: { fitting: Fitting }): ReactNode {
   if (validateFitting(fitting).length > 0) {
     return <TintTag label="Check sizes" tint="alarm" />;
   }
-  return hasMissingLength(fitting) && <TintTag label="Length missing" tint="caution" />;
+  return findMissingLength(fitting) && <TintTag label="Length missing" tint="caution" />;
 }
 
 interface FittingTileProps {
@@ -61,7 +61,7 @@ export function FittingTile({
       </Pressable>
       <View className="flex-row items-center border-t border-border pl-3">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
-          <Txt variant="label">Qty {figureText(fitting.qty) || '?'}</Txt>
+          <Txt variant="label">Qty {formatNumericInput(fitting.qty) || '?'}</Txt>
           <ValidationTag fitting={fitting} />
         </View>
         <GlyphButton

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { figureSchema } from '../../../domain/entities/Figure';
+import { numericInputSchema } from '../../../domain/entities/NumericInput';
 
 export const fittingTypes = [
   'rectangularElbow',
@@ -24,20 +24,20 @@ export const fittingTypeNames: Record<FittingType, string> = {
 
 const inchFieldsSchema = z.object({
   /** The diameter of a round fitting. */
-  widthIn: figureSchema,
-  heightIn: figureSchema,
+  widthIn: numericInputSchema,
+  heightIn: numericInputSchema,
   /** Face to face. The lip of an end cap. */
-  lengthIn: figureSchema,
+  lengthIn: numericInputSchema,
   /** The outlet size. The branch size of a tee. */
-  outWidthIn: figureSchema,
-  outHeightIn: figureSchema,
+  outWidthIn: numericInputSchema,
+  outHeightIn: numericInputSchema,
   /** Offset: same edge to same edge. Tee: inlet face to branch centreline. */
-  offsetIn: figureSchema,
+  offsetIn: numericInputSchema,
   /** Rectangular elbow: throat radius. Round elbow: centreline radius. */
-  radiusIn: figureSchema,
-  inletLegIn: figureSchema,
-  outletLegIn: figureSchema,
-  branchLengthIn: figureSchema,
+  radiusIn: numericInputSchema,
+  inletLegIn: numericInputSchema,
+  outletLegIn: numericInputSchema,
+  branchLengthIn: numericInputSchema,
 });
 export const inchKeys = inchFieldsSchema.keyof().options;
 export type DimensionKey = (typeof inchKeys)[number] | 'angleDeg';
@@ -45,8 +45,8 @@ export type DimensionKey = (typeof inchKeys)[number] | 'angleDeg';
 /** Every type stores every field. `listDimensionFields` selects the dimensions that apply. */
 export const fittingSchema = inchFieldsSchema.extend({
   type: z.enum(fittingTypes),
-  angleDeg: figureSchema,
-  qty: figureSchema,
+  angleDeg: numericInputSchema,
+  qty: numericInputSchema,
   shape: z.enum(['rectangular', 'round']),
   throat: z.enum(['radius', 'square']),
   hasVanes: z.boolean(),

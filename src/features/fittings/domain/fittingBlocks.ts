@@ -1,4 +1,4 @@
-import { figureText } from '../../../domain/services/numbers';
+import { formatNumericInput } from '../../../domain/services/numbers';
 import type { PdfBlock, PrintedFigure } from '../../../domain/PdfBlock';
 import { joinParts } from '../../../domain/services/text';
 import { listAssumptions, listConstructionNotes } from './constructionNotes';
@@ -50,7 +50,7 @@ function buildFigure(
     drawing,
     heading: joinParts([
       formatFittingTitle(fitting, index),
-      `Qty ${figureText(fitting.qty) || '?'}`,
+      `Qty ${formatNumericInput(fitting.qty) || '?'}`,
     ]),
     caption: joinParts(captionLines, '\n'),
   };

@@ -1,5 +1,5 @@
-import { figureValue } from '../../../domain/entities/Figure';
-import { figureText } from '../../../domain/services/numbers';
+import { getNumericValue } from '../../../domain/entities/NumericInput';
+import { formatNumericInput } from '../../../domain/services/numbers';
 import { joinParts } from '../../../domain/services/text';
 import { fittingTypeNames, isBlankFitting, type Fitting } from './Fitting';
 import { listDimensionFields } from './fittingFields';
@@ -9,24 +9,24 @@ import { formatDuctSize, formatInches } from './inches';
 /** The main sizes in one line, such as "24 × 12 to 12 × 12, length 18". A blank size is "?". */
 export function formatMainSizes(fitting: Fitting): string {
   const { type, shape } = fitting;
-  const width = figureValue(fitting.widthIn);
-  const height = figureValue(fitting.heightIn);
-  const outWidth = figureValue(fitting.outWidthIn);
-  const outHeight = figureValue(fitting.outHeightIn);
+  const width = getNumericValue(fitting.widthIn);
+  const height = getNumericValue(fitting.heightIn);
+  const outWidth = getNumericValue(fitting.outWidthIn);
+  const outHeight = getNumericValue(fitting.outHeightIn);
   const inlet = formatDuctSize(shape, width, height);
   const defaultedOutlet = formatDuctSize(shape, outWidth ?? width, outHeight ?? height);
-  const length = formatInches(figureValue(fitting.lengthIn));
+  const length = formatInches(getNumericValue(fitting.lengthIn));
   switch (type) {
     case 'rectangularElbow':
     case 'roundElbow': {
       const ends = defaultedOutlet === inlet ? inlet : `${inlet} to ${defaultedOutlet}`;
-      return `${ends}, ${figureText(fitting.angleDeg) || '?'}°`;
+      return `${ends}, ${formatNumericInput(fitting.angleDeg) || '?'}°`;
     }
     case 'transition':
     case 'reducer':
       return `${inlet} to ${formatDuctSize(shape, outWidth, outHeight)}, length ${length}`;
     case 'offset':
-      return `${inlet}, offset ${formatInches(figureValue(fitting.offsetIn))}, length ${length}`;
+      return `${inlet}, offset ${formatInches(getNumericValue(fitting.offsetIn))}, length ${length}`;
     case 'endCap':
       return `${inlet}, lip ${length}`;
     case 'tee':

@@ -1,5 +1,6 @@
-import { isRejected } from '../../../domain/entities/Figure';
+import { isInvalidInput } from '../../../domain/entities/NumericInput';
 import type { FieldProblem } from '../../../domain/FormDefinition';
+import { numberProblemMessages } from '../../../domain/services/numbers';
 import { isBlankFitting, type DimensionKey, type Fitting } from './Fitting';
 import { listDimensionFields } from './fittingFields';
 import { formatInches, roundInches } from './inches';
@@ -14,8 +15,8 @@ function validateFields(fitting: Fitting): FittingError[] {
   const fields = [...listDimensionFields(fitting), { key: 'qty', whenBlank: 'error' } as const];
   return fields.flatMap(({ key, whenBlank }) => {
     const figure = fitting[key];
-    if (isRejected(figure)) {
-      return [{ key, message: figure.problem }];
+    if (isInvalidInput(figure)) {
+      return [{ key, message: numberProblemMessages[figure.problem] }];
     }
     if (figure === 0) {
       return [{ key, message: 'Must be over 0' }];
@@ -71,24 +72,19 @@ export function findFittingProblems(fittings: Fitting[], arrayPath = 'fittings')
   );
 }
 
-/** True if the fitting's drawing has a "?" for a length, lip or leg. */
-export const hasMissingLength = (fitting: Fitting): boolean =>
-  !isBlankFitting(fitting) &&
-  listDimensionFields(fitting).some(
-    ({ key, whenBlank }) => whenBlank === 'unknown' && fitting[key] === null,
-  );
+/** The first length, lip or leg that the fitting's drawing shows as "?". */
+export const findMissingLength = (fitting: Fitting): DimensionKey | undefined =>
+  isBlankFitting(fitting)
+    ? undefined
+    : listDimensionFields(fitting).find(
+        ({ key, whenBlank }) => whenBlank === 'unknown' && fitting[key] === null,
+      )?.key;
 
-/** For `FormDefinition.sendNotice`. */
-export function getMissingLengthNotice(fittings: Fitting[]): string | undefined {
-  const numbers = fittings.flatMap((fitting, index) =>
-    hasMissingLength(fitting) ? [index + 1] : [],
-  );
-  if (numbers.length === 0) {
-    return undefined;
-  }
-  const subject =
-    numbers.length === 1
-      ? `Fitting ${numbers[0]} is`
-      : `Fittings ${numbers.slice(0, -1).join(', ')} and ${numbers.at(-1)} are`;
-  return `${subject} missing a length. The shop will see a “?” on the drawing.`;
+/** For `FormDefinition.listReviewItems`. */
+export function listMissingLengths(fittings: Fitting[]): FieldProblem[] {
+  return fittings.flatMap((fitting, index) => {
+    const key = findMissingLength(fitting);
+    const message = `Fitting ${index + 1} is missing a length. The shop will see a “?” on the drawing.`;
+    return key ? [{ path: `fittings.${index}.${key}`, message }] : [];
+  });
 }

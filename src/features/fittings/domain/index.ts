@@ -7,4 +7,4 @@ export {
 } from './Fitting';
 export { buildFittingBlocks, type FittingMaterials } from './fittingBlocks';
 export { summarizeFitting } from './fittingText';
-export { findFittingProblems, getMissingLengthNotice } from './fittingValidation';
+export { findFittingProblems, listMissingLengths } from './fittingValidation';

@@ -1,4 +1,4 @@
-import { figureValue } from '../../../domain/entities/Figure';
+import { getNumericValue } from '../../../domain/entities/NumericInput';
 import type { DimensionKey, Fitting } from './Fitting';
 import { roundInches } from './inches';
 
@@ -12,24 +12,24 @@ export type ResolvedFitting = Omit<Fitting, DimensionKey> &
 /** Expects the required fields to be filled. A blank dimension with no default resolves to 0. */
 export function resolveFitting(fitting: Fitting): ResolvedFitting {
   const isRound = fitting.shape === 'round';
-  const widthIn = figureValue(fitting.widthIn) ?? 0;
-  const heightIn = isRound ? widthIn : (figureValue(fitting.heightIn) ?? 0);
-  const outWidthIn = figureValue(fitting.outWidthIn) ?? widthIn;
-  const lengthIn = figureValue(fitting.lengthIn);
+  const widthIn = getNumericValue(fitting.widthIn) ?? 0;
+  const heightIn = isRound ? widthIn : (getNumericValue(fitting.heightIn) ?? 0);
+  const outWidthIn = getNumericValue(fitting.outWidthIn) ?? widthIn;
+  const lengthIn = getNumericValue(fitting.lengthIn);
   return {
     ...fitting,
     widthIn,
     heightIn,
     outWidthIn,
-    outHeightIn: isRound ? outWidthIn : (figureValue(fitting.outHeightIn) ?? heightIn),
+    outHeightIn: isRound ? outWidthIn : (getNumericValue(fitting.outHeightIn) ?? heightIn),
     lengthIn,
-    angleDeg: figureValue(fitting.angleDeg) ?? 0,
-    radiusIn: figureValue(fitting.radiusIn) ?? (isRound ? 1.5 * widthIn : widthIn),
+    angleDeg: getNumericValue(fitting.angleDeg) ?? 0,
+    radiusIn: getNumericValue(fitting.radiusIn) ?? (isRound ? 1.5 * widthIn : widthIn),
     offsetIn:
-      figureValue(fitting.offsetIn) ?? (lengthIn === null ? null : roundInches(lengthIn / 2)),
-    inletLegIn: figureValue(fitting.inletLegIn),
-    outletLegIn: figureValue(fitting.outletLegIn),
-    branchLengthIn: figureValue(fitting.branchLengthIn),
+      getNumericValue(fitting.offsetIn) ?? (lengthIn === null ? null : roundInches(lengthIn / 2)),
+    inletLegIn: getNumericValue(fitting.inletLegIn),
+    outletLegIn: getNumericValue(fitting.outletLegIn),
+    branchLengthIn: getNumericValue(fitting.branchLengthIn),
   };
 }
 

@@ -1,8 +1,8 @@
 import { useContext, useEffect } from 'react';
-import { useFormContext } from 'react-hook-form';
+
 import { Keyboard } from 'react-native';
-import { FocusContext } from '../../../components';
-import { isRejected } from '../../../domain/entities/Figure';
+import { FocusContext, useFieldWriter } from '../../../components';
+import { isInvalidInput } from '../../../domain/entities/NumericInput';
 import { inchKeys, type DimensionKey, type Fitting } from '../domain/Fitting';
 import { listDimensionFields, type DimensionField } from '../domain/fittingFields';
 
@@ -14,7 +14,7 @@ export interface FittingEditorModel {
 
 /** `name` is the react-hook-form path of `fitting`. */
 export function useFittingEditor(name: string, fitting: Fitting): FittingEditorModel {
-  const { setValue } = useFormContext();
+  const writeFields = useFieldWriter();
   const focus = useContext(FocusContext);
   const dimensionFields = listDimensionFields(fitting);
 
@@ -23,11 +23,11 @@ export function useFittingEditor(name: string, fitting: Fitting): FittingEditorM
     const visibleKeys = listDimensionFields(fitting).map(({ key }) => key);
     for (const key of inchKeys) {
       const figure = fitting[key];
-      if (isRejected(figure) && !visibleKeys.includes(key)) {
-        setValue(`${name}.${key}`, figure.held);
+      if (isInvalidInput(figure) && !visibleKeys.includes(key)) {
+        writeFields({ [`${name}.${key}`]: figure.held });
       }
     }
-  }, [fitting, name, setValue]);
+  }, [fitting, name, writeFields]);
 
   return {
     dimensionFields,

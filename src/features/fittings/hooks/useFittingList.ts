@@ -63,17 +63,13 @@ export function useFittingList(name: string): FittingListModel {
     }
   });
 
-  // Declining to edit a sent form reverts the append, which removes the fitting being edited.
-  const isEditedRowRemoved = sheet?.kind === 'editor' && sheet.index >= list.keys.length;
-  const visibleSheet = isEditedRowRemoved ? undefined : sheet;
-
-  const appendFitting = (fitting: Fitting, isNew: boolean): void => {
+  const appendFitting = async (fitting: Fitting, isNew: boolean): Promise<void> => {
     // The second tap of a double tap can arrive before the editor's modal covers the button.
-    if (visibleSheet?.kind === 'editor') {
+    if (sheet?.kind === 'editor') {
       return;
     }
     const index = list.rows().length;
-    if (!list.addRows([fitting])) {
+    if (!(await list.addRows([fitting]))) {
       return;
     }
     if (isNew) {
@@ -84,7 +80,7 @@ export function useFittingList(name: string): FittingListModel {
 
   return {
     rowKeys: list.keys,
-    sheet: visibleSheet,
+    sheet,
     sheetTitle: getSheetTitle(sheet, list.rows()),
     showTypeGrid: () => setSheet({ kind: 'typeGrid' }),
     showAllFittings: () => setSheet({ kind: 'allFittings' }),

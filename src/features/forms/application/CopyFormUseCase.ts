@@ -1,37 +1,60 @@
 import type { Core } from '../../../application/Core';
+import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { Refusal } from '../../../domain/errors';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import { revisedNumber } from '../../../domain/services/numbering';
+import { getPrintContext } from '../../../domain/services/presentation';
 import { crewRulesOf } from '../../../domain/services/signing';
-import type { StartFormUseCase } from './StartFormUseCase';
+import { startFormToken, type StartFormUseCase } from './StartFormUseCase';
 
 /** Starts a new form from an existing one, which is left untouched. */
 export class CopyFormUseCase {
   constructor(
-    private readonly deps: Pick<Core, 'formStore' | 'catalog' | 'newId'>,
-    private readonly start: StartFormUseCase,
+    private readonly deps: Pick<Core, 'sessions' | 'newId'>,
+    private readonly startForm: StartFormUseCase,
   ) {}
 
-  async duplicate(formId: string): Promise<FieldForm> {
-    const source = await this.deps.formStore.get(formId);
-    const definition = this.deps.catalog.of(source.type);
-    const data = definition.duplicate(source.data);
-    const rules = crewRulesOf(definition);
-    const crew = rules?.read(data).map(member => ({ ...member, signatureId: this.deps.newId() }));
-    return this.startFrom(source, rules && crew ? rules.write(data, crew) : data);
+  async duplicateForm(formId: string): Promise<FieldForm> {
+    const { form, definition, company } = await this.readSource(formId);
+    const data = definition.duplicate(form.data, company);
+    const crewRules = crewRulesOf(definition);
+    const crew = crewRules
+      ?.read(data)
+      .map(member => ({ ...member, signatureId: this.deps.newId() }));
+    return this.startForm.execute({
+      type: form.type,
+      projectId: form.projectId,
+      from: form.from,
+      data: crewRules && crew ? crewRules.write(data, crew) : data,
+    });
   }
 
-  /** Such as the invoice for a quote. */
-  async followOn(formId: string): Promise<FieldForm> {
-    const source = await this.deps.formStore.get(formId);
-    const next = this.deps.catalog.of(source.type).followOn?.(source.data, revisedNumber(source));
-    if (!next) {
+  /** Such as the invoice for a quote. It keeps the source's To and currency. */
+  async createFollowOn(formId: string): Promise<FieldForm> {
+    const source = await this.readSource(formId);
+    const { form, definition } = source;
+    const followOn = definition.followOn?.(form.data, revisedNumber(form));
+    if (!followOn) {
       throw new Refusal('No other form can be made from this one.');
     }
-    return this.startFrom(source, next.data);
+    return this.startForm.execute({
+      type: form.type,
+      projectId: form.projectId,
+      from: form.from,
+      data: followOn.data,
+      currency: getPrintContext(source).currency,
+      recipientIds: form.to ? [form.to.id] : undefined,
+    });
   }
 
-  private startFrom({ type, projectId, to, from }: FieldForm, data: unknown): Promise<FieldForm> {
-    return this.start.execute({ type, projectId, content: { to, from, data } });
+  private async readSource(formId: string): Promise<OpenedForm> {
+    await this.deps.sessions.saveChanges();
+    return this.deps.sessions.readForm(formId);
   }
 }
+
+export const copyFormToken = createServiceToken(
+  'copyForm',
+  (core, resolve) => new CopyFormUseCase(core, resolve(startFormToken)),
+);

@@ -1,23 +1,34 @@
 import type { Core } from '../../../application/Core';
-import { discardFiles } from '../../../application/keptFiles';
+import { discardFiles, getFormCacheDirectory } from '../../../application/keptFiles';
+import { createServiceToken } from '../../../application/ServiceToken';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { DamagedDataError } from '../../../domain/errors';
-import { ownedFiles } from '../../../domain/services/formFiles';
+import { listOwnedFiles } from '../../../domain/services/formFiles';
 
 /** Removes the record first, so that none ever points to a missing file. */
 export class DeleteFormUseCase {
-  constructor(private readonly deps: Pick<Core, 'formStore' | 'catalog' | 'files'>) {}
+  constructor(private readonly deps: Pick<Core, 'formStore' | 'sessions' | 'catalog' | 'files'>) {}
+
+  /** Reads the form that would be deleted. It works even if the form's project is damaged. */
+  async readForm(formId: string): Promise<FieldForm> {
+    await this.deps.sessions.flushChanges();
+    return this.deps.formStore.get(formId);
+  }
 
   async execute(formId: string): Promise<void> {
-    const ownedPaths = await this.listOwnedFiles(formId);
-    await this.deps.formStore.remove(formId);
-    await discardFiles(this.deps.files, ownedPaths);
+    const storedPaths = await this.listStoredPaths(formId);
+    const sessionPaths = await this.deps.sessions.deleteRecord(formId);
+    await discardFiles(this.deps.files, [
+      ...new Set([...storedPaths, ...sessionPaths]),
+      getFormCacheDirectory(formId),
+    ]);
   }
 
   /** The files of a damaged record are unknown, so the file clean-up deletes them later. */
-  private async listOwnedFiles(formId: string): Promise<string[]> {
+  private async listStoredPaths(formId: string): Promise<string[]> {
     try {
       const form = await this.deps.formStore.get(formId);
-      return ownedFiles(form, this.deps.catalog.of(form.type));
+      return listOwnedFiles(form, this.deps.catalog.of(form.type));
     } catch (error) {
       if (error instanceof DamagedDataError) {
         return [];
@@ -26,3 +37,8 @@ export class DeleteFormUseCase {
     }
   }
 }
+
+export const deleteFormToken = createServiceToken(
+  'deleteForm',
+  core => new DeleteFormUseCase(core),
+);

@@ -1,13 +1,14 @@
-import { changeForm, type FormChangeDeps } from '../../../application/changeForm';
 import type { Core } from '../../../application/Core';
-import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { movedTo } from '../../../domain/services/lifecycle';
+import { createServiceToken } from '../../../application/ServiceToken';
+import { moveToProject } from '../../../domain/commands/editCommands';
 
 export class MoveFormUseCase {
-  constructor(private readonly deps: FormChangeDeps & Pick<Core, 'projectStore'>) {}
+  constructor(private readonly deps: Pick<Core, 'projectStore' | 'sessions'>) {}
 
-  async execute(formId: string, projectId: string): Promise<FieldForm> {
+  async execute(formId: string, projectId: string): Promise<void> {
     const project = await this.deps.projectStore.get(projectId);
-    return changeForm(this.deps, formId, latest => movedTo(latest, project.id));
+    await this.deps.sessions.runCommand(formId, moveToProject(project));
   }
 }
+
+export const moveFormToken = createServiceToken('moveForm', core => new MoveFormUseCase(core));

@@ -1,25 +1,20 @@
 import type { Core } from '../../../application/Core';
+import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import type { JobProject } from '../../../domain/entities/JobProject';
-import type { FormDefinition } from '../../../domain/FormDefinition';
 import { dayOf } from '../../../domain/services/calendar';
-import { formNumber, prefixOf } from '../../../domain/services/numbering';
+import { prefixOf } from '../../../domain/services/numbering';
+import { assignRecipients } from '../../../domain/services/recipients';
 
+/** Each optional member replaces what a blank form starts with. */
 export interface FormStart {
   type: string;
   projectId: string;
-  /** Content to start with, in place of a blank form. */
-  content?: Pick<FieldForm, 'to' | 'data'> & { from?: string };
-}
-
-function startingCopyTo(
-  { contacts, lastCopyTo }: JobProject,
-  { type, firstCopyTo }: FormDefinition,
-): string[] {
-  const last = lastCopyTo[type];
-  return contacts
-    .map(({ id }) => id)
-    .filter(id => (last ? last.includes(id) : firstCopyTo === 'everyone'));
+  data?: unknown;
+  currency?: string;
+  /** Contact ids, the To first. */
+  recipientIds?: string[];
+  /** Used only if Settings has no name for the user. */
+  from?: string;
 }
 
 /** Makes a Draft with the type's next number and today's date. */
@@ -31,34 +26,45 @@ export class StartFormUseCase {
     >,
   ) {}
 
-  async execute({ type, projectId, content }: FormStart): Promise<FieldForm> {
+  async execute({ type, projectId, ...start }: FormStart): Promise<FieldForm> {
     const { formStore, projectStore, companyStore, catalog, now, newId } = this.deps;
     const definition = catalog.of(type);
     const [company, project] = await Promise.all([companyStore.get(), projectStore.get(projectId)]);
-    const moment = now();
-    return formStore.create(type, sequence => ({
+    const series = {
+      type,
+      prefix: prefixOf(definition, company),
+      startingNumber: company.startingNumbers[type] ?? 1,
+    };
+    const time = now();
+    return formStore.create(series, ({ number, sequence }) => ({
       id: newId(),
       type,
-      number: formNumber(prefixOf(definition, company), sequence),
+      number,
       sequence,
       revision: 0,
       projectId,
-      date: dayOf(moment),
-      // `content.to` is a snapshot: the contact may since have changed, or be another project's.
-      to: project.contacts.find(({ id }) => id === content?.to?.id) ?? null,
-      from: company.yourName || (content?.from ?? ''),
-      copyTo: startingCopyTo(project, definition),
+      date: dayOf(time),
+      ...assignRecipients(project, start.recipientIds ?? project.standingRecipients[type]),
+      isCopyToConfirmed: true,
+      from: company.yourName || (start.from ?? ''),
+      currency: start.currency ?? company.currency,
       status: 'draft',
       signatures: [],
-      data: content?.data ?? definition.blank(company),
+      data: start.data ?? definition.blank(company),
+      photos: [],
+      attachments: [],
       frozen: null,
-      createdAt: moment.toISOString(),
-      updatedAt: moment.toISOString(),
+      acceptedReview: [],
+      voidedOn: null,
+      createdAt: time.toISOString(),
+      updatedAt: time.toISOString(),
+      versionVector: { [newId()]: 1 },
       sentAt: null,
       sentTo: [],
-      sharedAt: null,
       sentCopies: [],
-      otherVersions: [],
+      versions: [],
     }));
   }
 }
+
+export const startFormToken = createServiceToken('startForm', core => new StartFormUseCase(core));

@@ -1,12 +1,13 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import type { OpenedForm } from '../../../application/openForm';
 import { ScrollBody } from '../../../components';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import { SignatureSummary } from '../../signatures';
 import { HeaderFields } from './HeaderFields';
+import { RecordNotices } from './RecordNotices';
 
 interface EditorPageState {
   opened: OpenedForm;
-  sign(signatureId?: string): void;
+  startSigning(signatureId?: string): void;
 }
 
 export const EditorPageContext = createContext<EditorPageState | null>(null);
@@ -17,12 +18,13 @@ export function EditorPage({ children }: { children: ReactNode }): ReactNode {
   return (
     state && (
       <ScrollBody>
+        <RecordNotices opened={state.opened} />
         <HeaderFields
           project={state.opened.project}
           printedTo={state.opened.form.frozen?.to?.name}
         />
         {children}
-        <SignatureSummary opened={state.opened} onSign={state.sign} />
+        <SignatureSummary opened={state.opened} onSign={state.startSigning} />
       </ScrollBody>
     )
   );

@@ -4,9 +4,10 @@ import Signature from 'lucide-react-native/icons/signature';
 import { memo, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
-import type { OpenedForm } from '../../../application/openForm';
+import type { FormSession } from '../../../application/sessions/FormSession';
 import {
   ActionBar,
+  ChangeHandlerContext,
   DetailHeading,
   EditorScopeContext,
   FocusContext,
@@ -14,56 +15,71 @@ import {
   PushButton,
   Txt,
 } from '../../../components';
-import { revisedNumber } from '../../../domain/services/numbering';
-import { documentNameOf } from '../../../domain/services/presentation';
-import { DeliveryOverlays } from '../../delivery';
-import { useFormEditor, type FormEditorModel } from '../hooks/useFormEditor';
+import { buildFormRow } from '../../../domain/services/listing';
+import { getDocumentName } from '../../../domain/services/presentation';
+import { DeliveryBanner, DeliveryOverlays } from '../../delivery';
+import { useCurrentDay } from '../hooks/useCurrentDay';
+import { useFormEditor, type FocusRequest, type FormEditorModel } from '../hooks/useFormEditor';
 import { EditorPage, EditorPageContext } from './EditorPage';
-import { FormStatusTag } from './FormStatusTag';
+import { FormTags } from './FormTags';
 import { MoveSheet } from './MoveSheet';
 
 /** Its props never change, so an autosave draws none of the type's fields again. */
 const TypeFields = memo(function TypeFieldsView({
   fields,
+  handleChanges,
   focus,
   scope,
   Section,
-}: Pick<FormEditorModel, 'fields' | 'focus' | 'scope' | 'Section'>): ReactElement {
+}: Pick<
+  FormEditorModel,
+  'fields' | 'handleChanges' | 'focus' | 'scope' | 'Section'
+>): ReactElement {
   return (
     <FormProvider {...fields}>
-      <FocusContext.Provider value={focus}>
-        <EditorScopeContext.Provider value={scope}>
-          <View className="flex-1">{Section && <Section Page={EditorPage} />}</View>
-        </EditorScopeContext.Provider>
-      </FocusContext.Provider>
+      <ChangeHandlerContext.Provider value={handleChanges}>
+        <FocusContext.Provider value={focus}>
+          <EditorScopeContext.Provider value={scope}>
+            <View className="flex-1">{Section && <Section Page={EditorPage} />}</View>
+          </EditorScopeContext.Provider>
+        </FocusContext.Provider>
+      </ChangeHandlerContext.Provider>
     </FormProvider>
   );
 });
 
-export function EditorShell({ opened }: { opened: OpenedForm }): ReactElement {
+interface EditorShellProps {
+  session: FormSession;
+  focusRequest: FocusRequest;
+}
+
+export function EditorShell({ session, focusRequest }: EditorShellProps): ReactElement {
+  const model = useFormEditor(session, focusRequest);
+  const { opened, delivery, menu, startSigning } = model;
   const { form, definition } = opened;
-  const model = useFormEditor(opened);
   return (
     <>
       <DetailHeading
-        title={documentNameOf(form, definition)}
+        title={getDocumentName(form, definition)}
         onBack={model.goBack}
         trailing={
-          <MoreMenu
-            title={revisedNumber(form)}
-            choices={model.menu.choices}
-            onOpen={model.scope.saveNow}
-          />
+          <MoreMenu title={model.number} choices={menu.choices} onOpen={menu.prepareMenu} />
         }
       >
         <Txt variant="label" tone="muted" testID="form-number">
-          {revisedNumber(form)}
+          {model.number}
         </Txt>
-        <FormStatusTag status={form.status} testID="form-status" />
+        <FormTags
+          row={buildFormRow(form, definition)}
+          today={useCurrentDay()}
+          statusTestID="form-status"
+        />
       </DetailHeading>
-      <EditorPageContext.Provider value={{ opened, sign: model.sign }}>
+      <DeliveryBanner form={form} />
+      <EditorPageContext.Provider value={{ opened, startSigning }}>
         <TypeFields
           fields={model.fields}
+          handleChanges={model.handleChanges}
           focus={model.focus}
           scope={model.scope}
           Section={model.Section}
@@ -76,7 +92,7 @@ export function EditorShell({ opened }: { opened: OpenedForm }): ReactElement {
           icon={Signature}
           look="tinted"
           className="grow"
-          onPress={model.sign}
+          onPress={startSigning}
         />
         <PushButton
           stacked
@@ -84,12 +100,18 @@ export function EditorShell({ opened }: { opened: OpenedForm }): ReactElement {
           icon={FileText}
           look="tinted"
           className="grow"
-          onPress={model.preview}
+          onPress={delivery.openPreview}
         />
-        <PushButton stacked label="E-mail" icon={Mail} className="grow-[2]" onPress={model.email} />
+        <PushButton
+          stacked
+          label="E-mail"
+          icon={Mail}
+          className="grow-[2]"
+          onPress={delivery.emailForm}
+        />
       </ActionBar>
-      <MoveSheet form={form} open={model.menu.moving} onClose={model.menu.stopMoving} />
-      <DeliveryOverlays delivery={model.delivery} />
+      <MoveSheet form={form} open={menu.moving} onClose={menu.stopMoving} />
+      <DeliveryOverlays sender={delivery} />
     </>
   );
 }

@@ -1,14 +1,23 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GlyphTile, PressableCard, TintTag, Txt, useIsSingleColumn } from '../../../components';
+import {
+  formTypesToken,
+  GlyphTile,
+  PressableCard,
+  TintTag,
+  Txt,
+  useIsSingleColumn,
+} from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { dayText } from '../../../domain/services/calendar';
-import { isAnswerOverdue } from '../../../domain/services/followUp';
 import { revisedNumber } from '../../../domain/services/numbering';
+import { getKindName } from '../../../domain/services/presentation';
+import { formatSigningProgress } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
+import { unknownDefinition } from '../../../domain/unknownDefinition';
 import { useService } from '../../../hooks';
-import { FormStatusTag } from './FormStatusTag';
+import { FormTags } from './FormTags';
 
 interface FormTileProps {
   row: FormRow;
@@ -29,11 +38,13 @@ export const FormTile = memo(function FormTileView({
   onOpen,
   onDelete,
 }: FormTileProps): ReactElement {
-  const icon = useService('formTypes').find(({ definition }) => definition.type === row.type)?.icon;
+  const { icon, definition = unknownDefinition } =
+    useService(formTypesToken).find(module => module.definition.type === row.type) ?? {};
+  const name = getKindName(definition, row.kind);
   const isSingleColumn = useIsSingleColumn();
   const detailLines = [
-    joinParts([!hideDate && row.date && dayText(row.date), row.title && row.name]),
-    joinParts([projectName, row.progress]),
+    joinParts([!hideDate && row.date && dayText(row.date), row.title && name]),
+    joinParts([projectName, formatSigningProgress(row.progress)]),
   ];
   return (
     <PressableCard
@@ -53,14 +64,11 @@ export const FormTile = memo(function FormTileView({
           {row.damaged ? (
             <TintTag label="Unreadable" tint="alarm" />
           ) : (
-            <View className="shrink flex-row flex-wrap gap-1">
-              {isAnswerOverdue(row, today) && <TintTag label="Overdue" tint="alarm" />}
-              <FormStatusTag status={row.status} />
-            </View>
+            <FormTags row={row} today={today} />
           )}
         </View>
         <Txt variant="strong" numberOfLines={isSingleColumn ? 4 : 2}>
-          {row.title || row.name}
+          {row.title || name}
         </Txt>
         <Txt variant="small" tone="muted" numberOfLines={isSingleColumn ? 6 : 4}>
           {joinParts(detailLines, hideDate ? ' · ' : '\n')}

@@ -8,6 +8,7 @@ import {
   TicksField,
   Txt,
   useBoundField,
+  useScrollOnFocusRequest,
 } from '../../../components';
 import {
   resolveContact,
@@ -41,17 +42,19 @@ export const HeaderFields = memo(function HeaderFieldsView({
         <DateField name="date" label="Date" className="grow basis-40" />
         <TextField name="from" label="From" autoCapitalize="words" className="grow-[4] basis-28" />
       </Cells>
-      <ContactChooser
-        label="To"
-        project={project}
-        value={to.value}
-        onChange={to.set}
-        hint={
-          printedTo && printedTo !== resolveContact(to.value, project)?.name
-            ? `This changes who gets the e-mail. The PDF still names ${printedTo}.`
-            : undefined
-        }
-      />
+      <View ref={useScrollOnFocusRequest('to')}>
+        <ContactChooser
+          label="To"
+          project={project}
+          value={to.value}
+          onChange={to.set}
+          hint={
+            printedTo && printedTo !== resolveContact(to.value, project)?.name
+              ? `The PDF still names ${printedTo}.`
+              : undefined
+          }
+        />
+      </View>
       {others.length > 0 && (
         <TicksField
           name="copyTo"

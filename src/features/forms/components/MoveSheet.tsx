@@ -3,6 +3,7 @@ import { BottomSheet, PushButton, Txt, useAttempt, WhenLoaded } from '../../../c
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { useService } from '../../../hooks';
 import { ProjectChooser, useProjectChoice } from '../../projects';
+import { moveFormToken } from '../application/MoveFormUseCase';
 
 interface MoveProps {
   form: FieldForm;
@@ -10,14 +11,14 @@ interface MoveProps {
 }
 
 function MoveFields({ form, onClose }: MoveProps): ReactElement {
-  const { move } = useService('forms');
+  const moveForm = useService(moveFormToken);
   const choice = useProjectChoice({ without: form.projectId });
   const { attempt, busy } = useAttempt();
   const confirm = (): unknown =>
     attempt('Could not save', async () => {
       const projectId = await choice.settle();
       if (projectId) {
-        await move.execute(form.id, projectId);
+        await moveForm.execute(form.id, projectId);
         onClose();
       }
     });

@@ -1,18 +1,19 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formSessionsToken } from '../../../application/sharedTokens';
 import { PinnedTextScope, PushButton, Txt } from '../../../components';
-import { useService } from '../../../hooks';
+import { useSaveFailure, useService } from '../../../hooks';
 
 /** Stands over every screen while edits are unsaved, and saves when the app is left or returns. */
 export function UnsavedBanner(): ReactNode {
-  const { drafts } = useService('forms');
-  const failure = useSyncExternalStore(drafts.subscribe, drafts.failure);
+  const { flushChanges } = useService(formSessionsToken);
+  const failure = useSaveFailure();
   const { top, left, right } = useSafeAreaInsets();
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', drafts.flush);
+    const subscription = AppState.addEventListener('change', flushChanges);
     return () => subscription.remove();
-  }, [drafts]);
+  }, [flushChanges]);
 
   return (
     failure !== undefined && (
@@ -30,7 +31,7 @@ export function UnsavedBanner(): ReactNode {
                 Your edits are kept while the app is open. {failure}
               </Txt>
             </View>
-            <PushButton label="Retry" onPress={drafts.flush} />
+            <PushButton label="Retry" onPress={flushChanges} />
           </PinnedTextScope>
         </View>
       </View>

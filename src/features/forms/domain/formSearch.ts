@@ -1,6 +1,8 @@
 import type { FormStatus } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { ProjectListing } from '../../../domain/entities/JobProject';
+import type { FormCatalog } from '../../../domain/FormCatalog';
+import { getKindName } from '../../../domain/services/presentation';
 import { foldText } from '../../../domain/services/text';
 
 export interface FormQuery {
@@ -14,11 +16,13 @@ export const everyForm: FormQuery = { text: '', type: null, status: null };
 /** A row is never changed in place, so each is folded once. */
 const folded = new WeakMap<FormRow | ProjectListing, string>();
 
-function searchText(row: FormRow | ProjectListing): string {
+function searchText(row: FormRow | ProjectListing, catalog: FormCatalog): string {
   let text = folded.get(row);
   if (text === undefined) {
     text = foldText(
-      'number' in row ? `${row.number} ${row.name} ${row.title}` : `${row.name} ${row.jobNumber}`,
+      'number' in row
+        ? `${row.number} ${getKindName(catalog.of(row.type), row.kind)} ${row.title}`
+        : `${row.name} ${row.jobNumber}`,
     );
     folded.set(row, text);
   }
@@ -30,6 +34,7 @@ export function matchingForms(
   rows: FormRow[],
   projects: ProjectListing[],
   { text, type, status }: FormQuery,
+  catalog: FormCatalog,
 ): FormRow[] {
   let found =
     type || status
@@ -37,9 +42,11 @@ export function matchingForms(
       : rows;
   for (const word of foldText(text).split(/\s+/).filter(Boolean)) {
     const inProject = new Set(
-      projects.filter(project => searchText(project).includes(word)).map(({ id }) => id),
+      projects.filter(project => searchText(project, catalog).includes(word)).map(({ id }) => id),
     );
-    found = found.filter(row => inProject.has(row.projectId) || searchText(row).includes(word));
+    found = found.filter(
+      row => inProject.has(row.projectId) || searchText(row, catalog).includes(word),
+    );
   }
   return found;
 }

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { clockToken } from '../../../application/sharedTokens';
 import { dayOf } from '../../../domain/services/calendar';
 import { useService } from '../../../hooks';
 
@@ -17,6 +18,6 @@ function subscribeToClock(onTick: () => void): () => void {
 
 /** Today as a local `YYYY-MM-DD` date. The component renders again when it changes. */
 export function useCurrentDay(): string {
-  const { now } = useService('core');
+  const now = useService(clockToken);
   return useSyncExternalStore(subscribeToClock, () => dayOf(now()));
 }

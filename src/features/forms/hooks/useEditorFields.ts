@@ -1,93 +1,88 @@
-import { useEffect, useState } from 'react';
-import { set, useForm, type FieldErrors, type Resolver, type UseFormReturn } from 'react-hook-form';
-import type { OpenedForm } from '../../../application/openForm';
-import { useAskUser } from '../../../components';
-import { editsOf, type FieldForm, type FormEdits } from '../../../domain/entities/FieldForm';
-import type { FormDefinition } from '../../../domain/FormDefinition';
-import { recordLimitMessage } from '../../../domain/limits';
-import { problemsOf } from '../../../domain/services/problems';
-import { joinParts } from '../../../domain/services/text';
-import { useService } from '../../../hooks';
-import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
-import { EditGate } from '../application/EditGate';
+import equal from 'fast-deep-equal';
+import { useCallback, useEffect, useRef } from 'react';
+import {
+  get,
+  set,
+  useForm,
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { FormSession } from '../../../application/sessions/FormSession';
+import { useAskUser, useFormPrompts, type ChangeHandler } from '../../../components';
+import { getFormEdits } from '../../../domain/entities/FieldForm';
+import { reasonOf } from '../../../domain/errors';
+import type { FieldProblem } from '../../../domain/FormDefinition';
+import { listFieldProblems } from '../../../domain/services/problems';
 
-const resolverFor =
-  (definition: FormDefinition): Resolver<FormEdits> =>
-  values => {
-    const errors: FieldErrors<FormEdits> = {};
-    for (const { path, message } of problemsOf(values.data, definition)) {
-      set(errors, `data.${path}`, { type: 'validate', message });
+export interface EditorFields {
+  fields: UseFormReturn;
+  handleChanges: ChangeHandler;
+}
+
+function toFieldErrors(problems: FieldProblem[]): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const { path, message } of problems) {
+    set(errors, `data.${path}`, { type: 'validate', message });
+  }
+  return errors;
+}
+
+/** Sets only the fields that differ, so that the one being typed in keeps its focus. */
+function showSessionState(fields: UseFormReturn, session: FormSession): void {
+  const { form } = session.getState();
+  const { data, ...header } = getFormEdits(form);
+  const names = [...Object.keys(header), ...Object.keys(data as object).map(key => `data.${key}`)];
+  for (const name of names) {
+    if (!equal(fields.getValues(name), get(form, name))) {
+      fields.setValue(name, get(form, name));
     }
-    return errors.data ? { values: {}, errors } : { values, errors: {} };
-  };
+  }
+}
 
-const reopeningNote = ({ status, signatures }: FieldForm): string =>
-  joinParts(
-    [
-      `Editing it puts it back to Draft${signatures.length > 0 ? ' and clears its signatures' : ''}.`,
-      status === 'sent' && 'The copy that went out stays in History.',
-    ],
-    ' ',
-  );
-
-/** The editor's react-hook-form, with every change validated and passed through the gate. */
-export function useEditorFields({ form, definition }: OpenedForm): {
-  fields: UseFormReturn<FormEdits>;
-  gate: EditGate;
-} {
-  const { formStore } = useService('core');
-  const { drafts } = useService('forms');
+/** The react-hook-form that shows a session. It holds only what the session has accepted. */
+export function useEditorFields(session: FormSession): EditorFields {
   const ask = useAskUser();
-  const fields = useForm<FormEdits>({
-    defaultValues: (drafts.held(form.id) ?? editsOf(form)) as FormEdits<object>,
-    resolver: resolverFor(definition),
+  const prompts = useFormPrompts();
+  const problems = useRef<FieldProblem[]>([]);
+  const fields = useForm<FieldValues>({
+    defaultValues: getFormEdits(session.getState().form),
+    resolver: values =>
+      problems.current.length > 0
+        ? { values: {}, errors: toFieldErrors(problems.current) }
+        : { values, errors: {} },
   });
-  const [gate] = useState(
-    () =>
-      new EditGate(form, definition, drafts, {
-        read: () => editsOf(fields.getValues()),
-        show: edits => fields.reset(edits, { keepErrors: true }),
-        confirmReopening: async latest => {
-          // A dropdown reports its change while its own modal is still presented.
-          await waitForModalDismissal({ animated: false });
-          return ask({
-            title: `This form has been ${latest.status}`,
-            message: reopeningNote(latest),
-            yes: 'Edit anyway',
-            destructive: true,
-          });
-        },
-        sayTooLarge: () => ask({ title: 'This form is full', message: recordLimitMessage('form') }),
-      }),
-  );
+
+  // `trigger` makes every field look at its error, so it runs only when the errors differ.
+  const validateFields = useCallback(() => {
+    const { form, definition } = session.getState();
+    const currentProblems = listFieldProblems(form.data, definition);
+    if (!equal(currentProblems, problems.current)) {
+      problems.current = currentProblems;
+      fields.trigger();
+    }
+  }, [fields, session]);
 
   useEffect(() => {
-    let shown = '[]';
-    // Validating makes every field look at its error, so it runs only when the errors differ.
-    const validate = (): void => {
-      const problems = JSON.stringify(problemsOf(fields.getValues('data'), definition));
-      if (problems !== shown) {
-        shown = problems;
-        fields.trigger();
-      }
+    const showState = (): void => {
+      showSessionState(fields, session);
+      validateFields();
     };
-    validate();
-    return fields.subscribe({
-      formState: { values: true },
-      callback: () => {
-        gate.fieldsChanged();
-        validate();
-      },
-    });
-  }, [definition, fields, gate]);
+    showState();
+    return session.subscribe(showState);
+  }, [fields, session, validateFields]);
 
-  useEffect(
-    () =>
-      formStore.subscribe(({ saved }) =>
-        saved.filter(({ id }) => id === form.id).forEach(latest => gate.recordChanged(latest)),
-      ),
-    [form.id, formStore, gate],
+  const handleChanges = useCallback<ChangeHandler>(
+    (changes, showChanges) =>
+      session
+        // A copy, because react-hook-form mutates the objects that it holds.
+        .requestEdit(JSON.parse(JSON.stringify(changes)), prompts, () => {
+          showChanges();
+          validateFields();
+        })
+        .catch(error => ask({ title: 'Could not make that change', message: reasonOf(error) })),
+    [ask, prompts, session, validateFields],
   );
 
-  return { fields, gate };
+  return { fields, handleChanges };
 }

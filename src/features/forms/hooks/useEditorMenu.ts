@@ -1,60 +1,68 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/history';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import type { OpenedForm } from '../../../application/openForm';
-import { useAttempt, type MenuChoice } from '../../../components';
+import { formSessionsToken } from '../../../application/sharedTokens';
+import { useAskUser, useAttempt, type MenuChoice } from '../../../components';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import { useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
-import { canMarkAsSent, type Delivery } from '../../delivery';
+import type { Delivery } from '../../delivery';
+import { copyFormToken } from '../application/CopyFormUseCase';
+import { voidFormToken } from '../application/VoidFormUseCase';
 import { useFormRemoval } from './useFormRemoval';
 
 export interface EditorMenu {
   choices: MenuChoice[];
   moving: boolean;
+  /** Saves, which also brings the choices up to date with the last keystroke. */
+  prepareMenu(): void;
   stopMoving(): void;
 }
 
-/** Wraps an action so that it runs only once a condition holds. */
-export type Guard = (action: () => unknown) => () => void;
-
 /** What More offers. */
-export function useEditorMenu(
-  opened: OpenedForm,
-  delivery: Delivery,
-  onceSaved: Guard,
-  onceValid: Guard,
-): EditorMenu {
-  const { form, definition } = opened;
+export function useEditorMenu({ form, definition }: OpenedForm, delivery: Delivery): EditorMenu {
   const stack = useStack();
-  const { copy } = useService('forms');
+  const copyForm = useService(copyFormToken);
+  const voidForm = useService(voidFormToken);
+  const ask = useAskUser();
   const { attempt } = useAttempt();
   const deleteForm = useFormRemoval();
   const [moving, setMoving] = useState(false);
 
-  const openCopy = (how: 'duplicate' | 'followOn'): (() => void) =>
-    onceSaved(() =>
-      attempt('Could not save', async () =>
-        stack.replace('FormEditor', { formId: (await copy[how](form.id)).id }),
-      ),
+  const openCopy = (createCopy: () => Promise<FieldForm>): unknown =>
+    attempt('Could not save', async () =>
+      stack.replace('FormEditor', { formId: (await createCopy()).id }),
     );
-  const followOn = definition.followOn?.(form.data, form.number);
 
+  const confirmVoid = async (): Promise<void> => {
+    const isConfirmed = await ask({
+      title: `Void ${form.number}?`,
+      message: 'It stays in your records, marked VOID, and counts in no total. You can undo this.',
+      yes: 'Void',
+    });
+    if (isConfirmed) {
+      await attempt('Could not save', () => voidForm.execute(form.id, true));
+    }
+  };
+
+  const followOn = !form.voidedOn && definition.followOn?.(form.data, form.number);
   const choices: (MenuChoice | false | undefined)[] = [
-    { label: 'Duplicate', icon: Copy, run: openCopy('duplicate') },
-    followOn && { label: followOn.label, icon: FilePlus, run: openCopy('followOn') },
-    { label: 'Share', icon: Share, run: onceValid(delivery.share) },
-    canMarkAsSent(opened) && {
-      label: 'Mark as sent',
-      icon: MailCheck,
-      run: onceValid(delivery.markAsSent),
+    { label: 'Duplicate', icon: Copy, run: () => openCopy(() => copyForm.duplicateForm(form.id)) },
+    followOn && {
+      label: followOn.label,
+      icon: FilePlus,
+      run: () => openCopy(() => copyForm.createFollowOn(form.id)),
     },
-    { label: 'Move', icon: FolderInput, run: onceSaved(() => setMoving(true)) },
+    { label: 'Share', icon: Share, run: delivery.shareForm },
+    { label: 'Move', icon: FolderInput, run: () => setMoving(true) },
     { label: 'History', icon: History, run: () => stack.navigate('History', { formId: form.id }) },
+    !form.voidedOn && { label: 'Void', icon: Ban, run: confirmVoid },
     {
       label: 'Delete',
       icon: Trash2,
@@ -62,9 +70,11 @@ export function useEditorMenu(
       run: async () => (await deleteForm(form.id)) && stack.goBack(),
     },
   ];
+
   return {
     choices: choices.filter(choice => !!choice),
     moving,
+    prepareMenu: useService(formSessionsToken).flushChanges,
     stopMoving: () => setMoving(false),
   };
 }

@@ -1,70 +1,64 @@
-import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import type { OpenedForm } from '../../../application/openForm';
+import { useEffect, useMemo, useState } from 'react';
+import type { FormSession } from '../../../application/sessions/FormSession';
 import {
   FocusRequests,
-  useAttempt,
+  formTypesToken,
   type EditorScope,
   type FormTypeModule,
 } from '../../../components';
-import type { FormEdits } from '../../../domain/entities/FieldForm';
-import { letterheadFor } from '../../../domain/services/presentation';
-import { problemsOf } from '../../../domain/services/problems';
-import { useService } from '../../../hooks';
-import { useStack } from '../../../navigation';
+import type { OpenedForm } from '../../../domain/OpenedForm';
+import { revisedNumber } from '../../../domain/services/numbering';
+import { getPrintContext } from '../../../domain/services/presentation';
+import { computeRevision } from '../../../domain/services/revisions';
+import { useOpenedForm, useService } from '../../../hooks';
+import { useStack, type StackRoutes } from '../../../navigation';
 import { useDelivery, type Delivery } from '../../delivery';
-import { useEditorExits } from './useEditorExits';
-import { useEditorFields } from './useEditorFields';
-import { useEditorMenu, type EditorMenu, type Guard } from './useEditorMenu';
+import { useStartSigning } from '../../signatures';
+import { useEditorFields, type EditorFields } from './useEditorFields';
+import { useEditorMenu, type EditorMenu } from './useEditorMenu';
 
-export interface FormEditorModel {
-  fields: UseFormReturn<FormEdits>;
+export type FocusRequest = StackRoutes['FormEditor']['focusRequest'];
+
+export interface FormEditorModel extends EditorFields {
+  opened: OpenedForm;
+  /** With the revision that the next PDF takes. */
+  number: string;
   focus: FocusRequests;
   scope: EditorScope;
   Section: FormTypeModule['Section'] | undefined;
   delivery: Delivery;
   menu: EditorMenu;
-  sign(signatureId?: string): void;
-  preview(): void;
-  email(): void;
+  startSigning(signatureId?: string): void;
   goBack(): void;
 }
 
-export function useFormEditor(opened: OpenedForm): FormEditorModel {
-  const { form, definition, company } = opened;
-  const stack = useStack();
-  const { drafts } = useService('forms');
-  const { attempt } = useAttempt();
+export function useFormEditor(session: FormSession, focusRequest: FocusRequest): FormEditorModel {
+  const opened = useOpenedForm(session);
+  const formId = opened.form.id;
+  const { currency } = getPrintContext(opened);
   const [focus] = useState(() => new FocusRequests());
-  const { fields, gate } = useEditorFields(opened);
-  const { scope, settle } = useEditorExits(form.id, letterheadFor(form, company).currency, gate);
-  const delivery = useDelivery(form.id);
+  const delivery = useDelivery(formId);
 
-  const onceSaved: Guard = action => () =>
-    attempt('Could not save', async () => {
-      if (!(await settle())) {
-        throw new Error(drafts.failure());
-      }
-      action();
-    });
-
-  const onceValid: Guard = action =>
-    onceSaved(() => {
-      const [first] = problemsOf(fields.getValues('data'), definition);
-      return first ? focus.request(`data.${first.path}`) : action();
-    });
+  useEffect(() => {
+    if (focusRequest?.fieldName) {
+      focus.request(focusRequest.fieldName);
+    }
+  }, [focus, focusRequest]);
 
   return {
-    fields,
+    ...useEditorFields(session),
+    opened,
+    number: useMemo(
+      () => revisedNumber({ ...opened.form, revision: computeRevision(opened) }),
+      [opened],
+    ),
     focus,
-    scope,
-    Section: useService('formTypes').find(module => module.definition === definition)?.Section,
+    scope: useMemo(() => ({ formId, currency, session }), [currency, formId, session]),
+    Section: useService(formTypesToken).find(({ definition }) => definition === opened.definition)
+      ?.Section,
     delivery,
-    menu: useEditorMenu(opened, delivery, onceSaved, onceValid),
-    sign: signatureId =>
-      onceValid(() => stack.navigate('Sign', { formId: form.id, signatureId }))(),
-    preview: onceValid(delivery.preview),
-    email: onceValid(delivery.email),
-    goBack: stack.goBack,
+    menu: useEditorMenu(opened, delivery),
+    startSigning: useStartSigning(formId),
+    goBack: useStack().goBack,
   };
 }

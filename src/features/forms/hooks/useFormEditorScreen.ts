@@ -1,11 +1,12 @@
-import type { OpenedForm } from '../../../application/openForm';
+import type { FormSession } from '../../../application/sessions/FormSession';
 import { useAskUser, useAttempt } from '../../../components';
 import { DamagedDataError } from '../../../domain/errors';
-import { useOpenedForm, useService, type Loadable } from '../../../hooks';
+import { useFormSession, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
+import { deleteFormToken } from '../application/DeleteFormUseCase';
 
 export interface FormEditorScreenModel {
-  opened: Loadable<OpenedForm>;
+  session: Loadable<FormSession>;
   /** True if the form's own record is damaged, as opposed to its project or the company. */
   isDamaged: boolean;
   openBackup(): void;
@@ -15,8 +16,8 @@ export interface FormEditorScreenModel {
 
 export function useFormEditorScreen(formId: string): FormEditorScreenModel {
   const stack = useStack();
-  const { remove, drafts } = useService('forms');
-  const opened = useOpenedForm(formId);
+  const deleteForm = useService(deleteFormToken);
+  const session = useFormSession(formId);
   const ask = useAskUser();
   const { attempt } = useAttempt();
 
@@ -28,15 +29,14 @@ export function useFormEditorScreen(formId: string): FormEditorScreenModel {
       destructive: true,
     });
     if (isConfirmed) {
-      await remove.execute(formId);
-      await drafts.flush();
+      await deleteForm.execute(formId);
       stack.goBack();
     }
   };
 
   return {
-    opened,
-    isDamaged: opened.error instanceof DamagedDataError && opened.error.noun === 'form',
+    session,
+    isDamaged: session.error instanceof DamagedDataError && session.error.noun === 'form',
     openBackup: () => stack.navigate('Backup'),
     deleteDamagedForm: () => attempt('Could not delete', deleteAfterConfirmation),
     goBack: stack.goBack,

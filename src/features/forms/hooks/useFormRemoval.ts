@@ -1,46 +1,49 @@
 import { useCallback } from 'react';
-import { useAskUser, useAttempt } from '../../../components';
+import { useAttempt, useShowDialog } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { countText, joinParts } from '../../../domain/services/text';
 import { useService } from '../../../hooks';
+import { deleteFormToken } from '../application/DeleteFormUseCase';
+import { voidFormToken } from '../application/VoidFormUseCase';
 
-function lossNote({ signatures, sentCopies, otherVersions }: FieldForm): string {
-  const copies = sentCopies.length + otherVersions.length;
-  return joinParts(
-    [
-      signatures.length > 0
-        ? 'This form is signed. It will be deleted with its signatures and images.'
-        : 'The form and its images will be deleted.',
-      copies > 0 &&
-        `The ${countText(copies, 'signed or sent copy', 'signed or sent copies')} in its History will go too.`,
-      'This cannot be undone.',
-    ],
-    ' ',
-  );
+const wasSignedOrSent = ({ status, sentCopies, versions }: FieldForm): boolean =>
+  status !== 'draft' || sentCopies.length + versions.length > 0;
+
+function describeDeletion(form: FieldForm): string {
+  if (!wasSignedOrSent(form)) {
+    return 'The form and its images will be deleted. This cannot be undone.';
+  }
+  return form.voidedOn
+    ? 'Its signatures, images and History will be deleted too. This cannot be undone.'
+    : 'This form has been signed or sent. Void keeps it in your records, marked VOID. Delete removes it with its signatures, images and History, and cannot be undone.';
 }
 
-/** Asks, then deletes a form. Resolves whether it is gone. */
+/** Asks, then deletes or voids a form. Resolves whether it is gone. */
 export function useFormRemoval(): (formId: string) => Promise<boolean | undefined> {
-  const { formStore } = useService('core');
-  const { remove, drafts } = useService('forms');
-  const ask = useAskUser();
+  const deleteForm = useService(deleteFormToken);
+  const voidForm = useService(voidFormToken);
+  const showDialog = useShowDialog();
   const { attempt } = useAttempt();
+
   return useCallback(
     formId =>
       attempt('Could not delete', async () => {
-        const form = await formStore.get(formId);
-        const wanted = await ask({
+        const form = await deleteForm.readForm(formId);
+        const canVoid = wasSignedOrSent(form) && !form.voidedOn;
+        const answer = await showDialog({
           title: `Delete ${form.number}?`,
-          message: lossNote(form),
-          yes: 'Delete',
-          destructive: true,
+          message: describeDeletion(form),
+          buttons: [
+            ...(canVoid ? [{ label: 'Void', answer: 'void' }] : []),
+            { label: 'Delete', answer: 'delete', destructive: true },
+          ],
         });
-        if (wanted) {
-          await remove.execute(formId);
-          await drafts.flush();
+        if (answer === 'void') {
+          await voidForm.execute(formId, true);
+        } else if (answer === 'delete') {
+          await deleteForm.execute(formId);
         }
-        return wanted;
+        return answer === 'delete';
       }),
-    [ask, attempt, drafts, formStore, remove],
+    [attempt, deleteForm, showDialog, voidForm],
   );
 }

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { catalogToken } from '../../../application/sharedTokens';
 import type { Choice } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { countText } from '../../../domain/services/text';
@@ -18,6 +19,8 @@ export interface FormsTabModel {
   matches: Loadable<FormRow[]>;
   subtitle: string;
   hasForms: boolean;
+  /** True during a search while the index of older forms is still being rebuilt. */
+  isSearchIncomplete: boolean;
   today: string;
   projectNames: Map<string, string>;
   query: FormQuery;
@@ -30,14 +33,14 @@ export interface FormsTabModel {
 
 export function useFormsTab(): FormsTabModel {
   const stack = useStack();
-  const { catalog } = useService('core');
+  const catalog = useService(catalogToken);
   const stored = useFormRows();
   const both = together({ rows: stored, projects: useProjectDirectory() });
   const { rows, projects } = both.data ?? {};
   const [query, setQuery] = useState(everyForm);
   const matches = useMemo(
-    () => rows && projects && matchingForms(rows, projects, query),
-    [projects, query, rows],
+    () => rows && projects && matchingForms(rows, projects, query, catalog),
+    [catalog, projects, query, rows],
   );
   const stillLooking = !stored.complete && matches?.length === 0;
 
@@ -46,6 +49,8 @@ export function useFormsTab(): FormsTabModel {
     subtitle:
       stored.complete && rows?.length ? countText(rows.length, 'form') : 'Fill in, sign and send',
     hasForms: Boolean(rows?.length),
+    isSearchIncomplete:
+      useMemo(() => rows?.some(row => row.isStale), [rows]) === true && query.text !== '',
     today: useCurrentDay(),
     projectNames: useMemo(() => new Map(projects?.map(({ id, name }) => [id, name])), [projects]),
     query,

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
-import { useAttempt, type FormTypeModule } from '../../../components';
+import { formTypesToken, useAttempt, type FormTypeModule } from '../../../components';
 import { together, useFormRows, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { useProjectChoice, type ProjectChoice } from '../../projects';
+import { startFormToken } from '../application/StartFormUseCase';
 
 export interface NewFormModel {
   ready: Loadable<unknown>;
@@ -14,7 +15,7 @@ export interface NewFormModel {
 
 export function useNewForm(projectId: string | undefined): NewFormModel {
   const stack = useStack();
-  const forms = useService('forms');
+  const startForm = useService(startFormToken);
   const rows = useFormRows();
   const project = useProjectChoice({ chosen: projectId, suggested: rows.data?.[0]?.projectId });
   const { attempt } = useAttempt();
@@ -24,12 +25,12 @@ export function useNewForm(projectId: string | undefined): NewFormModel {
   return {
     ready: together({ rows, projects: project.projects }),
     project,
-    types: useService('formTypes'),
+    types: useService(formTypesToken),
     start: type =>
       attempt('Could not save', async () => {
         const chosenId = !started.current && (await project.settle());
         if (chosenId) {
-          const form = await forms.start.execute({ type, projectId: chosenId });
+          const form = await startForm.execute({ type, projectId: chosenId });
           started.current = true;
           stack.replace('FormEditor', { formId: form.id });
         }

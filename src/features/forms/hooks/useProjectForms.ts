@@ -4,6 +4,7 @@ import type { FormRow } from '../../../domain/entities/FormRow';
 import type { JobProject } from '../../../domain/entities/JobProject';
 import { together, useFormRows, useService, useStoredProject, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
+import { shareRegisterToken } from '../../projects';
 import {
   insertDayHeaders,
   splitIntoSubsets,
@@ -30,7 +31,7 @@ export interface ProjectFormsModel {
 
 export function useProjectForms(projectId: string): ProjectFormsModel {
   const stack = useStack();
-  const { shareRegister } = useService('projects');
+  const shareRegister = useService(shareRegisterToken);
   const { attempt, busy } = useAttempt();
   const [subset, selectSubset] = useState<FormSubset>('all');
   const stored = useFormRows();

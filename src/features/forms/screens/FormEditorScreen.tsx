@@ -16,7 +16,7 @@ export function FormEditorScreen({ route }: RouteProps<'FormEditor'>): ReactElem
   const model = useFormEditorScreen(route.params.formId);
   return (
     <ScreenFrame>
-      {!model.opened.data && <DetailHeading title="Form" onBack={model.goBack} />}
+      {!model.session.data && <DetailHeading title="Form" onBack={model.goBack} />}
       {model.isDamaged ? (
         <ScrollBody>
           <BlankSlate
@@ -38,8 +38,14 @@ export function FormEditorScreen({ route }: RouteProps<'FormEditor'>): ReactElem
           </BlankSlate>
         </ScrollBody>
       ) : (
-        <WhenLoaded source={model.opened} what="this form">
-          {data => <EditorShell key={data.form.id} opened={data} />}
+        <WhenLoaded source={model.session} what="this form">
+          {session => (
+            <EditorShell
+              key={route.params.formId}
+              session={session}
+              focusRequest={route.params.focusRequest}
+            />
+          )}
         </WhenLoaded>
       )}
     </ScreenFrame>

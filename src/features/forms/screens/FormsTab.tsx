@@ -7,6 +7,7 @@ import {
   ScreenFrame,
   TabHeading,
   TileList,
+  Txt,
   useIsKeyboardCrowding,
   WhenLoaded,
 } from '../../../components';
@@ -37,6 +38,11 @@ export function FormsTab({ notice }: { notice: ReactElement }): ReactElement {
       )}
       {model.hasForms && (
         <FormFilters query={model.query} types={model.types} onChange={model.filter} />
+      )}
+      {model.isSearchIncomplete && (
+        <Txt aria-live="polite" variant="small" tone="muted" className="px-6 py-1">
+          Older forms are still being indexed, so some may not show yet.
+        </Txt>
       )}
       <WhenLoaded source={model.matches} what="your forms">
         {rows => (

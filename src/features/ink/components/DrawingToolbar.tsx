@@ -8,7 +8,14 @@ import Type from 'lucide-react-native/icons/type';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { choicesOf, Glyph, GlyphButton, Txt, type GlyphShape } from '../../../components';
+import {
+  choicesOf,
+  Glyph,
+  GlyphButton,
+  Txt,
+  useAskUser,
+  type GlyphShape,
+} from '../../../components';
 import { inkColours, type InkColour } from '../domain/InkMark';
 import type { InkTool } from '../domain/tools';
 import type { DrawingEditorModel } from '../hooks/useDrawingEditor';
@@ -35,6 +42,19 @@ export function DrawingToolbar({
   history,
   hasArrowTool,
 }: DrawingToolbarProps): ReactElement {
+  const ask = useAskUser();
+  const confirmClear = async (): Promise<void> => {
+    if (
+      await ask({
+        title: 'Clear the drawing?',
+        message: 'All of its lines and labels will be removed.',
+        yes: 'Clear all',
+        destructive: true,
+      })
+    ) {
+      history.commitMarks([]);
+    }
+  };
   const availableTools = toolOptions.filter(({ tool }) => hasArrowTool || tool !== 'arrow');
   return (
     <View className="rounded-2xl border border-border bg-card p-1">
@@ -88,7 +108,7 @@ export function DrawingToolbar({
           name="Clear"
           icon={Trash2}
           disabled={history.marks.length === 0}
-          onPress={() => history.commitMarks([])}
+          onPress={confirmClear}
         />
       </View>
     </View>

@@ -1,10 +1,9 @@
 import simplify from 'simplify-js';
-import { z } from 'zod';
+import type { InkColour, PenMark } from '../../../domain/entities/InkMark';
 import type { Extent } from '../../../domain/Scene';
 import type { InkPoint } from './geometry';
 
-const colourSchema = z.enum(['black', 'red', 'blue']);
-export type InkColour = z.infer<typeof colourSchema>;
+export * from '../../../domain/entities/InkMark';
 
 /** Independent of the theme, since marks are always drawn on white or on a photo. */
 export const inkColours: Record<InkColour, string> = {
@@ -12,40 +11,6 @@ export const inkColours: Record<InkColour, string> = {
   red: '#dc2626',
   blue: '#1d4ed8',
 };
-
-const pointSchema = z.object({ x: z.number(), y: z.number() });
-
-const penMarkSchema = z.object({
-  kind: z.literal('pen'),
-  colour: colourSchema,
-  /** An SVG point list, `x,y x,y`. The editor copies and compares a string faster than an array. */
-  points: z.string().regex(/^\d+(?:\.\d+)?,\d+(?:\.\d+)?(?: \d+(?:\.\d+)?,\d+(?:\.\d+)?)*$/),
-});
-
-const lineMarkSchema = z.object({
-  kind: z.enum(['line', 'arrow']),
-  colour: colourSchema,
-  start: pointSchema,
-  /** An arrow's tip. */
-  end: pointSchema,
-});
-
-const labelMarkSchema = z.object({
-  kind: z.literal('label'),
-  colour: colourSchema,
-  centre: pointSchema,
-  text: z.string(),
-});
-
-/** The stored form of a drawing: its marks in drawing order, in sheet coordinates. */
-export const inkMarksSchema = z.array(
-  z.discriminatedUnion('kind', [penMarkSchema, lineMarkSchema, labelMarkSchema]),
-);
-
-export type PenMark = z.infer<typeof penMarkSchema>;
-export type LineMark = z.infer<typeof lineMarkSchema>;
-export type LabelMark = z.infer<typeof labelMarkSchema>;
-export type InkMark = PenMark | LineMark | LabelMark;
 
 /** Lengths in sheet units. */
 export interface InkMetrics {

@@ -10,39 +10,29 @@ export interface MarkHistory {
   undoChange(): void;
 }
 
-interface LastChange {
-  marksBefore: InkMark[];
-  stackBefore: InkMark[][];
-  stackAfter: InkMark[][];
-}
-
 const maximumUndoDepth = 100;
-const noChange: LastChange = { marksBefore: [], stackBefore: [], stackAfter: [] };
 
-/** Adds undo to marks that the caller stores. The history lasts as long as the caller is mounted. */
+/**
+ * Adds undo to marks that the caller stores. `requestChange` resolves whether it accepted them. The
+ * history lasts as long as the caller is mounted.
+ */
 export function useMarkHistory(
   marks: InkMark[],
-  onChange: (marks: InkMark[]) => void,
+  requestChange: (marks: InkMark[]) => Promise<boolean>,
 ): MarkHistory {
-  const [{ marksBefore, stackBefore, stackAfter }, setLastChange] = useState(noChange);
-  // The caller may revert a commit or an undo, as Cancel on a sent form does.
-  const undoStack = equal(marks, marksBefore) ? stackBefore : stackAfter;
-  const applyChange = (nextMarks: InkMark[], nextStack: InkMark[][]): void => {
-    setLastChange({ marksBefore: marks, stackBefore: undoStack, stackAfter: nextStack });
-    onChange(nextMarks);
-  };
+  const [undoStack, setUndoStack] = useState<InkMark[][]>([]);
   return {
     marks,
     canUndo: undoStack.length > 0,
-    commitMarks: nextMarks => {
-      if (!equal(nextMarks, marks)) {
-        applyChange(nextMarks, [...undoStack, marks].slice(-maximumUndoDepth));
+    commitMarks: async nextMarks => {
+      if (!equal(nextMarks, marks) && (await requestChange(nextMarks))) {
+        setUndoStack(stack => [...stack, marks].slice(-maximumUndoDepth));
       }
     },
-    undoChange: () => {
+    undoChange: async () => {
       const previousMarks = undoStack.at(-1);
-      if (previousMarks) {
-        applyChange(previousMarks, undoStack.slice(0, -1));
+      if (previousMarks && (await requestChange(previousMarks))) {
+        setUndoStack(undoStack.slice(0, -1));
       }
     },
   };

@@ -1,39 +1,43 @@
+import type { Core } from '../../../application/Core';
 import { keepImage, type ImageDeps } from '../../../application/keepImage';
 import { discardFiles } from '../../../application/keptFiles';
 import { photoLongEdge, photoQuality } from '../../../application/ports/PhotoSource';
+import { createServiceToken } from '../../../application/ServiceToken';
+import type { ChangePrompts } from '../../../application/sessions/FormSession';
+import { planChange } from '../../../domain/commands/planChange';
 import { limits } from '../../../domain/limits';
-import type { FormPhoto } from '../domain/FormPhoto';
-
-/**
- * A form's photo list. The editor implements it over its fields, so that a new photo is saved with
- * any concurrent edit and neither overwrites the other.
- */
-export interface PhotoList {
-  getPhotos(): FormPhoto[];
-  /** Appends and saves. The list is unchanged if the user declines to edit a sent form. */
-  appendPhoto(photo: FormPhoto): Promise<void>;
-}
 
 export type AddPhotoResult = 'added' | 'declined' | 'limitReached';
 
 /** Writes the JPEG before the record, so a crash never leaves a record without its file. */
 export class AddPhotoUseCase {
-  constructor(private readonly deps: ImageDeps) {}
+  constructor(private readonly deps: ImageDeps & Pick<Core, 'sessions'>) {}
 
   /** Rejects with a Refusal if `pickedPath` is not a readable image. */
-  async execute(pickedPath: string, list: PhotoList): Promise<AddPhotoResult> {
-    if (list.getPhotos().length >= limits.photos) {
-      return 'limitReached';
-    }
-    const { path, width, height } = await keepImage(this.deps, pickedPath, photoLongEdge, {
-      format: 'jpg',
-      quality: photoQuality,
+  execute(formId: string, pickedPath: string, prompts: ChangePrompts): Promise<AddPhotoResult> {
+    const { sessions, files } = this.deps;
+    return sessions.runInSession(formId, async session => {
+      if (session.getState().form.photos.length >= limits.photos) {
+        return 'limitReached';
+      }
+      const { path, width, height } = await keepImage(this.deps, pickedPath, photoLongEdge, {
+        format: 'jpg',
+        quality: photoQuality,
+      });
+      const photo = { uri: path, caption: '', width, height, marks: [] };
+      const isAdded = await session.requestChange(
+        opened => planChange(opened, { ...opened.form, photos: [...opened.form.photos, photo] }),
+        prompts,
+      );
+      await (isAdded ? sessions.flushChanges() : discardFiles(files, [path]));
+      return isAdded ? 'added' : 'declined';
     });
-    await list.appendPhoto({ uri: path, caption: '', width, height, marks: [] });
-    if (list.getPhotos().some(photo => photo.uri === path)) {
-      return 'added';
-    }
-    await discardFiles(this.deps.files, [path]);
-    return 'declined';
+  }
+
+  /** Removes picked images that were not added. */
+  discardPicks(pickedPaths: string[]): Promise<void> {
+    return discardFiles(this.deps.files, pickedPaths);
   }
 }
+
+export const addPhotoToken = createServiceToken('addPhoto', core => new AddPhotoUseCase(core));

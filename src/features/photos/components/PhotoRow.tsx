@@ -23,7 +23,6 @@ function getThumbnailScale({ width, height }: FormPhoto): number {
 }
 
 interface PhotoRowProps {
-  listName: string;
   index: number;
   photoCount: number;
   onOpen(index: number, mode: PhotoSheetMode): void;
@@ -32,14 +31,13 @@ interface PhotoRowProps {
 }
 
 export function PhotoRow({
-  listName,
   index,
   photoCount,
   onOpen,
   onMove,
   onRemove,
 }: PhotoRowProps): ReactNode {
-  const fieldName = `${listName}.${index}`;
+  const fieldName = `photos.${index}`;
   const photo: FormPhoto | undefined = useWatch({ name: fieldName });
   const title = getPhotoTitle(index);
   const noun = title.toLowerCase();

@@ -11,21 +11,20 @@ import { PhotoMarkupEditor } from './PhotoMarkupEditor';
 import { PhotoViewer } from './PhotoViewer';
 
 interface PhotoSheetProps {
-  listName: string;
   photoCount: number;
   sheet: PhotoSheetModel;
 }
 
-function PhotoSheetContent({ listName, photoCount, sheet }: PhotoSheetProps): ReactNode {
+function PhotoSheetContent({ photoCount, sheet }: PhotoSheetProps): ReactNode {
   const { index, mode, openPhoto } = sheet;
-  const photos: FormPhoto[] = useWatch({ name: listName });
+  const photos: FormPhoto[] = useWatch({ name: 'photos' });
   const photo = photos[index];
   const title = getPhotoTitle(index);
   if (!photo) {
     return null;
   }
   if (mode === 'markup') {
-    return <PhotoMarkupEditor fieldName={`${listName}.${index}`} photo={photo} title={title} />;
+    return <PhotoMarkupEditor fieldName={`photos.${index}`} photo={photo} title={title} />;
   }
   return (
     <>

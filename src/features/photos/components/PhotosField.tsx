@@ -10,9 +10,9 @@ import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoRow } from './PhotoRow';
 import { PhotoSheet } from './PhotoSheet';
 
-/** An editor section for the list of `FormPhoto` at the dotted field `name`. */
-export function PhotosField({ name }: { name: string }): ReactElement {
-  const model = usePhotosField(name);
+/** The editor section for the form's photos. */
+export function PhotosField(): ReactElement {
+  const model = usePhotosField();
   const sheet = usePhotoSheet();
   const photoCount = model.photoKeys.length;
   return (
@@ -23,7 +23,7 @@ export function PhotosField({ name }: { name: string }): ReactElement {
       {model.photoKeys.map((key, index) => (
         <PhotoRow
           key={key}
-          listName={name}
+
           index={index}
           photoCount={photoCount}
           onOpen={sheet.openPhoto}
@@ -46,7 +46,7 @@ export function PhotosField({ name }: { name: string }): ReactElement {
           onPress={() => model.importPhotos('library')}
         />
       </View>
-      <PhotoSheet listName={name} photoCount={photoCount} sheet={sheet} />
+      <PhotoSheet photoCount={photoCount} sheet={sheet} />
     </TitledGroup>
   );
 }

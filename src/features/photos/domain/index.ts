@@ -1,1 +1,1 @@
-export { buildPhotoBlock, formPhotoSchema } from './FormPhoto';
+export { buildPhotoBlock } from './FormPhoto';

@@ -1,10 +1,15 @@
 import { useState } from 'react';
-import { discardFiles } from '../../../application/keptFiles';
-import { useAskUser, useAttempt, useEditorScope, usePickedPaths } from '../../../components';
+import { formSessionsToken, photoSourceToken } from '../../../application/sharedTokens';
+import {
+  useAskUser,
+  useAttempt,
+  useEditorScope,
+  useFormPrompts,
+  usePickedPaths,
+} from '../../../components';
 import { limits } from '../../../domain/limits';
 import { useService } from '../../../hooks';
-import type { PhotoList } from '../application/AddPhotoUseCase';
-import { useDeferredExit } from './useDeferredExit';
+import { addPhotoToken } from '../application/AddPhotoUseCase';
 
 type PhotoOrigin = 'camera' | 'library';
 
@@ -18,28 +23,26 @@ const limitDialog = {
   message: `A form can hold up to ${limits.photos} photos. Remove one to add another.`,
 };
 
-/** Opens the camera or the library, and appends each picked image to `list`. */
-export function usePhotoImport(list: PhotoList): PhotoImport {
-  const { photoSource, files } = useService('core');
-  const addPhoto = useService('addPhoto');
-  const { saveNow, beforeLeaving } = useEditorScope();
+/** Opens the camera or the library, and adds each picked image to the form. */
+export function usePhotoImport(): PhotoImport {
+  const photoSource = useService(photoSourceToken);
+  const sessions = useService(formSessionsToken);
+  const addPhoto = useService(addPhotoToken);
+  const { formId, session } = useEditorScope();
+  const prompts = useFormPrompts();
   const getPickedPaths = usePickedPaths();
   const ask = useAskUser();
   const { attempt } = useAttempt();
   const [isImporting, setIsImporting] = useState(false);
-  // An editor reopened during the import would lack the later photos, and its save would drop them.
-  useDeferredExit(isImporting);
 
   const pickImages = async (origin: PhotoOrigin): Promise<string[]> => {
-    const remainingCount = limits.photos - list.getPhotos().length;
+    const remainingCount = limits.photos - session.getState().form.photos.length;
     if (remainingCount <= 0) {
       await ask(limitDialog);
       return [];
     }
     // Android may kill the process while the picker's activity is in the foreground.
-    if (!(await saveNow())) {
-      throw new Error('Could not save this form first. Free up some storage, then try again.');
-    }
+    await sessions.saveChanges();
     const pick =
       origin === 'camera' ? photoSource.fromCamera() : photoSource.fromLibrary(remainingCount);
     return getPickedPaths(origin, await pick);
@@ -48,7 +51,9 @@ export function usePhotoImport(list: PhotoList): PhotoImport {
   const addImages = async (paths: string[]): Promise<void> => {
     for (const [index, path] of paths.entries()) {
       const subject = paths.length > 1 ? `photo ${index + 1} of ${paths.length}` : 'the photo';
-      const result = await attempt(`Could not add ${subject}`, () => addPhoto.execute(path, list));
+      const result = await attempt(`Could not add ${subject}`, () =>
+        addPhoto.execute(formId, path, prompts),
+      );
       if (result === 'limitReached') {
         await ask(limitDialog);
       }
@@ -56,7 +61,7 @@ export function usePhotoImport(list: PhotoList): PhotoImport {
         break;
       }
     }
-    await discardFiles(files, paths);
+    await addPhoto.discardPicks(paths);
   };
 
   const importPhotos = async (origin: PhotoOrigin): Promise<void> => {
@@ -65,11 +70,8 @@ export function usePhotoImport(list: PhotoList): PhotoImport {
       return;
     }
     setIsImporting(true);
-    const pendingImport = addImages(paths);
-    // Preview and E-mail wait for the import, so the PDF has every picked photo.
-    const unregisterJob = beforeLeaving(() => pendingImport);
-    await pendingImport;
-    unregisterJob();
+    // The session is retained, so the import goes on if the editor is closed.
+    await sessions.runInSession(formId, () => session.runTask(() => addImages(paths)));
     setIsImporting(false);
   };
 

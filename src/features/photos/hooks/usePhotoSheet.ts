@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useEditorScope } from '../../../components';
+import { formSessionsToken } from '../../../application/sharedTokens';
+import { useService } from '../../../hooks';
 
 export type PhotoSheetMode = 'view' | 'markup';
 
@@ -17,7 +18,7 @@ export interface PhotoSheetModel extends PhotoSheetState {
 }
 
 export function usePhotoSheet(): PhotoSheetModel {
-  const { saveNow } = useEditorScope();
+  const { flushChanges } = useService(formSessionsToken);
   const [state, setState] = useState<PhotoSheetState>({ isOpen: false, index: 0, mode: 'view' });
   return {
     ...state,
@@ -27,7 +28,7 @@ export function usePhotoSheet(): PhotoSheetModel {
     },
     closeSheet: () => {
       setState({ ...state, isOpen: false });
-      saveNow();
+      flushChanges();
     },
   };
 }

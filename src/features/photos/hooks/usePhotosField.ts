@@ -1,5 +1,5 @@
-import { useFieldArray, useFormContext } from 'react-hook-form';
-import { useAskUser, useEditorScope } from '../../../components';
+import { useWatch } from 'react-hook-form';
+import { useAskUser, useEditorScope, useFieldWriter } from '../../../components';
 import { shorten } from '../../../domain/services/text';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
 import { usePhotoImport, type PhotoImport } from './usePhotoImport';
@@ -11,35 +11,33 @@ interface PhotosFieldModel extends PhotoImport {
   confirmRemoval(index: number): Promise<void>;
 }
 
-/** Binds the photo list at the dotted field `name` of the editor's form. */
-export function usePhotosField(name: string): PhotosFieldModel {
-  const { getValues } = useFormContext();
-  const { fields, append, move, remove } = useFieldArray({ name });
-  const { saveNow } = useEditorScope();
+export function usePhotosField(): PhotosFieldModel {
+  const { session } = useEditorScope();
+  const writeFields = useFieldWriter();
   const ask = useAskUser();
-
-  const getPhotos = (): FormPhoto[] => getValues(name);
-  const photoImport = usePhotoImport({
-    getPhotos,
-    appendPhoto: async photo => {
-      append(photo, { shouldFocus: false });
-      await saveNow();
-    },
-  });
+  const getPhotos = (): FormPhoto[] => session.getState().form.photos;
 
   return {
-    ...photoImport,
-    photoKeys: fields.map(field => field.id),
-    movePhoto: move,
+    ...usePhotoImport(),
+    photoKeys: useWatch({
+      name: 'photos',
+      compute: (photos: FormPhoto[]) => photos.map(({ uri }) => uri),
+    }),
+    movePhoto: (fromIndex, toIndex) => {
+      const photos = [...getPhotos()];
+      photos.splice(toIndex, 0, ...photos.splice(fromIndex, 1));
+      writeFields({ photos });
+    },
     confirmRemoval: async index => {
+      const photo = getPhotos()[index];
       const isConfirmed = await ask({
         title: `Remove ${getPhotoTitle(index).toLowerCase()}?`,
-        message: shorten(getPhotos()[index]?.caption ?? '', 120),
+        message: shorten(photo?.caption ?? '', 120),
         yes: 'Remove',
         destructive: true,
       });
       if (isConfirmed) {
-        remove(index);
+        await writeFields({ photos: getPhotos().filter(({ uri }) => uri !== photo?.uri) });
       }
     },
   };

@@ -1,4 +1,5 @@
 import type { Core } from '../../../application/Core';
+import { createServiceToken } from '../../../application/ServiceToken';
 import { Refusal } from '../../../domain/errors';
 
 export class ProjectInUseError extends Refusal {
@@ -8,9 +9,11 @@ export class ProjectInUseError extends Refusal {
 }
 
 export class RemoveProjectUseCase {
-  constructor(private readonly deps: Pick<Core, 'projectStore' | 'formStore'>) {}
+  constructor(private readonly deps: Pick<Core, 'projectStore' | 'formStore' | 'sessions'>) {}
 
   async check(projectId: string): Promise<void> {
+    // A form may have been moved to the project and not yet saved.
+    await this.deps.sessions.saveChanges();
     if ((await this.deps.formStore.allRows()).some(row => row.projectId === projectId)) {
       throw new ProjectInUseError();
     }
@@ -21,3 +24,8 @@ export class RemoveProjectUseCase {
     await this.deps.projectStore.remove(projectId);
   }
 }
+
+export const removeProjectToken = createServiceToken(
+  'removeProject',
+  core => new RemoveProjectUseCase(core),
+);

@@ -1,4 +1,5 @@
 import type { Core } from '../../../application/Core';
+import { createServiceToken } from '../../../application/ServiceToken';
 import {
   blankProject,
   type JobProject,
@@ -41,3 +42,8 @@ export class SaveProjectUseCase {
     return (existing ?? (await this.add({ name: oneLine(name) }))).id;
   }
 }
+
+export const saveProjectToken = createServiceToken(
+  'saveProject',
+  core => new SaveProjectUseCase(core),
+);

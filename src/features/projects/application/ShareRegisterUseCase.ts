@@ -1,9 +1,10 @@
 import type { Core } from '../../../application/Core';
 import { temporaryPath } from '../../../application/keptFiles';
+import { createServiceToken } from '../../../application/ServiceToken';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { Refusal } from '../../../domain/errors';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import { dayOf } from '../../../domain/services/calendar';
-import type { Surroundings } from '../../../domain/services/lifecycle';
 import { safeFileName } from '../../../domain/services/numbering';
 import { numberMarks } from '../../../domain/services/numberSyntax';
 import { joinParts } from '../../../domain/services/text';
@@ -42,7 +43,7 @@ export class ShareRegisterUseCase {
     // Sequential, so that only one record of up to 1 MB is in memory at a time.
     const entries: RegisterEntry[] = [];
     for (const row of allRows.filter(other => other.projectId === projectId).reverse()) {
-      entries.push(await this.readEntry(row, { project, company, today }));
+      entries.push(await this.readEntry(row, { project, company }, today));
     }
 
     const path = temporaryPath(this.deps, 'csv');
@@ -59,16 +60,23 @@ export class ShareRegisterUseCase {
 
   private async readEntry(
     row: FormRow,
-    context: Surroundings & { today: string },
+    context: Pick<OpenedForm, 'project' | 'company'>,
+    today: string,
   ): Promise<RegisterEntry> {
+    const definition = this.deps.catalog.of(row.type);
     try {
       const form = await this.deps.formStore.get(row.id);
-      return buildRegisterEntry(form, this.deps.catalog.of(form.type), context);
+      return buildRegisterEntry({ ...context, form, definition }, today);
     } catch (error) {
       if (error instanceof Refusal) {
-        return buildUnreadableEntry(row);
+        return buildUnreadableEntry(row, definition);
       }
       throw error;
     }
   }
 }
+
+export const shareRegisterToken = createServiceToken(
+  'shareRegister',
+  core => new ShareRegisterUseCase(core),
+);

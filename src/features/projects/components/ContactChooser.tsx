@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { idGeneratorToken } from '../../../application/sharedTokens';
 import {
   BottomSheet,
   EmailField,
@@ -14,6 +15,7 @@ import {
 } from '../../../components';
 import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
 import { useService } from '../../../hooks';
+import { saveProjectToken } from '../application/SaveProjectUseCase';
 import { blankContact, contactEntrySchema } from '../domain/projectEntry';
 
 const namedContactSchema = contactEntrySchema.refine(({ name }) => name, {
@@ -37,10 +39,11 @@ export function ContactChooser({
   value,
   onChange,
 }: ContactChooserProps): ReactElement {
-  const { newId } = useService('core');
-  const { save } = useService('projects');
+  const newId = useService(idGeneratorToken);
+  const save = useService(saveProjectToken);
   const { attempt, busy } = useAttempt();
   const [adding, setAdding] = useState(false);
+  const addedContact = useRef<SiteContact>(null);
   const fields = useForm({
     defaultValues: blankContact(''),
     resolver: zodResolver(namedContactSchema),
@@ -67,11 +70,19 @@ export function ContactChooser({
     attempt('Could not save', async () => {
       const contact = { ...entry, id: newId() };
       await save.addContact(project.id, contact);
-      onChange(contact);
+      addedContact.current = contact;
       setAdding(false);
       fields.reset();
     }),
   );
+
+  // Runs once the sheet has gone, since changing the To of a signed form opens a dialog.
+  const selectAddedContact = (): void => {
+    if (addedContact.current) {
+      onChange(addedContact.current);
+      addedContact.current = null;
+    }
+  };
 
   return (
     <>
@@ -95,7 +106,12 @@ export function ContactChooser({
           onChange={id => onChange(contacts.find(contact => contact.id === id) ?? null)}
         />
       </RowLead>
-      <BottomSheet open={adding} title="New contact" onClose={() => setAdding(false)}>
+      <BottomSheet
+        open={adding}
+        title="New contact"
+        onClose={() => setAdding(false)}
+        onClosed={selectAddedContact}
+      >
         <FormProvider {...fields}>
           <TextField name="name" label="Name" spoken="Contact name" autoCapitalize="words" />
           <TextField name="role" label="Role" spoken="Contact role" />

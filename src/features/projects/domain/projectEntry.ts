@@ -19,6 +19,7 @@ export const projectEntrySchema = z.object({
   jobNumber: lineSchema,
   siteAddress: z.string().trim(),
   contacts: z.array(contactEntrySchema).transform(contacts => contacts.filter(({ name }) => name)),
+  standingRecipients: z.record(z.string(), z.array(z.string())),
 });
 export type ProjectEntry = z.output<typeof projectEntrySchema>;
 

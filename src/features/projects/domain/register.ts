@@ -1,11 +1,11 @@
 import type Big from 'big.js';
-import { statusNames, type FieldForm } from '../../../domain/entities/FieldForm';
+import { statusNames } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { FormDefinition } from '../../../domain/FormDefinition';
-import { isAnswerOverdue, isAwaitingAnswer } from '../../../domain/services/followUp';
-import type { Surroundings } from '../../../domain/services/lifecycle';
-import { formRowOf } from '../../../domain/services/listing';
-import { headingOf } from '../../../domain/services/presentation';
+import type { OpenedForm } from '../../../domain/OpenedForm';
+import { followUpNames, getFollowUpState } from '../../../domain/services/followUp';
+import { buildFormRow } from '../../../domain/services/listing';
+import { buildHeading, getKindName } from '../../../domain/services/presentation';
 import { joinParts } from '../../../domain/services/text';
 import { encodeCsv, type CsvCell } from './csv';
 
@@ -37,40 +37,30 @@ export type RegisterEntry = Partial<Record<(typeof registerColumns)[number], Csv
 
 const buildAmountCell = (amount: Big | undefined): CsvCell => (amount ? { amount } : '');
 
-const buildRowEntry = (row: FormRow): RegisterEntry => ({
+const buildRowEntry = (row: FormRow, definition: FormDefinition): RegisterEntry => ({
   Number: row.number,
   Revision: String(row.revision),
-  Type: row.name,
+  Type: getKindName(definition, row.kind),
   Date: { isoDate: row.date },
   Title: row.title,
-  Status: statusNames[row.status],
+  Status: row.isVoid ? 'Void' : statusNames[row.status],
 });
 
-function describeFollowUp(row: FormRow, definition: FormDefinition, today: string): string {
-  if (isAwaitingAnswer(row)) {
-    return isAnswerOverdue(row, today) ? 'Overdue' : 'Open';
-  }
-  return definition.awaiting && !row.awaiting ? 'Answered' : '';
-}
-
-export function buildRegisterEntry(
-  form: FieldForm,
-  definition: FormDefinition,
-  context: Surroundings & { today: string },
-): RegisterEntry {
-  const row = formRowOf(form, definition);
-  const heading = headingOf(form, definition, context);
-  const amounts = definition.computeAmounts?.(form.data);
+export function buildRegisterEntry(opened: OpenedForm, today: string): RegisterEntry {
+  const { form, definition, project } = opened;
+  const row = buildFormRow(form, definition);
+  const heading = buildHeading(opened);
+  const amounts = row.isVoid ? undefined : definition.computeAmounts?.(form.data);
   return {
-    ...buildRowEntry(row),
-    Project: context.project.name,
+    ...buildRowEntry(row, definition),
+    Project: project.name,
     Title: definition.listTitle(form.data),
     To: heading.to?.name,
     From: heading.from,
     'Signed by': form.signatures.map(({ signerName }) => signerName).join(', '),
     'Sent on': form.sentAt ? { isoDate: form.sentAt.slice(0, 10) } : '',
     'Sent to': form.sentTo.join(', '),
-    'Follow-up': describeFollowUp(row, definition, context.today),
+    'Follow-up': row.followUp && followUpNames[getFollowUpState(row.followUp, today)],
     Currency: amounts && heading.letterhead.currency,
     Subtotal: buildAmountCell(amounts?.subtotal),
     Discount: buildAmountCell(amounts?.discount),
@@ -82,8 +72,8 @@ export function buildRegisterEntry(
 }
 
 /** Lists a form whose record cannot be parsed, so that its number leaves no gap. */
-export const buildUnreadableEntry = (row: FormRow): RegisterEntry => ({
-  ...buildRowEntry(row),
+export const buildUnreadableEntry = (row: FormRow, definition: FormDefinition): RegisterEntry => ({
+  ...buildRowEntry(row, definition),
   Details: 'This form could not be read on the device.',
 });
 

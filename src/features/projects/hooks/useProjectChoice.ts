@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import type { Choice } from '../../../components';
 import { joinParts } from '../../../domain/services/text';
 import { useProjectDirectory, useService, type Loadable } from '../../../hooks';
+import { saveProjectToken } from '../application/SaveProjectUseCase';
 
 const newProject = 'new';
 
@@ -26,7 +27,7 @@ interface ChoiceOptions {
 
 /** The choice of a current project, or of a new one named on the spot. */
 export function useProjectChoice({ chosen, suggested, without }: ChoiceOptions): ProjectChoice {
-  const { save } = useService('projects');
+  const save = useService(saveProjectToken);
   const projects = useProjectDirectory();
   const [picked, choose] = useState(chosen);
   const [name, setName] = useState('');

@@ -1,16 +1,24 @@
 import { useState } from 'react';
+import { idGeneratorToken } from '../../../application/sharedTokens';
 import type { EditPlan } from '../../../components';
 import { useService, useStoredProject, type Loadable } from '../../../hooks';
+import { saveProjectToken } from '../application/SaveProjectUseCase';
 import { projectEntrySchema, type ProjectEntry } from '../domain/projectEntry';
 
-const blankEntry: ProjectEntry = { name: '', jobNumber: '', siteAddress: '', contacts: [] };
+const blankEntry: ProjectEntry = {
+  name: '',
+  jobNumber: '',
+  siteAddress: '',
+  contacts: [],
+  standingRecipients: {},
+};
 
 export function useProjectEditor(
   projectId: string | undefined,
 ): Loadable<EditPlan<ProjectEntry, ProjectEntry>> {
-  const { save } = useService('projects');
+  const save = useService(saveProjectToken);
   // Chosen once, so that a second tap on Save adds no second project.
-  const [freshId] = useState(useService('core').newId);
+  const [freshId] = useState(useService(idGeneratorToken));
   const { data, error, refetch } = useStoredProject(projectId);
   const initial = projectId ? data : blankEntry;
   return {

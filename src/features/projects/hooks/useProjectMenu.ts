@@ -6,10 +6,13 @@ import { useAskUser, useAttempt, type MenuChoice } from '../../../components';
 import type { JobProject } from '../../../domain/entities/JobProject';
 import { useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
+import { removeProjectToken } from '../application/RemoveProjectUseCase';
+import { saveProjectToken } from '../application/SaveProjectUseCase';
 
 export function useProjectMenu(project: JobProject): MenuChoice[] {
   const stack = useStack();
-  const { save, remove } = useService('projects');
+  const save = useService(saveProjectToken);
+  const remove = useService(removeProjectToken);
   const ask = useAskUser();
   const { attempt } = useAttempt();
 

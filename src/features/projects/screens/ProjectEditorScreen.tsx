@@ -3,6 +3,7 @@ import { EditPage, Panel, TextField } from '../../../components';
 import { limits } from '../../../domain/limits';
 import type { RouteProps } from '../../../navigation';
 import { ContactList } from '../components/ContactList';
+import { StandingRecipients } from '../components/StandingRecipients';
 import { useProjectEditor } from '../hooks/useProjectEditor';
 
 export function ProjectEditorScreen({ route }: RouteProps<'ProjectEditor'>): ReactElement {
@@ -26,6 +27,7 @@ export function ProjectEditorScreen({ route }: RouteProps<'ProjectEditor'>): Rea
         />
       </Panel>
       <ContactList />
+      <StandingRecipients />
     </EditPage>
   );
 }

@@ -1,51 +1,62 @@
-import { changeForm, type FormChangeDeps } from '../../../application/changeForm';
+import type { Core } from '../../../application/Core';
 import { keepScene, type ImageDeps } from '../../../application/keepImage';
-import { openForm, type FormOpenDeps } from '../../../application/openForm';
-import type { FieldForm } from '../../../domain/entities/FieldForm';
+import { discardFiles } from '../../../application/keptFiles';
+import type { FormPrompts } from '../../../application/ports/FormPrompts';
+import { createServiceToken } from '../../../application/ServiceToken';
+import { checkFields, checkReview } from '../../../application/sessions/formChecks';
+import type { ChangePrompts } from '../../../application/sessions/FormSession';
+import { addSignature } from '../../../domain/commands/addSignature';
 import { Refusal } from '../../../domain/errors';
-import { limits } from '../../../domain/limits';
 import type { Scene } from '../../../domain/Scene';
 import { stampOf } from '../../../domain/services/calendar';
-import { withSignature } from '../../../domain/services/lifecycle';
-import { crewRulesOf } from '../../../domain/services/signing';
 import { oneLine } from '../../../domain/services/text';
 
 export interface Signing {
   formId: string;
-  /** Which crew member signs. Without it, a crew form gains a latecomer. */
+  /** The crew row that the pad shows. It is signed only if it is `signerName`'s or has no name. */
   signatureId?: string;
   signerName: string;
   ink: Scene;
 }
 
-/** Saves the ink as a PNG, and then the record that refers to it. */
 export class SignFormUseCase {
-  constructor(private readonly deps: FormOpenDeps & FormChangeDeps & ImageDeps) {}
+  constructor(private readonly deps: ImageDeps & Pick<Core, 'sessions' | 'now'>) {}
 
-  async execute({
-    formId,
-    signatureId = this.deps.newId(),
-    signerName,
-    ink,
-  }: Signing): Promise<FieldForm> {
+  /** Saves and reviews the form, and resolves whether the pad may open. */
+  async checkForm(formId: string, prompts: FormPrompts): Promise<boolean> {
+    await this.deps.sessions.saveChanges();
+    return this.deps.sessions.runInIdleSession(
+      formId,
+      session => checkFields(session, prompts) && checkReview(session, prompts, 'sign'),
+    );
+  }
+
+  /**
+   * Writes the ink as a PNG, then the record that refers to it. Resolves false if the user declines
+   * to replace a signature. If the record cannot be saved, the signature stays in the session.
+   */
+  async execute(
+    { formId, signatureId, signerName, ink }: Signing,
+    prompts: ChangePrompts,
+  ): Promise<boolean> {
+    const { sessions, files, newId, now } = this.deps;
     const name = oneLine(signerName);
     if (!name || ink.paths.length === 0) {
       throw new Refusal('A signature needs a name and some ink.');
     }
-    const opened = await openForm(this.deps, formId);
-    const crew = crewRulesOf(opened.definition)?.read(opened.form.data) ?? [];
-    if (crew.length >= limits.rows && !crew.some(member => member.signatureId === signatureId)) {
-      throw new Refusal(`A form can list up to ${limits.rows} people. Carry on in a new form.`);
-    }
-    const signature = {
-      id: signatureId,
-      role: opened.definition.signedBy.role,
-      signerName: name,
-      signedAt: stampOf(this.deps.now()),
-      imageUri: await keepScene(this.deps, ink, ink.width, { format: 'png' }),
-    };
-    return changeForm(this.deps, formId, (latest, definition) =>
-      withSignature(latest, signature, definition, opened),
-    );
+    return sessions.runInSession(formId, async session => {
+      const signature = {
+        id: newId(),
+        role: session.getState().definition.signedBy.role,
+        signerName: name,
+        signedAt: stampOf(now()),
+        imageUri: await keepScene(this.deps, ink, ink.width, { format: 'png' }),
+      };
+      const isSigned = await session.requestChange(addSignature(signature, signatureId), prompts);
+      await (isSigned ? sessions.flushChanges() : discardFiles(files, [signature.imageUri]));
+      return isSigned;
+    });
   }
 }
+
+export const signFormToken = createServiceToken('signForm', core => new SignFormUseCase(core));

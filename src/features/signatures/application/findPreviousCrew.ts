@@ -1,4 +1,5 @@
 import type { Core } from '../../../application/Core';
+import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { CrewMember } from '../../../domain/entities/Signature';
@@ -39,3 +40,8 @@ export async function findPreviousCrew(
 
   return (await searchRows(await formStore.recentRows())) ?? searchRows(await formStore.allRows());
 }
+
+export const findPreviousCrewToken = createServiceToken(
+  'findPreviousCrew',
+  core => (form: FieldForm) => findPreviousCrew(core, form),
+);

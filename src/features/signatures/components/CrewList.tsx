@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { RowList, useEditorScope, useRowList, type RowKind } from '../../../components';
 import type { CrewMember } from '../../../domain/entities/Signature';
-import { useStoredForm } from '../../../hooks';
+import { useOpenedForm } from '../../../hooks';
 import { SignaturesContext } from './CrewMemberFields';
 import { PreviousCrewButton } from './PreviousCrewButton';
 
@@ -15,21 +15,17 @@ interface CrewListProps {
 
 /** The editor section that lists the people who sign a crew form. */
 export function CrewList({ name, title, rowKind }: CrewListProps): ReactElement {
-  const { formId } = useEditorScope();
-  const { data: form } = useStoredForm(formId);
-  const signatures = form?.signatures;
-  const getRemovalWarning = useCallback(
-    ({ signatureId }: CrewMember) => {
-      const signature = signatures?.find(({ id }) => id === signatureId);
-      return signature && `${signature.signerName} has signed. Their signature will be deleted.`;
-    },
+  const { form } = useOpenedForm(useEditorScope().session);
+  const { signatures } = form;
+  const isSigned = useCallback(
+    ({ signatureId }: CrewMember) => signatures.some(({ id }) => id === signatureId),
     [signatures],
   );
-  const list = useRowList(name, rowKind, getRemovalWarning);
+  const list = useRowList(name, rowKind, isSigned);
   return (
     <SignaturesContext.Provider value={signatures}>
       <RowList title={title} list={list}>
-        {form && <PreviousCrewButton form={form} list={list} />}
+        <PreviousCrewButton form={form} list={list} />
       </RowList>
     </SignaturesContext.Provider>
   );

@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   MoreDetails,
@@ -10,6 +10,7 @@ import {
   type RowKind,
 } from '../../../components';
 import type { CrewMember, Signature } from '../../../domain/entities/Signature';
+import { normalizeName } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
 import { SignatureDetails } from './SignatureDetails';
 
@@ -23,41 +24,50 @@ interface CrewRowOptions {
   hasCompany: boolean;
 }
 
-/** Inputs for an unsigned member. A signed member is read-only and can only be removed. */
+/** A signed member's name is read-only. Their company can still be corrected. */
 function CrewMemberFields({
   name,
   title,
   removeButton,
   hasCompany,
 }: RowFieldsProps & Pick<CrewRowOptions, 'hasCompany'>): ReactElement {
-  const [signatureId, company]: string[] = useWatch({
-    name: [`${name}.signatureId`, `${name}.company`],
-  });
+  const { getValues } = useFormContext();
+  const signatureId: string = useWatch({ name: `${name}.signatureId` });
   const signature = useContext(SignaturesContext)?.find(({ id }) => id === signatureId);
-  if (signature) {
-    return (
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1">
-          <SignatureDetails signature={signature} company={company} />
-        </View>
-        <View className="-mr-2">{removeButton}</View>
-      </View>
+
+  const isListedElsewhere = (candidate: string): boolean => {
+    const crew: CrewMember[] = getValues(name.slice(0, name.lastIndexOf('.')));
+    return crew.some(
+      member =>
+        member.signatureId !== signatureId &&
+        normalizeName(member.name) === normalizeName(candidate),
     );
-  }
+  };
+
   return (
     <>
-      <RowLead button={removeButton}>
-        <SuggestionField
-          category="crew"
-          cellNames={hasCompany ? ['company'] : []}
-          name={`${name}.name`}
-          label={title}
-          spoken={`${title} name`}
-          placeholder="Name"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-      </RowLead>
+      {signature ? (
+        <View className="flex-row items-center gap-1">
+          <View className="flex-1">
+            <SignatureDetails signature={signature} />
+          </View>
+          <View className="-mr-2">{removeButton}</View>
+        </View>
+      ) : (
+        <RowLead button={removeButton}>
+          <SuggestionField
+            category="crew"
+            cellNames={hasCompany ? ['company'] : []}
+            isExcluded={isListedElsewhere}
+            name={`${name}.name`}
+            label={title}
+            spoken={`${title} name`}
+            placeholder="Name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </RowLead>
+      )}
       {hasCompany && (
         <MoreDetails names={[`${name}.company`]} spoken={`${title} more details`}>
           <TextField

@@ -1,9 +1,18 @@
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { GlyphButton, PinnedTextScope, PushButton, TextBox, Txt } from '../../../components';
+import { formatSigningProgress, getSigningProgress } from '../../../domain/services/signing';
+import { joinParts, shorten } from '../../../domain/services/text';
+import { unlistedSigner } from '../domain/signers';
 import type { SigningPadModel } from '../hooks/useSigningPad';
+import { ReadSheet } from './ReadSheet';
+import { SignerMenu } from './SignerMenu';
+
+const maxDetailCount = 2;
+const maxDetailLength = 140;
 
 const styles = StyleSheet.create({
   portrait: { flexGrow: 0 },
@@ -17,6 +26,8 @@ interface PadHeaderProps {
 
 /** What is being signed and by whom. It scrolls, so large text cannot displace the pad. */
 export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement {
+  const { opened, heading, nextMember } = model;
+  const [isReading, setIsReading] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const nameInput = useRef<TextInput>(null);
   const nameOffset = useRef(0);
@@ -37,10 +48,10 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
         <View className="flex-1">
           <PinnedTextScope>
             <Txt role="heading" variant="title">
-              {model.title}
+              {heading.name}
             </Txt>
             <Txt variant="small" tone="muted">
-              {model.subtitle}
+              {joinParts([heading.number, heading.date])}
             </Txt>
           </PinnedTextScope>
         </View>
@@ -50,13 +61,26 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
           onPress={model.cancelSigning}
         />
       </View>
-      <View className="pb-2 pt-1">
-        {model.details.map(detail => (
-          <Txt key={detail} variant="label">
-            {detail}
-          </Txt>
-        ))}
+      <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-1">
+        <View className="shrink grow basis-32">
+          <Txt variant="strong">{`Signing as: ${opened.definition.signedBy.roleName}`}</Txt>
+          {heading.keyDetails.slice(0, maxDetailCount).map(({ label, value }) => (
+            <Txt key={label} variant="label">{`${label}: ${shorten(value, maxDetailLength)}`}</Txt>
+          ))}
+        </View>
+        <PushButton
+          label="Read"
+          icon={BookOpenText}
+          look="tinted"
+          onPress={() => setIsReading(true)}
+        />
       </View>
+      <ReadSheet
+        opened={opened}
+        heading={heading}
+        open={isReading}
+        onClose={() => setIsReading(false)}
+      />
       <View onLayout={({ nativeEvent }) => (nameOffset.current = nativeEvent.layout.y)}>
         <TextBox
           ref={nameInput}
@@ -68,15 +92,27 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
           onChangeText={model.setName}
           hint={model.nameHint}
           error={model.nameError}
+          trailing={<SignerMenu model={model} />}
         />
       </View>
       {model.isCrew && (
         <View className="min-h-12 flex-row flex-wrap items-center gap-x-2">
           <Txt variant="small" tone="muted" className="shrink grow basis-28 py-1">
-            {model.progress}
+            {joinParts(
+              [
+                formatSigningProgress(getSigningProgress(opened.form, opened.definition)),
+                nextMember?.name && `Next: ${shorten(nextMember.name, maxDetailLength)}`,
+              ],
+              '\n',
+            )}
           </Txt>
-          {model.signer.isListed && (
-            <PushButton label="Add person" icon={UserPlus} look="link" onPress={model.addSigner} />
+          {model.signer.signatureId !== undefined && (
+            <PushButton
+              label="Add person"
+              icon={UserPlus}
+              look="link"
+              onPress={() => model.selectSigner(unlistedSigner)}
+            />
           )}
         </View>
       )}

@@ -2,12 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { idGeneratorToken } from '../../../application/sharedTokens';
 import { PushButton, type RowListControl } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { CrewMember } from '../../../domain/entities/Signature';
 import { countText } from '../../../domain/services/text';
 import { cacheKeys, useService } from '../../../hooks';
-import { findPreviousCrew } from '../application/findPreviousCrew';
+import { findPreviousCrewToken } from '../application/findPreviousCrew';
 import { excludeListedMembers } from '../domain/excludeListedMembers';
 
 interface PreviousCrewButtonProps {
@@ -17,11 +18,12 @@ interface PreviousCrewButtonProps {
 
 /** Appends the previous form's crew. Hidden when that would add nobody. */
 export function PreviousCrewButton({ form, list }: PreviousCrewButtonProps): ReactNode {
-  const core = useService('core');
+  const findPreviousCrew = useService(findPreviousCrewToken);
+  const newId = useService(idGeneratorToken);
   const listedMembers: CrewMember[] = useWatch({ name: list.name });
   const { data: previousCrew } = useQuery({
     queryKey: cacheKeys.visit(`previousCrew/${form.id}/${form.projectId}`),
-    queryFn: () => findPreviousCrew(core, form),
+    queryFn: () => findPreviousCrew(form),
     gcTime: 0,
   });
   const newMembers = excludeListedMembers(
@@ -37,9 +39,7 @@ export function PreviousCrewButton({ form, list }: PreviousCrewButtonProps): Rea
       icon={Users}
       look="tinted"
       className="max-w-full grow"
-      onPress={() =>
-        list.addRows(newMembers.map(member => ({ ...member, signatureId: core.newId() })))
-      }
+      onPress={() => list.addRows(newMembers.map(member => ({ ...member, signatureId: newId() })))}
     />
   );
 }

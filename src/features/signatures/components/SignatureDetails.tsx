@@ -3,15 +3,9 @@ import { View } from 'react-native';
 import { StoredImage, Txt } from '../../../components';
 import type { Signature } from '../../../domain/entities/Signature';
 import { stampText } from '../../../domain/services/calendar';
-import { joinParts } from '../../../domain/services/text';
-
-interface SignatureDetailsProps {
-  signature: Signature;
-  company?: string;
-}
 
 /** A saved signature: the signer's name, the image and the time. */
-export function SignatureDetails({ signature, company }: SignatureDetailsProps): ReactElement {
+export function SignatureDetails({ signature }: { signature: Signature }): ReactElement {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
@@ -25,7 +19,7 @@ export function SignatureDetails({ signature, company }: SignatureDetailsProps):
         />
       </View>
       <Txt variant="small" tone="muted">
-        {joinParts([company, stampText(signature.signedAt)], '\n')}
+        {stampText(signature.signedAt)}
       </Txt>
     </View>
   );

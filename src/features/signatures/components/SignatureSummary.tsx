@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { OpenedForm } from '../../../application/openForm';
+
 import { Pill, PillGroup, PushButton, TitledGroup, Txt } from '../../../components';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import {
   crewRulesOf,
+  formatSigningProgress,
+  getSigningProgress,
   listUnsignedMembers,
-  signingProgress,
   slotsOf,
 } from '../../../domain/services/signing';
 import { shorten } from '../../../domain/services/text';
@@ -28,7 +30,9 @@ function CrewSummary({
   return (
     <TitledGroup title="Sign-off">
       <View>
-        <Txt variant="strong">{signingProgress(form, definition) ?? 'Not signed'}</Txt>
+        <Txt variant="strong">
+          {formatSigningProgress(getSigningProgress(form, definition)) ?? 'Not signed'}
+        </Txt>
         <Txt variant="small" tone="muted">
           {unsignedMembers.length > 0
             ? 'Tap a name to start, then pass the phone round.'
@@ -70,12 +74,17 @@ function SingleSignerSummary({
       ) : (
         <View className="flex-row flex-wrap items-center gap-3">
           <View className="shrink grow">
-            <Txt variant="strong">{slot.role}</Txt>
+            <Txt variant="strong">{slot.roleName}</Txt>
             <Txt variant="small" tone="muted">
               Not signed
             </Txt>
           </View>
-          <PushButton label="Sign" name={`Sign as ${slot.role}`} look="tinted" onPress={onSign} />
+          <PushButton
+            label="Sign"
+            name={`Sign as ${slot.roleName}`}
+            look="tinted"
+            onPress={onSign}
+          />
         </View>
       )}
     </TitledGroup>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import type { OpenedForm } from '../../../application/openForm';
+import type { FormSession } from '../../../application/sessions/FormSession';
 import { PinnedTextScope, PushButton } from '../../../components';
 import { useSigningPad, type SigningPadModel } from '../hooks/useSigningPad';
 import { PadHeader } from './PadHeader';
@@ -37,14 +37,14 @@ function PadActions({ model }: { model: SigningPadModel }): ReactElement {
 }
 
 interface SigningPadProps {
-  opened: OpenedForm;
+  session: FormSession;
   /** The crew member who signs first, in place of the first unsigned one. */
   firstSignatureId: string | undefined;
 }
 
 /** Both orientations render the same tree, so a rotation remounts nothing. */
-export function SigningPad({ opened, firstSignatureId }: SigningPadProps): ReactElement {
-  const model = useSigningPad(opened, firstSignatureId);
+export function SigningPad({ session, firstSignatureId }: SigningPadProps): ReactElement {
+  const model = useSigningPad(session, firstSignatureId);
   const [isLandscape, setIsLandscape] = useState(false);
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     setIsLandscape(

@@ -1,7 +1,5 @@
 import type { CrewMember } from '../../../domain/entities/Signature';
-import { foldText, oneLine } from '../../../domain/services/text';
-
-const normalizeName = (name: string): string => foldText(oneLine(name));
+import { normalizeName } from '../../../domain/services/signing';
 
 /**
  * Returns the `candidates` that are not in `listedNames`, ignoring case, accents and spacing.

@@ -1,14 +1,17 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import type { OpenedForm } from '../../../application/openForm';
-import { useAttempt } from '../../../components';
+import type { FormSession } from '../../../application/sessions/FormSession';
+import { formSessionsToken } from '../../../application/sharedTokens';
+import { useAttempt, useFormPrompts } from '../../../components';
+import type { CrewMember } from '../../../domain/entities/Signature';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { Extent } from '../../../domain/Scene';
-import { headingOf } from '../../../domain/services/presentation';
-import { crewRulesOf, signingProgress } from '../../../domain/services/signing';
-import { joinParts, oneLine, shorten } from '../../../domain/services/text';
-import { useService } from '../../../hooks';
+import { buildHeading, type FormHeading } from '../../../domain/services/presentation';
+import { crewRulesOf } from '../../../domain/services/signing';
+import { oneLine } from '../../../domain/services/text';
+import { useOpenedForm, useService } from '../../../hooks';
 import { strokePath, type InkStroke } from '../../ink';
-import { buildSignerQueue, createUnlistedSigner, type Signer } from '../domain/buildSignerQueue';
+import { signFormToken } from '../application/SignFormUseCase';
 import {
   emptyInk,
   fitInkToPad,
@@ -16,21 +19,16 @@ import {
   signatureScene,
   type PadInk,
 } from '../domain/signatureInk';
+import { getFirstSigner, listWaitingMembers, unlistedSigner, type Signer } from '../domain/signers';
 import { useDiscardGuard } from './useDiscardGuard';
 
-const maxDetailCount = 2;
-const maxDetailLength = 140;
-
 export interface SigningPadModel {
-  title: string;
-  /** The form's number and date. */
-  subtitle: string;
-  /** What is being signed, such as the total or the topic. */
-  details: string[];
-  /** The signed count and the next name, one per line. Empty for a single signer. */
-  progress: string;
+  opened: OpenedForm;
+  heading: FormHeading;
   isCrew: boolean;
   signer: Signer;
+  /** Who signs after `signer`. */
+  nextMember: CrewMember | undefined;
   setName(name: string): void;
   /** Takes up the line that `nameError` will need, so the pad does not move between strokes. */
   nameHint: string | undefined;
@@ -46,69 +44,80 @@ export interface SigningPadModel {
   /** Saves, then keeps the pad open for another unlisted signer. */
   saveAndAddSigner(): void;
   skipSigner(): void;
-  /** Lets an unlisted signer sign before the current one. */
-  addSigner(): void;
+  /** Lets someone else sign before the current signer. */
+  selectSigner(signer: Signer): void;
   cancelSigning(): void;
 }
 
 export function useSigningPad(
-  opened: OpenedForm,
+  session: FormSession,
   firstSignatureId: string | undefined,
 ): SigningPadModel {
-  const { form, definition } = opened;
-  const heading = headingOf(form, definition, opened);
-  const { newId } = useService('core');
-  const signForm = useService('signForm');
+  const opened = useOpenedForm(session);
+  const sessions = useService(formSessionsToken);
+  const signForm = useService(signFormToken);
+  const prompts = useFormPrompts();
   const { attempt, busy: isSaving } = useAttempt();
-  const [[signer, ...waitingSigners], setQueue] = useState(() =>
-    buildSignerQueue({ ...form, to: heading.to }, definition, { firstSignatureId, newId }),
-  );
+  // Its own attempt, so that Retry after a failed save does not sign a second time.
+  const { attempt: attemptSave } = useAttempt();
+  const [signer, setSigner] = useState(() => getFirstSigner(opened, firstSignatureId));
+  const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const [ink, setInk] = useState<PadInk<InkStroke>>(emptyInk);
   const hasInk = !isBlankInk(ink.strokes);
   const hasName = oneLine(signer.name) !== '';
   const { confirmDiscard, closePad } = useDiscardGuard(hasInk, isSaving);
 
-  const continueWith = ([nextSigner, ...rest]: Signer[]): void => {
+  const listQueue = (): CrewMember[] =>
+    listWaitingMembers(session.getState(), signer.signatureId, skippedIds);
+  const nextMember = listQueue().find(({ signatureId }) => signatureId !== signer.signatureId);
+
+  const showSigner = (nextSigner: Signer | undefined): void => {
     Keyboard.dismiss();
     if (nextSigner) {
-      setQueue([nextSigner, ...rest]);
+      setSigner(nextSigner);
       setInk(emptyInk);
-      AccessibilityInfo.announceForAccessibility(`${nextSigner.name || 'Next person'} to sign`);
+      AccessibilityInfo.announceForAccessibility(
+        nextSigner.name ? `${nextSigner.name} to sign` : 'Next person to sign',
+      );
     } else {
       closePad();
     }
   };
 
-  const saveAndContinueWith = (signers: Signer[]): Promise<void> =>
+  const saveAndContinue = (getNextSigner: () => Signer | undefined): Promise<void> =>
     attempt('Could not save', async () => {
-      await signForm.execute({
-        formId: form.id,
+      const signing = {
+        formId: opened.form.id,
         signatureId: signer.signatureId,
         signerName: signer.name,
         ink: signatureScene(ink.strokes, ink.strokes.map(strokePath)),
-      });
-      continueWith(signers);
+      };
+      if (await signForm.execute(signing, prompts)) {
+        await attemptSave('Could not save', () => sessions.saveChanges());
+        showSigner(getNextSigner());
+      }
     });
 
-  const discardAndContinueWith = async (signers: Signer[]): Promise<void> => {
+  const selectSigner = async (nextSigner: Signer | undefined): Promise<void> => {
     if (await confirmDiscard()) {
-      continueWith(signers);
+      showSigner(nextSigner);
     }
   };
 
-  const details = heading.keyDetails
-    .slice(0, maxDetailCount)
-    .map(({ label, value }) => `${label}: ${shorten(value, maxDetailLength)}`);
-  const nextName = shorten(waitingSigners[0]?.name ?? '', maxDetailLength);
+  const skipSigner = async (): Promise<void> => {
+    if (await confirmDiscard()) {
+      setSkippedIds(signer.signatureId ? [...skippedIds, signer.signatureId] : skippedIds);
+      showSigner(nextMember);
+    }
+  };
 
   return {
-    title: heading.name,
-    subtitle: joinParts([heading.number, heading.date]),
-    details,
-    progress: joinParts([signingProgress(form, definition), nextName && `Next: ${nextName}`], '\n'),
-    isCrew: crewRulesOf(definition) !== undefined,
+    opened,
+    heading: useMemo(() => buildHeading(opened), [opened]),
+    isCrew: crewRulesOf(opened.definition) !== undefined,
     signer,
-    setName: name => setQueue([{ ...signer, name }, ...waitingSigners]),
+    nextMember,
+    setName: name => setSigner({ ...signer, name }),
     nameHint: hasName ? undefined : 'First and last name',
     nameError: hasInk && !hasName ? 'Enter your name' : undefined,
     ink,
@@ -116,13 +125,12 @@ export function useSigningPad(
       setInk(current => ({ padSize, strokes: [...fitInkToPad(current, padSize), stroke] })),
     clearInk: () => setInk(emptyInk),
     canSave: hasInk && hasName,
-    canSkip: signer.isListed || waitingSigners.length > 0,
+    canSkip: signer.signatureId !== undefined || nextMember !== undefined,
     isSaving,
-    saveSignature: () => saveAndContinueWith(waitingSigners),
-    saveAndAddSigner: () => saveAndContinueWith([createUnlistedSigner(newId()), ...waitingSigners]),
-    skipSigner: () => discardAndContinueWith(waitingSigners),
-    addSigner: () =>
-      discardAndContinueWith([createUnlistedSigner(newId()), signer, ...waitingSigners]),
-    cancelSigning: () => discardAndContinueWith([]),
+    saveSignature: () => saveAndContinue(() => listQueue()[0]),
+    saveAndAddSigner: () => saveAndContinue(() => unlistedSigner),
+    skipSigner,
+    selectSigner,
+    cancelSigning: () => selectSigner(undefined),
   };
 }

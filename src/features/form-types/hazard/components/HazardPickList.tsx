@@ -8,23 +8,31 @@ import {
   TickRow,
   type RowListControl,
 } from '../../../../components';
+import { foldText, oneLine } from '../../../../domain/services/text';
 import { commonHazards, type CommonHazard } from '../../commonHazards';
 import type { HazardRow } from '../domain/HazardData';
 
-/** A button that opens the pick-list. Closing the list appends the selection as unrated rows. */
+/** A button that opens the pick-list. Done appends the selection as unrated rows. */
 export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [selection, setSelection] = useState<CommonHazard[]>([]);
-  const listedHazards = new Set(list.rows().map(({ hazard }) => hazard));
+  const listedHazards = new Set(list.rows().map(({ hazard }) => foldText(oneLine(hazard))));
+  const isListed = ({ hazard }: CommonHazard): boolean => listedHazards.has(foldText(hazard));
 
   const closeSheet = (): void => setIsOpen(false);
+  const cancelSelection = (): void => {
+    setSelection([]);
+    closeSheet();
+  };
   const setSelected = (option: CommonHazard, isSelected: boolean): void =>
     setSelection(current =>
-      isSelected ? [...current, option] : current.filter(other => other !== option),
+      isSelected ? [...new Set([...current, option])] : current.filter(other => other !== option),
     );
   const appendSelection = (): void => {
-    list.addRows(selection.map(({ hazard, control }) => ({ hazard, risk: null, control })));
-    setSelection([]);
+    if (selection.length > 0) {
+      list.addRows(selection.map(({ hazard, control }) => ({ hazard, risk: null, control })));
+      setSelection([]);
+    }
   };
 
   return (
@@ -39,7 +47,7 @@ export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): R
       <FullSheet
         open={isOpen}
         title="Common hazards"
-        onClose={closeSheet}
+        onClose={cancelSelection}
         onClosed={appendSelection}
       >
         <ScrollBody className="gap-3 p-4">
@@ -47,8 +55,9 @@ export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): R
             <TickRow
               key={option.hazard}
               label={option.hazard}
-              hint={listedHazards.has(option.hazard) ? 'Already on this form' : option.control}
-              on={selection.includes(option)}
+              hint={isListed(option) ? 'Already on this form' : option.control}
+              on={isListed(option) || selection.includes(option)}
+              disabled={isListed(option)}
               onChange={isSelected => setSelected(option, isSelected)}
             />
           ))}

@@ -30,10 +30,10 @@ export const hazardDefinition: FormDefinition<HazardData> = {
   name: 'Hazard Assessment',
   purpose: 'Risks and controls before a task',
   defaultPrefix: 'HA-',
-  firstCopyTo: 'everyone',
   schema: hazardSchema,
   signedBy: {
-    role: 'Worker',
+    role: 'worker',
+    roleName: 'Worker',
     title: 'Workers',
     read: ({ workers }) => workers,
     write: (data, workers) => ({ ...data, workers }),
@@ -58,6 +58,12 @@ export const hazardDefinition: FormDefinition<HazardData> = {
     { label: 'Location', value: location },
   ],
   blocks: buildHazardBlocks,
+  listReviewItems: ({ hazards }) =>
+    hazards.flatMap((row, index) =>
+      row.risk === null && !isBlankRow(row)
+        ? [{ path: `hazards.${index}.risk`, message: `Hazard ${index + 1} has no risk rating.` }]
+        : [],
+    ),
   duplicate: data => ({ ...data, time: '' }),
   suggestions: [
     { category: 'crew', listSuggestions: ({ workers }) => listCrewSuggestions(workers) },

@@ -8,7 +8,7 @@ import {
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
 import { QuantityFields } from '../../QuantityFields';
 import type { OrderLine } from '../domain/OrderData';
@@ -39,7 +39,7 @@ const orderLineKind: RowKind<OrderLine> = {
   cells: ['desc', 'qty', 'unit'],
   Fields: OrderLineFields,
   blank: () => ({ qty: null, unit: '', desc: '' }),
-  summary: ({ qty, unit, desc }) => joinParts([figureText(qty), unit, desc], ' '),
+  summary: ({ qty, unit, desc }) => joinParts([formatNumericInput(qty), unit, desc], ' '),
 };
 
 export function OrderLines(): ReactElement {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { figureSchema } from '../../../../domain/entities/Figure';
+import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 import { daySchema, keptPathSchema } from '../../../../domain/entities/primitives';
 import { fittingSchema } from '../../../fittings/domain';
 import { inkMarksSchema } from '../../../ink/domain';
 
 export const deliveryMethodNames = { deliver: 'Deliver', pickUp: 'Pick up' } as const;
 
-const orderLineSchema = z.object({ qty: figureSchema, unit: z.string(), desc: z.string() });
+const orderLineSchema = z.object({ qty: numericInputSchema, unit: z.string(), desc: z.string() });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 export const orderSchema = z.object({

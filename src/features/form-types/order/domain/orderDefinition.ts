@@ -1,14 +1,14 @@
 import type { FormDefinition } from '../../../../domain/FormDefinition';
 import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
 import { dayText } from '../../../../domain/services/calendar';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { isBlankRow } from '../../../../domain/services/text';
 import type { Suggestion } from '../../../../domain/Suggestion';
 import {
   buildFittingBlocks,
   findFittingProblems,
-  getMissingLengthNotice,
   isBlankFitting,
+  listMissingLengths,
   summarizeFitting,
   type Fitting,
 } from '../../../fittings/domain';
@@ -66,22 +66,19 @@ const buildOrderBlocks = (data: OrderData): PdfBlock[] => [
       { heading: 'Unit', weight: 13 },
       { heading: 'Description', weight: 75 },
     ],
-    rows: listFilledLines(data).map(({ qty, unit, desc }) => [figureText(qty), unit, desc]),
+    rows: listFilledLines(data).map(({ qty, unit, desc }) => [formatNumericInput(qty), unit, desc]),
   },
   buildSketchBlock(data.sketchStrokes),
   ...buildFittingBlocks(data.fittings, data),
 ];
-
-const omitThumbnail = (data: OrderData): OrderData => ({ ...data, sketchUri: null });
 
 export const orderDefinition: FormDefinition<OrderData> = {
   type: 'order',
   name: 'Order Form',
   purpose: 'Materials, a sketch and duct fittings',
   defaultPrefix: 'ORD-',
-  firstCopyTo: 'everyone',
   schema: orderSchema,
-  signedBy: { role: 'Ordered by', signer: 'from', optional: true },
+  signedBy: { role: 'orderedBy', roleName: 'Ordered by', signer: 'from', optional: true },
   suggestions: [{ category: 'item', listSuggestions: listItemSuggestions }],
 
   blank: () => ({
@@ -101,9 +98,9 @@ export const orderDefinition: FormDefinition<OrderData> = {
   keyDetails: listKeyDetails,
   blocks: buildOrderBlocks,
   problems: ({ fittings }) => findFittingProblems(fittings),
-  sendNotice: ({ fittings }) => getMissingLengthNotice(fittings),
+  listReviewItems: ({ fittings }) => listMissingLengths(fittings),
   files: ({ sketchUri }) => (sketchUri ? [sketchUri] : []),
   // The source's `neededBy` is usually in the past by the time an order is repeated.
-  duplicate: data => ({ ...omitThumbnail(data), neededBy: null }),
-  vouched: omitThumbnail,
+  duplicate: data => ({ ...data, sketchUri: null, neededBy: null }),
+  fieldKinds: { sketchUri: 'derived' },
 };

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
-import { useBoundField, useFocusRequest } from '../../../../components';
-import type { FormEdits } from '../../../../domain/entities/FieldForm';
+import { useBoundField, useFieldWriter, useFocusRequest } from '../../../../components';
 import { useMarkHistory, type InkMark, type MarkHistory } from '../../../ink';
-import type { OrderData } from '../domain/OrderData';
+
 import { useSketchThumbnail } from './useSketchThumbnail';
 
 export type OrderTab = 'lines' | 'sketch' | 'fittings';
@@ -17,15 +15,14 @@ interface OrderSectionModel {
 
 export function useOrderSection(): OrderSectionModel {
   const [activeTab, selectTab] = useState<OrderTab>('lines');
-  useFocusRequest(['data.lines'], () => selectTab('lines'));
+  useFocusRequest(['data.lines', 'to'], () => selectTab('lines'));
   useFocusRequest(['data.fittings'], () => selectTab('fittings'));
 
-  const { setValue } = useFormContext<FormEdits<OrderData>>();
-  const marksField = useBoundField<InkMark[]>('data.sketchStrokes');
-  const sketchHistory = useMarkHistory(marksField.value, marks => {
-    marksField.set(marks);
-    setValue('data.sketchUri', null);
-  });
+  const writeFields = useFieldWriter();
+  const sketchHistory = useMarkHistory(
+    useBoundField<InkMark[]>('data.sketchStrokes').value,
+    marks => writeFields({ 'data.sketchStrokes': marks, 'data.sketchUri': null }),
+  );
   useSketchThumbnail(activeTab === 'sketch');
 
   return { activeTab, sketchHistory, selectTab };

@@ -44,7 +44,7 @@ export function RfiSection({ Page }: EditorSectionProps): ReactElement {
           <TextField name="data.location" label="Location" />
         </MoreDetails>
       </TitledGroup>
-      <PhotosField name="data.photos" />
+      <PhotosField />
     </Page>
   );
 }

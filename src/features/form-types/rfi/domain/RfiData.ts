@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { daySchema } from '../../../../domain/entities/primitives';
-import { formPhotoSchema } from '../../../photos/domain';
 
 export const rfiSchema = z.object({
   subject: z.string(),
@@ -9,7 +8,7 @@ export const rfiSchema = z.object({
   neededBy: daySchema.nullable(),
   costImpact: z.boolean(),
   scheduleImpact: z.boolean(),
-  photos: z.array(formPhotoSchema),
+
   drawing: z.string(),
   specSection: z.string(),
   location: z.string(),

@@ -2,7 +2,7 @@ import type { FormDefinition } from '../../../../domain/FormDefinition';
 import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
 import { dayText } from '../../../../domain/services/calendar';
 import { joinParts } from '../../../../domain/services/text';
-import { buildPhotoBlock } from '../../../photos/domain';
+
 import { isAnswered, rfiSchema, type RfiData } from './RfiData';
 
 const emptyAnswer = { answer: '', answeredOn: null };
@@ -19,7 +19,6 @@ const formatImpact = ({ costImpact, scheduleImpact }: RfiData): string =>
 
 function buildRfiBlocks(data: RfiData): PdfBlock[] {
   return [
-    { kind: 'notice', text: data.subject },
     { kind: 'facts', facts: getRequestFacts(data) },
     { kind: 'text', title: 'Question', text: data.question },
     { kind: 'text', title: 'Suggested answer', text: data.suggestion },
@@ -39,7 +38,6 @@ function buildRfiBlocks(data: RfiData): PdfBlock[] {
         '\n',
       ),
     },
-    buildPhotoBlock(data.photos),
   ];
 }
 
@@ -48,9 +46,8 @@ export const rfiDefinition: FormDefinition<RfiData> = {
   name: 'RFI',
   purpose: 'Ask a question, with photos',
   defaultPrefix: 'RFI-',
-  firstCopyTo: 'everyone',
   schema: rfiSchema,
-  signedBy: { role: 'Requested by', signer: 'from', optional: true },
+  signedBy: { role: 'requestedBy', roleName: 'Requested by', signer: 'from', optional: true },
 
   blank: () => ({
     subject: '',
@@ -59,7 +56,7 @@ export const rfiDefinition: FormDefinition<RfiData> = {
     neededBy: null,
     costImpact: false,
     scheduleImpact: false,
-    photos: [],
+
     drawing: '',
     specSection: '',
     location: '',
@@ -73,9 +70,9 @@ export const rfiDefinition: FormDefinition<RfiData> = {
     { label: 'Impact', value: formatImpact(data) },
   ],
   blocks: buildRfiBlocks,
-  files: ({ photos }) => photos.map(photo => photo.uri),
+  getNotice: ({ subject }) => subject,
   // A copied `neededBy` could make the new RFI overdue as soon as it is sent.
-  duplicate: data => ({ ...data, ...emptyAnswer, photos: [], neededBy: null }),
-  vouched: data => ({ ...data, ...emptyAnswer }),
-  awaiting: data => (isAnswered(data) ? undefined : { by: data.neededBy }),
+  duplicate: data => ({ ...data, ...emptyAnswer, neededBy: null }),
+  fieldKinds: { answer: 'printedTracking', answeredOn: 'printedTracking' },
+  getFollowUp: data => ({ isAnswered: isAnswered(data), neededBy: data.neededBy }),
 };

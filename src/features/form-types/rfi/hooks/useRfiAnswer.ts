@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useBoundField, useEditorScope } from '../../../../components';
+import { clockToken } from '../../../../application/sharedTokens';
+import { useBoundField, useEditorScope, useFieldWriter } from '../../../../components';
 import { dayOf } from '../../../../domain/services/calendar';
-import { useService, useStoredForm } from '../../../../hooks';
+import { useOpenedForm, useService } from '../../../../hooks';
 import { isAnswered } from '../domain/RfiData';
 
 interface RfiAnswerModel {
@@ -12,14 +13,15 @@ interface RfiAnswerModel {
 }
 
 export function useRfiAnswer(): RfiAnswerModel {
-  const { now } = useService('core');
-  const form = useStoredForm(useEditorScope().formId).data;
+  const now = useService(clockToken);
+  const { form } = useOpenedForm(useEditorScope().session);
+  const writeFields = useFieldWriter();
   const answer = useBoundField<string>('data.answer');
   const answeredOn = useBoundField<string | null>('data.answeredOn');
-  const wasDelivered = form !== undefined && (form.sentCopies.length > 0 || form.sharedAt !== null);
+  const wasDelivered = form.sentCopies.length > 0;
   const hasAnswer = isAnswered({ answer: answer.value, answeredOn: answeredOn.value });
 
-  // Never reset: an edit clears `sharedAt`, and the fields must not unmount while the user types.
+  // Never reset, so that the fields do not unmount when the user clears the answer.
   const [isVisible, setIsVisible] = useState(false);
   if (!isVisible && (wasDelivered || hasAnswer)) {
     setIsVisible(true);
@@ -29,16 +31,10 @@ export function useRfiAnswer(): RfiAnswerModel {
     isVisible,
     answer: answer.value,
     changeAnswer: text => {
-      const today = dayOf(now());
+      // An answer is dated today unless it has a date, and deleting it deletes its date.
       const wasBlank = answer.value.trim() === '';
-      const isBlank = text.trim() === '';
-      answer.set(text);
-      // `answeredOn` defaults to today, and clearing the answer clears that default.
-      if (wasBlank && !isBlank && answeredOn.value === null) {
-        answeredOn.set(today);
-      } else if (!wasBlank && isBlank && answeredOn.value === today) {
-        answeredOn.set(null);
-      }
+      const date = answeredOn.value ?? (wasBlank ? dayOf(now()) : null);
+      writeFields({ 'data.answer': text, 'data.answeredOn': text.trim() ? date : null });
     },
   };
 }

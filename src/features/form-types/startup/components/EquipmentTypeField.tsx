@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { SelectBox, useAskUser } from '../../../../components';
+import { SelectBox, useAskUser, useFieldWriter } from '../../../../components';
 import type { FormEdits } from '../../../../domain/entities/FieldForm';
 import { limits } from '../../../../domain/limits';
 import { applyEquipmentTemplate } from '../domain/applyEquipmentTemplate';
@@ -13,13 +13,13 @@ const typeChoices = Object.keys(equipmentTemplates).map(type => ({
 }));
 
 export function EquipmentTypeField(): ReactElement {
-  const { getValues, reset } = useFormContext<FormEdits<StartupData>>();
+  const writeFields = useFieldWriter();
+  const { getValues } = useFormContext<FormEdits<StartupData>>();
   const selectedType: EquipmentType | '' = useWatch({ name: 'data.equipmentType' });
   const askUser = useAskUser();
 
   const selectType = (equipmentType: EquipmentType): void => {
-    const values = getValues();
-    const data = applyEquipmentTemplate(values.data, equipmentType);
+    const data = applyEquipmentTemplate(getValues('data'), equipmentType);
     if (Math.max(data.readings.length, data.checks.length) > limits.rows) {
       askUser({
         title: 'No room for those rows',
@@ -27,8 +27,12 @@ export function EquipmentTypeField(): ReactElement {
       });
       return;
     }
-    // A single update, so that a signed form asks for confirmation once.
-    reset({ ...values, data }, { keepErrors: true });
+    writeFields({
+      'data.equipmentType': data.equipmentType,
+      'data.equipment': data.equipment,
+      'data.readings': data.readings,
+      'data.checks': data.checks,
+    });
   };
 
   return (

@@ -11,7 +11,7 @@ import {
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
 import { readingUnits, type EquipmentReading } from '../domain/StartupData';
 
@@ -62,7 +62,7 @@ const readingRowKind: RowKind<EquipmentReading> = {
   Fields: ReadingFields,
   blank: () => ({ param: '', value: null, unit: '', rated: null }),
   summary: ({ param, value, unit }) =>
-    joinParts([param, joinParts([figureText(value), unit], ' ')]),
+    joinParts([param, joinParts([formatNumericInput(value), unit], ' ')]),
 };
 
 export function ReadingList(): ReactElement {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { figureSchema } from '../../../../domain/entities/Figure';
+import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 
 export const checkResultLabels = { pass: 'Pass', fail: 'Fail', na: 'N/A' } as const;
 
@@ -8,10 +8,10 @@ export const readingUnits =
 
 const readingSchema = z.object({
   param: z.string(),
-  value: figureSchema,
+  value: numericInputSchema,
   unit: z.string(),
   /** The nameplate or design value, in the same `unit`. */
-  rated: figureSchema,
+  rated: numericInputSchema,
 });
 export type EquipmentReading = z.infer<typeof readingSchema>;
 

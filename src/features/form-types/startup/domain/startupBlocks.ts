@@ -1,5 +1,5 @@
 import type { PdfBlock, TableCell } from '../../../../domain/PdfBlock';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { countText, isBlankRow, joinParts, shorten } from '../../../../domain/services/text';
 import { checkResultLabels, type EquipmentCheck, type StartupData } from './StartupData';
 
@@ -7,7 +7,7 @@ import { checkResultLabels, type EquipmentCheck, type StartupData } from './Star
 const maxNoticeLength = 300;
 
 /** Returns '' when no check failed. */
-function formatFailureNotice(checks: EquipmentCheck[]): string {
+export function formatFailureNotice(checks: EquipmentCheck[]): string {
   const failedLabels = checks.filter(check => check.result === 'fail').map(check => check.label);
   if (failedLabels.length === 0) {
     return '';
@@ -28,7 +28,6 @@ function buildCheckRow({ label, result }: EquipmentCheck): TableCell[] {
 
 export function buildStartupBlocks(data: StartupData): PdfBlock[] {
   return [
-    { kind: 'notice', text: formatFailureNotice(data.checks) },
     {
       kind: 'facts',
       facts: [
@@ -53,8 +52,8 @@ export function buildStartupBlocks(data: StartupData): PdfBlock[] {
         .filter(reading => !isBlankRow(reading))
         .map(({ param, rated, value, unit }) => [
           param,
-          figureText(rated),
-          figureText(value),
+          formatNumericInput(rated),
+          formatNumericInput(value),
           unit,
         ]),
     },

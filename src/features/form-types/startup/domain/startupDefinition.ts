@@ -1,6 +1,6 @@
 import type { FormDefinition } from '../../../../domain/FormDefinition';
 import { joinParts } from '../../../../domain/services/text';
-import { buildStartupBlocks } from './startupBlocks';
+import { buildStartupBlocks, formatFailureNotice } from './startupBlocks';
 import { startupSchema, type StartupData } from './StartupData';
 
 export const startupDefinition: FormDefinition<StartupData> = {
@@ -8,9 +8,8 @@ export const startupDefinition: FormDefinition<StartupData> = {
   name: 'Start-up Report',
   purpose: 'Readings and checks on new equipment',
   defaultPrefix: 'SR-',
-  firstCopyTo: 'everyone',
   schema: startupSchema,
-  signedBy: { role: 'Technician', signer: 'from' },
+  signedBy: { role: 'technician', roleName: 'Technician', signer: 'from' },
 
   blank: () => ({
     equipmentType: '',
@@ -33,7 +32,8 @@ export const startupDefinition: FormDefinition<StartupData> = {
     { label: 'Model', value: model },
   ],
   blocks: buildStartupBlocks,
-  vouched: data => ({ ...data, showRatedInputs: false }),
+  getNotice: ({ checks }) => formatFailureNotice(checks),
+  fieldKinds: { showRatedInputs: 'tracking' },
   duplicate: data => ({
     ...data,
     serial: '',

@@ -24,10 +24,10 @@ export const toolboxDefinition: FormDefinition<ToolboxData> = {
   name: 'Tool Box Meeting',
   purpose: 'A safety talk and who attended',
   defaultPrefix: 'TB-',
-  firstCopyTo: 'everyone',
   schema: toolboxSchema,
   signedBy: {
-    role: 'Attendee',
+    role: 'attendee',
+    roleName: 'Attendee',
     title: 'Attendees',
     read: ({ attendees }) => attendees,
     write: (data, attendees) => ({ ...data, attendees }),

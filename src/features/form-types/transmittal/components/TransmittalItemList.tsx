@@ -10,7 +10,7 @@ import {
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
 import type { TransmittalItem } from '../domain/TransmittalData';
 
@@ -60,7 +60,8 @@ const itemRowKind: RowKind<TransmittalItem> = {
   cells: ['desc', 'docNo', 'copies'],
   Fields: TransmittalItemFields,
   blank: () => ({ desc: '', copies: null, docNo: '', revision: '' }),
-  summary: item => joinParts([item.desc, item.docNo, item.revision, figureText(item.copies)]),
+  summary: item =>
+    joinParts([item.desc, item.docNo, item.revision, formatNumericInput(item.copies)]),
 };
 
 export function TransmittalItemList(): ReactElement {

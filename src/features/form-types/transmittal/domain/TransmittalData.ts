@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { figureSchema } from '../../../../domain/entities/Figure';
+import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 
 export const purposeLabels = {
   approval: 'For approval',
@@ -12,7 +12,7 @@ export const deliveryMethodLabels = { email: 'E-mail', hand: 'Hand', courier: 'C
 
 const itemSchema = z.object({
   desc: z.string(),
-  copies: figureSchema,
+  copies: numericInputSchema,
   docNo: z.string(),
   revision: z.string(),
 });

@@ -1,6 +1,6 @@
 import type { FormDefinition } from '../../../../domain/FormDefinition';
 import type { PdfBlock } from '../../../../domain/PdfBlock';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { isBlankRow, joinParts } from '../../../../domain/services/text';
 import {
   deliveryMethodLabels,
@@ -35,7 +35,7 @@ function buildBlocks(data: TransmittalData): PdfBlock[] {
       ],
       rows: data.items
         .filter(item => !isBlankRow(item))
-        .map(item => [item.desc, item.docNo, item.revision, figureText(item.copies)]),
+        .map(item => [item.desc, item.docNo, item.revision, formatNumericInput(item.copies)]),
     },
     { kind: 'text', title: 'Sent via', text: deliveryMethodLabels[data.via] },
     { kind: 'text', title: 'Remarks', text: data.remarks },
@@ -47,9 +47,8 @@ export const transmittalDefinition: FormDefinition<TransmittalData> = {
   name: 'Transmittal',
   purpose: 'A record of documents handed over',
   defaultPrefix: 'TR-',
-  firstCopyTo: 'everyone',
   schema: transmittalSchema,
-  signedBy: { role: 'Received by', signer: 'to', optional: true },
+  signedBy: { role: 'receivedBy', roleName: 'Received by', signer: 'to', optional: true },
 
   blank: () => ({ items: [], purposes: [], via: 'email', remarks: '' }),
   needsSignature: () => false,

@@ -13,9 +13,9 @@ import {
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
-import type { Figure } from '../../../../domain/entities/Figure';
+import type { NumericInput } from '../../../../domain/entities/NumericInput';
 import { moneyText } from '../../../../domain/services/money';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { joinParts } from '../../../../domain/services/text';
 import type { Suggestion } from '../../../../domain/Suggestion';
 import { QuantityFields } from '../../QuantityFields';
@@ -30,7 +30,7 @@ function PriceCells({
   countCell,
 }: Pick<RowFieldsProps, 'name' | 'title'> & { countCell: 'qty' | 'hours' }): ReactElement {
   const { currency } = useEditorScope();
-  const [count = null, rate = null]: Figure[] = useWatch({
+  const [count = null, rate = null]: NumericInput[] = useWatch({
     name: [`${name}.${countCell}`, `${name}.rate`],
   });
   const amountPlaceholder = rate && count === null ? missingCountLabels[countCell] : '–';
@@ -114,7 +114,8 @@ function LabourFields({ name, title, removeButton }: RowFieldsProps): ReactEleme
   );
 }
 
-const rateNote = (rate: Figure): string => figureText(rate) && `at ${figureText(rate)}`;
+const rateNote = (rate: NumericInput): string =>
+  formatNumericInput(rate) && `at ${formatNumericInput(rate)}`;
 
 const itemRows: RowKind<PricedItem> = {
   noun: 'Item',
@@ -122,7 +123,7 @@ const itemRows: RowKind<PricedItem> = {
   Fields: ItemFields,
   blank: () => ({ desc: '', qty: null, unit: '', rate: null }),
   summary: ({ desc, qty, unit, rate }) =>
-    joinParts([figureText(qty), unit, desc, rateNote(rate)], ' '),
+    joinParts([formatNumericInput(qty), unit, desc, rateNote(rate)], ' '),
 };
 
 const labourRows: RowKind<LabourLine> = {
@@ -131,7 +132,10 @@ const labourRows: RowKind<LabourLine> = {
   Fields: LabourFields,
   blank: () => ({ desc: '', hours: null, rate: null }),
   summary: ({ desc, hours, rate }) =>
-    joinParts([figureText(hours) && `${figureText(hours)} h`, desc, rateNote(rate)], ' '),
+    joinParts(
+      [formatNumericInput(hours) && `${formatNumericInput(hours)} h`, desc, rateNote(rate)],
+      ' ',
+    ),
 };
 
 export function ItemLines(): ReactElement {

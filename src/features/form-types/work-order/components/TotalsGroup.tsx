@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Cells, NumberField, TitledGroup, Txt, useEditorScope } from '../../../../components';
-import type { FormEdits } from '../../../../domain/entities/FieldForm';
+
 import { totalLines } from '../domain/totals';
 import type { WorkOrderData } from '../domain/WorkOrderData';
+import { CurrentRatesOffer } from './CurrentRatesOffer';
 
 function LiveTotals(): ReactElement {
   const { currency } = useEditorScope();
@@ -36,7 +37,9 @@ function LiveTotals(): ReactElement {
 
 export function TotalsGroup(): ReactElement {
   const { currency } = useEditorScope();
-  const { taxName, secondTax } = useFormContext<FormEdits<WorkOrderData>>().getValues('data');
+  const [taxName, secondTaxName]: (string | undefined)[] = useWatch({
+    name: ['data.taxName', 'data.secondTax.name'],
+  });
   return (
     <TitledGroup title="Totals">
       <Cells>
@@ -54,15 +57,16 @@ export function TotalsGroup(): ReactElement {
           spoken="Tax %"
           className="grow basis-24"
         />
-        {secondTax && (
+        {secondTaxName !== undefined && (
           <NumberField
             name="data.secondTax.pct"
             kind="percent"
-            label={`${secondTax.name} %`}
+            label={`${secondTaxName} %`}
             className="grow basis-24"
           />
         )}
       </Cells>
+      <CurrentRatesOffer />
       <LiveTotals />
     </TitledGroup>
   );

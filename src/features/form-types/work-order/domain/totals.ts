@@ -1,19 +1,33 @@
 import Big from 'big.js';
-import { figureValue, type Figure } from '../../../../domain/entities/Figure';
+import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
 import type { Fact } from '../../../../domain/PdfBlock';
+import {
+  multiplyAmounts,
+  sumAmounts,
+  toDecimal,
+  toExactAmount,
+  type ExactAmount,
+} from '../../../../domain/services/ExactAmount';
 import { moneyText, toCents } from '../../../../domain/services/money';
 import { decimalText } from '../../../../domain/services/numbers';
 import type { WorkOrderData } from './WorkOrderData';
 
 const zero = new Big(0);
-const exact = (figure: Figure): Big => new Big(figureValue(figure) ?? 0);
+const exact = (input: NumericInput): Big => toDecimal(toExactAmount(input));
+const computeLineAmount = (count: NumericInput, rate: NumericInput): ExactAmount =>
+  multiplyAmounts(toExactAmount(count), toExactAmount(rate));
+const roundToCents = (amount: ExactAmount): Big => toCents(toDecimal(amount));
 const sum = (amounts: Big[]): Big => amounts.reduce((total, amount) => total.plus(amount), zero);
 
 /** A line's printed amount. It is blank until both figures are there. */
-export const lineAmountText = (count: Figure, rate: Figure, currency: string): string =>
-  figureValue(count) === null || figureValue(rate) === null
+export const lineAmountText = (
+  count: NumericInput,
+  rate: NumericInput,
+  currency: string,
+): string =>
+  getNumericValue(count) === null || getNumericValue(rate) === null
     ? ''
-    : moneyText(toCents(exact(count).times(exact(rate))), currency);
+    : moneyText(roundToCents(computeLineAmount(count, rate)), currency);
 
 export interface OrderTotals {
   /** The subtotal less the sum of the printed line amounts. */
@@ -27,13 +41,12 @@ export interface OrderTotals {
 }
 
 /** Exact decimal arithmetic, rounded half up: the subtotal once, and each tax once. */
-function computeTotals(data: WorkOrderData): OrderTotals {
-  const items = data.items.map(({ qty, rate }) => exact(qty).times(exact(rate)));
-  const labour = data.labour.map(({ hours, rate }) => exact(hours).times(exact(rate)));
-  const exactItemSum = sum(items);
-  const itemSubtotal = toCents(exactItemSum);
-  const subtotal = toCents(exactItemSum.plus(sum(labour)));
-
+export function computeTotals(data: WorkOrderData): OrderTotals {
+  const items = data.items.map(({ qty, rate }) => computeLineAmount(qty, rate));
+  const labour = data.labour.map(({ hours, rate }) => computeLineAmount(hours, rate));
+  const exactItemSum = sumAmounts(items);
+  const itemSubtotal = roundToCents(exactItemSum);
+  const subtotal = roundToCents(sumAmounts([exactItemSum, ...labour]));
   const typedDiscount = toCents(exact(data.discount));
   const discountTooLarge = typedDiscount.gt(subtotal);
   const discount = discountTooLarge ? zero : typedDiscount;
@@ -55,7 +68,7 @@ function computeTotals(data: WorkOrderData): OrderTotals {
   });
 
   return {
-    rounding: subtotal.minus(sum([...items, ...labour].map(toCents))),
+    rounding: subtotal.minus(sum([...items, ...labour].map(roundToCents))),
     subtotal,
     discount,
     discountTooLarge,
@@ -64,27 +77,13 @@ function computeTotals(data: WorkOrderData): OrderTotals {
   };
 }
 
-let cachedTotals: { key: string; totals: OrderTotals } | undefined;
-
-/**
- * Caches the last result, since validation and display both need it on every keystroke. The key is
- * the content of `data`, because react-hook-form mutates it in place.
- */
-export function getTotals(data: WorkOrderData): OrderTotals {
-  const key = JSON.stringify(data);
-  if (cachedTotals?.key !== key) {
-    cachedTotals = { key, totals: computeTotals(data) };
-  }
-  return cachedTotals.totals;
-}
-
 export interface TotalLine extends Fact {
   id: string;
 }
 
 /** The lines under the tables, in the editor and on the PDF alike. The last is the total. */
 export function totalLines(data: WorkOrderData, currency: string): TotalLine[] {
-  const { rounding, subtotal, discount, taxes, total } = getTotals(data);
+  const { rounding, subtotal, discount, taxes, total } = computeTotals(data);
   const line = (id: string, label: string, amount: Big): TotalLine => ({
     id,
     label,

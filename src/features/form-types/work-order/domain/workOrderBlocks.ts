@@ -1,9 +1,9 @@
-import { figureValue, type Figure } from '../../../../domain/entities/Figure';
+import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
 import type { PrintContext } from '../../../../domain/FormDefinition';
 import type { PdfBlock, TableColumn } from '../../../../domain/PdfBlock';
 import { daysAfter, dayText } from '../../../../domain/services/calendar';
 import { moneyText } from '../../../../domain/services/money';
-import { figureText } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/numbers';
 import { isBlankRow } from '../../../../domain/services/text';
 import { lineAmountText, totalLines } from './totals';
 import type { WorkOrderData } from './WorkOrderData';
@@ -19,8 +19,8 @@ function dueText({ kind, terms }: WorkOrderData, date: string): string {
 }
 
 export function workOrderBlocks(data: WorkOrderData, { currency, date }: PrintContext): PdfBlock[] {
-  const prices = (count: Figure, rate: Figure): string[] => {
-    const value = figureValue(rate);
+  const prices = (count: NumericInput, rate: NumericInput): string[] => {
+    const value = getNumericValue(rate);
     return [
       value === null ? '' : moneyText(value, currency),
       lineAmountText(count, rate, currency),
@@ -49,7 +49,12 @@ export function workOrderBlocks(data: WorkOrderData, { currency, date }: PrintCo
       ],
       rows: data.items
         .filter(item => !isBlankRow(item))
-        .map(({ desc, qty, unit, rate }) => [desc, figureText(qty), unit, ...prices(qty, rate)]),
+        .map(({ desc, qty, unit, rate }) => [
+          desc,
+          formatNumericInput(qty),
+          unit,
+          ...prices(qty, rate),
+        ]),
     },
     {
       kind: 'table',
@@ -61,7 +66,7 @@ export function workOrderBlocks(data: WorkOrderData, { currency, date }: PrintCo
       ],
       rows: data.labour
         .filter(line => !isBlankRow(line))
-        .map(({ desc, hours, rate }) => [desc, figureText(hours), ...prices(hours, rate)]),
+        .map(({ desc, hours, rate }) => [desc, formatNumericInput(hours), ...prices(hours, rate)]),
     },
     { kind: 'totals', rows: totalLines(data, currency) },
   ];

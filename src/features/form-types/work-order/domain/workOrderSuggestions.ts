@@ -1,13 +1,14 @@
-import type { Figure } from '../../../../domain/entities/Figure';
+import type { NumericInput } from '../../../../domain/entities/NumericInput';
 import type { Suggestion, SuggestionSource } from '../../../../domain/Suggestion';
 import type { WorkOrderData } from './WorkOrderData';
 
 /** An unpriced line has no `rate` cell, so an older line with a price is preferred to it. */
-const buildRateCell = (rate: Figure): Suggestion['cells'] =>
+const buildRateCell = (rate: NumericInput): Suggestion['cells'] =>
   typeof rate === 'number' ? { rate } : {};
 
 /** A line with no figure yet may have been abandoned in mid-word. */
-const hasAnyFigure = (...figures: Figure[]): boolean => figures.some(figure => figure !== null);
+const hasAnyFigure = (...figures: NumericInput[]): boolean =>
+  figures.some(figure => figure !== null);
 
 export const workOrderSuggestions: SuggestionSource<WorkOrderData>[] = [
   {

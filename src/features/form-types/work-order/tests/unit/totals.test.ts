@@ -2,13 +2,13 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import cases from '../../../../../../test/cases/totals.json';
 import { blankCompany } from '../../../../../domain/entities/Company';
-import { getTotals } from '../../domain/totals';
+import { computeTotals } from '../../domain/totals';
 import { workOrderDefinition } from '../../domain/workOrderDefinition';
 
 const buildOrder = overrides => ({ ...workOrderDefinition.blank(blankCompany), ...overrides });
 const buildItem = (qty, rate) => ({ desc: 'Part', qty, unit: 'ea', rate });
 const buildLabour = (hours, rate) => ({ desc: 'Fitter', hours, rate });
-const getTaxAmounts = order => getTotals(order).taxes.map(({ amount }) => amount.toFixed(2));
+const getTaxAmounts = order => computeTotals(order).taxes.map(({ amount }) => amount.toFixed(2));
 
 test.each(cases)(
   'totals: $why',
@@ -20,7 +20,7 @@ test.each(cases)(
       taxPct,
       secondTax: secondPct ? { name: 'QST', pct: secondPct, onLabour: true } : null,
     });
-    const totals = getTotals(order);
+    const totals = computeTotals(order);
 
     expect({
       rounding: totals.rounding.toFixed(2),
@@ -33,7 +33,7 @@ test.each(cases)(
 
 test('a discount over the subtotal is left out of the total', () => {
   const order = buildOrder({ items: [buildItem(1, 10)], discount: 10.01 });
-  expect(getTotals(order).total.toFixed(2)).toBe('10.00');
+  expect(computeTotals(order).total.toFixed(2)).toBe('10.00');
 });
 
 describe('a tax that does not apply to labour', () => {

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FormSession } from '../../application/sessions/FormSession';
+import { useFormSession } from '../../hooks';
+import { useStack } from '../../navigation';
+import { DetailHeading } from './headers';
+import { ScreenFrame } from './ScreenFrame';
+import { WhenLoaded } from './states';
+
+interface FormScreenFrameProps {
+  formId: string;
+  /** The header until the form is open. From then on `children` bring their own. */
+  title: string;
+  children(session: FormSession): ReactNode;
+}
+
+/** A screen about one form. It holds the form's session, and shows its loading and error states. */
+export function FormScreenFrame({ formId, title, children }: FormScreenFrameProps): ReactElement {
+  const stack = useStack();
+  const session = useFormSession(formId);
+  return (
+    <ScreenFrame>
+      {!session.data && <DetailHeading title={title} onBack={stack.goBack} />}
+      <WhenLoaded source={session} what="this form">
+        {children}
+      </WhenLoaded>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import equal from 'fast-deep-equal';
+import type { FieldForm } from '../entities/FieldForm';
+import type { Signature } from '../entities/Signature';
+import type { OpenedForm } from '../OpenedForm';
+import { getRevisionContent, getSignedContent } from '../services/formParts';
+import { getPrintedDetails, getPrintedTo } from '../services/printedDetails';
+import { slotsOf } from '../services/signing';
+import type { FormChange } from './FormCommand';
+
+/** This state of the form has not gone out, so it is Signed, or Draft with its details thawed. */
+export function setSignatures(form: FieldForm, signatures: Signature[]): FieldForm {
+  const isSigned = signatures.length > 0;
+  return {
+    ...form,
+    signatures,
+    status: isSigned ? 'signed' : 'draft',
+    frozen: isSigned ? form.frozen : null,
+    sentAt: null,
+    sentTo: [],
+  };
+}
+
+function hasSameContent(before: OpenedForm, after: OpenedForm): boolean {
+  const previousTo = getPrintedTo(getPrintedDetails(before));
+  return (
+    equal(getSignedContent(before), getSignedContent(after)) &&
+    (previousTo === null || equal(previousTo, getPrintedTo(getPrintedDetails(after))))
+  );
+}
+
+function planAddition({ form, definition }: OpenedForm, proposed: FieldForm): FormChange {
+  const kept = slotsOf(proposed, definition).flatMap(({ signature }) => signature ?? []);
+  const lost = form.signatures.filter(signature => !kept.includes(signature));
+  const reason = kept.length < form.signatures.length ? 'signatureRemoved' : 'signatureReplaced';
+  return {
+    form: setSignatures(proposed, kept),
+    loss: lost.length > 0 ? { reason, signatures: lost } : undefined,
+  };
+}
+
+/** Classifies `proposed` as content, an addition or tracking, and applies that kind's status rule. */
+export function planChange(before: OpenedForm, proposed: FieldForm): FormChange {
+  if (before.form.status === 'draft') {
+    return { form: proposed };
+  }
+  const after = { ...before, form: proposed };
+  if (!hasSameContent(before, after)) {
+    return {
+      form: setSignatures(proposed, []),
+      loss: { reason: 'edited', signatures: before.form.signatures },
+    };
+  }
+  return equal(getRevisionContent(before), getRevisionContent(after))
+    ? { form: proposed }
+    : planAddition(before, proposed);
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { attachedFileSchema } from './AttachedFile';
+import { idSchema, instantSchema, keptPathSchema } from './primitives';
+
+const deliveryStateSchema = z.enum(['pending', 'confirmed', 'withdrawn']);
+export type DeliveryState = z.infer<typeof deliveryStateSchema>;
+
+/** One time that a copy was handed to the mail composer or the share sheet. */
+const deliveryAttemptSchema = z.object({
+  id: idSchema,
+  channel: z.enum(['email', 'share']),
+  state: deliveryStateSchema,
+  time: instantSchema,
+  recipients: z.array(z.string()),
+});
+export type DeliveryAttempt = z.infer<typeof deliveryAttemptSchema>;
+
+/** The exact PDF that was handed to the system, stored before it could leave the phone. */
+export const sentCopySchema = z.object({
+  id: idSchema,
+  revision: z.int(),
+  /** `null` if the PDF was not kept. */
+  pdfUri: keptPathSchema.nullable(),
+  pages: z.int(),
+  attachments: z.array(attachedFileSchema),
+  /** See `getRevisionDigest`. `null` stands for the form's own until `pinPrintedState` runs. */
+  revisionDigest: z.string().nullable(),
+  /** See `getTrackingDigest`. */
+  trackingDigest: z.string(),
+  attempts: z.array(deliveryAttemptSchema),
+});
+export type SentCopy = z.infer<typeof sentCopySchema>;

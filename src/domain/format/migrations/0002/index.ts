@@ -1,0 +1,43 @@
+import type { Migration } from '../../Migration';
+import { migrateForm } from './migrateForm';
+
+interface Format1Row {
+  name: string;
+  status: string;
+  revision: number;
+  progress?: string;
+  awaiting?: { by: string | null };
+}
+
+const kindsByName: Record<string, string> = {
+  'Work Order': 'workOrder',
+  Invoice: 'invoice',
+  Quote: 'quote',
+};
+
+function migrateRow({ name, progress, awaiting, ...row }: Format1Row): object {
+  const [signedCount, slotCount] = progress?.match(/\d+/g)?.map(Number) ?? [];
+  const wasSent = row.status === 'sent' || row.revision > 0;
+  return {
+    ...row,
+    kind: kindsByName[name],
+    progress: progress && { signedCount, slotCount },
+    followUp: awaiting && wasSent ? { isAnswered: false, neededBy: awaiting.by } : undefined,
+    isStale: true,
+  };
+}
+
+export const migrationToFormat2: Migration = {
+  form: migrateForm,
+  formRows: (rows: Format1Row[]) => rows.map(migrateRow),
+  project: ({ lastCopyTo, ...project }: { lastCopyTo: object }) => ({
+    ...project,
+    lastRecipients: lastCopyTo,
+    standingRecipients: {},
+  }),
+  company: (company: { currency: string }) => ({
+    ...company,
+    startingNumbers: {},
+    fallbackCurrency: company.currency,
+  }),
+};

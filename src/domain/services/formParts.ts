@@ -1,0 +1,62 @@
+import type { FieldKind, FormDefinition } from '../FormDefinition';
+import type { OpenedForm } from '../OpenedForm';
+import { computeDigest } from './digest';
+import { getPrintedDetails, getPrintedTo } from './printedDetails';
+import { crewRulesOf, slotsOf } from './signing';
+
+/** The top-level fields of `data` whose kind is one of `kinds`. */
+export function selectFields(
+  data: unknown,
+  { fieldKinds }: FormDefinition,
+  ...kinds: FieldKind[]
+): object {
+  return Object.fromEntries(
+    Object.entries(data as object).filter(([key]) =>
+      kinds.includes(fieldKinds?.[key] ?? 'content'),
+    ),
+  );
+}
+
+/** `data` without its additions and tracking. */
+export const getContentData = (data: unknown, definition: FormDefinition): object =>
+  selectFields(crewRulesOf(definition)?.write(data, []) ?? data, definition, 'content');
+
+/** What a signer agrees to, apart from the To, which may be filled in later. */
+export function getSignedContent(opened: OpenedForm): object {
+  const { date, from, photos, attachments, data } = opened.form;
+  const { project, letterhead } = getPrintedDetails(opened);
+  return {
+    date,
+    from,
+    project,
+    currency: letterhead.currency,
+    photos,
+    attachments,
+    data: getContentData(data, opened.definition),
+  };
+}
+
+/** The content and the additions: all that one revision prints. */
+export function getRevisionContent(opened: OpenedForm): object {
+  const details = getPrintedDetails(opened);
+  return {
+    ...getSignedContent(opened),
+    letterhead: details.letterhead,
+    to: getPrintedTo(details),
+    signers: slotsOf(opened.form, opened.definition).map(({ slot, signature }) => ({
+      name: slot.name,
+      company: slot.detail,
+      signature,
+    })),
+  };
+}
+
+export const getRevisionDigest = (opened: OpenedForm): string =>
+  computeDigest(getRevisionContent(opened));
+
+/** Identifies the tracking that a PDF of the form would print. `''` if there is none. */
+export const getTrackingDigest = ({ form, definition }: OpenedForm): string =>
+  computeDigest({
+    voidedOn: form.voidedOn,
+    data: selectFields(form.data, definition, 'printedTracking'),
+  });

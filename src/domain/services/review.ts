@@ -1,0 +1,60 @@
+import type { OpenedForm } from '../OpenedForm';
+import { serializeCanonically } from './digest';
+import { getContentData } from './formParts';
+import { getOutdatedProjectName } from './printedDetails';
+import { findContacts } from './recipients';
+
+/** Something on a form that looks unfinished. */
+export interface ReviewItem {
+  /** A stable key, stored once the user accepts the item. */
+  id: string;
+  message: string;
+  /** The dotted name of the field to go to. Without it, the item leads to the editor. */
+  fieldName?: string;
+}
+
+function isEmptyForm({ form, definition, company }: OpenedForm): boolean {
+  const [content, blankContent] = [form.data, definition.blank(company)].map(data =>
+    serializeCanonically(getContentData(data, definition)),
+  );
+  return content === blankContent && form.photos.length + form.attachments.length === 0;
+}
+
+function reviewTo({ form: { to }, project }: OpenedForm): ReviewItem[] {
+  const [contact] = findContacts(project, [to?.id]);
+  if (!to || contact?.email) {
+    return [];
+  }
+  return [
+    {
+      id: `to/${to.id}`,
+      fieldName: 'to',
+      message: contact
+        ? `${contact.name} has no e-mail address, and will not get this form by e-mail.`
+        : `${to.name} is no longer a contact of this project, and will not get this form by e-mail.`,
+    },
+  ];
+}
+
+/** The one list that is shown before signing and before sending. */
+export function listReviewItems(opened: OpenedForm): ReviewItem[] {
+  const { form, definition } = opened;
+  const projectName = getOutdatedProjectName(opened);
+  return [
+    ...(isEmptyForm(opened) ? [{ id: 'empty', message: 'This form is empty.' }] : []),
+    ...(definition.listReviewItems?.(form.data) ?? []).map(({ path, message }) => ({
+      id: path,
+      message,
+      fieldName: `data.${path}`,
+    })),
+    ...reviewTo(opened),
+    ...(projectName === undefined
+      ? []
+      : [
+          {
+            id: `project/${form.projectId}`,
+            message: `This form still prints the project ${projectName}.`,
+          },
+        ]),
+  ];
+}

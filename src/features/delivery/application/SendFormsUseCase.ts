@@ -1,0 +1,194 @@
+import type { Core } from '../../../application/Core';
+import type { MailResult } from '../../../application/ports/MailComposer';
+import type { OutgoingFile } from '../../../application/ports/ShareSheet';
+import { createServiceToken } from '../../../application/ServiceToken';
+import { checkFields, checkReview } from '../../../application/sessions/formChecks';
+import type { FormSession } from '../../../application/sessions/FormSession';
+import type { DeliveryAttempt } from '../../../domain/entities/SentCopy';
+import { CancelledError } from '../../../domain/errors';
+import { listAddresses } from '../../../domain/services/recipients';
+import { buildMessage } from '../domain/message';
+import { companyPromptToken, type CompanyPrompt } from './CompanyPrompt';
+import { PendingDelivery, type PendingDeliveryDeps } from './PendingDelivery';
+import {
+  countOutgoingBytes,
+  prepareDocument,
+  type PrepareDeps,
+  type PreparedDocument,
+} from './prepareDocument';
+import { checkRecipients, checkSignature } from './sendChecks';
+import type { SendPrompts } from './SendPrompts';
+
+const sizeWarningBytes = 20_000_000;
+
+interface MailGroup {
+  recipients: string[];
+  documents: PreparedDocument[];
+}
+
+/** Forms share an e-mail only if their recipients are identical. */
+function groupByRecipients(documents: PreparedDocument[]): MailGroup[] {
+  const groups = new Map<string, MailGroup>();
+  for (const prepared of documents) {
+    const recipients = listAddresses(prepared);
+    const key = recipients
+      .map(address => address.toLowerCase())
+      .sort()
+      .join();
+    groups.set(key, { recipients, documents: [...(groups.get(key)?.documents ?? []), prepared] });
+  }
+  return [...groups.values()];
+}
+
+/** Takes forms from a tap on E-mail or Share to the system, and records what went out. */
+export class SendFormsUseCase {
+  constructor(
+    private readonly deps: PrepareDeps &
+      PendingDeliveryDeps &
+      Pick<Core, 'projectStore' | 'mail' | 'shareSheet'>,
+    private readonly companyPrompt: CompanyPrompt,
+  ) {}
+
+  async emailForms(formIds: string[], prompts: SendPrompts): Promise<void> {
+    const isReady = await this.checkForms(
+      formIds,
+      async session =>
+        checkFields(session, prompts) &&
+        (await checkSignature(session, prompts)) &&
+        (await checkReview(session, prompts, 'send')) &&
+        (await this.companyPrompt.checkCompany(prompts)) &&
+        checkRecipients(this.deps, session, prompts),
+    );
+    if (!isReady) {
+      return;
+    }
+    for (const group of groupByRecipients(await this.prepareDocuments(formIds, prompts))) {
+      if (!(await this.checkSize(group.documents, prompts))) {
+        return;
+      }
+      const result = await this.composeMail(group);
+      if (result === 'cancelled') {
+        return;
+      }
+      if (result === 'unavailable') {
+        await prompts.reportNoMailAccount();
+        await this.openShareSheet(group.documents, { isMailFallback: true });
+      }
+    }
+  }
+
+  /** Needs no signature. The copies stay pending until the user says whether they went out. */
+  async shareForms(formIds: string[], prompts: SendPrompts): Promise<void> {
+    const isReady = await this.checkForms(
+      formIds,
+      async session =>
+        checkFields(session, prompts) &&
+        (await checkReview(session, prompts, 'send')) &&
+        this.companyPrompt.checkCompany(prompts),
+    );
+    if (!isReady) {
+      return;
+    }
+    const documents = await this.prepareDocuments(formIds, prompts);
+    if (await this.checkSize(documents, prompts)) {
+      await this.openShareSheet(documents, { isMailFallback: false });
+    }
+  }
+
+  private async checkForms(
+    formIds: string[],
+    checkForm: (session: FormSession) => Promise<boolean>,
+  ): Promise<boolean> {
+    await this.deps.sessions.saveChanges();
+    for (const formId of formIds) {
+      if (!(await this.deps.sessions.runInIdleSession(formId, checkForm))) {
+        return false;
+      }
+    }
+    return true;
+  }
+
+  private async prepareDocuments(
+    formIds: string[],
+    { signal, showProgress }: SendPrompts,
+  ): Promise<PreparedDocument[]> {
+    const documents: PreparedDocument[] = [];
+    const onProgress = (fraction: number): void =>
+      showProgress((documents.length + fraction) / formIds.length);
+    try {
+      onProgress(0);
+      for (const formId of formIds) {
+        const opened = await this.deps.sessions.readForm(formId);
+        documents.push(await prepareDocument(this.deps, opened, { signal, onProgress }));
+      }
+    } finally {
+      showProgress(undefined);
+    }
+    if (signal?.aborted) {
+      throw new CancelledError();
+    }
+    return documents;
+  }
+
+  private async checkSize(documents: PreparedDocument[], prompts: SendPrompts): Promise<boolean> {
+    const bytes = countOutgoingBytes(documents);
+    return bytes <= sizeWarningBytes || prompts.confirmLargeFiles(bytes);
+  }
+
+  private composeMail({ recipients, documents }: MailGroup): Promise<MailResult> {
+    return this.handOver(
+      documents,
+      { channel: 'email', recipients },
+      (pdf, additionalAttachments) =>
+        this.deps.mail.compose({
+          ...buildMessage(documents),
+          to: recipients,
+          attachmentUri: pdf.path,
+          attachmentName: pdf.name,
+          additionalAttachments,
+        }),
+    );
+  }
+
+  private async openShareSheet(
+    documents: PreparedDocument[],
+    { isMailFallback }: { isMailFallback: boolean },
+  ): Promise<void> {
+    await this.handOver(documents, { channel: 'share', recipients: [] }, (pdf, additionalFiles) =>
+      this.deps.shareSheet.share(pdf, {
+        ...buildMessage(documents),
+        additionalFiles,
+        isMailFallback,
+      }),
+    );
+  }
+
+  /** Stores the pending copies, opens the system's sheet, and records its result. */
+  private async handOver<Result extends MailResult | 'shared' | 'dismissed'>(
+    documents: PreparedDocument[],
+    route: Pick<DeliveryAttempt, 'channel' | 'recipients'>,
+    openSheet: (firstFile: OutgoingFile, otherFiles: OutgoingFile[]) => Promise<Result>,
+  ): Promise<Result> {
+    const delivery = await PendingDelivery.store(this.deps, documents, route);
+    const [firstFile, ...otherFiles] = delivery.files;
+    if (!firstFile) {
+      throw new Error('Expected at least one document, got documents.length=0');
+    }
+    let result: Result | undefined;
+    try {
+      result = await openSheet(firstFile, otherFiles);
+      return result;
+    } finally {
+      if (result === 'sent') {
+        await delivery.confirm();
+      } else if (result !== 'shared') {
+        await delivery.cancel();
+      }
+    }
+  }
+}
+
+export const sendFormsToken = createServiceToken(
+  'sendForms',
+  (core, resolve) => new SendFormsUseCase(core, resolve(companyPromptToken)),
+);

@@ -1,0 +1,53 @@
+import type { Core } from '../../../application/Core';
+import type { BuiltPdf, PdfBuildOptions } from '../../../application/ports/PdfBuilder';
+import type { OutgoingFile } from '../../../application/ports/ShareSheet';
+import type { OpenedForm } from '../../../domain/OpenedForm';
+import { dayOf } from '../../../domain/services/calendar';
+import { pdfFileName } from '../../../domain/services/numbering';
+import { planCopy, type CopyPlan } from '../../../domain/services/revisions';
+
+/** A form as it was read, with the PDF that would go out for it. */
+export interface PreparedDocument extends OpenedForm {
+  plan: CopyPlan;
+  pdf: BuiltPdf;
+}
+
+export type PrepareDeps = Pick<Core, 'pdfBuilder' | 'files' | 'now'>;
+export type PrepareOptions = Pick<PdfBuildOptions, 'onProgress' | 'signal'>;
+
+/** Takes the stored copy if it prints the form as it is now, and otherwise builds a PDF. */
+export async function prepareDocument(
+  { pdfBuilder, files, now }: PrepareDeps,
+  opened: OpenedForm,
+  options: PrepareOptions = {},
+): Promise<PreparedDocument> {
+  const plan = planCopy(opened);
+  const form = { ...opened.form, revision: plan.revision };
+  const { storedCopy } = plan;
+  if (storedCopy?.pdfUri && (await files.exists(storedCopy.pdfUri))) {
+    const bytes = await files.sizeOf(storedCopy.pdfUri);
+    return {
+      ...opened,
+      form,
+      plan,
+      pdf: { uri: storedCopy.pdfUri, pages: storedCopy.pages, bytes },
+    };
+  }
+  const pdf = await pdfBuilder.build(form, opened.company, {
+    ...options,
+    project: opened.project,
+    asOfDate: plan.needsAsOfDate ? dayOf(now()) : undefined,
+  });
+  return { ...opened, form, plan: { ...plan, storedCopy: undefined }, pdf };
+}
+
+/** The PDF at `pdfPath`, then the form's attachments. */
+export const listOutgoingFiles = ({ form }: PreparedDocument, pdfPath: string): OutgoingFile[] => [
+  { path: pdfPath, name: pdfFileName(form), mimeType: 'application/pdf' },
+  ...form.attachments,
+];
+
+export const countOutgoingBytes = (documents: PreparedDocument[]): number =>
+  documents
+    .flatMap(({ pdf, form }) => [pdf, ...form.attachments])
+    .reduce((sum, { bytes }) => sum + bytes, 0);

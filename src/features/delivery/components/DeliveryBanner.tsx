@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  PinnedTextScope,
+  PushButton,
+  Txt,
+  useAttempt,
+  useDoubleTapGuard,
+  useIsKeyboardCrowding,
+} from '../../../components';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
+import type { SentCopy } from '../../../domain/entities/SentCopy';
+import { revisedNumber } from '../../../domain/services/numbering';
+import { listCopies } from '../../../domain/services/revisions';
+import { useService } from '../../../hooks';
+import { formHistoryToken } from '../application/FormHistoryUseCase';
+
+interface PendingCopyProps {
+  form: FieldForm;
+  copy: SentCopy;
+}
+
+function PendingCopyQuestion({ form, copy }: PendingCopyProps): ReactNode {
+  const history = useService(formHistoryToken);
+  const { attempt } = useAttempt();
+  // The question about an earlier copy takes the same position as soon as this one is answered.
+  const isGuarded = useDoubleTapGuard();
+  const resolveCopy = (state: 'confirmed' | 'withdrawn'): unknown =>
+    attempt('Could not save', () => history.resolveCopy(form.id, copy, state));
+  return (
+    <>
+      <Txt
+        variant="label"
+        tone="caution"
+      >{`Did ${revisedNumber({ number: form.number, revision: copy.revision })} go out?`}</Txt>
+      <View className="flex-row flex-wrap gap-2">
+        <PushButton
+          label="Not sent"
+          look="outline"
+          className="grow"
+          disabled={isGuarded}
+          onPress={() => resolveCopy('withdrawn')}
+        />
+        <PushButton
+          label="Mark as sent"
+          className="grow"
+          disabled={isGuarded}
+          onPress={() => resolveCopy('confirmed')}
+        />
+      </View>
+    </>
+  );
+}
+
+/** Pinned under the header while a copy is pending, or the form has changed since it went out. */
+export function DeliveryBanner({ form }: { form: FieldForm }): ReactNode {
+  const pendingCopy = listCopies(form, 'pending').at(-1);
+  const hasUnsentChanges = form.status !== 'sent' && listCopies(form, 'confirmed').length > 0;
+  if (useIsKeyboardCrowding() || !(pendingCopy || hasUnsentChanges)) {
+    return null;
+  }
+  return (
+    <View aria-live="polite" className="bg-caution">
+      <View className="w-full max-w-3xl gap-2 self-center px-4 py-2">
+        <PinnedTextScope>
+          {pendingCopy ? (
+            <PendingCopyQuestion key={pendingCopy.id} form={form} copy={pendingCopy} />
+          ) : (
+            <Txt variant="label" tone="caution">
+              Changed since it was sent. This copy has not gone out.
+            </Txt>
+          )}
+        </PinnedTextScope>
+      </View>
+    </View>
+  );
+}

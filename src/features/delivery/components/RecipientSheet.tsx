@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { BottomSheet, PushButton, TickRow, Txt } from '../../../components';
+import { getPrintedDetails } from '../../../domain/services/printedDetails';
+import { findContacts } from '../../../domain/services/recipients';
+import { joinParts } from '../../../domain/services/text';
+import type { RecipientQuestion } from '../hooks/useSendPrompts';
+
+/** Lists the project's contacts, last choice first. Only those ticked on the form start ticked. */
+export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactElement {
+  const { form, project, definition } = opened;
+  const contacts = findContacts(project, [
+    form.to?.id,
+    ...(project.lastRecipients[form.type] ?? []),
+    ...project.contacts.map(({ id }) => id),
+  ]).filter(({ email }) => email);
+  const [contactIds, setContactIds] = useState(() =>
+    form.copyTo.filter(id => id !== form.to?.id && contacts.some(contact => contact.id === id)),
+  );
+  const [isStanding, setIsStanding] = useState(false);
+  const [outcome, setOutcome] = useState<'confirmed' | 'cancelled'>();
+  const closeSheet = (nextOutcome: typeof outcome): void =>
+    setOutcome(first => first ?? nextOutcome);
+
+  return (
+    <BottomSheet
+      open={outcome === undefined}
+      title="Who gets this e-mail?"
+      onClose={() => closeSheet('cancelled')}
+      onClosed={() => onAnswer(outcome === 'confirmed' ? { contactIds, isStanding } : undefined)}
+      actions={
+        <>
+          <PushButton label="Continue" onPress={() => closeSheet('confirmed')} />
+          <PushButton label="Cancel" look="outline" onPress={() => closeSheet('cancelled')} />
+        </>
+      }
+    >
+      <Txt variant="small" tone="muted">
+        {getPrintedDetails(opened).to
+          ? `Only the people ticked here get ${form.number}.`
+          : `The first person you tick becomes the To of ${form.number}.`}
+      </Txt>
+      {contacts.map(({ id, name, role, email }) => (
+        <TickRow
+          key={id}
+          label={name}
+          hint={joinParts([role, email])}
+          on={id === form.to?.id || contactIds.includes(id)}
+          disabled={id === form.to?.id}
+          onChange={isTicked =>
+            setContactIds([...contactIds.filter(other => other !== id), ...(isTicked ? [id] : [])])
+          }
+        />
+      ))}
+      <View className="border-t border-border pt-2">
+        <TickRow
+          label={`Use for every ${definition.name} on this project`}
+          on={isStanding}
+          onChange={setIsStanding}
+        />
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { buildContentBlocks } from './formBlocks';

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TintTag, type Tint } from '../../../components';
+import { statusNames, type FormStatus } from '../../../domain/entities/FieldForm';
+import type { FormRow } from '../../../domain/entities/FormRow';
+import { followUpNames, getFollowUpState } from '../../../domain/services/followUp';
+
+const statusTints: Record<FormStatus, Tint> = { draft: 'caution', signed: 'info', sent: 'success' };
+const followUpTints: Record<keyof typeof followUpNames, Tint> = {
+  open: 'caution',
+  overdue: 'alarm',
+  answered: 'success',
+};
+
+interface FormTagsProps {
+  row: FormRow;
+  /** A local `YYYY-MM-DD` date, which decides whether the form is overdue. */
+  today: string;
+  statusTestID?: string;
+}
+
+/** A form's status chip and those that qualify it, in lists and in the editor alike. */
+export function FormTags({ row, today, statusTestID }: FormTagsProps): ReactElement {
+  const followUp = row.followUp && getFollowUpState(row.followUp, today);
+  return (
+    <View className="shrink flex-row flex-wrap gap-1">
+      {row.isVoid && <TintTag label="VOID" tint="alarm" />}
+      {followUp && <TintTag label={followUpNames[followUp]} tint={followUpTints[followUp]} />}
+      <TintTag
+        label={statusNames[row.status]}
+        tint={statusTints[row.status]}
+        testID={statusTestID}
+      />
+    </View>
+  );
+}

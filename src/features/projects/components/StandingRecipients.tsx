@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { catalogToken } from '../../../application/sharedTokens';
+import { TicksField, TitledGroup, Txt } from '../../../components';
+import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
+import { useService } from '../../../hooks';
+
+/** Edits the choices made with "Use for every…". A project with none shows nothing. */
+export function StandingRecipients(): ReactNode {
+  const contacts: SiteContact[] = useWatch({ name: 'contacts' });
+  const recipientsByType: JobProject['standingRecipients'] = useWatch({
+    name: 'standingRecipients',
+  });
+  const definitions = useService(catalogToken).all.filter(({ type }) => type in recipientsByType);
+  const choices = contacts
+    .filter(({ email }) => email)
+    .map(({ id, name, email }) => ({ value: id, label: name || email }));
+  return (
+    definitions.length > 0 &&
+    choices.length > 0 && (
+      <TitledGroup title="Usual recipients">
+        <Txt variant="small" tone="muted">
+          New forms start with these people. The first one ticked is the To.
+        </Txt>
+        {definitions.map(({ type, name }) => (
+          <TicksField
+            key={type}
+            name={`standingRecipients.${type}`}
+            label={name}
+            choices={choices}
+          />
+        ))}
+      </TitledGroup>
+    )
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { OptionMenu } from '../../../components';
+import { slotsOf } from '../../../domain/services/signing';
+import { joinParts } from '../../../domain/services/text';
+import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
+import type { SigningPadModel } from '../hooks/useSigningPad';
+
+/** Picks any listed member of a crew, at the end of the name input. */
+export function SignerMenu({ model }: { model: SigningPadModel }): ReactNode {
+  const { form, definition } = model.opened;
+  const choices = slotsOf(form, definition).flatMap(({ slot, signature }) =>
+    slot.signatureId && slot.name
+      ? [
+          {
+            value: slot.signatureId,
+            label: slot.name,
+            detail: joinParts([slot.detail, signature && 'Signed']),
+          },
+        ]
+      : [],
+  );
+  return (
+    choices.length > 0 && (
+      <OptionMenu
+        chevronOnly
+        name="Choose signer"
+        title="Who is signing?"
+        choices={choices}
+        value={model.signer.signatureId ?? null}
+        onChange={async signatureId => {
+          // The dropdown reports its change while its own modal is still presented.
+          await waitForModalDismissal({ animated: false });
+          model.selectSigner({
+            signatureId,
+            name: choices.find(({ value }) => value === signatureId)?.label ?? '',
+          });
+        }}
+      />
+    )
+  );
+}

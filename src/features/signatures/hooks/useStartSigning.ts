@@ -1,0 +1,18 @@
+import { useAttempt, useFormPrompts } from '../../../components';
+import { useService } from '../../../hooks';
+import { useStack } from '../../../navigation';
+import { signFormToken } from '../application/SignFormUseCase';
+
+/** Reviews the form, then opens the pad, on the crew row `signatureId` if one is given. */
+export function useStartSigning(formId: string): (signatureId?: string) => void {
+  const stack = useStack();
+  const signForm = useService(signFormToken);
+  const prompts = useFormPrompts();
+  const { attempt } = useAttempt();
+  return signatureId =>
+    attempt('Could not save', async () => {
+      if (await signForm.checkForm(formId, prompts)) {
+        stack.navigate('Sign', { formId, signatureId });
+      }
+    });
+}
