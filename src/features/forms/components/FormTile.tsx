@@ -47,7 +47,7 @@ export const FormTile = memo(function FormTileView({
       )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Txt variant="label" tone="muted" className="shrink grow">
+          <Txt variant="label" tone="muted" className="max-w-full grow">
             {revisedNumber(row)}
           </Txt>
           {row.damaged ? (

@@ -72,7 +72,7 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
       </View>
       {model.isCrew && (
         <View className="min-h-12 flex-row flex-wrap items-center gap-x-2">
-          <Txt variant="small" tone="muted" className="shrink grow basis-28 py-1">
+          <Txt variant="small" tone="muted" className="grow basis-28 py-1">
             {model.progress}
           </Txt>
           {model.signer.isListed && (

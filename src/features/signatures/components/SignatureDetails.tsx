@@ -15,7 +15,7 @@ export function SignatureDetails({ signature, company }: SignatureDetailsProps):
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Txt variant="strong" className="shrink grow">
+        <Txt variant="strong" className="max-w-full grow">
           {signature.signerName}
         </Txt>
         <StoredImage

@@ -69,7 +69,7 @@ function SingleSignerSummary({
         <SignatureDetails signature={signature} />
       ) : (
         <View className="flex-row flex-wrap items-center gap-3">
-          <View className="shrink grow">
+          <View className="max-w-full grow">
             <Txt variant="strong">{slot.role}</Txt>
             <Txt variant="small" tone="muted">
               Not signed
