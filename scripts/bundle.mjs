@@ -1,8 +1,10 @@
 // Builds the iOS and Android release bundles and compiles them to Hermes bytecode. Needs no SDK.
-import { execFileSync } from 'node:child_process';
+// Usage: bundle.mjs [ios] [android] [--skip-bytecode]
+import { execFile } from 'node:child_process';
 import { mkdirSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { parseArgs, promisify } from 'node:util';
 
 const require = createRequire(import.meta.url);
 const findPackageDirectory = name => dirname(require.resolve(`${name}/package.json`));
@@ -22,18 +24,18 @@ const needsEmulation = process.platform === 'linux' && process.arch !== 'x64';
 const compilerCommand = needsEmulation ? ['qemu-x86_64', compilerPath] : [compilerPath];
 const cliPath = join(findPackageDirectory('react-native'), 'cli.js');
 
-function runCommand([executable, ...args]) {
-  execFileSync(executable, args, { stdio: ['ignore', 'ignore', 'inherit'] });
+async function runCommand([executable, ...args]) {
+  const { stderr } = await promisify(execFile)(executable, args);
+  process.stderr.write(stderr);
 }
 
-/** Returns the path of the bytecode file for `platform`. */
-function buildBytecode(platform) {
+/** Returns the path of the JavaScript bundle for `platform`. */
+async function buildBundle(platform) {
   const outputDirectory = join('dist', platform);
   const bundlePath = join(outputDirectory, 'main.jsbundle');
-  const bytecodePath = join(outputDirectory, 'main.hbc');
   mkdirSync(outputDirectory, { recursive: true });
   // The same flags as React Native's Xcode and Gradle release builds.
-  runCommand([
+  await runCommand([
     process.execPath,
     cliPath,
     'bundle',
@@ -44,12 +46,34 @@ function buildBytecode(platform) {
     `--bundle-output=${bundlePath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  runCommand([...compilerCommand, '-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
-  return bytecodePath;
+  return bundlePath;
 }
 
-for (const platform of ['ios', 'android']) {
-  const bytecodePath = buildBytecode(platform);
+async function compileBytecode(bundlePath) {
+  const bytecodePath = join(dirname(bundlePath), 'main.hbc');
+  await runCommand([
+    ...compilerCommand,
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   const megabytes = statSync(bytecodePath).size / 1_000_000;
-  console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode in ${bytecodePath}`);
+  console.log(`${megabytes.toFixed(2)} MB of bytecode in ${bytecodePath}`);
 }
+
+const { values: options, positionals } = parseArgs({
+  options: { 'skip-bytecode': { type: 'boolean' } },
+  allowPositionals: true,
+});
+const compilations = [];
+// Metro builds share NativeWind's cache directory, so only hermesc runs alongside them.
+for (const platform of positionals.length > 0 ? positionals : ['ios', 'android']) {
+  const bundlePath = await buildBundle(platform);
+  if (!options['skip-bytecode']) {
+    compilations.push(compileBytecode(bundlePath));
+  }
+}
+await Promise.all(compilations);

@@ -1,0 +1,54 @@
+import { readPdf } from '../../e2e/support/readPdf';
+import { addProject, createForm, setCompany, takeSentMail } from './support/steps';
+import { expect, test } from './support/test';
+
+async function createRfi(app) {
+  await setCompany(app);
+  await createForm(app, 'RFI');
+  await app.fill({ Subject: 'Duct clash', Question: 'May the duct drop?' });
+}
+
+test('Share hands the PDF to the share sheet', async ({ app }) => {
+  await createRfi(app);
+  await app.tap('More');
+  await app.tap('Share');
+
+  expect(app.device.shares).toHaveLength(1);
+  const [attachment] = app.device.shares[0].attachments;
+  expect(attachment.name).toMatch(/^RFI-0001.*\.pdf$/);
+  expect((await readPdf(attachment.bytes)).text).toContain('May the duct drop?');
+});
+
+test('a pinch enlarges the preview', async ({ app }) => {
+  await createRfi(app);
+  await app.tap('Preview PDF');
+  const initialWidth = app.getElement('Page 1').frame.width;
+
+  await app.pinch('Page 1', 2);
+
+  expect(app.getElement('Page 1').frame.width).toBeGreaterThanOrEqual(initialWidth * 2);
+});
+
+test('a double tap on E-mail opens one composer', async ({ app }) => {
+  await createRfi(app);
+  await app.doubleTap('E-mail');
+
+  expect((await takeSentMail(app)).subject).toContain('RFI-0001');
+  expect([...app.device.mails, ...app.device.shares]).toEqual([]);
+});
+
+test('History shows the copy that was sent', async ({ app }) => {
+  await addProject(app);
+  await createRfi(app);
+  await app.tap('To');
+  await app.tap(/^Dana Whitfield/);
+  await app.tap('E-mail');
+  await takeSentMail(app);
+
+  await app.tap('More');
+  await app.tap('History');
+  expect(app.getScreenText()).toContain('dana@client.example');
+  await app.tap(/^RFI-0001/);
+
+  expect(app.listNames()).toContain('Page 1');
+});

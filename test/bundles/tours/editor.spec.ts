@@ -1,0 +1,33 @@
+import { createForm } from './support/steps';
+import { expect, test } from './support/test';
+
+test('the system calendar sets the date', async ({ app }) => {
+  const pickedDate = new Date(2027, 3, 22, 12);
+  await createForm(app, 'Transmittal');
+  app.device.user.pickedDate = pickedDate;
+  await app.tap('Date');
+  if (app.device.isIos) {
+    await app.pickInlineDate(pickedDate);
+    await app.tap('Done');
+  }
+
+  expect(app.getScreenText()).toMatch(/22 Apr|Apr\.? 22/);
+});
+
+test('a negative quantity shows an inline error', async ({ app }) => {
+  await createForm(app, 'Work Order');
+  await app.tap('Add item');
+  await app.enterText('Item 1 quantity', '-1');
+
+  expect(app.getScreenText()).toContain('Cannot be negative');
+});
+
+test('Duplicate opens a copy with the next number', async ({ app }) => {
+  await createForm(app, 'Hazard Assessment');
+  await app.fill({ Task: 'Hang duct' });
+  await app.tap('More');
+  await app.tap('Duplicate');
+
+  expect(app.listNames()).toContain('HA-0002');
+  expect(app.getValue('Task')).toBe('Hang duct');
+});

@@ -1,0 +1,42 @@
+import storage from '../../fixtures/v1/store.json';
+import { createForm, expandDetails } from './support/steps';
+import { expect, test } from './support/test';
+
+test('a fresh install shows the empty state', async ({ app }) => {
+  expect(app.getScreenText()).toContain('No forms yet. Tap + to create your first form.');
+});
+
+test('the forms of a store in format 1 are found and opened', async ({ launch }) => {
+  const app = await launch({ storage });
+  const formNumbers = Object.entries(storage.values)
+    .filter(([key]) => key.startsWith('form/'))
+    .map(([, record]) => JSON.parse(record).value.number);
+  expect(formNumbers).toContain('WO-0001');
+
+  for (const formNumber of formNumbers) {
+    await app.fill({ 'Search forms': formNumber });
+    await app.tap(new RegExp(`^${formNumber}`));
+    await expandDetails(app);
+    expect(app.listNames('button'), formNumber).toContain('Preview PDF');
+    await app.tap('Back');
+  }
+});
+
+test('the type filter hides other types', async ({ launch }) => {
+  const app = await launch({ storage });
+  await app.tap('Form type');
+  await app.tap('Transmittal');
+
+  const rowNames = app.listNames('button').filter(name => /^[A-Z]+-\d{4}/.test(name));
+  expect(rowNames).toEqual([expect.stringMatching(/^TR-0001/)]);
+});
+
+test('a long press deletes a draft', async ({ app }) => {
+  await createForm(app, 'RFI');
+  await app.fill({ Subject: 'Duct clash' });
+  await app.tap('Back');
+  await app.longPress(/^RFI-0001/);
+  await app.tap('Delete');
+
+  expect(app.getScreenText()).toContain('No forms yet.');
+});
