@@ -74,7 +74,10 @@ module.exports = [
   ...reactNative,
   ...linguiConfigs,
   { rules: { 'react/react-in-jsx-scope': 'off' } },
-  { files: ['test/jestSetup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['test/jest*.js'],
+    languageOptions: { globals: { jest: 'readonly', afterAll: 'readonly', afterEach: 'readonly' } },
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     languageOptions: { parser: require('@typescript-eslint/parser') },

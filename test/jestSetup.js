@@ -17,11 +17,3 @@ Modal.prototype.componentDidUpdate = function emitDismiss(previousProps) {
     this.props.onDismiss?.();
   }
 };
-
-// Cached queries wait minutes to be collected, which must not keep Jest running.
-require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delay) => (delay > 1000 ? 0 : setTimeout(run, delay)),
-  clearTimeout: timer => clearTimeout(timer),
-  setInterval: (run, delay) => setInterval(run, delay),
-  clearInterval: timer => clearInterval(timer),
-});
