@@ -1,6 +1,7 @@
 import { expect, test } from './support/app';
 import { addCrew, countSignaturePixels, inkColour, signAsCrew } from './support/crew';
 import { pictureOf, pixelsNear } from './support/pictures';
+import { startTapCounter } from './support/tapCounter';
 
 test('check 10: a Tool Box form with 3 attendees and 2 signatures prints 3 names and 2 images', async ({
   app,
@@ -28,12 +29,12 @@ test('14 people sign in 15 taps: one to open the pad and one each', async ({ app
   await app.newForm('Tool Box Meeting');
   await addCrew(app, 'Attendee', names);
 
-  app.taps = 0;
+  const getTapCount = await startTapCounter(app.page);
   await app.tap('Signatures');
   await signAsCrew(app, names);
   await expect(app.field('Signer name')).toBeHidden();
   await expect(app.text('14 of 14 signed')).toBeVisible();
-  expect(app.taps).toBe(15);
+  expect(await getTapCount()).toBe(15);
 });
 
 test('yesterday’s hazard assessment is repeated, signed by 4 and in the composer in 9 taps', async ({
@@ -53,7 +54,7 @@ test('yesterday’s hazard assessment is repeated, signed by 4 and in the compos
   await page.clock.setSystemTime('2027-03-10T16:00:00Z');
   await page.reload();
 
-  app.taps = 0;
+  const getTapCount = await startTapCounter(app.page);
   await app.openForm('HA-0001');
   await app.tap('More');
   await app.tap('Duplicate');
@@ -63,7 +64,7 @@ test('yesterday’s hazard assessment is repeated, signed by 4 and in the compos
   await signAsCrew(app, names);
   const { to, pdf } = await app.mail();
 
-  expect(app.taps).toBeLessThanOrEqual(9);
+  expect(await getTapCount()).toBe(9);
   expect(to).toBe('dana@client.example');
   expect(pdf.text).toMatch(/HA-0002.*10 Mar 2027.*Hang duct on level 3.*4 of 4 signed/);
   expect(pdf.text).not.toContain('9 Mar 2027');

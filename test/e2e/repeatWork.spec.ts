@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { startTapCounter } from './support/tapCounter';
 
 async function createQuote(app) {
   await app.newForm('Work Order');
@@ -24,15 +25,15 @@ async function startWorkOrderAfterQuote(app) {
   await app.newForm('Work Order');
 }
 
-test('an open quote becomes its invoice in at most 2 taps', async ({ app }) => {
+test('an open quote becomes its invoice in 2 taps', async ({ app }) => {
   await app.setCompany();
   await createQuote(app);
 
-  app.taps = 0;
+  const getTapCount = await startTapCounter(app.page);
   await app.tap('More');
   await app.tap('Create invoice');
   await expect(app.byId('form-number')).toHaveText('WO-0002');
-  expect(app.taps).toBeLessThanOrEqual(2);
+  expect(await getTapCount()).toBe(2);
 
   await expect(app.control('Invoice', 'radio')).toBeChecked();
   await expect(app.byId('total')).toHaveText('$390.00');
@@ -46,14 +47,14 @@ test('an earlier item is reused with its unit and rate in 1 tap after 3 letters'
   await app.tap('Add item');
   await app.field('Item 1 description').pressSequentially('fil');
 
-  app.taps = 0;
+  const getTapCount = await startTapCounter(app.page);
   await app.tap('Use Filter rack, $52.50 / box');
 
   await expect(app.field('Item 1 description')).toHaveValue('Filter rack');
   await expect(app.field('Item 1 unit')).toHaveValue('box');
   await expect(app.field('Item 1 rate')).toHaveValue('52.50');
   await expect(app.field('Item 1 quantity')).toBeFocused();
-  expect(app.taps).toBe(1);
+  expect(await getTapCount()).toBe(1);
 });
 
 test("a suggested labour line's rate is saved with the form", async ({ app }) => {

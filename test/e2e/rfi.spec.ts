@@ -6,6 +6,7 @@ import {
   pictureOf,
   pixelsNear,
 } from './support/pictures';
+import { startTapCounter } from './support/tapCounter';
 
 const green = [0, 160, 0];
 const yellow = [255, 220, 0];
@@ -110,12 +111,12 @@ test('an RFI reaches the composer with every entered value in its PDF', async ({
   expect(await hasCheckMark(pdf.pages[0], 'Schedule impact')).toBe(false);
 });
 
-test('a new RFI on the last project is at most 3 taps from the composer', async ({ app }) => {
+test('a new RFI on the last project is 3 taps from the composer', async ({ app }) => {
   await app.setCompany();
   await app.addProject();
   await app.newForm('Work Order');
   await app.tap('Back');
-  app.taps = 0;
+  const getTapCount = await startTapCounter(app.page);
 
   await app.newForm('RFI');
   await app.fill({ Subject: 'Duct clash', Question: 'May the duct drop?' });
@@ -125,7 +126,7 @@ test('a new RFI on the last project is at most 3 taps from the composer', async 
     to: 'dana@client.example',
     subject: 'RFI RFI-0001 – Harbour View',
   });
-  expect(app.taps).toBeLessThanOrEqual(3);
+  expect(await getTapCount()).toBe(3);
 });
 
 test('a 4000×3000 photo with EXIF orientation 6 is upright in the editor and the PDF', async ({

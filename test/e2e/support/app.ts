@@ -4,9 +4,6 @@ import { readPdf } from './readPdf';
 
 /** Drives the app as a user does, by the accessible names of what is on screen. */
 export class AppDriver {
-  /** Counts taps, leaving out typing and pen strokes. */
-  taps = 0;
-
   constructor(readonly page) {}
 
   control(name, role = 'button') {
@@ -26,7 +23,6 @@ export class AppDriver {
   }
 
   async tap(name, role = 'button') {
-    this.taps++;
     await this.control(name, role).click();
   }
 
@@ -110,7 +106,6 @@ export class AppDriver {
   }
 
   async openForm(number) {
-    this.taps++;
     await this.byId('form-row').filter({ hasText: number }).last().click();
   }
 
