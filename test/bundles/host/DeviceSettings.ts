@@ -1,3 +1,4 @@
+import type { FakeDevice } from '../../nativeModules';
 import type { Insets, Size } from '../layout/geometry';
 
 export interface DeviceSettings {
@@ -8,7 +9,7 @@ export interface DeviceSettings {
   windowSize: Size;
   safeAreaInsets: Insets;
   pixelRatio: number;
-  /** A BCP 47 tag: the default locale of `Intl`, and the one that the core modules report. */
+  /** A BCP 47 tag, which sets the phone's language and region and the default locale of `Intl`. */
   locale: string;
   /** The virtual clock's initial value, in milliseconds since the epoch. */
   startTime: number;
@@ -26,3 +27,18 @@ export const defaultSettings: DeviceSettings = {
   // The fake file system takes its modification times from the real clock.
   startTime: Date.now(),
 };
+
+/** The system settings of a phone that uses the defaults of `languageTag`. */
+export function getLocaleSettings(languageTag: string): FakeDevice['locale'] {
+  const numberParts = new Intl.NumberFormat(languageTag).formatToParts(12345.6);
+  const getSeparator = (type: string): string =>
+    numberParts.find(part => part.type === type)?.value ?? '';
+  const { hour12 } = new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions();
+  return {
+    languageTags: [languageTag],
+    country: new Intl.Locale(languageTag).maximize().region ?? '',
+    decimalSeparator: getSeparator('decimal'),
+    groupingSeparator: getSeparator('group'),
+    uses24HourClock: !hour12,
+  };
+}

@@ -7,7 +7,7 @@ import { createCoreModules } from './coreModules';
 import { CpuMeter, getProcessCpuMs } from './CpuMeter';
 import { createHermesContext } from './createHermesContext';
 import { createModuleProxy } from './createModuleProxy';
-import { defaultSettings, type DeviceSettings } from './DeviceSettings';
+import { defaultSettings, getLocaleSettings, type DeviceSettings } from './DeviceSettings';
 import { getImageSize, writeStorage, type StorageSnapshot } from './deviceStorage';
 import { FabricUiManager } from './FabricUiManager';
 import { NativeComponents } from './NativeComponents';
@@ -92,6 +92,7 @@ export async function launchApp({
       return frame && { width: frame.width * pixelRatio, height: frame.height * pixelRatio };
     },
   });
+  device.locale = getLocaleSettings(settings.locale);
   hostCpu.measure(() => writeStorage(device, storage));
 
   const components = new NativeComponents({
