@@ -37,6 +37,19 @@ test('a double tap on E-mail opens one composer', async ({ app }) => {
   expect([...app.device.mails, ...app.device.shares]).toEqual([]);
 });
 
+test('each recipient reaches the composer as a separate address', async ({ app }) => {
+  await addProject(app);
+  await createRfi(app);
+  await app.tap('To');
+  await app.tap(/^Dana Whitfield/);
+  if (!app.getElement('Raj Patel', 'checkbox').props.accessibilityState?.checked) {
+    await app.tap('Raj Patel', 'checkbox');
+  }
+  await app.tap('E-mail');
+
+  expect((await takeSentMail(app)).to).toEqual(['dana@client.example', 'raj@builder.example']);
+});
+
 test('History shows the copy that was sent', async ({ app }) => {
   await addProject(app);
   await createRfi(app);
