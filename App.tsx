@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './src/app/AppShell';
+import { ScreenLocaleProvider } from './src/app/ScreenLocaleProvider';
 import { ServiceRoot } from './src/app/ServiceRoot';
 import type { AppPorts } from './src/infrastructure/AppPorts';
 import { ThemeScope } from './src/theme';
@@ -12,7 +13,9 @@ export function App({ ports }: { ports: AppPorts }): ReactElement {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeScope>
-            <AppShell />
+            <ScreenLocaleProvider>
+              <AppShell />
+            </ScreenLocaleProvider>
           </ThemeScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>

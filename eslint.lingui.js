@@ -1,7 +1,7 @@
 const lingui = require('eslint-plugin-lingui');
 
 /** The files in which all user-visible text must be marked for translation. */
-const localizedFiles = 'src/domain/locale/**/*.{ts,tsx}';
+const localizedFiles = ['App.tsx', 'src/**/*.{ts,tsx}'];
 
 const tailwindPrefixes =
   'bg|text|font|border|rounded|flex|items|justify|self|gap|opacity|overflow|inset|min|max|[wh]|[pm][xytblr]?';
@@ -13,7 +13,7 @@ const nonTextPatterns = [
   // A constant or a native error code.
   '^[A-Z0-9]+(_[A-Z0-9]+)+$',
   // Names that are the same in every language.
-  '^(UTC|PDF|CSV|Triplicate)$',
+  '^(UTC|PDF|CSV|Triplicate|Ø|L/2)$',
   // A route or class name.
   '^([A-Z][a-z]+){2,}$',
   // A list of Tailwind classes.
@@ -21,7 +21,8 @@ const nonTextPatterns = [
   // SVG path data, transforms and colours.
   '^[MLQ][MLHVQCAZlhvaz\\d .,-]*$',
   '^(translate|scale|rotate|rgba)\\(',
-  // A font or a form number's prefix.
+  '^px px$',
+// A font or a form number's prefix.
   '^(Inter-\\w+|[A-Z]+-)$',
 ];
 
@@ -50,7 +51,7 @@ const nonTextFunctions = [
   '*.endsWith',
   '*.includes',
   'navigate',
-  '{navigation,*.navigation}.*',
+  '{navigation,*.navigation,stack}.*',
 ];
 
 // `nonTextPatterns` takes a lone lower-case word for an identifier. In these positions it is text.
@@ -80,7 +81,7 @@ const unlocalizedWordRestrictions = [
 }));
 
 const globalInstanceMessage =
-  "It uses Lingui's global instance, which has no language. Use i18n._(msg`…`), or t from useLingui().";
+  "It uses Lingui's global instance, which has no language. Use locale.t(msg`…`).";
 
 const bareChoiceRestriction = {
   selector: `CallExpression[callee.name=/^(plural|select|selectOrdinal)$/][arguments.1.type="ObjectExpression"]:not(${insideMessage})`,
@@ -103,9 +104,13 @@ module.exports = [
     },
   },
   {
-    files: [localizedFiles],
-    // The two modules hold only PDF syntax.
-    ignores: ['**/tests/**', 'src/features/documents/**/{writePdf,TextLayer}.ts'],
+    files: localizedFiles,
+    // Migrations hold the English of earlier formats, and the two modules only PDF syntax.
+    ignores: [
+      '**/tests/**',
+      'src/domain/format/migrations/**',
+      'src/features/documents/**/{writePdf,TextLayer}.ts',
+    ],
     rules: {
       'lingui/no-unlocalized-strings': [
         'error',

@@ -1,10 +1,15 @@
+import { materialVocabulary } from '../../src/features/form-types/order/domain/materials';
 import type { OrderData } from '../../src/features/form-types/order/domain/OrderData';
 import type { RfiData } from '../../src/features/form-types/rfi/domain/RfiData';
 import type { TransmittalData } from '../../src/features/form-types/transmittal/domain/TransmittalData';
+import { unitVocabulary } from '../../src/features/form-types/units';
+import { termsVocabulary } from '../../src/features/form-types/work-order/domain/paymentTerms';
 import type { WorkOrderData } from '../../src/features/form-types/work-order/domain/WorkOrderData';
 import { createFitting } from '../../src/features/fittings';
 import type { InkMark } from '../../src/features/ink';
 import type { SampleForm } from './SampleForm';
+
+const units = unitVocabulary.entries;
 
 export const sampleTransmittal: SampleForm<TransmittalData> = {
   type: 'transmittal',
@@ -53,8 +58,8 @@ export const sampleOrder: SampleForm<OrderData> = {
   hour: 11,
   data: {
     lines: [
-      { qty: 12, unit: 'length', desc: '8 in spiral duct' },
-      { qty: 2, unit: 'pail', desc: 'Duct sealant' },
+      { qty: 12, unit: units.length, desc: '8 in spiral duct' },
+      { qty: 2, unit: units.pail, desc: 'Duct sealant' },
     ],
     sketchStrokes: [
       {
@@ -81,7 +86,7 @@ export const sampleOrder: SampleForm<OrderData> = {
       createFitting('offset', { widthIn: 24, heightIn: 12, lengthIn: 30, offsetIn: 8, tag: 'O1' }),
       createFitting('roundElbow', { widthIn: 8, qty: 4, tag: 'E2' }),
     ],
-    material: 'Galvanized',
+    material: materialVocabulary.entries.galvanized,
     deliveryMethod: 'deliver',
   },
 };
@@ -94,9 +99,9 @@ export const sampleWorkOrder: SampleForm<WorkOrderData> = {
   data: {
     jobDesc: 'Replace the gym exhaust fan motor and belts',
     items: [
-      { desc: 'Motor, 1.5 hp, 208 V', qty: 1, unit: 'ea', rate: 486 },
-      { desc: 'Belt, A42', qty: 2, unit: 'ea', rate: 18.5 },
-      { desc: 'Pleated filter, 20×25×2', qty: 6, unit: 'ea', rate: 12.75 },
+      { desc: 'Motor, 1.5 hp, 208 V', qty: 1, unit: units.each, rate: 486 },
+      { desc: 'Belt, A42', qty: 2, unit: units.each, rate: 18.5 },
+      { desc: 'Pleated filter, 20×25×2', qty: 6, unit: units.each, rate: 12.75 },
     ],
     labour: [
       { desc: 'Journeyperson', hours: 3.5, rate: 118 },
@@ -104,7 +109,7 @@ export const sampleWorkOrder: SampleForm<WorkOrderData> = {
     ],
     discount: 50,
     po: '88412',
-    terms: 'Net 30',
+    terms: termsVocabulary.entries.net30,
   },
   signerNames: ['Priya Raman'],
   isSent: true,

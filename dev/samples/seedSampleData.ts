@@ -37,7 +37,7 @@ async function seedForm(
   );
   for (const signerName of sample.signerNames ?? []) {
     await services(signFormToken).execute(
-      { formId, signerName, ink: createSignatureScene(signerName) },
+      { formId, signerName, language: 'en', ink: createSignatureScene(signerName) },
       acceptingPrompts,
     );
   }

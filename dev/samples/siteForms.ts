@@ -1,11 +1,18 @@
 import { blankCompany } from '../../src/domain/entities/Company';
 import type { CrewMember } from '../../src/domain/entities/Signature';
+import { createTextResolver } from '../../src/domain/services/builtInText';
+import { controlVocabulary, hazardVocabulary } from '../../src/features/form-types/commonHazards';
 import type { HazardData } from '../../src/features/form-types/hazard/domain/HazardData';
+import { ppeVocabulary } from '../../src/features/form-types/hazard/domain/ppeVocabulary';
 import { applyEquipmentTemplate } from '../../src/features/form-types/startup/domain/applyEquipmentTemplate';
 import type { StartupData } from '../../src/features/form-types/startup/domain/StartupData';
 import { startupDefinition } from '../../src/features/form-types/startup/domain/startupDefinition';
 import type { ToolboxData } from '../../src/features/form-types/toolbox/domain/ToolboxData';
 import type { SampleForm } from './SampleForm';
+
+const hazards = hazardVocabulary.entries;
+const controls = controlVocabulary.entries;
+const ppe = ppeVocabulary.entries;
 
 const crewNames = ['Sam Okafor', 'Łukasz Nowak', 'Mei Tanaka', 'José Ortega'];
 
@@ -39,15 +46,15 @@ export const sampleHazard: SampleForm<HazardData> = {
     task: 'Hang supply duct in the level 2 corridor',
     location: 'Level 2, grids B to E',
     hazards: [
-      { hazard: 'Lift', risk: 'medium', control: 'Inspect before use; trained operator only' },
+      { hazard: hazards.lift, risk: 'medium', control: controls.lift },
+      { hazard: hazards.sharpMetal, risk: 'medium', control: controls.sharpMetal },
       {
-        hazard: 'Sharp metal',
-        risk: 'medium',
-        control: 'Wear cut-resistant gloves and deburr edges',
+        hazard: hazards.overheadWork,
+        risk: 'high',
+        control: 'Barricade both ends of the corridor',
       },
-      { hazard: 'Overhead work', risk: 'high', control: 'Barricade both ends of the corridor' },
     ],
-    ppe: ['Hard hat', 'Safety glasses', 'Safety boots', 'Cut-resistant gloves'],
+    ppe: [ppe.hardHat, ppe.safetyGlasses, ppe.safetyBoots, ppe.cutResistantGloves],
     workers: crew,
     musterPoint: 'North gate',
   },
@@ -56,7 +63,8 @@ export const sampleHazard: SampleForm<HazardData> = {
 
 const furnaceTemplate = applyEquipmentTemplate(
   startupDefinition.blank(blankCompany),
-  'Furnace or unit heater',
+  'furnace',
+  createTextResolver(startupDefinition, 'en'),
 );
 const furnaceValues = [207, 208, 206, 24.6, 3.1, 7, 3.5, 48, -0.35, 18, 3.2];
 

@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- Route names. */
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import {
 import { CrashReportsScreen } from '../features/crash-reports';
 import { HistoryEntryScreen, HistoryScreen, PreviewScreen } from '../features/delivery';
 import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
+import { LanguageScreen } from '../features/language';
 import { ProjectEditorScreen } from '../features/projects';
 import { SignScreen } from '../features/signatures';
 import type { StackRoutes } from '../navigation';
@@ -53,6 +55,7 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="Pricing" component={PricingScreen} />
         <Routes.Screen name="Numbering" component={NumberingScreen} />
         <Routes.Screen name="Sending" component={SendingScreen} />
+        <Routes.Screen name="Language" component={LanguageScreen} />
         <Routes.Screen name="Backup" component={BackupScreen} />
       </Routes.Navigator>
     </NavigationContainer>

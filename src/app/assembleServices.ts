@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { container, instanceCachingFactory } from 'tsyringe';
 import type { Core } from '../application/Core';
 import { Easel } from '../application/Easel';
+import { LocaleService } from '../application/LocaleService';
 import type { SystemPorts } from '../application/ports/SystemPorts';
 import type { ServiceResolver, ServiceToken } from '../application/ServiceToken';
 import { FormSessions } from '../application/sessions/FormSessions';
@@ -14,7 +15,9 @@ import { openStores } from '../infrastructure/storage/openStores';
 
 function createCore({ keyValue, ...system }: SystemPorts): Core {
   const catalog = new FormCatalog(formTypes.map(({ definition }) => definition));
-  const base = { ...system, ...openStores(keyValue, catalog), catalog, easel: new Easel() };
+  const stores = openStores(keyValue, catalog);
+  const locales = new LocaleService({ ...system, ...stores });
+  const base = { ...system, ...stores, catalog, locales, easel: new Easel() };
   return { ...base, sessions: new FormSessions(base), pdfBuilder: new CapturedPdfBuilder(base) };
 }
 

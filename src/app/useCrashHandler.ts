@@ -5,6 +5,7 @@ import { fatalErrorsToken, formSessionsToken } from '../application/sharedTokens
 import { crashLogToken } from '../features/crash-reports';
 import { useService } from '../hooks';
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- A crash report is read by developers.
 const environment = `Triplicate ${appVersion} on ${Platform.OS} ${Platform.Version}`;
 
 /**

@@ -42,7 +42,6 @@ export class CleanUpFilesUseCase {
   constructor(private readonly deps: Stores & Pick<Core, 'files' | 'now'>) {
     this.stateStore = deps.openValue({
       key: stateKey,
-      noun: 'clean-up list',
       schema: stateSchema,
       blank: { lastRunDay: '', candidatePaths: [] },
       disposable: true,

@@ -4,6 +4,7 @@ import type { FormStore } from '../domain/repositories/FormStore';
 import type { ProjectStore } from '../domain/repositories/ProjectStore';
 import type { OpenValue, ValueStore } from '../domain/repositories/ValueStore';
 import type { Easel } from './Easel';
+import type { LocaleService } from './LocaleService';
 import type { PdfBuilder } from './ports/PdfBuilder';
 import type { SystemPorts } from './ports/SystemPorts';
 import type { FormSessions } from './sessions/FormSessions';
@@ -24,6 +25,7 @@ export interface Stores {
 export interface Core extends Omit<SystemPorts, 'keyValue'>, Stores {
   catalog: FormCatalog;
   easel: Easel;
+  locales: LocaleService;
   sessions: FormSessions;
   pdfBuilder: PdfBuilder;
 }

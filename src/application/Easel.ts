@@ -1,12 +1,13 @@
-import { Refusal } from '../domain/errors';
+import { msg } from '@lingui/core/macro';
+import { DomainError } from '../domain/errors';
 import type { Extent, Scene } from '../domain/Scene';
 import type { CaptureFormat } from './ports/ViewCapture';
 import { TurnQueue } from './TurnQueue';
 
-export class UnreadableImageError extends Refusal {
+export class UnreadableImageError extends DomainError {
   constructor() {
     super(
-      'An image on this form is missing or cannot be read. Replace or remove the one that shows as missing.',
+      msg`An image on this form is missing or cannot be read. Replace or remove the one that shows as missing.`,
     );
   }
 }

@@ -6,25 +6,29 @@ export interface RecordQueries {
   getCompany: Core['companyStore']['get'];
   getCounters: Core['formStore']['counters'];
   getProject: Core['projectStore']['get'];
+  getScreenLanguage: Core['locales']['getScreenLanguage'];
   listProjectRows: Core['projectStore']['allRows'];
   listRecentFormRows: Core['formStore']['recentRows'];
   listFormRows: Core['formStore']['allRows'];
   subscribeToCompany: Core['companyStore']['subscribe'];
   subscribeToProjects: Core['projectStore']['subscribe'];
   subscribeToForms: Core['formStore']['subscribe'];
+  subscribeToScreenLanguage: Core['locales']['subscribeToScreenLanguage'];
 }
 
 export const recordQueriesToken = createServiceToken<RecordQueries>(
   'recordQueries',
-  ({ companyStore, formStore, projectStore }) => ({
+  ({ companyStore, formStore, projectStore, locales }) => ({
     getCompany: () => companyStore.get(),
     getCounters: () => formStore.counters(),
     getProject: id => projectStore.get(id),
+    getScreenLanguage: () => locales.getScreenLanguage(),
     listProjectRows: () => projectStore.allRows(),
     listRecentFormRows: () => formStore.recentRows(),
     listFormRows: () => formStore.allRows(),
     subscribeToCompany: companyStore.subscribe,
     subscribeToProjects: projectStore.subscribe,
     subscribeToForms: formStore.subscribe,
+    subscribeToScreenLanguage: listener => locales.subscribeToScreenLanguage(listener),
   }),
 );

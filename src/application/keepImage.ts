@@ -1,4 +1,5 @@
-import { Refusal } from '../domain/errors';
+import { msg } from '@lingui/core/macro';
+import { DomainError } from '../domain/errors';
 import { scaleToFit, type Extent, type Scene } from '../domain/Scene';
 import type { Core } from './Core';
 import { UnreadableImageError } from './Easel';
@@ -51,6 +52,8 @@ export async function keepImage(
       throw error;
     }
     await discardFiles(deps.files, [pickedPath]);
-    throw new Refusal('That file is not an image that Triplicate can read. Choose a JPEG or PNG.');
+    throw new DomainError(
+      msg`That file is not an image that Triplicate can read. Choose a JPEG or PNG.`,
+    );
   }
 }

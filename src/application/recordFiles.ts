@@ -14,7 +14,8 @@ import type { FileVault } from './ports/FileVault';
 const replacementCharacter = '\uFFFD';
 
 export function writeRecordFile(files: FileVault, path: string, value: unknown): Promise<void> {
-  const text = serializeRecord(value, 2).replaceAll(replacementCharacter, '\\ufffd');
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- A JSON escape sequence.
+const text = serializeRecord(value, 2).replaceAll(replacementCharacter, '\\ufffd');
   return files.writeText(path, `${text}\n`);
 }
 
@@ -25,11 +26,11 @@ export async function readRecordFile<Value>(
   format: ValueFormat<Value>,
 ): Promise<Value> {
   if ((await files.sizeOf(path)) > (format.maxBytes ?? defaultMaxBytes)) {
-    throw new DamagedDataError(format.noun);
+    throw new DamagedDataError(format.recordType);
   }
   const text = await files.readText(path);
   if (text.includes(replacementCharacter)) {
-    throw new DamagedDataError(format.noun);
+    throw new DamagedDataError(format.recordType);
   }
   // `trimStart` removes the byte order mark that Windows editors add and `JSON.parse` rejects.
   return decodeRecord(text.trimStart(), format);

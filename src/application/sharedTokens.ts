@@ -12,6 +12,11 @@ export const photoSourceToken = createServiceToken('photoSource', ({ photoSource
 
 export const fatalErrorsToken = createServiceToken('fatalErrors', ({ fatalErrors }) => fatalErrors);
 
+export const localePreferencesToken = createServiceToken(
+  'localePreferences',
+  ({ localePreferences }) => localePreferences,
+);
+
 export const fileUriResolverToken = createServiceToken(
   'fileUriResolver',
   ({ files }) =>

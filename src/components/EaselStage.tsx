@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { UnreadableImageError } from '../application/Easel';
@@ -6,6 +7,7 @@ import {
   idGeneratorToken,
   sceneCaptureToken,
 } from '../application/sharedTokens';
+import { LocalizedError } from '../domain/errors';
 import type { Extent, Scene } from '../domain/Scene';
 import { useService } from '../hooks';
 import { dayPalette } from '../theme';
@@ -127,7 +129,7 @@ export function EaselStage(): ReactNode {
           try {
             const view = await new Promise<View>((onReady, onFailure) => {
               timer = setTimeout(
-                () => onFailure(new Error('The page took too long to draw.')),
+                () => onFailure(new LocalizedError(msg`The page took too long to draw.`)),
                 drawingTimeout,
               );
               setStaged({

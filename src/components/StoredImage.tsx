@@ -1,9 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { fileUriResolverToken } from '../application/sharedTokens';
-import { cacheKeys, useService } from '../hooks';
+import { cacheKeys, useLocale, useService } from '../hooks';
 import { Glyph } from './Glyph';
 import { Txt } from './Txt';
 
@@ -25,6 +26,7 @@ export function StoredImage({
   fullResolution = false,
   className,
 }: StoredImageProps): ReactElement {
+  const { t } = useLocale();
   const resolveFileUri = useService(fileUriResolverToken);
   const uri = useQuery({ queryKey: cacheKeys.fileUri(path), queryFn: () => resolveFileUri(path) });
   const [unreadable, setUnreadable] = useState<string>();
@@ -34,12 +36,12 @@ export function StoredImage({
         <View
           accessible
           role="img"
-          aria-label={`${name} is missing`}
+          aria-label={t(msg`${name} is missing`)}
           className="flex-1 items-center justify-center bg-muted"
         >
           <Glyph icon={ImageOff} colour="muted-foreground" />
           <Txt variant="tag" tone="muted" maxFontSizeMultiplier={1.3}>
-            Missing
+            {t(msg`Missing`)}
           </Txt>
         </View>
       ) : uri.data ? (

@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 import type { FormSession } from '../application/sessions/FormSession';
 import type { FormDefinition } from '../domain/FormDefinition';
+import type { TextResolver } from '../domain/services/builtInText';
 import type { GlyphShape } from './Glyph';
 
 export interface EditorSectionProps {
@@ -20,6 +21,8 @@ export interface EditorScope {
   formId: string;
   currency: string;
   session: FormSession;
+  /** Gives this form's built-in text in the screens' language. */
+  resolveText: TextResolver;
 }
 
 export const EditorScopeContext = createContext<EditorScope | null>(null);

@@ -1,18 +1,25 @@
 import type Big from 'big.js';
 import type { z } from 'zod';
 import type { Company } from './entities/Company';
-import type { FormRow } from './entities/FormRow';
+import type { FormRow, ListTitle } from './entities/FormRow';
 import type { CrewMember, SignatureSlot } from './entities/Signature';
+import type { Locale, Message } from './locale';
 import type { Fact, PdfBlock } from './PdfBlock';
+import type { TextResolver } from './services/builtInText';
 import type { SuggestionSource } from './Suggestion';
+import type { Vocabulary } from './Vocabulary';
 
 /** A message about one field. `path` is dotted, such as `items.0.qty`. */
 export interface FieldProblem {
   path: string;
-  message: string;
+  message: Message;
 }
 
 export interface PrintContext {
+  /** That of the PDF, or of the signer who is reading. */
+  locale: Locale;
+  /** Gives built-in text in that language, in the wording that was signed. */
+  resolveText: TextResolver;
   currency: string;
   /** The form's date. */
   date: string;
@@ -32,14 +39,14 @@ export type FieldKind =
 /** A list of people who each sign. A change to the list is an addition. */
 export interface CrewRules<Data> extends Pick<SignatureSlot, 'role' | 'roleName'> {
   /** The heading over their signatures, such as "Attendees". */
-  title: string;
+  title: Message;
   read(data: Data): CrewMember[];
   write(data: Data, crew: CrewMember[]): Data;
 }
 
 /** A new form that can be made from this one, offered under More. */
 export interface FollowOn<Data> {
-  label: string;
+  label: Message;
   data: Data;
 }
 
@@ -55,25 +62,32 @@ export interface FormAmounts {
 export interface FormDefinition<Data = unknown> {
   /** Stored in each record, so it never changes. */
   type: string;
-  name: string;
+  name: Message;
   /** One line on its use, for New Form. */
-  purpose: string;
+  purpose: Message;
+  /** "Use for every RFI on this project", on the sheet of recipients. */
+  standingRecipientsLabel: Message;
   defaultPrefix: string;
 
   schema: z.ZodType<Data>;
   /** Either one signer or a crew. */
   signedBy: SignatureSlot | CrewRules<Data>;
+  /** Every vocabulary whose built-in text its data can hold. */
+  vocabularies?: Vocabulary[];
   /** What its forms offer to a `SuggestionField` in other forms. */
   suggestions?: SuggestionSource<Data>[];
 
   /** The top-level fields of `data` that are not content. */
   fieldKinds?: Record<string, FieldKind>;
   /** For a type whose documents go by several names, such as Invoice and Quote. */
-  kinds?: { names: Record<string, string>; getKind(data: Data): string };
+  kinds?: { names: Record<string, Message>; getKind(data: Data): string };
   blank(company: Company): Data;
   /** Whether E-mail waits for at least one signature. */
   needsSignature(data: Data, company: Company): boolean;
-  listTitle(data: Data): string;
+  /** Stored in the index, so it holds no translated or formatted text. */
+  listTitle(data: Data): ListTitle;
+  /** Formats the `data` of a title part that is not text, such as a fitting. */
+  formatTitleData?(data: unknown, locale: Locale): string;
   /** For the e-mail's body. The signature pad shows them too. Blank ones are left out. */
   keyDetails(data: Data, context: PrintContext): Fact[];
   /** What stands between the project block and the signatures. */

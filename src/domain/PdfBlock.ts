@@ -28,8 +28,8 @@ export interface SignatureBox {
   role: string;
   name: string;
   detail: string;
-  /** `null` prints "Not signed". */
-  signed: { imagePath: string; time: string } | null;
+  /** `null` prints "Not signed". `languageNote` is blank if the signer read the PDF's language. */
+  signed: { imagePath: string; time: string; languageNote: string } | null;
 }
 
 /**

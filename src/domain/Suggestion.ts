@@ -1,3 +1,5 @@
+import type { FormText } from './entities/FormText';
+
 /** Form types that contribute to the same category share their suggestions. */
 export type SuggestionCategory = 'item' | 'labour' | 'crew';
 
@@ -5,7 +7,7 @@ export type SuggestionCategory = 'item' | 'labour' | 'crew';
 export interface Suggestion {
   text: string;
   /** Values of the other cells in its row, by cell name. */
-  cells: Record<string, string | number | null>;
+  cells: Record<string, FormText | number | null>;
 }
 
 /** What a form type contributes to one category. */

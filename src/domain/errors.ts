@@ -1,45 +1,105 @@
-/** A rule said no. The message is written for the user, and trying again will not help. */
-export class Refusal extends Error {}
+import { msg } from '@lingui/core/macro';
+import { sourceLocale, type Locale, type Message } from './locale';
 
-export class MissingRecordError extends Refusal {
-  constructor(noun: string) {
-    super(`This ${noun} is no longer on this device.`);
+/** A failure that the user is told of in their own language. `message` is its English, for developers. */
+export class LocalizedError extends Error {
+  constructor(readonly userMessage: Message) {
+    super(sourceLocale.t(userMessage));
   }
 }
 
-export class DamagedDataError extends Refusal {
+/** A rule rejected the operation, so a retry cannot succeed. */
+export class DomainError extends LocalizedError {}
+
+/** The stored values that errors tell apart. */
+export type RecordType = 'form' | 'project' | 'company' | 'version' | 'index' | 'other';
+export type CollectionType = Extract<RecordType, 'form' | 'project'>;
+
+const missingRecordMessages = {
+  form: msg`This form is no longer on this device.`,
+  project: msg`This project is no longer on this device.`,
+  copy: msg`This copy is no longer on this device.`,
+};
+
+export class MissingRecordError extends DomainError {
+  constructor(recordType: keyof typeof missingRecordMessages) {
+    super(missingRecordMessages[recordType]);
+  }
+}
+
+const recordSizeMessages: Partial<Record<RecordType, Message>> = {
+  form: msg`A form can hold up to 1 MB, and this change would pass that. Carry on in a new form.`,
+  project: msg`A project can hold up to 1 MB, and this change would pass that. Carry on in a new project.`,
+  company: msg`The company profile can hold up to 1 MB.`,
+};
+
+export class RecordSizeError extends DomainError {
+  constructor(recordType: RecordType = 'other') {
+    super(recordSizeMessages[recordType] ?? msg`This change would pass the limit of 1 MB.`);
+  }
+}
+
+const damagedDataMessages: Partial<Record<RecordType, Message>> = {
+  form: msg`The stored form is damaged and cannot be read. It has been kept as it is.`,
+  project: msg`The stored project is damaged and cannot be read. It has been kept as it is.`,
+  company: msg`The stored company profile is damaged and cannot be read. It has been kept as it is.`,
+  version: msg`The stored version is damaged and cannot be read. It has been kept as it is.`,
+};
+
+export class DamagedDataError extends DomainError {
   constructor(
-    readonly noun: string,
+    readonly recordType: RecordType = 'other',
     /** The dotted path of the first field that failed validation, if the text was valid JSON. */
     readonly invalidField?: string,
   ) {
-    super(`The stored ${noun} is damaged and cannot be read. It has been kept as it is.`);
+    super(
+      damagedDataMessages[recordType] ??
+        msg`The stored data is damaged and cannot be read. It has been kept as it is.`,
+    );
   }
+}
+
+export interface RepairMessages {
+  action: Message;
+  question: Message;
+  /** Tells the user what the repair cannot recover. */
+  warning: Message;
 }
 
 /** Damage to a value that other records depend on. `repairData` replaces it with a valid one. */
 export class RepairableDataError extends DamagedDataError {
   constructor(
-    noun: string,
-    /** Tells the user what the repair cannot recover. */
-    readonly repairWarning: string,
+    recordType: RecordType | undefined,
+    readonly repairMessages: RepairMessages,
     readonly repairData: () => Promise<void>,
   ) {
-    super(noun);
+    super(recordType);
   }
 }
 
-export class NewerDataError extends Refusal {
+export class NewerDataError extends DomainError {
   constructor() {
-    super('This data was saved by a newer version of Triplicate. Update the app to open it.');
+    super(msg`This data was saved by a newer version of Triplicate. Update the app to open it.`);
   }
 }
 
-/** Changes are still in memory because a write failed. The message is that write's. */
-export class UnsavedChangesError extends Error {}
+/** Changes are still in memory because a write failed with `writeError`. */
+export class UnsavedChangesError extends Error {
+  constructor(readonly writeError: unknown) {
+    super(describeError(writeError, sourceLocale));
+  }
+}
 
 /** The caller aborted the operation, so there is nothing to report. */
 export class CancelledError extends Error {}
 
-export const reasonOf = (error: unknown): string =>
-  error instanceof Error ? error.message : String(error);
+/** The text to show for `error`. An error from the system keeps the system's own words. */
+export function describeError(error: unknown, locale: Locale): string {
+  if (error instanceof UnsavedChangesError) {
+    return describeError(error.writeError, locale);
+  }
+  if (error instanceof LocalizedError) {
+    return locale.t(error.userMessage);
+  }
+  return error instanceof Error ? error.message : String(error);
+}

@@ -15,6 +15,3 @@ export const byteLength = (text: string): number => new TextEncoder().encode(tex
 /** No UTF-16 unit takes over three bytes, so short text is never encoded just to be measured. */
 export const exceedsBytes = (text: string, most: number): boolean =>
   text.length * 3 > most && byteLength(text) > most;
-
-export const recordLimitMessage = (noun: string): string =>
-  `A ${noun} can hold up to 1 MB, and this change would pass that. Carry on in a new ${noun}.`;

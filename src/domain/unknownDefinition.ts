@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { findKeptPaths } from './entities/primitives';
 import { NewerDataError } from './errors';
@@ -7,14 +8,17 @@ function throwNewerDataError(): never {
   throw new NewerDataError();
 }
 
+const genericName = msg`Form`;
+
 /** Stands for a type from a later release. Its forms are listed and backed up, but do not open. */
 export const unknownDefinition: FormDefinition = {
   type: '',
-  name: 'Form',
-  purpose: '',
+  name: genericName,
+  purpose: genericName,
+  standingRecipientsLabel: genericName,
   defaultPrefix: '',
   schema: z.looseObject({}),
-  signedBy: { role: '', roleName: '' },
+  signedBy: { role: '', roleName: genericName },
   needsSignature: () => false,
   listTitle: () => '',
   keyDetails: () => [],

@@ -8,6 +8,7 @@ export type Collection = 'forms' | 'projects';
 export const cacheKeys = {
   company: ['company'],
   counters: ['counters'],
+  screenLanguage: ['screenLanguage'],
   record: (collection: Collection, id: string) => [collection, 'record', id] as const,
   rows: (collection: Collection) => [collection, 'rows'] as const,
   /** Something made for one visit to a screen, such as a preview, and never shown again. */
@@ -43,6 +44,9 @@ export function followStores(cache: QueryClient, queries: RecordQueries): () => 
     queries.subscribeToForms(change => updateCache('forms', change)),
     queries.subscribeToProjects(change => updateCache('projects', change)),
     queries.subscribeToCompany(company => cache.setQueryData(cacheKeys.company, company)),
+    queries.subscribeToScreenLanguage(language =>
+      cache.setQueryData(cacheKeys.screenLanguage, language),
+    ),
   ];
   return () => stops.forEach(stop => stop());
 }

@@ -5,7 +5,9 @@ export {
   useCounters,
   useFormRows,
   useProjectDirectory,
+  useScreenLanguage,
   useStoredProject,
 } from './storeQueries';
 export { useFormSession, useOpenedForm, useSaveFailure } from './sessionHooks';
+export { LocaleContext, useLocale } from './useLocale';
 export { ServiceContext, useService } from './useService';

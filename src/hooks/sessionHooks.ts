@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useSyncExternalStore } from 'react';
 import type { FormSession } from '../application/sessions/FormSession';
 import { formSessionsToken } from '../application/sharedTokens';
-import { NewerDataError } from '../domain/errors';
+import { NewerDataError, type UnsavedChangesError } from '../domain/errors';
 import type { OpenedForm } from '../domain/OpenedForm';
 import { unknownDefinition } from '../domain/unknownDefinition';
 import { cacheKeys } from './cacheKeys';
@@ -38,7 +38,7 @@ export const useOpenedForm = (session: FormSession): OpenedForm =>
   useSyncExternalStore(session.subscribe, session.getSnapshot);
 
 /** Why changes are still unsaved, if the last save failed. */
-export function useSaveFailure(): string | undefined {
+export function useSaveFailure(): UnsavedChangesError | undefined {
   const sessions = useService(formSessionsToken);
   return useSyncExternalStore(sessions.subscribeToSaveFailure, sessions.getSaveFailure);
 }

@@ -4,6 +4,7 @@ import { recordQueriesToken } from '../application/RecordQueries';
 import type { Company } from '../domain/entities/Company';
 import type { FormRow } from '../domain/entities/FormRow';
 import type { JobProject, ProjectListing } from '../domain/entities/JobProject';
+import type { Language } from '../domain/locale';
 import type { Counters } from '../domain/repositories/FormStore';
 import { cacheKeys } from './cacheKeys';
 import type { Loadable } from './Loadable';
@@ -12,6 +13,12 @@ import { useService } from './useService';
 export function useCompany(): UseQueryResult<Company> {
   const queries = useService(recordQueriesToken);
   return useQuery({ queryKey: cacheKeys.company, queryFn: queries.getCompany });
+}
+
+/** The language chosen in Settings, or `null` to follow the phone. */
+export function useScreenLanguage(): UseQueryResult<Language | null> {
+  const queries = useService(recordQueriesToken);
+  return useQuery({ queryKey: cacheKeys.screenLanguage, queryFn: queries.getScreenLanguage });
 }
 
 /** Read afresh by each screen that shows them. */

@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import type { SystemPorts } from '../application/ports/SystemPorts';
+import type { Locale } from '../domain/locale';
 
 export interface DayPickerProps {
   /** The accessible name of the day being chosen. */
   label: string;
   /** A local calendar day, `YYYY-MM-DD`. */
   day: string;
+  locale: Locale;
   onPick(day: string): void;
   onDismiss(): void;
 }

@@ -25,6 +25,7 @@ export type StackRoutes = {
   Pricing: undefined;
   Numbering: undefined;
   Sending: undefined;
+  Language: undefined;
   Backup: undefined;
   CrashReports: undefined;
 };

@@ -1,3 +1,4 @@
+import type { Locale } from '../../domain/locale';
 import type { OutgoingFile } from './ShareSheet';
 
 export interface MailDraft {
@@ -15,6 +16,6 @@ export interface MailDraft {
 export type MailResult = 'sent' | 'cancelled' | 'unavailable';
 
 export interface MailComposer {
-  /** Rejects when the system tried to send and failed. */
-  compose(draft: MailDraft): Promise<MailResult>;
+  /** Rejects when the system tried to send and failed. `locale` is for questions to the user. */
+  compose(draft: MailDraft, locale: Locale): Promise<MailResult>;
 }

@@ -1,5 +1,5 @@
 import type { FormCommand } from '../../domain/commands/FormCommand';
-import { reasonOf, UnsavedChangesError } from '../../domain/errors';
+import { UnsavedChangesError } from '../../domain/errors';
 import type { OpenedForm } from '../../domain/OpenedForm';
 import { Signal } from '../../domain/Signal';
 import type { Core } from '../Core';
@@ -21,7 +21,7 @@ export class FormSessions {
   private readonly queue = new TurnQueue();
   private readonly autosave = new AutosaveTimer(() => this.flushChanges());
   private readonly failureChanges = new Signal();
-  private saveFailure: string | undefined;
+  private saveFailure: UnsavedChangesError | undefined;
 
   readonly subscribeToSaveFailure = this.failureChanges.subscribe;
 
@@ -37,7 +37,7 @@ export class FormSessions {
   }
 
   /** Why changes are still unsaved, if the last save failed. */
-  readonly getSaveFailure = (): string | undefined => this.saveFailure;
+  readonly getSaveFailure = (): UnsavedChangesError | undefined => this.saveFailure;
 
   /** Keeps the form's session, once opened, until the returned function is called. */
   retainSession(formId: string): () => void {
@@ -95,7 +95,10 @@ export class FormSessions {
   readonly flushChanges = (): Promise<void> => {
     this.autosave.cancel();
     return this.queue.run(async () => {
-      this.saveFailure = await this.writeChanges().then(() => undefined, reasonOf);
+      this.saveFailure = await this.writeChanges().then(
+        () => undefined,
+        error => new UnsavedChangesError(error),
+      );
       this.failureChanges.emit();
       this.evictIdleSessions();
     });
@@ -105,7 +108,7 @@ export class FormSessions {
   async saveChanges(): Promise<void> {
     await this.flushChanges();
     if (this.saveFailure !== undefined) {
-      throw new UnsavedChangesError(this.saveFailure);
+      throw this.saveFailure;
     }
   }
 

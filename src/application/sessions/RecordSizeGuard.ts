@@ -1,7 +1,7 @@
 import type { FieldChanges } from '../../domain/commands/editCommands';
 import type { FieldForm } from '../../domain/entities/FieldForm';
-import { Refusal } from '../../domain/errors';
-import { byteLength, limits, recordLimitMessage } from '../../domain/limits';
+import { RecordSizeError } from '../../domain/errors';
+import { byteLength, limits } from '../../domain/limits';
 
 /** Covers the envelope, the save's stamp and one History entry. */
 const reservedBytes = 100_000;
@@ -22,7 +22,7 @@ export class RecordSizeGuard {
     const [previousBytes, nextBytes] = [measureBytes(before), measureBytes(after)];
     this.upperBound = Math.max(previousBytes, nextBytes);
     if (nextBytes > limits.recordBytes && nextBytes > previousBytes) {
-      throw new Refusal(recordLimitMessage('form'));
+      throw new RecordSizeError('form');
     }
   }
 
@@ -30,7 +30,7 @@ export class RecordSizeGuard {
   assertCommandFits(after: FieldForm): void {
     this.upperBound = Infinity;
     if (measureBytes(after) > limits.storedFormBytes - reservedBytes) {
-      throw new Refusal(recordLimitMessage('form'));
+      throw new RecordSizeError('form');
     }
   }
 }

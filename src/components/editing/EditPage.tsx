@@ -1,6 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
-import type { Loadable } from '../../hooks';
+import { useLocale, type Loadable } from '../../hooks';
 import { useStack } from '../../navigation';
 import { PushButton } from '../buttons';
 import { FocusContext } from '../inputs/focusRequests';
@@ -17,6 +18,7 @@ function PlannedFields<Typed extends FieldValues, Clean>({
   plan: EditPlan<Typed, Clean>;
   children: ReactNode;
 }): ReactElement {
+  const { t } = useLocale();
   const { fields, focus, busy, saveAndLeave } = useEditPage(plan);
   return (
     <FormProvider {...fields}>
@@ -24,7 +26,7 @@ function PlannedFields<Typed extends FieldValues, Clean>({
         <ScrollBody>{children}</ScrollBody>
       </FocusContext.Provider>
       <ActionBar>
-        <PushButton label="Save" className="grow" busy={busy} onPress={saveAndLeave} />
+        <PushButton label={t(msg`Save`)} className="grow" busy={busy} onPress={saveAndLeave} />
       </ActionBar>
     </FormProvider>
   );
@@ -42,11 +44,12 @@ export function EditPage<Typed extends FieldValues, Clean>({
   plan,
   children,
 }: EditPageProps<Typed, Clean>): ReactElement {
+  const { t } = useLocale();
   const stack = useStack();
   return (
     <ScreenFrame>
       <DetailHeading title={title} onBack={stack.goBack} />
-      <WhenLoaded source={plan} what="this page">
+      <WhenLoaded source={plan} errorTitle={t(msg`Could not open this page`)}>
         {loaded => <PlannedFields plan={loaded}>{children}</PlannedFields>}
       </WhenLoaded>
     </ScreenFrame>

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { msg } from '@lingui/core/macro';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { useLocale } from '../../hooks';
 import { useStack } from '../../navigation';
 import { FocusRequests } from '../inputs/focusRequests';
 import { useAskUser } from '../overlays/DialogHost';
@@ -28,6 +30,7 @@ export function useEditPage<Typed extends FieldValues, Clean>({
   schema,
   save,
 }: EditPlan<Typed, Clean>): EditPageModel<Typed, Clean> {
+  const { t } = useLocale();
   const stack = useStack();
   const ask = useAskUser();
   const { attempt, busy } = useAttempt();
@@ -41,7 +44,7 @@ export function useEditPage<Typed extends FieldValues, Clean>({
 
   const submit = fields.handleSubmit(
     values =>
-      attempt('Could not save', async () => {
+      attempt(t(msg`Could not save`), async () => {
         await save(values);
         saved.current = true;
       }),
@@ -61,10 +64,10 @@ export function useEditPage<Typed extends FieldValues, Clean>({
     if (
       saved.current ||
       (await ask({
-        title: 'Discard your changes?',
-        message: 'They cannot be saved as they are.',
-        yes: 'Discard',
-        no: 'Keep editing',
+        title: t(msg`Discard your changes?`),
+        message: t(msg`They cannot be saved as they are.`),
+        yes: t(msg`Discard`),
+        no: t(msg`Keep editing`),
         destructive: true,
       }))
     ) {

@@ -1,10 +1,12 @@
+import { msg } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { clockToken } from '../../application/sharedTokens';
-import { dayOf, dayText } from '../../domain/services/calendar';
-import { useService } from '../../hooks';
+import { formatCalendarDate } from '../../domain/locale';
+import { dayOf } from '../../domain/services/calendar';
+import { useLocale, useService } from '../../hooks';
 import { GlyphButton, PushButton } from '../buttons';
 import { Glyph } from '../Glyph';
 import { BottomSheet } from '../overlays/sheets';
@@ -13,12 +15,16 @@ import { Txt } from '../Txt';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
 import { useBoundField } from './useBoundField';
 
-/** Holds a local calendar day. When `clearable`, it may be `null`. */
-export function DateField({
-  name,
-  clearable,
-  ...labels
-}: LabelProps & { name: string; clearable?: boolean }): ReactElement {
+interface DateFieldProps extends LabelProps {
+  name: string;
+  /** The accessible name of a button that sets the value to `null`. Without it there is none. */
+  clearLabel?: string;
+}
+
+/** Holds a local calendar day. */
+export function DateField({ name, clearLabel, ...labels }: DateFieldProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const now = useService(clockToken);
   const { Calendar, presentation } = useService(dayPickerToken);
   const { value, set, error } = useBoundField<string | null>(name);
@@ -26,7 +32,7 @@ export function DateField({
   const [day, setDay] = useState('');
   const confirmed = useRef(false);
   const { label } = labels;
-  const shown = value ? dayText(value) : 'Not set';
+  const shown = value ? formatCalendarDate(value, locale) : t(msg`Not set`);
 
   const begin = (): void => {
     confirmed.current = false;
@@ -50,9 +56,9 @@ export function DateField({
             {shown}
           </Txt>
         </Pressable>
-        {clearable && value ? (
+        {clearLabel && value ? (
           <GlyphButton
-            name={`Clear ${label.toLowerCase()}`}
+            name={clearLabel}
             icon={X}
             size={20}
             look="quiet"
@@ -67,9 +73,9 @@ export function DateField({
           onClose={close}
           onClosed={() => confirmed.current && set(day)}
         >
-          <Calendar label={label} day={day} onPick={setDay} onDismiss={close} />
+          <Calendar label={label} day={day} locale={locale} onPick={setDay} onDismiss={close} />
           <PushButton
-            label="Done"
+            label={t(msg`Done`)}
             onPress={() => {
               confirmed.current = true;
               close();
@@ -81,6 +87,7 @@ export function DateField({
           <Calendar
             label={label}
             day={day}
+            locale={locale}
             onPick={picked => {
               close();
               set(picked);

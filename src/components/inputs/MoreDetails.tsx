@@ -1,8 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
+import { useLocale } from '../../hooks';
 import { Glyph } from '../Glyph';
 import { Txt } from '../Txt';
 import { useFocusRequest } from './focusRequests';
@@ -15,11 +17,8 @@ interface MoreDetailsProps {
 }
 
 /** Folds optional fields away. */
-export function MoreDetails({
-  names,
-  spoken = 'More details',
-  children,
-}: MoreDetailsProps): ReactElement {
+export function MoreDetails({ names, spoken, children }: MoreDetailsProps): ReactElement {
+  const { t } = useLocale();
   const hasValue = useWatch({
     name: names,
     compute: (values: unknown[]) => values.some(value => value || value === 0),
@@ -35,13 +34,13 @@ export function MoreDetails({
     <View className={open ? '-mt-2 gap-4' : '-my-2'}>
       <Pressable
         role="button"
-        aria-label={spoken}
+        aria-label={spoken ?? t(msg`More details`)}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         className={`min-h-12 flex-row items-center gap-1 active:opacity-60 ${open ? '-mb-3' : ''}`}
       >
         <Txt variant="label" tone="primary">
-          More details
+          {t(msg`More details`)}
         </Txt>
         <Glyph icon={open ? ChevronUp : ChevronDown} size={16} colour="primary" />
       </Pressable>

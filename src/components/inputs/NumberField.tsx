@@ -7,12 +7,9 @@ import {
   type ExactValue,
   type NumericInput,
 } from '../../domain/entities/NumericInput';
-import {
-  formatFieldValue,
-  numberProblemMessages,
-  readNumber,
-  type NumberKind,
-} from '../../domain/services/numbers';
+import { formatNumericInput } from '../../domain/services/formatNumericInput';
+import { numberProblemMessages, parseNumber, type NumberKind } from '../../domain/services/numbers';
+import { useLocale } from '../../hooks';
 import { TextBox } from './TextBox';
 import type { TextFieldProps } from './TextField';
 import { useBoundField } from './useBoundField';
@@ -43,6 +40,7 @@ export function NumberField({
   hideFormError,
   ...box
 }: NumberFieldProps): ReactElement {
+  const locale = useLocale();
   const { value: input = null, set, leave, error } = useBoundField<NumericInput | undefined>(name);
   const formError = hideFormError ? undefined : error;
   const heldAtFocus = useRef<{ value: ExactValue }>(null);
@@ -50,7 +48,7 @@ export function NumberField({
 
   const changeText = (text: string): void => {
     heldAtFocus.current ??= { value: getExactValue(input) };
-    const reading = readNumber(text, kind, { currency });
+    const reading = parseNumber(text, kind, locale, currency);
     if ('problem' in reading) {
       set({ typed: text, problem: reading.problem, held: heldAtFocus.current.value });
     } else {
@@ -59,7 +57,7 @@ export function NumberField({
     }
   };
   const formatValue = (value: ExactValue): string =>
-    typing && equal(typing.value, value) ? typing.text : formatFieldValue(value, kind);
+    typing && equal(typing.value, value) ? typing.text : formatNumericInput(value, locale, kind);
 
   return (
     <TextBox
@@ -69,7 +67,8 @@ export function NumberField({
       autoCorrect={false}
       value={isInvalidInput(input) ? input.typed : formatValue(input)}
       error={
-        formError ?? (isInvalidInput(input) ? numberProblemMessages[input.problem] : undefined)
+        formError ??
+        (isInvalidInput(input) ? locale.t(numberProblemMessages[input.problem]) : undefined)
       }
       onChangeText={changeText}
       onBlur={() => {

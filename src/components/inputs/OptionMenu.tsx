@@ -23,10 +23,6 @@ export interface Choice<Value extends string = string> {
   detail?: string;
 }
 
-/** Choices from a table of labels by value, in its order. */
-export const choicesOf = <Value extends string>(labels: Record<Value, string>): Choice<Value>[] =>
-  (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
-
 const styles = StyleSheet.create({
   wide: { flex: 1, minWidth: 0 },
   chevronOnly: { width: 48 },

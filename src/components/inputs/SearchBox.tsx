@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks';
 import { GlyphButton } from '../buttons';
 import { Glyph } from '../Glyph';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -9,6 +11,7 @@ import { TextBox, type TextBoxProps } from './TextBox';
 export function SearchBox(
   props: Pick<TextBoxProps, 'label' | 'placeholder' | 'value' | 'onChangeText'>,
 ): ReactElement {
+  const { t } = useLocale();
   return (
     <TextBox
       {...props}
@@ -24,7 +27,7 @@ export function SearchBox(
       trailing={
         props.value ? (
           <GlyphButton
-            name="Clear search"
+            name={t(msg`Clear search`)}
             icon={X}
             size={20}
             look="quiet"

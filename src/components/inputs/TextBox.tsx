@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import {
   useContext,
   useEffect,
@@ -10,7 +11,9 @@ import {
 } from 'react';
 import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 import { limits } from '../../domain/limits';
-import { groupDigits } from '../../domain/services/text';
+import { formatInteger } from '../../domain/locale';
+import { replacePrivateUseBullets } from '../../domain/services/wrapText';
+import { useLocale } from '../../hooks';
 import { usePalette } from '../../theme';
 import { useMaxFontScale } from '../fontScale';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
@@ -59,12 +62,16 @@ export function TextBox({
   ref,
   ...input
 }: TextBoxProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const palette = usePalette();
   const maxFontScale = useMaxFontScale();
   const isSoftWrapped = wraps && !multiline;
   const [focused, setFocused] = useState(false);
   const [refused, setRefused] = useState(false);
-  const problem = refused ? `That would pass the limit of ${groupDigits(limit)} characters` : error;
+  const problem = refused
+    ? t(msg`That would pass the limit of ${{ limit: formatInteger(limit, locale) }} characters`)
+    : error;
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput);
   const hasWindowFocus = useContext(WindowFocusContext);
@@ -103,7 +110,9 @@ export function TextBox({
             const tooLong = text.length > limit && [...text].length > limit;
             setRefused(tooLong);
             if (!tooLong) {
-              onChangeText(isSoftWrapped ? text.replace(/[\r\n]+/g, ' ') : text);
+              onChangeText(
+                replacePrivateUseBullets(isSoftWrapped ? text.replace(/[\r\n]+/g, ' ') : text),
+              );
             }
           }}
           onFocus={() => {

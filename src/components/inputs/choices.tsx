@@ -1,9 +1,11 @@
+import equal from 'fast-deep-equal';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { isBuiltInText, type FormText } from '../../domain/entities/FormText';
 import { Pill, PillGroup } from '../chips';
 import { Glyph } from '../Glyph';
 import { Txt } from '../Txt';
@@ -12,12 +14,9 @@ import type { Choice } from './OptionMenu';
 import { useBoundField } from './useBoundField';
 import { useScrollOnFocusRequest } from './useFieldFocus';
 
-interface ChoiceFieldProps extends LabelProps {
+interface SingleChoiceProps extends LabelProps {
   name: string;
   choices: readonly Choice[];
-}
-
-interface SingleChoiceProps extends ChoiceFieldProps {
   /** Tapping the selected choice sets the value back to `null`. */
   clearable?: boolean;
   /** The choice that is red while selected. */
@@ -52,21 +51,27 @@ export function ChoiceField({
   );
 }
 
+interface MultipleChoiceProps extends LabelProps {
+  name: string;
+  choices: readonly { value: FormText; label: string }[];
+}
+
 /** Any of several, held as a list of their values. */
-export function TicksField({ name, choices, ...labels }: ChoiceFieldProps): ReactElement {
-  const { value: ticked, set, error } = useBoundField<string[]>(name);
-  const toggle = (value: string): Promise<boolean> =>
-    set(ticked.includes(value) ? ticked.filter(other => other !== value) : [...ticked, value]);
+export function TicksField({ name, choices, ...labels }: MultipleChoiceProps): ReactElement {
+  const { value: ticked, set, error } = useBoundField<FormText[]>(name);
+  const isTicked = (value: FormText): boolean => ticked.some(other => equal(other, value));
+  const toggle = (value: FormText): Promise<boolean> =>
+    set(isTicked(value) ? ticked.filter(other => !equal(other, value)) : [...ticked, value]);
   return (
     <Labelled {...labels} error={error}>
       <PillGroup name={labels.spoken ?? labels.label}>
         {choices.map(({ value, label }) => (
           <Pill
-            key={value}
+            key={isBuiltInText(value) ? value.key : value}
             role="checkbox"
             label={label}
-            on={ticked.includes(value)}
-            leadingIcon={ticked.includes(value) ? Check : Plus}
+            on={isTicked(value)}
+            leadingIcon={isTicked(value) ? Check : Plus}
             onPress={() => toggle(value)}
           />
         ))}

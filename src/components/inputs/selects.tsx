@@ -1,5 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { isBuiltInText, type FormText } from '../../domain/entities/FormText';
+import { useLocale } from '../../hooks';
+import { useEditorScope } from '../editorScope';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
 import { OptionMenu, type OptionMenuProps } from './OptionMenu';
 import { TextField, type TextFieldProps } from './TextField';
@@ -12,9 +16,10 @@ export function SelectBox<Value extends string>({
   choices,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder,
   ...labels
 }: SelectBoxProps<Value>): ReactElement {
+  const { t } = useLocale();
   return (
     <Labelled {...labels}>
       <View className={boxClasses(labels.error)}>
@@ -24,23 +29,26 @@ export function SelectBox<Value extends string>({
           choices={choices}
           value={value}
           onChange={onChange}
-          placeholder={placeholder}
+          placeholder={placeholder ?? t(msg`Choose`)}
         />
       </View>
     </Labelled>
   );
 }
 
-/** Free text, with a pick-list at its end. */
+/** Free text in the form editor, with a pick-list at its end. */
 export function PickField({
   options,
   ...field
-}: TextFieldProps & { options: readonly string[] }): ReactElement {
-  const { value, set } = useBoundField<string>(field.name);
+}: TextFieldProps & { options: readonly FormText[] }): ReactElement {
+  const { t } = useLocale();
+  const { resolveText } = useEditorScope();
+  const { value, set } = useBoundField<FormText>(field.name);
   const choices = useMemo(
-    () => options.map(option => ({ value: option, label: option })),
-    [options],
+    () => options.map(resolveText).map(label => ({ value: label, label })),
+    [options, resolveText],
   );
+  const fieldName = field.spoken ?? field.label;
   return (
     <TextField
       autoCapitalize="none"
@@ -49,11 +57,11 @@ export function PickField({
       trailing={
         <OptionMenu
           chevronOnly
-          name={`${field.spoken ?? field.label} list`}
+          name={t(msg`${fieldName} list`)}
           title={field.label}
           choices={choices}
-          value={value}
-          onChange={set}
+          value={isBuiltInText(value) ? resolveText(value) : value}
+          onChange={label => set(options.find(option => resolveText(option) === label) ?? label)}
         />
       }
     />

@@ -1,6 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import type { FormSession } from '../../application/sessions/FormSession';
-import { useFormSession } from '../../hooks';
+import { useFormSession, useLocale } from '../../hooks';
 import { useStack } from '../../navigation';
 import { DetailHeading } from './headers';
 import { ScreenFrame } from './ScreenFrame';
@@ -15,12 +16,13 @@ interface FormScreenFrameProps {
 
 /** A screen about one form. It holds the form's session, and shows its loading and error states. */
 export function FormScreenFrame({ formId, title, children }: FormScreenFrameProps): ReactElement {
+  const { t } = useLocale();
   const stack = useStack();
   const session = useFormSession(formId);
   return (
     <ScreenFrame>
       {!session.data && <DetailHeading title={title} onBack={stack.goBack} />}
-      <WhenLoaded source={session} what="this form">
+      <WhenLoaded source={session} errorTitle={t(msg`Could not open this form`)}>
         {children}
       </WhenLoaded>
     </ScreenFrame>

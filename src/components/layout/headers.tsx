@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks';
 import { GlyphButton } from '../buttons';
 import { PinnedTextScope } from '../fontScale';
 import { Txt } from '../Txt';
@@ -45,9 +47,10 @@ export function DetailHeading({
   trailing,
   children,
 }: DetailHeadingProps): ReactElement {
+  const { t } = useLocale();
   return (
     <View className="flex-row items-center gap-1 border-b border-border px-2 py-1.5">
-      <GlyphButton name="Back" icon={ArrowLeft} onPress={onBack} />
+      <GlyphButton name={t(msg`Back`)} icon={ArrowLeft} onPress={onBack} />
       <View className="flex-1">
         <PinnedTextScope>
           <Txt role="heading" variant="title" numberOfLines={2} className="text-center">

@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { Loadable } from '../../hooks';
+import { describeError } from '../../domain/errors';
+import { useLocale, type Loadable } from '../../hooks';
 import { usePalette } from '../../theme';
 import { PushButton } from '../buttons';
 import { Glyph, type GlyphShape } from '../Glyph';
@@ -37,29 +39,40 @@ export function BlankSlate({ icon, title, text, children }: BlankSlateProps): Re
 }
 
 export function Waiting(): ReactElement {
+  const { t } = useLocale();
   return (
     <View className="grow items-center justify-center p-12">
-      <ActivityIndicator aria-label="Loading" size="large" color={usePalette().primary} />
+      <ActivityIndicator aria-label={t(msg`Loading`)} size="large" color={usePalette().primary} />
     </View>
   );
 }
 
 interface WhenLoadedProps<Data> {
   source: Loadable<Data>;
-  /** Completes "Could not open …". */
-  what: string;
+  /** Such as "Could not open this form". */
+  errorTitle: string;
   children(data: Data): ReactNode;
 }
 
 /** Shows the loading and error states of a read, so that a failed one never looks empty. */
-export function WhenLoaded<Data>({ source, what, children }: WhenLoadedProps<Data>): ReactNode {
+export function WhenLoaded<Data>({
+  source,
+  errorTitle,
+  children,
+}: WhenLoadedProps<Data>): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
   if (source.data !== undefined) {
     return children(source.data);
   }
   return source.error ? (
     <ScrollBody>
-      <BlankSlate icon={TriangleAlert} title={`Could not open ${what}`} text={source.error.message}>
-        <PushButton label="Retry" onPress={source.refetch} />
+      <BlankSlate
+        icon={TriangleAlert}
+        title={errorTitle}
+        text={describeError(source.error, locale)}
+      >
+        <PushButton label={t(msg`Retry`)} onPress={source.refetch} />
         <RepairButton error={source.error} onRepaired={source.refetch} />
       </BlankSlate>
     </ScrollBody>

@@ -1,6 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
+import { useLocale } from '../../hooks';
 import { PushButton } from '../buttons';
 import { Glyph } from '../Glyph';
 import { Txt } from '../Txt';
@@ -32,6 +34,7 @@ interface DialogSheetProps {
 }
 
 export function DialogSheet({ dialog, onAnswer }: DialogSheetProps): ReactElement {
+  const { t } = useLocale();
   const { title, message, links = [], buttons } = dialog;
   const [result, setResult] = useState<{ answer: unknown }>();
   const isGuarded = useDoubleTapGuard();
@@ -61,7 +64,7 @@ export function DialogSheet({ dialog, onAnswer }: DialogSheetProps): ReactElemen
               />
             ))}
             <PushButton
-              label={dialog.dismissLabel ?? (buttons.length > 0 ? 'Cancel' : 'OK')}
+              label={dialog.dismissLabel ?? (buttons.length > 0 ? t(msg`Cancel`) : t(msg`OK`))}
               look={buttons.length > 0 ? 'outline' : 'primary'}
               onPress={closeSheet}
             />

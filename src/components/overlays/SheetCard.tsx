@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../hooks';
 import { GlyphButton } from '../buttons';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Txt } from '../Txt';
@@ -18,6 +20,7 @@ export interface SheetCardProps {
 
 /** A scrim, and a card at the bottom that scrolls when it is too tall. */
 export function SheetCard({ title, onClose, actions, children }: SheetCardProps): ReactElement {
+  const { t } = useLocale();
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-black/50" onAccessibilityEscape={onClose}>
@@ -40,7 +43,7 @@ export function SheetCard({ title, onClose, actions, children }: SheetCardProps)
               </Txt>
               {!actions && (
                 <View className="-my-2.5 -mr-3">
-                  <GlyphButton name="Close" icon={X} look="quiet" onPress={onClose} />
+                  <GlyphButton name={t(msg`Close`)} icon={X} look="quiet" onPress={onClose} />
                 </View>
               )}
             </View>

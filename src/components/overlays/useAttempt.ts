@@ -1,11 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import { useCallback, useRef, useState } from 'react';
-import { CancelledError, reasonOf, Refusal, UnsavedChangesError } from '../../domain/errors';
+import {
+  CancelledError,
+  describeError,
+  DomainError,
+  UnsavedChangesError,
+} from '../../domain/errors';
+import { useLocale } from '../../hooks';
 import { useAskUser } from './DialogHost';
 
 export interface Attempt {
   /**
    * Runs a job for the user. A failure shows under `failureTitle`, with Retry unless it is a
-   * Refusal. Resolves `undefined` if the job did not succeed, or if another is still running, so a
+   * DomainError. Resolves `undefined` if the job did not succeed, or if another is still running, so a
    * double tap acts once.
    */
   attempt<Result>(failureTitle: string, job: () => Promise<Result>): Promise<Result | undefined>;
@@ -13,6 +20,8 @@ export interface Attempt {
 }
 
 export function useAttempt(): Attempt {
+  const locale = useLocale();
+  const { t } = locale;
   const ask = useAskUser();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -29,9 +38,9 @@ export function useAttempt(): Attempt {
           shouldRun =
             !(error instanceof CancelledError) &&
             (await ask({
-              title: error instanceof UnsavedChangesError ? 'Could not save' : title,
-              message: reasonOf(error),
-              yes: error instanceof Refusal ? undefined : 'Retry',
+              title: error instanceof UnsavedChangesError ? t(msg`Could not save`) : title,
+              message: describeError(error, locale),
+              yes: error instanceof DomainError ? undefined : t(msg`Retry`),
             }));
         } finally {
           running.current = false;
@@ -40,7 +49,7 @@ export function useAttempt(): Attempt {
       }
       return undefined;
     },
-    [ask],
+    [ask, locale, t],
   );
   return { attempt, busy };
 }

@@ -1,48 +1,64 @@
+import { msg } from '@lingui/core/macro';
 import { useCallback, useMemo } from 'react';
 import type { FormPrompts } from '../../application/ports/FormPrompts';
 import type { ChangeLoss } from '../../domain/commands/FormCommand';
 import type { FieldForm } from '../../domain/entities/FieldForm';
+import type { Locale } from '../../domain/locale';
 import type { ReviewItem } from '../../domain/services/review';
 import { joinParts, shorten } from '../../domain/services/text';
+import { useLocale } from '../../hooks';
 import { waitForModalDismissal } from '../../infrastructure/waitForModalDismissal';
 import { useStack } from '../../navigation';
 import { useAskUser, useShowDialog, type Question } from './DialogHost';
 
 const maxNameListLength = 200;
 
-function buildLossQuestion({ status }: FieldForm, { reason, signatures }: ChangeLoss): Question {
+function buildLossQuestion(
+  { status }: FieldForm,
+  { reason, signatures }: ChangeLoss,
+  { t }: Locale,
+): Question {
   const names = shorten(
     signatures.map(({ signerName }) => signerName).join(', '),
     maxNameListLength,
   );
-  const historyNote = 'The form as it is now stays in History.';
+  const historyNote = t(msg`The form as it is now stays in History.`);
   switch (reason) {
     case 'edited':
       return {
-        title: status === 'sent' ? 'This form has been sent' : 'This form has been signed',
+        title:
+          status === 'sent' ? t(msg`This form has been sent`) : t(msg`This form has been signed`),
         message: joinParts(
           [
             names
-              ? 'Editing it puts it back to Draft and clears its signatures.'
-              : 'Editing it puts it back to Draft.',
+              ? t(msg`Editing it puts it back to Draft and clears its signatures.`)
+              : t(msg`Editing it puts it back to Draft.`),
             historyNote,
           ],
           ' ',
         ),
-        yes: 'Edit anyway',
+        yes: t(msg`Edit anyway`),
       };
     case 'signatureReplaced':
-      return { title: `Replace the signature of ${names}?`, message: historyNote, yes: 'Replace' };
+      return {
+        title: t(msg`Replace the signature of ${names}?`),
+        message: historyNote,
+        yes: t(msg`Replace`),
+      };
     case 'signatureRemoved':
-      return { title: `Remove the signature of ${names}?`, message: historyNote, yes: 'Remove' };
+      return {
+        title: t(msg`Remove the signature of ${names}?`),
+        message: historyNote,
+        yes: t(msg`Remove`),
+      };
     case 'versionRestored':
       return {
-        title: 'Restore this version?',
+        title: t(msg`Restore this version?`),
         message: joinParts(
-          [names && `These signatures are not on it: ${names}.`, historyNote],
+          [names && t(msg`These signatures are not on it: ${names}.`), historyNote],
           ' ',
         ),
-        yes: 'Restore',
+        yes: t(msg`Restore`),
       };
   }
 }
@@ -64,6 +80,7 @@ export function useReviewDialog(): (
   items: ReviewItem[],
   question: ReviewQuestion,
 ) => Promise<boolean> {
+  const { t } = useLocale();
   const showDialog = useShowDialog();
   const showField = useShowField();
   return useCallback(
@@ -71,7 +88,7 @@ export function useReviewDialog(): (
       const answer = await showDialog<ReviewItem | true>({
         title,
         message,
-        links: items.map(item => ({ label: item.message, answer: item })),
+        links: items.map(item => ({ label: t(item.message), answer: item })),
         buttons: [{ label: yes, answer: true }],
         dismissLabel: no,
       });
@@ -80,12 +97,14 @@ export function useReviewDialog(): (
       }
       return answer === true;
     },
-    [showDialog, showField],
+    [showDialog, showField, t],
   );
 }
 
 /** The dialogs and navigation behind `FormPrompts`. */
 export function useFormPrompts(): FormPrompts {
+  const locale = useLocale();
+  const { t } = locale;
   const ask = useAskUser();
   const showReview = useReviewDialog();
   const showField = useShowField();
@@ -95,16 +114,16 @@ export function useFormPrompts(): FormPrompts {
       confirmLoss: async (form, loss) => {
         // A dropdown reports its change while its own modal is still presented.
         await waitForModalDismissal({ animated: false });
-        return ask({ ...buildLossQuestion(form, loss), destructive: true });
+        return ask({ ...buildLossQuestion(form, loss, locale), destructive: true });
       },
       confirmReview: ({ id, number }, items, nextStep) =>
         showReview(id, items, {
-          message: `Check these on ${number}. Tap one to go to it.`,
+          message: t(msg`Check these on ${number}. Tap one to go to it.`),
           ...(nextStep === 'sign'
-            ? { title: 'Before you sign', yes: 'Sign anyway' }
-            : { title: 'Before you send', yes: 'Send anyway' }),
+            ? { title: t(msg`Before you sign`), yes: t(msg`Sign anyway`) }
+            : { title: t(msg`Before you send`), yes: t(msg`Send anyway`) }),
         }),
     }),
-    [ask, showField, showReview],
+    [ask, showField, showReview, locale, t],
   );
 }

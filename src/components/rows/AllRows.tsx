@@ -1,7 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { formatFact } from '../../domain/locale';
 import { shorten } from '../../domain/services/text';
+import { useLocale } from '../../hooks';
 import { PushButton } from '../buttons';
 import { useIsSingleColumn } from '../fontScale';
 import { Glyph } from '../Glyph';
@@ -19,12 +22,13 @@ interface RowSheetProps<Row> {
 
 /** One row's inputs in a sheet, which closes if the row is removed. */
 export function RowSheet<Row>({ list, rowKey, onClose }: RowSheetProps<Row>): ReactElement {
+  const { t } = useLocale();
   const index = list.keys.indexOf(rowKey ?? '');
-  const { noun, Fields } = list.kind;
+  const { messages, Fields } = list.kind;
   return (
     <BottomSheet
       open={index >= 0}
-      title={index >= 0 ? `${noun} ${index + 1}` : noun}
+      title={index >= 0 ? t(messages.getTitle(index + 1)) : ''}
       onClose={onClose}
     >
       {index >= 0 && (
@@ -32,28 +36,33 @@ export function RowSheet<Row>({ list, rowKey, onClose }: RowSheetProps<Row>): Re
           key={rowKey}
           list={list.name}
           index={index}
-          noun={noun}
+          messages={messages}
           Fields={Fields}
           onRemove={list.removeRow}
         />
       )}
-      <PushButton label="Done" onPress={onClose} />
+      <PushButton label={t(msg`Done`)} onPress={onClose} />
     </BottomSheet>
   );
 }
 
 /** A long list as one-line summaries, each opening its row. */
 export function AllRows<Row>({ list }: { list: RowListControl<Row> }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const [openKey, setOpenKey] = useState<string>();
   const isSingleColumn = useIsSingleColumn();
   const rows = list.rows();
   const line = (key: string, index: number): ReactElement => {
     const row = rows[index];
-    const summary = (row && shorten(list.kind.summary(row), 120)) || 'Blank';
+    const summary = (row && shorten(list.summarizeRow(row), 120)) || t(msg`Blank`);
     return (
       <Pressable
         role="button"
-        aria-label={`${list.kind.noun} ${index + 1}: ${summary}`}
+        aria-label={formatFact(
+          { label: t(list.kind.messages.getTitle(index + 1)), value: summary },
+          locale,
+        )}
         onPress={() => setOpenKey(key)}
         className="min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-card p-3 active:opacity-70"
       >

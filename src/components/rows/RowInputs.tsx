@@ -1,14 +1,15 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks';
 import { GlyphButton } from '../buttons';
 import { useFontScale } from '../fontScale';
-import type { RowFieldsProps } from './rowTypes';
+import type { RowFieldsProps, RowMessages } from './rowTypes';
 
 interface RowInputsProps {
   list: string;
   index: number;
-  noun: string;
+  messages: RowMessages;
   Fields: ComponentType<RowFieldsProps>;
   onRemove(index: number): void;
 }
@@ -17,19 +18,21 @@ interface RowInputsProps {
 export const RowInputs = memo(function RowInputsView({
   list,
   index,
-  noun,
+  messages,
   Fields,
   onRemove,
 }: RowInputsProps): ReactElement {
-  const title = `${noun} ${index + 1}`;
+  const { t } = useLocale();
+  const rowNumber = index + 1;
   return (
     <View className="gap-3">
       <Fields
         name={`${list}.${index}`}
-        title={title}
+        title={t(messages.getTitle(rowNumber))}
+        rowNumber={rowNumber}
         removeButton={
           <GlyphButton
-            name={`Remove ${title.toLowerCase()}`}
+            name={t(messages.getRemoveLabel(rowNumber))}
             icon={Trash2}
             size={20}
             look="quiet"

@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks';
 import { PushButton } from '../buttons';
 import { TitledGroup } from '../cards';
 import { NextFieldContext, useFocusRequest } from '../inputs/focusRequests';
@@ -21,6 +23,7 @@ interface RowListProps<Row> {
 
 /** A section of rows. The last 20 are inline inputs, and a longer list also offers "Show all". */
 export function RowList<Row>({ title, list, children }: RowListProps<Row>): ReactElement {
+  const { t } = useLocale();
   const { name, keys, kind } = list;
   const firstInline = Math.max(0, keys.length - inlineRows);
   const [showingAll, setShowingAll] = useState(false);
@@ -36,8 +39,8 @@ export function RowList<Row>({ title, list, children }: RowListProps<Row>): Reac
     <TitledGroup title={title} bare>
       {firstInline > 0 && (
         <PushButton
-          name="Show all"
-          label={`Show all ${keys.length}`}
+          name={t(msg`Show all`)}
+          label={t(msg`Show all ${{ rowCount: keys.length }}`)}
           icon={List}
           look="outline"
           onPress={() => setShowingAll(true)}
@@ -49,7 +52,7 @@ export function RowList<Row>({ title, list, children }: RowListProps<Row>): Reac
             <RowInputs
               list={name}
               index={firstInline + offset}
-              noun={kind.noun}
+              messages={kind.messages}
               Fields={kind.Fields}
               onRemove={list.removeRow}
             />
@@ -59,7 +62,7 @@ export function RowList<Row>({ title, list, children }: RowListProps<Row>): Reac
       <View className="flex-row flex-wrap gap-2">
         {children}
         <PushButton
-          label={`Add ${kind.noun.toLowerCase()}`}
+          label={t(kind.messages.addLabel)}
           icon={Plus}
           look="tinted"
           className="max-w-full grow"

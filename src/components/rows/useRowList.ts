@@ -1,9 +1,12 @@
+import { msg } from '@lingui/core/macro';
 import { useCallback, useContext } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { idGeneratorToken } from '../../application/sharedTokens';
 import { limits } from '../../domain/limits';
+import { createTextResolver } from '../../domain/services/builtInText';
 import { shorten } from '../../domain/services/text';
-import { useService } from '../../hooks';
+import { useLocale, useService } from '../../hooks';
+import { EditorScopeContext } from '../editorScope';
 import { FocusContext } from '../inputs/focusRequests';
 import { ChangeHandlerContext } from '../inputs/useFieldWriter';
 import { useAskUser } from '../overlays/DialogHost';
@@ -15,6 +18,7 @@ export interface RowListControl<Row> {
   /** A stable key for each row. */
   keys: string[];
   rows(): Row[];
+  summarizeRow(row: Row): string;
   /** Adds rows at the end. Resolves false if they would pass the limit, or the user declines. */
   addRows(rows: Row[]): Promise<boolean>;
   /** Adds a blank row and puts the cursor in it. */
@@ -30,6 +34,8 @@ export function useRowList<Row extends object>(
   kind: RowKind<Row>,
   isSigned?: (row: Row) => boolean,
 ): RowListControl<Row> {
+  const locale = useLocale();
+  const { t } = locale;
   const newId = useService(idGeneratorToken);
   const { getValues } = useFormContext();
   const { fields, append, remove } = useFieldArray({ name });
@@ -37,15 +43,25 @@ export function useRowList<Row extends object>(
   const handleChanges = useContext(ChangeHandlerContext);
   const ask = useAskUser();
 
+  const scope = useContext(EditorScopeContext);
   const rows = useCallback((): Row[] => getValues(name), [getValues, name]);
+
+  const summarizeRow = useCallback(
+    (row: Row) => {
+      // A list outside the form editor has no vocabulary.
+      const resolveText = scope?.resolveText ?? createTextResolver({}, locale.language);
+      return kind.summary(row, { locale, resolveText });
+    },
+    [kind, locale, scope],
+  );
 
   const appendRows = useCallback(
     async (added: Row[], focusedCell?: string) => {
       const firstIndex = rows().length;
       if (firstIndex + added.length > limits.rows) {
         return ask({
-          title: 'This list is full',
-          message: `A list can hold up to ${limits.rows} rows.`,
+          title: t(msg`This list is full`),
+          message: t(msg`A list can hold up to ${{ maxRowCount: limits.rows }} rows.`),
         });
       }
       const changes = Object.fromEntries(
@@ -58,7 +74,7 @@ export function useRowList<Row extends object>(
         }
       });
     },
-    [append, ask, focus, handleChanges, name, rows],
+    [append, ask, focus, handleChanges, name, rows, t],
   );
 
   const addBlank = useCallback(
@@ -69,14 +85,14 @@ export function useRowList<Row extends object>(
   const removeRow = useCallback(
     async (index: number) => {
       const row = rows()[index];
-      const message = row && !isSigned?.(row) && shorten(kind.summary(row), 120);
-      const title = `Remove ${kind.noun.toLowerCase()} ${index + 1}?`;
-      if (!message || (await ask({ title, message, yes: 'Remove', destructive: true }))) {
+      const message = row && !isSigned?.(row) && shorten(summarizeRow(row), 120);
+      const title = t(kind.messages.getRemoveQuestion(index + 1));
+      if (!message || (await ask({ title, message, yes: t(msg`Remove`), destructive: true }))) {
         const remainingRows = rows().filter((_row, otherIndex) => otherIndex !== index);
         await handleChanges({ [name]: remainingRows }, () => remove(index));
       }
     },
-    [ask, handleChanges, isSigned, kind, name, remove, rows],
+    [ask, handleChanges, isSigned, kind, name, remove, rows, summarizeRow, t],
   );
 
   const moveOn = useCallback(
@@ -91,11 +107,11 @@ export function useRowList<Row extends object>(
         focus.request(`${name}.${index}.${nextCell}`);
       } else if (nextRow) {
         focus.request(`${name}.${index + 1}.${kind.cells[0]}`);
-      } else if (row && kind.summary(row)) {
+      } else if (row && summarizeRow(row)) {
         addBlank();
       }
     },
-    [addBlank, focus, kind, name, rows],
+    [addBlank, focus, kind, name, rows, summarizeRow],
   );
 
   return {
@@ -103,6 +119,7 @@ export function useRowList<Row extends object>(
     kind,
     keys: fields.map(field => field.id),
     rows,
+    summarizeRow,
     addRows: appendRows,
     addBlank,
     removeRow,

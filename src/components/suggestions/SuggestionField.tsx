@@ -1,8 +1,10 @@
 import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { isBuiltInText } from '../../domain/entities/FormText';
 import { isBlankCell } from '../../domain/services/text';
 import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
+import { useEditorScope } from '../editorScope';
 import { FocusContext } from '../inputs/focusRequests';
 import { TextField, type TextFieldProps } from '../inputs/TextField';
 import { useFieldWriter } from '../inputs/useFieldWriter';
@@ -23,8 +25,6 @@ interface SuggestionFieldProps extends TextFieldProps {
   formatDetail?(cells: Suggestion['cells']): string;
 }
 
-const joinCells = (cells: Suggestion['cells']): string => Object.values(cells).join(' · ');
-
 /**
  * A TextField for the form editor that offers matches from the user's other forms. Form types
  * contribute them through `FormDefinition.suggestions`.
@@ -34,12 +34,13 @@ export function SuggestionField({
   cellNames = [],
   nextCellName,
   isExcluded,
-  formatDetail = joinCells,
+  formatDetail,
   className = '',
   onFocus,
   onBlur,
   ...field
 }: SuggestionFieldProps): ReactElement {
+  const { resolveText } = useEditorScope();
   const { getValues } = useFormContext();
   const writeFields = useFieldWriter();
   const focusRequests = useContext(FocusContext);
@@ -55,6 +56,11 @@ export function SuggestionField({
     clearTimeout(closeTimer.current);
     closeTimer.current = setTimeout(() => setIsOpen(false), closeDelayMs);
   };
+
+  const joinCells = (cells: Suggestion['cells']): string =>
+    Object.values(cells)
+      .map(cell => (isBuiltInText(cell) ? resolveText(cell) : cell))
+      .join(' · ');
 
   const applySuggestion = async ({ text, cells }: Suggestion): Promise<void> => {
     const rowName = field.name.slice(0, field.name.lastIndexOf('.'));
@@ -88,7 +94,7 @@ export function SuggestionField({
           category={category}
           cellNames={cellNames}
           isExcluded={isExcluded}
-          formatDetail={formatDetail}
+          formatDetail={formatDetail ?? joinCells}
           onSelect={applySuggestion}
           onFocus={openList}
           onBlur={closeList}

@@ -1,9 +1,11 @@
+import { msg } from '@lingui/core/macro';
 import History from 'lucide-react-native/icons/history';
 import { useContext, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, Pressable, View } from 'react-native';
 import { joinParts } from '../../domain/services/text';
 import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
+import { useLocale } from '../../hooks';
 import { Glyph } from '../Glyph';
 import { ScrollToContext } from '../layout/ScrollBody';
 import { Txt } from '../Txt';
@@ -31,6 +33,7 @@ export function SuggestionList({
   onFocus,
   onBlur,
 }: SuggestionListProps): ReactElement | null {
+  const { t } = useLocale();
   const text: string = useWatch({ name: fieldName }) ?? '';
   const [acceptedText, setAcceptedText] = useState(text);
   const suggestions = useSuggestions(
@@ -57,7 +60,7 @@ export function SuggestionList({
     <View
       ref={listRef}
       role="group"
-      aria-label="Suggestions"
+      aria-label={t(msg`Suggestions`)}
       onLayout={scrollAboveKeyboard}
       className="gap-1 pt-1.5"
     >
@@ -67,7 +70,7 @@ export function SuggestionList({
           <Pressable
             key={suggestion.text}
             role="button"
-            aria-label={joinParts([`Use ${suggestion.text}`, detail], ', ')}
+            aria-label={joinParts([t(msg`Use ${{ text: suggestion.text }}`), detail], ', ')}
             onFocus={onFocus}
             onBlur={onBlur}
             onPress={() => {

@@ -1,6 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import type { CrewMember, Signature } from '../entities/Signature';
-import { Refusal } from '../errors';
+import { DomainError } from '../errors';
 import { limits } from '../limits';
+import { captureWording } from '../services/builtInText';
 import { freezeDetails } from '../services/printedDetails';
 import { crewRulesOf, normalizeName } from '../services/signing';
 import type { FormCommand } from './FormCommand';
@@ -31,7 +33,11 @@ function findSignerRow(
 export const addSignature =
   (signature: Signature, selectedId?: string): FormCommand =>
   opened => {
-    const form = { ...opened.form, frozen: opened.form.frozen ?? freezeDetails(opened, 'signed') };
+    const form = {
+      ...opened.form,
+      frozen: opened.form.frozen ?? freezeDetails(opened, 'signed'),
+      signedWording: captureWording(opened.form, opened.definition),
+    };
     const crewRules = crewRulesOf(opened.definition);
     if (!crewRules) {
       return planChange(opened, setSignatures(form, [signature]));
@@ -39,7 +45,9 @@ export const addSignature =
     const crew = crewRules.read(form.data);
     const row = findSignerRow(crew, form.signatures, signature.signerName, selectedId);
     if (!row && crew.length >= limits.rows) {
-      throw new Refusal(`A form can list up to ${limits.rows} people. Carry on in a new form.`);
+      throw new DomainError(
+        msg`A form can list up to ${{ maxRowCount: limits.rows }} people. Carry on in a new form.`,
+      );
     }
     const member = { signatureId: signature.id, company: '', ...row, name: signature.signerName };
     const nextCrew = row ? crew.map(other => (other === row ? member : other)) : [...crew, member];

@@ -15,6 +15,7 @@ export function setSignatures(form: FieldForm, signatures: Signature[]): FieldFo
     signatures,
     status: isSigned ? 'signed' : 'draft',
     frozen: isSigned ? form.frozen : null,
+    signedWording: isSigned ? form.signedWording : {},
     sentAt: null,
     sentTo: [],
   };

@@ -21,6 +21,7 @@ export const restoreVersion =
       attachments,
       signatures,
       frozen,
+      signedWording: version.signedWording,
       status: 'draft',
       to: version.projectId === form.projectId ? version.to : null,
       data: {

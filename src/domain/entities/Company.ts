@@ -1,4 +1,6 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import { baseLanguageSchema, formatPercentage, type Locale } from '../locale';
 import { joinParts } from '../services/text';
 import { keptPathSchema } from './primitives';
 
@@ -14,9 +16,17 @@ const brandingSchema = z.object({
   currency: z.string(),
 });
 
+const registrationSchema = z.object({
+  kind: z.enum(['taxId', 'licence']),
+  /** The tax that a `taxId` is for, as typed. It may be blank. */
+  taxName: z.string(),
+  value: z.string(),
+});
+export type CompanyRegistration = z.infer<typeof registrationSchema>;
+
 /** The company as a form prints it. */
 export const letterheadSchema = brandingSchema.extend({
-  registrations: z.array(z.object({ label: z.string(), value: z.string() })),
+  registrations: z.array(registrationSchema),
 });
 export type Letterhead = z.infer<typeof letterheadSchema>;
 
@@ -39,7 +49,10 @@ export const companySchema = brandingSchema.extend({
   startingNumbers: z.record(z.string(), z.int().positive()),
   /** The currency of a draft that records none. */
   fallbackCurrency: z.string(),
-  paper: z.enum(['letter', 'a4']),
+  /** `null` until the user chooses. See `getPaperSize`. */
+  paper: z.enum(['letter', 'a4']).nullable(),
+  /** Of PDFs and e-mails. `null` until the user chooses. See `getDocumentLanguage`. */
+  language: baseLanguageSchema.nullable(),
   officeEmail: z.string(),
   pricesNeedSignature: z.boolean(),
   crashReports: z.boolean(),
@@ -67,26 +80,34 @@ export const blankCompany: Company = {
   prefixes: {},
   startingNumbers: {},
   fallbackCurrency: '$',
-  paper: 'letter',
+  paper: null,
+  language: null,
   officeEmail: '',
   pricesNeedSignature: true,
   crashReports: true,
   firstLetterhead: null,
 };
 
-export const formatCompanyTaxes = ({ taxName, defaultTaxPct, secondTax }: Company): string =>
+export type PaperSize = NonNullable<Company['paper']>;
+
+export const getPaperSize = ({ paper }: Company, { region }: Locale): PaperSize =>
+  paper ?? region.defaultPaperSize;
+
+export const formatCompanyTaxes = (
+  { taxName, defaultTaxPct, secondTax }: Company,
+  locale: Locale,
+): string =>
   joinParts([
-    `${taxName || 'Tax'} ${defaultTaxPct}%`,
-    secondTax && `${secondTax.name} ${secondTax.pct}%`,
+    `${taxName || locale.t(msg`Tax`)} ${formatPercentage(defaultTaxPct, locale)}`,
+    secondTax && `${secondTax.name} ${formatPercentage(secondTax.pct, locale)}`,
   ]);
 
-const taxIdLabel = (taxName = ''): string => (taxName ? `${taxName} no.` : 'Tax ID');
-
 export function letterheadOf(company: Company): Letterhead {
-  const registrations = [
-    { label: taxIdLabel(company.taxName), value: company.taxId },
-    { label: taxIdLabel(company.secondTax?.name), value: company.secondTax?.taxId ?? '' },
-    { label: 'Licence', value: company.licence },
+  const { taxName, taxId, secondTax, licence } = company;
+  const registrations: CompanyRegistration[] = [
+    { kind: 'taxId', taxName, value: taxId },
+    { kind: 'taxId', taxName: secondTax?.name ?? '', value: secondTax?.taxId ?? '' },
+    { kind: 'licence', taxName: '', value: licence },
   ];
   return {
     ...brandingSchema.parse(company),

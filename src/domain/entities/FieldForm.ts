@@ -1,7 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import { baseLanguageSchema, type Message } from '../locale';
 import { attachedFileSchema } from './AttachedFile';
 import { letterheadSchema } from './Company';
 import { formPhotoSchema } from './FormPhoto';
+import { signedWordingSchema } from './FormText';
 import { formVersionSchema } from './FormVersion';
 import { contactSchema, projectHeadingSchema } from './JobProject';
 import { daySchema, idSchema, instantSchema } from './primitives';
@@ -12,10 +15,10 @@ import { versionVectorSchema } from './VersionVector';
 export const formStatusSchema = z.enum(['draft', 'signed', 'sent']);
 export type FormStatus = z.infer<typeof formStatusSchema>;
 
-export const statusNames: Record<FormStatus, string> = {
-  draft: 'Draft',
-  signed: 'Signed',
-  sent: 'Sent',
+export const statusNames: Record<FormStatus, Message> = {
+  draft: msg`Draft`,
+  signed: msg`Signed`,
+  sent: msg`Sent`,
 };
 
 const printedDetailsSchema = z.object({
@@ -46,7 +49,11 @@ export const formShellSchema = z.object({
   /** The symbol that the form was made with. `null` until `pinPrintedState` runs. */
   currency: z.string().nullable(),
   status: formStatusSchema,
+  /** Of this form's PDF and e-mail. `null` follows the project. */
+  language: baseLanguageSchema.nullable(),
   signatures: z.array(signatureSchema),
+  /** Empty until the first signature. */
+  signedWording: signedWordingSchema,
   data: z.unknown(),
   photos: z.array(formPhotoSchema),
   attachments: z.array(attachedFileSchema),

@@ -1,5 +1,13 @@
 import { z } from 'zod';
 import { formStatusSchema } from './FieldForm';
+import { formTextSchema } from './FormText';
+
+const titlePartSchema = z.union([...formTextSchema.options, z.object({ data: z.unknown() })]);
+const listTitleSchema = z.union([...titlePartSchema.options, z.array(titlePartSchema)]);
+/** Text, or `data` for the type's `formatTitleData`. */
+export type TitlePart = z.infer<typeof titlePartSchema>;
+/** One part, or several that show with a dot between them. */
+export type ListTitle = z.infer<typeof listTitleSchema>;
 
 /** What lists show of a form. It can always be rebuilt from the form. */
 export const formRowSchema = z.object({
@@ -13,7 +21,7 @@ export const formRowSchema = z.object({
   projectId: z.string(),
   date: z.string(),
   status: formStatusSchema,
-  title: z.string(),
+  title: listTitleSchema,
   createdAt: z.string(),
   sentAt: z.string().optional(),
   /** Present once a crew has begun to sign. */

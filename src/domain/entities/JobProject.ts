@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseLanguageSchema } from '../locale';
 import { idSchema, instantSchema } from './primitives';
 
 export const contactSchema = z.object({
@@ -25,6 +26,8 @@ const filedProjectSchema = projectHeadingSchema.extend({
 
 export const projectSchema = filedProjectSchema.extend({
   contacts: z.array(contactSchema),
+  /** Of its forms' PDFs and e-mails. `null` follows the company. */
+  language: baseLanguageSchema.nullable(),
   /** By form type, the contact ids last chosen. They are offered first, and never preselected. */
   lastRecipients: z.record(z.string(), z.array(idSchema)),
   /** By form type, the contact ids that a new form starts with. The first is its To. */
@@ -51,6 +54,7 @@ export const blankProject = (id: string, now: Date): JobProject => ({
   jobNumber: '',
   siteAddress: '',
   contacts: [],
+  language: null,
   lastRecipients: {},
   standingRecipients: {},
   archived: false,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseLanguageSchema, type Message } from '../locale';
 import { idSchema, instantSchema, keptPathSchema } from './primitives';
 
 export const signatureSchema = z.object({
@@ -9,6 +10,8 @@ export const signatureSchema = z.object({
   imageUri: keptPathSchema,
   /** Local time with its offset from UTC, so that it prints the same anywhere. */
   signedAt: instantSchema,
+  /** That of the pad when it was signed. */
+  language: baseLanguageSchema,
 });
 export type Signature = z.infer<typeof signatureSchema>;
 
@@ -17,7 +20,7 @@ export interface SignatureSlot {
   /** A stable key, such as `customer`. */
   role: string;
   /** As shown and printed: "Customer", "Received by". */
-  roleName: string;
+  roleName: Message;
   /** A crew member's slot takes the signature with this id. Any other takes the one in its role. */
   signatureId?: string;
   /** The crew member's name, and the line printed under it. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { DamagedDataError, NewerDataError } from '../errors';
+import { DamagedDataError, NewerDataError, type RecordType } from '../errors';
 import { formatVersion } from '../formatVersion';
 import type { ValueKind } from './Migration';
 import { migrations, wrapFormat1File } from './migrations';
 
 /** How to read one kind of stored value. */
 export interface ValueFormat<Value> {
-  /** What an error message calls it. */
-  noun: string;
+  /** Selects the message of a DamagedDataError. */
+  recordType?: RecordType;
   /** Selects its migrations. A value whose shape has never changed has none. */
   kind?: ValueKind;
   schema: z.ZodType<Value>;
@@ -42,20 +42,20 @@ function migrateValue(text: string, kind: ValueKind | undefined): unknown {
  */
 export function decodeRecord<Value>(
   text: string,
-  { noun, kind, schema, maxBytes = defaultMaxBytes }: ValueFormat<Value>,
+  { recordType, kind, schema, maxBytes = defaultMaxBytes }: ValueFormat<Value>,
 ): Value {
   if (text.length > maxBytes) {
-    throw new DamagedDataError(noun);
+    throw new DamagedDataError(recordType);
   }
   let value: unknown;
   try {
     value = migrateValue(text, kind);
   } catch (error) {
-    throw error instanceof NewerDataError ? error : new DamagedDataError(noun);
+    throw error instanceof NewerDataError ? error : new DamagedDataError(recordType);
   }
   const result = schema.safeParse(value);
   if (!result.success) {
-    throw new DamagedDataError(noun, result.error.issues[0]?.path.join('.'));
+    throw new DamagedDataError(recordType, result.error.issues[0]?.path.join('.'));
   }
   return result.data;
 }

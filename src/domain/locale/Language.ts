@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { usCountries } from './countries';
 import type { LocalePreferences } from './LocalePreferences';
 
@@ -6,12 +7,26 @@ export const languages = ['en', 'en-US', 'es', 'fr'] as const;
 
 export type Language = (typeof languages)[number];
 
+/** The language of a PDF or a signer. English spelling is regional, so it is not part of that choice. */
+export const baseLanguages = ['en', 'es', 'fr'] as const;
+export const baseLanguageSchema = z.enum(baseLanguages);
+export type BaseLanguage = z.infer<typeof baseLanguageSchema>;
+
+export const getBaseLanguage = (language: Language): BaseLanguage =>
+  language === 'en-US' ? 'en' : language;
+
 /* eslint-disable lingui/no-unlocalized-strings -- Each name is shown in its own language. */
 export const languageNames: Record<Language, string> = {
   en: 'English (Canada)',
   'en-US': 'English (US)',
   es: 'Español',
   fr: 'Français',
+};
+
+export const baseLanguageNames: Record<BaseLanguage, string> = {
+  en: 'English',
+  es: languageNames.es,
+  fr: languageNames.fr,
 };
 /* eslint-enable lingui/no-unlocalized-strings */
 

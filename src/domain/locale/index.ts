@@ -1,8 +1,10 @@
 export * from './dateFormats';
+export { formatFact } from './formatFact';
 export { formatList } from './formatList';
-export { getI18n } from './getI18n';
 export * from './Language';
 export * from './Locale';
 export type { LocalePreferences } from './LocalePreferences';
 export * from './numberFormats';
 export { resolveRegionFormat, type RegionFormat } from './RegionFormat';
+export { sourceLocale } from './sourceLocale';
+export { translateMessage } from './translateMessage';

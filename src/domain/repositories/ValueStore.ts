@@ -1,3 +1,4 @@
+import type { RepairMessages } from '../errors';
 import type { ValueFormat } from '../format/codec';
 
 /** One value under one key. */
@@ -12,8 +13,8 @@ export interface ValueSpec<Value> extends ValueFormat<Value> {
   blank: Value;
   /** A convenience that the user never typed, so damage reads as blank. */
   disposable?: boolean;
-  /** If present, the user may reset a damaged value to `blank` after reading this warning. */
-  repairWarning?: string;
+  /** If present, the user may reset a damaged value to `blank` after reading its warning. */
+  repairMessages?: RepairMessages;
 }
 
 /** Gives a feature a key of its own. */

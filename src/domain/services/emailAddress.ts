@@ -1,4 +1,6 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import type { Locale } from '../locale';
 
 const normalizeText = (typed: string): string =>
   typed
@@ -36,9 +38,13 @@ const address =
   /^[^\s@<>(),;:"\\\p{Cc}]+@([^\s@<>(),;:"\\.\p{Cc}]+\.)+[^\s@<>(),;:"\\.\p{Cc}]{2,}$/u;
 
 /** One address, or blank. */
-export const emailAddressSchema = z
-  .string()
-  .transform(normalizeText)
-  .refine(text => countAddresses(text) <= 1, { error: 'Enter one address only', abort: true })
-  .transform(extractAddress)
-  .refine(text => !text || address.test(text), 'Enter an address like name@company.com');
+export const createEmailAddressSchema = ({ t }: Locale): z.ZodType<string, string> =>
+  z
+    .string()
+    .transform(normalizeText)
+    .refine(text => countAddresses(text) <= 1, {
+      error: t(msg`Enter one address only`),
+      abort: true,
+    })
+    .transform(extractAddress)
+    .refine(text => !text || address.test(text), t(msg`Enter an address like name@company.com`));

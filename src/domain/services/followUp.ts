@@ -1,9 +1,14 @@
+import { msg } from '@lingui/core/macro';
 import type { FieldForm } from '../entities/FieldForm';
 import type { FormRow } from '../entities/FormRow';
 import type { FormDefinition } from '../FormDefinition';
 import { listCopies } from './revisions';
 
-export const followUpNames = { open: 'Open', overdue: 'Overdue', answered: 'Answered' } as const;
+export const followUpNames = {
+  open: msg`Open`,
+  overdue: msg`Overdue`,
+  answered: msg`Answered`,
+} as const;
 
 /** A request is open from its first confirmed copy until it has an answer, whatever its status. */
 export function getFollowUp(form: FieldForm, definition: FormDefinition): FormRow['followUp'] {

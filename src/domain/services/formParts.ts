@@ -1,6 +1,7 @@
 import type { FieldKind, FormDefinition } from '../FormDefinition';
 import type { OpenedForm } from '../OpenedForm';
 import { computeDigest } from './digest';
+import { getDocumentLanguage } from './documentLanguage';
 import { getPrintedDetails, getPrintedTo } from './printedDetails';
 import { crewRulesOf, slotsOf } from './signing';
 
@@ -54,9 +55,13 @@ export function getRevisionContent(opened: OpenedForm): object {
 export const getRevisionDigest = (opened: OpenedForm): string =>
   computeDigest(getRevisionContent(opened));
 
-/** Identifies the tracking that a PDF of the form would print. `''` if there is none. */
-export const getTrackingDigest = ({ form, definition }: OpenedForm): string =>
-  computeDigest({
+/** Identifies the tracking that a PDF of the form would print. `''` for an English one with none. */
+export function getTrackingDigest(opened: OpenedForm): string {
+  const { form, definition } = opened;
+  const language = getDocumentLanguage(opened);
+  return computeDigest({
     voidedOn: form.voidedOn,
+    language: language === 'en' ? null : language,
     data: selectFields(form.data, definition, 'printedTracking'),
   });
+}

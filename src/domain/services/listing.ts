@@ -1,13 +1,38 @@
+import { msg } from '@lingui/core/macro';
 import type { FieldForm } from '../entities/FieldForm';
-import type { FormRow } from '../entities/FormRow';
+import type { FormRow, ListTitle, TitlePart } from '../entities/FormRow';
+import { isBuiltInText, type SignedWording } from '../entities/FormText';
 import type { JobProject, ProjectListing } from '../entities/JobProject';
 import type { FormDefinition } from '../FormDefinition';
+import type { Locale } from '../locale';
+import { createTextResolver } from './builtInText';
 import { getFollowUp } from './followUp';
 import { getSigningProgress } from './signing';
 import { joinParts, shorten } from './text';
 
 /** Keeps a page of rows far below the 2 MB that Android can read. */
 const rowTextLength = 120;
+
+const shortenTitlePart = (part: TitlePart): TitlePart =>
+  typeof part === 'string' ? shorten(part, rowTextLength) : part;
+
+const shortenTitle = (title: ListTitle): ListTitle =>
+  Array.isArray(title) ? title.map(shortenTitlePart) : shortenTitlePart(title);
+
+/** Pass `signedWording` where the form itself is at hand, and not only its row. */
+export function formatListTitle(
+  title: ListTitle,
+  definition: FormDefinition,
+  locale: Locale,
+  signedWording?: SignedWording,
+): string {
+  const resolveText = createTextResolver(definition, locale.language, signedWording);
+  const formatPart = (part: TitlePart): string =>
+    typeof part === 'string' || isBuiltInText(part)
+      ? resolveText(part)
+      : (definition.formatTitleData?.(part.data, locale) ?? '');
+  return Array.isArray(title) ? joinParts(title.map(formatPart)) : formatPart(title);
+}
 
 export function buildFormRow(form: FieldForm, definition: FormDefinition): FormRow {
   const { id, type, number, sequence, revision, projectId, date, status, createdAt } = form;
@@ -21,7 +46,7 @@ export function buildFormRow(form: FieldForm, definition: FormDefinition): FormR
     projectId,
     date,
     status,
-    title: shorten(definition.listTitle(form.data), rowTextLength),
+    title: shortenTitle(definition.listTitle(form.data)),
     createdAt,
     sentAt: form.sentAt ?? undefined,
     progress: getSigningProgress(form, definition),
@@ -64,7 +89,7 @@ export const damagedFormRow = (id: string): FormRow => ({
 });
 
 export const damagedProjectRow = (id: string): ProjectListing => ({
-  name: 'Unreadable project',
+  name: '',
   jobNumber: '',
   siteAddress: '',
   id,
@@ -73,3 +98,7 @@ export const damagedProjectRow = (id: string): ProjectListing => ({
   contactCount: 0,
   damaged: true,
 });
+
+/** Only a project that was damaged has no name. */
+export const formatProjectName = ({ name }: Pick<JobProject, 'name'>, { t }: Locale): string =>
+  name || t(msg`Unreadable project`);

@@ -1,18 +1,6 @@
 import Big from 'big.js';
 import type { Ratio } from '../entities/NumericInput';
 
-/** How a locale writes numbers. */
-export interface NumberMarks {
-  group: string;
-  decimal: string;
-}
-
-/** Read from a formatted sample, since Hermes on iOS has no `formatToParts`. */
-export function numberMarks(locale?: string): NumberMarks {
-  const marks = new Intl.NumberFormat(locale).format(1234567.5).match(/[.,]/g) ?? [];
-  return { group: marks.length > 1 ? (marks[0] ?? '') : '', decimal: marks.at(-1) ?? '.' };
-}
-
 /** Unicode encodes each script's digits in order, with 0 at offset 6 in the Indic blocks. */
 function toAsciiDigit(digit: string): string {
   const codePoint = digit.codePointAt(0) ?? 0;
@@ -76,7 +64,7 @@ export const hasSeveralValues = (text: string): boolean =>
 export function readDuration(text: string): Ratio | undefined {
   const [, hours, minutes] =
     /^(\d*):([0-5]\d)$/.exec(text) ??
-    /^(\d+) ?h(?:ours?|rs?)? ?([0-5]?\d) ?(?:m|mins?)?$/i.exec(text) ??
+    /^(\d+) ?h(?:ours?|oras?|eures?|rs?)? ?([0-5]?\d) ?(?:m|mins?)?$/i.exec(text) ??
     /^()(\d+) ?(?:m|mins?)$/i.exec(text) ??
     [];
   return minutes
@@ -96,7 +84,7 @@ export function toBig(value: Big | Ratio): Big {
 /** `2'`, `2' 6` or `2'-6 1/2`, in inches. */
 export function readFeet(text: string): Big | undefined {
   const [, feetText = '', inchText = ''] =
-    /^(.+?) ?(?:'|ft\.?|feet|foot) ?-? ?(.*)$/i.exec(text) ?? [];
+    /^(.+?) ?(?:'|ft\.?|feet|foot|pieds?|pies?|pi) ?-? ?(.*)$/i.exec(text) ?? [];
   const [feet, inches] = [feetText, inchText || '0'].map(
     part => readFraction(part) ?? readDecimal(part, ''),
   );

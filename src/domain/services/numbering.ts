@@ -13,8 +13,9 @@ interface Numbered {
   revision: number;
 }
 
-/** "WO-0007", or "WO-0007 Rev 1" once it was edited after sending. */
+/** "WO-0007", or "WO-0007 Rev 1" once it was edited after sending. The same in every language. */
 export const revisedNumber = ({ number, revision }: Numbered): string =>
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- Part of an identifier and a file name.
   revision > 0 ? `${number} Rev ${revision}` : number;
 
 /** A name that any file system, URI and mail client takes as it is. */
@@ -22,7 +23,8 @@ export function safeFileName(stem: string, extension: string): string {
   const safe = shorten(stem, 60)
     .replace(/[\\/:*?"<>|%#;\p{Cf}]/gu, '-')
     .replace(/^[-. ]+|[. ]+$/g, '');
-  return `${safe || 'Untitled'}.${extension}`;
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- Only for a `stem` with no safe character.
+return `${safe || 'Untitled'}.${extension}`;
 }
 
 export const pdfFileName = (form: Numbered): string => safeFileName(revisedNumber(form), 'pdf');

@@ -1,24 +1,17 @@
+import { msg } from '@lingui/core/macro';
 import Big from 'big.js';
-import {
-  getExactValue,
-  isRatio,
-  type ExactValue,
-  type NumberProblem,
-  type NumericInput,
-  type Ratio,
-} from '../entities/NumericInput';
+import type { ExactValue, NumberProblem, Ratio } from '../entities/NumericInput';
 import { limits } from '../limits';
+import { formatDecimal, type Locale, type Message } from '../locale';
 import {
   hasAmbiguousFraction,
   hasSeveralValues,
-  numberMarks,
   plainNumberText,
   readDecimal,
   readDuration,
   readFeet,
   readFraction,
   toBig,
-  type NumberMarks,
 } from './numberSyntax';
 
 export type NumberKind =
@@ -37,18 +30,19 @@ interface KindRules {
   problem?: (value: Big) => NumberProblem | false;
 }
 
-export const numberProblemMessages: Record<NumberProblem, string> = {
-  notNumber: 'Not a number',
-  ambiguousFraction: 'Enter one number, or a fraction like 1 1/2',
-  severalValues: 'Enter one value. Add a reading for each of the others.',
-  negative: 'Cannot be negative',
-  notInteger: 'Enter a whole number',
-  notPositive: 'Must be over 0',
-  overPercentLimit: 'Cannot be over 100',
-  tooManyDecimals: 'Use at most three decimals',
-  overInchLimit: 'Cannot be over 200 in',
-  angleOutOfRange: 'Must be from 1 to 180°',
-  overAmountLimit: 'Over the limit of 999,999,999.99',
+export const numberProblemMessages: Record<NumberProblem, Message> = {
+  notNumber: msg`Not a number`,
+  ambiguousFraction: msg`Enter one number, or a fraction like 1 1/2`,
+  severalValues: msg`Enter one value. Add a reading for each of the others.`,
+  negative: msg`Cannot be negative`,
+  notInteger: msg`Enter a whole number`,
+  notPositive: msg`Must be over 0`,
+  overPercentLimit: msg`Cannot be over 100`,
+  tooManyDecimals: msg`Use at most three decimals`,
+  overInchLimit: msg`Cannot be over 200 in`,
+  angleOutOfRange: msg`Must be from 1 to 180°`,
+  overAmountLimit: locale =>
+    msg`Over the limit of ${{ limit: formatDecimal(limits.amount, locale) }}`,
 };
 
 const kinds: Record<NumberKind, KindRules> = {
@@ -56,7 +50,12 @@ const kinds: Record<NumberKind, KindRules> = {
   amount: { unit: /^[A-Z]{0,3}(?!¢)\p{Sc}|(?!¢)\p{Sc} ?[A-Z]{0,3}$/u },
   quantity: { keepsRatio: true },
   count: { problem: value => !value.round().eq(value) && 'notInteger' },
-  hours: { unit: /h(ours?|rs?)?\.?$/i, small: true, notation: readDuration, keepsRatio: true },
+  hours: {
+    unit: /h(ours?|oras?|eures?|rs?)?\.?$/i,
+    small: true,
+    notation: readDuration,
+    keepsRatio: true,
+  },
   reading: { signed: true, keepsRatio: true },
   percent: {
     unit: /%$/,
@@ -65,33 +64,29 @@ const kinds: Record<NumberKind, KindRules> = {
       value.gt(100) ? 'overPercentLimit' : !value.round(3).eq(value) && 'tooManyDecimals',
   },
   inches: {
-    unit: /("|in(ch(es)?)?\.?)$/i,
+    unit: /("|(in(ch(es)?)?|po(uces?)?|pulg(adas?)?|plg)\.?)$/i,
     small: true,
     notation: readFeet,
     problem: value => (value.gt(200) ? 'overInchLimit' : value.eq(0) && 'notPositive'),
   },
   degrees: {
-    unit: /(°|o|deg(rees?)?\.?)$/i,
+    unit: /(°|o|deg(rees?|r[eé]s?)?\.?|grados?)$/i,
     small: true,
     problem: value => (value.lt(1) || value.gt(180)) && 'angleOutOfRange',
   },
 };
 
-const deviceMarks = numberMarks();
-
 export type NumberReading = { value: ExactValue } | { problem: NumberProblem };
 
-interface ReadOptions {
-  marks?: NumberMarks;
-  /** The company's symbol, which may be letters such as "kr". */
-  currency?: string;
-}
-
-/** The one parser behind every number field. Six decimals below the limit fit a double exactly. */
-export function readNumber(
+/**
+ * The one parser behind every number field. Six decimals below the limit fit a double exactly.
+ * `currency` is the form's symbol, which may be letters such as "kr".
+ */
+export function parseNumber(
   typed: string,
   kind: NumberKind,
-  { marks = deviceMarks, currency = '' }: ReadOptions = {},
+  { region }: Locale,
+  currency = '',
 ): NumberReading {
   const { unit = '', small, signed, notation, keepsRatio, problem } = kinds[kind];
   const plain = plainNumberText(typed);
@@ -107,7 +102,9 @@ export function readNumber(
     return { problem: 'severalValues' };
   }
   const parsed =
-    notation?.(text) ?? readFraction(text) ?? readDecimal(text, small ? '' : marks.group);
+    notation?.(text) ??
+    readFraction(text) ??
+    readDecimal(text, small ? '' : region.groupingSeparator);
   if (!parsed) {
     return { problem: 'notNumber' };
   }
@@ -132,54 +129,4 @@ function withoutAffix(text: string, affix: string): string {
     return text.slice(affix.length);
   }
   return lowerText.endsWith(lowerAffix) ? text.slice(0, -affix.length) : text;
-}
-
-/** Every decimal that the value has, and at least `fewest`. */
-export function decimalText(value: Big | number, fewest = 0): string {
-  const exact = new Big(value);
-  return exact.round(fewest).eq(exact) ? exact.toFixed(fewest) : exact.toFixed();
-}
-
-/** "1:20", "1/3" or "2-1/3", whose hyphen keeps it from being read as 21/3. */
-function formatRatio({ numerator, denominator, notation }: Ratio): string {
-  const sign = numerator < 0 ? '-' : '';
-  const whole = Math.floor(Math.abs(numerator) / denominator);
-  const remainder = Math.abs(numerator) % denominator;
-  return notation === 'minutes'
-    ? `${sign}${whole}:${String(remainder).padStart(2, '0')}`
-    : `${sign}${whole > 0 ? `${whole}-` : ''}${remainder}/${denominator}`;
-}
-
-/** A number field's value as it prints. Blank stays blank. */
-export function formatNumericInput(input: NumericInput): string {
-  const value = getExactValue(input);
-  if (isRatio(value)) {
-    return formatRatio(value);
-  }
-  return value === null ? '' : decimalText(value);
-}
-
-/** What a field shows for a value, written so that reading it gives the same value. */
-export function formatFieldValue(
-  value: ExactValue,
-  kind: NumberKind,
-  marks: NumberMarks = deviceMarks,
-): string {
-  if (value === null) {
-    return '';
-  }
-  if (isRatio(value)) {
-    return formatRatio(value);
-  }
-  const text = kind === 'inches' ? inchText(value) : decimalText(value, kind === 'amount' ? 2 : 0);
-  return text.replace('.', marks.decimal);
-}
-
-/** Exact sixteenths as a fraction ("23 5/8"), anything else as a decimal. */
-export function inchText(inches: number): string {
-  const whole = Math.floor(inches);
-  const bottom = [1, 2, 4, 8, 16].find(parts => Number.isInteger(inches * parts));
-  return bottom && bottom > 1
-    ? `${whole || ''} ${(inches - whole) * bottom}/${bottom}`.trim()
-    : decimalText(inches);
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import type { Message } from '../locale';
 import type { OpenedForm } from '../OpenedForm';
 import { serializeCanonically } from './digest';
 import { getContentData } from './formParts';
@@ -8,7 +10,7 @@ import { findContacts } from './recipients';
 export interface ReviewItem {
   /** A stable key, stored once the user accepts the item. */
   id: string;
-  message: string;
+  message: Message;
   /** The dotted name of the field to go to. Without it, the item leads to the editor. */
   fieldName?: string;
 }
@@ -30,8 +32,8 @@ function reviewTo({ form: { to }, project }: OpenedForm): ReviewItem[] {
       id: `to/${to.id}`,
       fieldName: 'to',
       message: contact
-        ? `${contact.name} has no e-mail address, and will not get this form by e-mail.`
-        : `${to.name} is no longer a contact of this project, and will not get this form by e-mail.`,
+        ? msg`${{ name: contact.name }} has no e-mail address, and will not get this form by e-mail.`
+        : msg`${{ name: to.name }} is no longer a contact of this project, and will not get this form by e-mail.`,
     },
   ];
 }
@@ -41,7 +43,7 @@ export function listReviewItems(opened: OpenedForm): ReviewItem[] {
   const { form, definition } = opened;
   const projectName = getOutdatedProjectName(opened);
   return [
-    ...(isEmptyForm(opened) ? [{ id: 'empty', message: 'This form is empty.' }] : []),
+    ...(isEmptyForm(opened) ? [{ id: 'empty', message: msg`This form is empty.` }] : []),
     ...(definition.listReviewItems?.(form.data) ?? []).map(({ path, message }) => ({
       id: path,
       message,
@@ -53,7 +55,7 @@ export function listReviewItems(opened: OpenedForm): ReviewItem[] {
       : [
           {
             id: `project/${form.projectId}`,
-            message: `This form still prints the project ${projectName}.`,
+            message: msg`This form still prints the project ${projectName}.`,
           },
         ]),
   ];

@@ -1,10 +1,11 @@
+import { msg } from '@lingui/core/macro';
 import type { Company } from '../entities/Company';
 import type { FieldForm } from '../entities/FieldForm';
 import type { FormRow } from '../entities/FormRow';
 import type { CrewMember, Signature, SignatureSlot } from '../entities/Signature';
 import type { CrewRules, FormDefinition } from '../FormDefinition';
+import type { Locale } from '../locale';
 import type { Suggestion } from '../Suggestion';
-
 import { foldText, oneLine } from './text';
 
 /** Names that differ only in case, accents or spacing are one person's. */
@@ -71,5 +72,9 @@ export const getSigningProgress = (
     ? { signedCount: form.signatures.length, slotCount: slotsOf(form, definition).length }
     : undefined;
 
-export const formatSigningProgress = (progress: FormRow['progress']): string | undefined =>
-  progress && `${progress.signedCount} of ${progress.slotCount} signed`;
+export const formatSigningProgress = (
+  progress: FormRow['progress'],
+  { t }: Locale,
+): string | undefined =>
+  progress &&
+  t(msg`${{ signedCount: progress.signedCount }} of ${{ slotCount: progress.slotCount }} signed`);

@@ -12,7 +12,8 @@ const plainLetters: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   þ: 'th',
-  ς: 'σ',
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- A letter.
+ς: 'σ',
   '’': "'",
   '‘': "'",
   '“': '"',
@@ -42,13 +43,6 @@ export function shorten(text: string, most: number): string {
   const letters = [...oneLine(text.trimStart().slice(0, most * 4))];
   return letters.length > most ? `${letters.slice(0, most - 1).join('')}…` : letters.join('');
 }
-
-export const groupDigits = (whole: string | number): string =>
-  String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
-
-/** "1 form", "1,200 forms". */
-export const countText = (count: number, noun: string, plural = `${noun}s`): string =>
-  `${groupDigits(count)} ${count === 1 ? noun : plural}`;
 
 /** Joins the parts that are not blank. */
 export const joinParts = (

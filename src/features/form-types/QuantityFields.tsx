@@ -1,26 +1,29 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { NumberField, PickField, type RowFieldsProps } from '../../components';
-import { itemUnits } from './units';
+import { useLocale } from '../../hooks';
+import { unitVocabulary } from './units';
 
 /** An item's quantity and unit. Render it inside `Cells`. */
 export function QuantityFields({
   name,
-  title,
-}: Pick<RowFieldsProps, 'name' | 'title'>): ReactElement {
+  rowNumber,
+}: Pick<RowFieldsProps, 'name' | 'rowNumber'>): ReactElement {
+  const { t } = useLocale();
   return (
     <>
       <NumberField
         name={`${name}.qty`}
         kind="quantity"
-        label="Quantity"
-        spoken={`${title} quantity`}
+        label={t(msg`Quantity`)}
+        spoken={t(msg`Item ${rowNumber} quantity`)}
         className="grow basis-20"
       />
       <PickField
         name={`${name}.unit`}
-        options={itemUnits}
-        label="Unit"
-        spoken={`${title} unit`}
+        options={unitVocabulary.options}
+        label={t(msg`Unit`)}
+        spoken={t(msg`Item ${rowNumber} unit`)}
         className="grow basis-32"
       />
     </>

@@ -1,6 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { Alert, AppState, Linking } from 'react-native';
 import Share from 'react-native-share';
 import type { MailComposer } from '../../application/ports/MailComposer';
+import type { Locale } from '../../domain/locale';
 import { buildShareFileOptions } from './buildShareFileOptions';
 
 async function waitForForeground(): Promise<void> {
@@ -17,14 +19,16 @@ async function waitForForeground(): Promise<void> {
   });
 }
 
-function askWhetherSent(attachmentName: string): Promise<boolean> {
+function askWhetherSent(attachmentName: string, { t }: Locale): Promise<boolean> {
   return new Promise(resolve =>
     Alert.alert(
-      'Did you send it?',
-      `If ${attachmentName} went out, or is waiting in your outbox, tap Yes to mark the form Sent.`,
+      t(msg`Did you send it?`),
+      t(
+        msg`If ${attachmentName} went out, or is waiting in your outbox, tap Yes to mark the form Sent.`,
+      ),
       [
-        { text: 'No', style: 'cancel', onPress: () => resolve(false) },
-        { text: 'Yes', onPress: () => resolve(true) },
+        { text: t(msg`No`), style: 'cancel', onPress: () => resolve(false) },
+        { text: t(msg`Yes`), onPress: () => resolve(true) },
       ],
       { cancelable: false, onDismiss: () => resolve(false) },
     ),
@@ -33,7 +37,7 @@ function askWhetherSent(attachmentName: string): Promise<boolean> {
 
 /** Android's send intent does not report whether the mail was sent, so the user is asked. */
 export const androidMailComposer: MailComposer = {
-  compose: async draft => {
+  compose: async (draft, locale) => {
     // Depends on the `mailto` entry under <queries> in AndroidManifest.xml.
     if (!(await Linking.canOpenURL('mailto:'))) {
       return 'unavailable';
@@ -44,7 +48,7 @@ export const androidMailComposer: MailComposer = {
       mimeType: 'application/pdf',
     };
     await Share.open({
-      title: 'Send with',
+      title: locale.t(msg`Send with`),
       ...(await buildShareFileOptions(pdf, draft.additionalAttachments)),
       // The library's patch splits `email` on commas.
       email: draft.to.length > 0 ? draft.to.join(',') : undefined,
@@ -53,6 +57,6 @@ export const androidMailComposer: MailComposer = {
       failOnCancel: false,
     });
     await waitForForeground();
-    return (await askWhetherSent(draft.attachmentName)) ? 'sent' : 'cancelled';
+    return (await askWhetherSent(draft.attachmentName, locale)) ? 'sent' : 'cancelled';
   },
 };

@@ -1,17 +1,19 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getBaseLanguage } from '../../domain/locale';
 import { dayOf, noonOf } from '../../domain/services/calendar';
 import type { DayPicker, DayPickerProps } from '../AppPorts';
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
 
-function IosCalendar({ label, day, onPick, onDismiss }: DayPickerProps): ReactElement {
+function IosCalendar({ label, day, locale, onPick, onDismiss }: DayPickerProps): ReactElement {
   return (
     <DateTimePicker
       accessibilityLabel={label}
       mode="date"
       display="inline"
+      locale={`${getBaseLanguage(locale.language)}-${locale.region.country}`}
       value={noonOf(day)}
       onValueChange={(_event, date) => onPick(dayOf(date))}
       onDismiss={onDismiss}

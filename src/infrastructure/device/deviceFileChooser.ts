@@ -1,4 +1,5 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
+import { msg } from '@lingui/core/macro';
 import {
   errorCodes,
   isErrorWithCode,
@@ -11,6 +12,7 @@ import {
 import { Platform } from 'react-native';
 import type { FileChooser } from '../../application/ports/FileChooser';
 import type { OutgoingFile } from '../../application/ports/ShareSheet';
+import { LocalizedError } from '../../domain/errors';
 import { exportNamedCopy, importNativeFile } from './fileTransfer';
 import { getParentDirectory, parseNativeLocation, toFileUri } from './nativePaths';
 
@@ -31,7 +33,9 @@ async function importPickedZip(uri: string): Promise<string> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
-    throw new Error(`The file could not be copied to this device (${copy.copyError}).`);
+    throw new LocalizedError(
+      msg`The file could not be copied to this device (${{ reason: copy.copyError }}).`,
+    );
   }
   const path = await importNativeFile(copy.localUri);
   // `keepLocalCopy` creates a directory for each call.
@@ -65,7 +69,9 @@ export const deviceFileChooser: FileChooser = {
     try {
       const [result] = await saveDocuments(await buildSaveOptions(file));
       if (result.error) {
-        throw new Error(`${file.name} could not be saved there (${result.error}).`);
+        throw new LocalizedError(
+          msg`${{ fileName: file.name }} could not be saved there (${{ reason: result.error }}).`,
+        );
       }
       return 'saved';
     } catch (error) {

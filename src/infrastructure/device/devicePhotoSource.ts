@@ -1,4 +1,5 @@
 import { CachesDirectoryPath, readDir, unlink } from '@dr.pogodin/react-native-fs';
+import { msg } from '@lingui/core/macro';
 import { Linking, Platform } from 'react-native';
 import {
   launchCamera,
@@ -13,6 +14,7 @@ import {
   type PhotoPick,
   type PhotoSource,
 } from '../../application/ports/PhotoSource';
+import { LocalizedError } from '../../domain/errors';
 import { importNativeFile } from './fileTransfer';
 import { waitForModalDismissal } from '../waitForModalDismissal';
 
@@ -44,7 +46,9 @@ async function readPickerResponse(response: ImagePickerResponse): Promise<PhotoP
     return { outcome: 'unavailable' };
   }
   if (response.errorCode) {
-    throw new Error(response.errorMessage ?? 'The photo could not be opened.');
+    throw response.errorMessage
+      ? new Error(response.errorMessage)
+      : new LocalizedError(msg`The photo could not be opened.`);
   }
   const assets = response.assets ?? [];
   // A cloud photo that fails to download has a URI, but no file on iOS and an empty one on Android.

@@ -1,5 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import Mailer from 'react-native-mail';
 import type { MailComposer, MailDraft } from '../../application/ports/MailComposer';
+import { LocalizedError } from '../../domain/errors';
 import { toAbsolutePath } from './nativePaths';
 import { waitForModalDismissal } from '../waitForModalDismissal';
 
@@ -40,7 +42,7 @@ export const iosMailComposer: MailComposer = {
     // The library replies before it starts to dismiss the composer.
     await waitForModalDismissal();
     if (error) {
-      throw new Error(`Mail could not send the message (${error}).`);
+      throw new LocalizedError(msg`Mail could not send the message (${error}).`);
     }
     // The other events are "cancelled" and "saved" (as a draft).
     return event === 'sent' ? 'sent' : 'cancelled';

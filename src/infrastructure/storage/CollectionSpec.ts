@@ -1,7 +1,9 @@
+import type { RepairMessages } from '../../domain/errors';
 import type { ValueFormat } from '../../domain/format/codec';
+import type { RecordFormat } from '../../domain/format/valueFormats';
 
-/** Each record's key is `<noun>/<id>`. */
-export interface CollectionSpec<Item, Row> extends ValueFormat<Item> {
+/** Each record's key is `<recordType>/<id>`. */
+export interface CollectionSpec<Item, Row> extends RecordFormat<Item> {
   /** Holds the list of pages. */
   key: string;
   pageFormat: ValueFormat<Row[]>;
@@ -9,8 +11,9 @@ export interface CollectionSpec<Item, Row> extends ValueFormat<Item> {
   rowOf(item: Item): Row;
   damagedRow(id: string): Row;
   /** If present, the user may replace a damaged record with one rebuilt from its index row. */
-  repair?: { warning: string; rebuildItem(row: Row): Item };
+  repair?: { messages: RepairMessages; rebuildItem(row: Row): Item };
 }
 
 /** Replaces a record in the transaction that unlists it, since a removal cannot join one. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- A stored JSON value.
 export const tombstone = '"deleted"';

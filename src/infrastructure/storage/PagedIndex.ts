@@ -4,7 +4,7 @@ import { decodeRecord, serializeRecord, type ValueFormat } from '../../domain/fo
 import type { Disk, Entries } from './Disk';
 
 const pageRows = 250;
-const headFormat = { noun: 'list', schema: z.object({ pages: z.array(z.int()) }) };
+const headFormat = { recordType: 'index', schema: z.object({ pages: z.array(z.int()) }) } as const;
 
 export interface IndexRow {
   id: string;
@@ -157,7 +157,7 @@ export class PagedIndex<Row extends IndexRow> {
     if (!page.rows) {
       const rows = decodeRecord((await this.disk.read(this.keyOf(page))) ?? '', this.pageFormat);
       if (rows.length === 0) {
-        throw new DamagedDataError('list');
+        throw new DamagedDataError('index');
       }
       rows.forEach(row => this.pageOf.set(row.id, page));
       page.rows = rows;

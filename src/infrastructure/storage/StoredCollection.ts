@@ -1,10 +1,10 @@
 import {
   DamagedDataError,
   MissingRecordError,
-  Refusal,
+  RecordSizeError,
   RepairableDataError,
 } from '../../domain/errors';
-import { exceedsBytes, recordLimitMessage } from '../../domain/limits';
+import { exceedsBytes } from '../../domain/limits';
 import type { RecordStore, StoreChange } from '../../domain/repositories/RecordStore';
 import { Signal } from '../../domain/Signal';
 import { decodeRecord, serializeRecord } from '../../domain/format/codec';
@@ -42,12 +42,12 @@ export class StoredCollection<
       }
       // The damage is reported even if the index cannot be written.
       await this.markRowDamaged(id).catch(() => undefined);
-      const { noun, repair } = this.spec;
+      const { recordType, repair } = this.spec;
       throw repair
-        ? new RepairableDataError(noun, repair.warning, () =>
+        ? new RepairableDataError(recordType, repair.messages, () =>
             this.repairRecord(id, repair.rebuildItem),
           )
-        : new DamagedDataError(noun);
+        : new DamagedDataError(recordType);
     }
   }
 
@@ -94,7 +94,7 @@ export class StoredCollection<
         this.index ??= await PagedIndex.open(this.disk, key, pageFormat);
         return await job(this.index);
       } catch (error) {
-        if (!(error instanceof DamagedDataError && error.noun === 'list')) {
+        if (!(error instanceof DamagedDataError && error.recordType === 'index')) {
           throw error;
         }
         // The rebuilt pages are written with the next save, so reading works on a full disk.
@@ -131,7 +131,7 @@ export class StoredCollection<
       saved.map(item => [this.keyOf(item.id), serializeRecord(item)]),
     );
     if (Object.values(records).some(text => exceedsBytes(text, this.spec.maxStoredBytes))) {
-      throw new Refusal(recordLimitMessage(this.spec.noun));
+      throw new RecordSizeError(this.spec.recordType);
     }
     let rowsChanged = isNew;
     await this.commit(index, { ...records, ...also }, async () => {
@@ -186,7 +186,7 @@ export class StoredCollection<
   private async readRecord(id: string): Promise<Item> {
     const text = await this.disk.read(this.keyOf(id));
     if (text === null || text === tombstone) {
-      throw new MissingRecordError(this.spec.noun);
+      throw new MissingRecordError(this.spec.recordType);
     }
     return decodeRecord(text, this.spec);
   }
@@ -217,6 +217,6 @@ export class StoredCollection<
   }
 
   private keyOf(id: string): string {
-    return `${this.spec.noun}/${id}`;
+    return `${this.spec.recordType}/${id}`;
   }
 }

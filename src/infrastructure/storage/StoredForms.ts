@@ -22,7 +22,7 @@ export class StoredForms extends StoredCollection<FieldForm, FormRow> implements
     super(disk, {
       ...getFormFormat(catalog),
       key: 'forms',
-      pageFormat: { noun: 'list', kind: 'formRows', schema: z.array(formRowSchema) },
+      pageFormat: { recordType: 'index', kind: 'formRows', schema: z.array(formRowSchema) },
       maxStoredBytes: limits.storedFormBytes,
       rowOf: form => buildFormRow(form, catalog.of(form.type)),
       damagedRow: damagedFormRow,

@@ -1,4 +1,4 @@
-import { DamagedDataError, Refusal, RepairableDataError } from '../../domain/errors';
+import { DamagedDataError, RecordSizeError, RepairableDataError } from '../../domain/errors';
 import { exceedsBytes, limits } from '../../domain/limits';
 import type { ValueSpec, ValueStore } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
@@ -16,7 +16,7 @@ export class StoredValue<Value> implements ValueStore<Value> {
   ) {}
 
   async get(): Promise<Value> {
-    const { key, noun, blank, disposable, repairWarning } = this.spec;
+    const { key, recordType, blank, disposable, repairMessages } = this.spec;
     const text = await this.disk.read(key);
     try {
       return text === null ? blank : decodeRecord(text, this.spec);
@@ -24,8 +24,8 @@ export class StoredValue<Value> implements ValueStore<Value> {
       if (disposable && error instanceof DamagedDataError) {
         return blank;
       }
-      if (repairWarning && error instanceof DamagedDataError) {
-        throw new RepairableDataError(noun, repairWarning, () => this.resetIfDamaged());
+      if (repairMessages && error instanceof DamagedDataError) {
+        throw new RepairableDataError(recordType, repairMessages, () => this.resetIfDamaged());
       }
       throw error;
     }
@@ -41,7 +41,7 @@ export class StoredValue<Value> implements ValueStore<Value> {
       const value = this.spec.schema.parse(changed);
       const text = serializeRecord(value);
       if (exceedsBytes(text, limits.recordBytes)) {
-        throw new Refusal(`The ${this.spec.noun} can hold up to 1 MB.`);
+        throw new RecordSizeError(this.spec.recordType);
       }
       await this.disk.port.setMany({ [this.spec.key]: text });
       this.changes.emit(value);

@@ -7,7 +7,7 @@ import type { PagedIndex } from './PagedIndex';
 import { isDamagedValue } from './quarantine';
 
 const countersSchema = z.record(z.string(), z.int().positive());
-const countersFormat = { noun: 'numbering', schema: countersSchema };
+const countersFormat = { schema: countersSchema };
 
 /** Nothing else records the numbers of deleted forms, so the counters are stored twice. */
 const counterKeys = ['counters', 'counters/replica'];

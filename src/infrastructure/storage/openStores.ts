@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import type { Stores } from '../../application/Core';
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
@@ -22,13 +23,16 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
     projectStore: new StoredCollection(disk, {
       ...projectFormat,
       key: 'projects',
-      pageFormat: { noun: 'list', schema: z.array(projectRowSchema) },
+      pageFormat: { recordType: 'index', schema: z.array(projectRowSchema) },
       maxStoredBytes: limits.recordBytes,
       rowOf: projectRowOf,
       damagedRow: damagedProjectRow,
       repair: {
-        warning:
-          'Its forms will open again, but you will need to add its contacts and check its details. If you have a backup, restore that instead.',
+        messages: {
+          action: msg`Repair project`,
+          question: msg`Repair the project?`,
+          warning: msg`Its forms will open again, but you will need to add its contacts and check its details. If you have a backup, restore that instead.`,
+        },
         rebuildItem: row =>
           projectSchema.parse({ ...row, contacts: [], lastRecipients: {}, standingRecipients: {} }),
       },
@@ -37,8 +41,11 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
       ...companyFormat,
       key: 'company',
       blank: blankCompany,
-      repairWarning:
-        'Your forms will open again, but you will need to fill in Settings once more. If you have a backup, restore that instead.',
+      repairMessages: {
+        action: msg`Repair company profile`,
+        question: msg`Repair the company profile?`,
+        warning: msg`Your forms will open again, but you will need to fill in Settings once more. If you have a backup, restore that instead.`,
+      },
     }),
     openValue: spec => new StoredValue(disk, spec),
     findReferencedFiles: ({ excludedKey }) => findReferencedFiles(disk, excludedKey),

@@ -20,7 +20,7 @@ export function isDamagedValue(text: string, format: ValueFormat<unknown>): bool
 
 /** Throws NewerDataError if `text` is from a newer format version. Damaged text passes. */
 export function assertNotNewer(text: string): void {
-  isDamagedValue(text, { noun: 'value', schema: z.unknown() });
+  isDamagedValue(text, { schema: z.unknown() });
 }
 
 /**

@@ -7,7 +7,7 @@ export async function rebuildRows<Item, Row>(
   disk: Disk,
   spec: CollectionSpec<Item, Row>,
 ): Promise<Row[]> {
-  const prefix = `${spec.noun}/`;
+  const prefix = `${spec.recordType}/`;
   const rows: Row[] = [];
   await disk.forEachValue(await disk.listKeys(prefix), (key, text) => {
     try {

@@ -15,7 +15,7 @@ import {
 import { listCompanyFiles } from '../domain/mergeCompany';
 import type { StagingDirectory } from './StagingDirectory';
 
-/** Reads a staged backup's records. Each method rejects with a Refusal on invalid content. */
+/** Reads a staged backup's records. Each method rejects with a DomainError on invalid content. */
 export class BackupReader {
   private constructor(
     readonly staging: StagingDirectory,
@@ -31,7 +31,7 @@ export class BackupReader {
         continue;
       }
       if (!path.endsWith('.json')) {
-        throw new DamagedEntryError(path, 'has changed since the backup was made');
+        throw new DamagedEntryError(path, 'changed');
       }
       // An editor may have changed only the line endings or indentation.
       await staging.readRecord(path, getFormFormat(catalog));
@@ -77,7 +77,7 @@ export class BackupReader {
     const { files, missingFiles } = this.manifest;
     const unlistedPath = paths.find(path => !(path in files) && !missingFiles.includes(path));
     if (unlistedPath) {
-      throw new DamagedEntryError(unlistedPath, 'is missing');
+      throw new DamagedEntryError(unlistedPath, 'missing');
     }
   }
 }

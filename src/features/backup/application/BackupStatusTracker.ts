@@ -20,7 +20,6 @@ export class BackupStatusTracker {
   constructor(private readonly deps: Pick<Core, 'openValue' | 'formStore' | 'now'>) {
     this.lastBackupAt = deps.openValue({
       key: 'lastBackupAt',
-      noun: 'backup date',
       schema: instantSchema.nullable(),
       blank: null,
       disposable: true,

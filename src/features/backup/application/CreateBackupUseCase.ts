@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { writeRecordFile } from '../../../application/recordFiles';
 import { discardFiles, temporaryPath } from '../../../application/keptFiles';
 import { keptFolders } from '../../../domain/entities/primitives';
+import { LocalizedError } from '../../../domain/errors';
 import { formatVersion } from '../../../domain/formatVersion';
 import { getBackupFileName, manifestPath, type BackupManifest } from '../domain/backupFormat';
 import { assertFreeSpace, sumSizes } from './assertFreeSpace';
@@ -56,7 +58,7 @@ export class CreateBackupUseCase {
     const entries = await this.deps.archiver.listEntries(zipPath);
     const fileCount = entries.filter(entry => !entry.isDirectory).length;
     if (fileCount < expectedCount) {
-      throw new Error(`The zip holds only ${fileCount} of ${expectedCount} files.`);
+      throw new LocalizedError(msg`The zip holds only ${fileCount} of ${expectedCount} files.`);
     }
   }
 

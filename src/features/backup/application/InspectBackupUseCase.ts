@@ -19,7 +19,7 @@ export class InspectBackupUseCase {
     private readonly deps: RecordDeps & Pick<Core, 'archiver' | 'fileChooser' | 'newId'>,
   ) {}
 
-  /** Opens the file picker. Resolves `null` on cancel, and rejects an invalid file with a Refusal. */
+  /** Opens the file picker. Resolves `null` on cancel, and rejects an invalid file with a DomainError. */
   async execute(onProgress = ignoreProgress): Promise<StagedBackup | null> {
     const { deps } = this;
     await deps.sessions.flushChanges();

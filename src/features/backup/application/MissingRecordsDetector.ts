@@ -15,7 +15,6 @@ export class MissingRecordsDetector {
   ) {
     this.stateStore = deps.openValue({
       key: 'missingRecords',
-      noun: 'restore notice',
       schema: stateSchema,
       blank: { isChecked: false, detectedAt: null },
       disposable: true,

@@ -1,9 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { discardFiles } from '../../../application/keptFiles';
 import { writeVersionFile } from '../../../application/recordFiles';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { blankProject } from '../../../domain/entities/JobProject';
-import { Refusal, RepairableDataError } from '../../../domain/errors';
+import { DomainError, RepairableDataError } from '../../../domain/errors';
 import { listRequiredFiles } from '../../../domain/services/formFiles';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { manifestPath } from '../domain/backupFormat';
@@ -25,7 +26,7 @@ const batchSize = 25;
  */
 export class RestoreBackupUseCase {
   constructor(
-    private readonly deps: RecordDeps & Pick<Core, 'newId' | 'fileLock'>,
+    private readonly deps: RecordDeps & Pick<Core, 'newId' | 'fileLock' | 'locales'>,
     private readonly status: BackupStatusTracker,
   ) {}
 
@@ -41,7 +42,9 @@ export class RestoreBackupUseCase {
     const { files, formStore, sessions } = this.deps;
     const { manifest, staging } = reader;
     if (!(await files.exists(staging.getEntry(manifestPath).path))) {
-      throw new Refusal('This device has cleared its temporary files. Choose the backup again.');
+      throw new DomainError(
+        msg`This device has cleared its temporary files. Choose the backup again.`,
+      );
     }
     await sessions.saveChanges();
     await formStore.raiseCounters(manifest.counters);
@@ -126,8 +129,9 @@ export class RestoreBackupUseCase {
   private async ensureProject({ projectId, createdAt, frozen }: FieldForm): Promise<void> {
     const { projectStore } = this.deps;
     if ((await readLocalRecord(projectStore.get(projectId))).state === 'missing') {
+      const { t } = await this.deps.locales.getScreenLocale();
       const project = blankProject(projectId, new Date(createdAt));
-      await projectStore.put([{ ...project, name: 'Recovered project', ...frozen?.project }]);
+      await projectStore.put([{ ...project, name: t(msg`Recovered project`), ...frozen?.project }]);
     }
   }
 

@@ -3,7 +3,7 @@ import { readRecordFile } from '../../../application/recordFiles';
 import { DamagedDataError, NewerDataError } from '../../../domain/errors';
 import type { ValueFormat } from '../../../domain/format/codec';
 import { normalizeEntryPath } from '../domain/archiveLayout';
-import { DamagedEntryError, NewerBackupError } from '../domain/backupErrors';
+import { DamagedEntryError, InvalidEntryError, NewerBackupError } from '../domain/backupErrors';
 
 /** An extracted backup, addressed by paths relative to its manifest. */
 export class StagingDirectory {
@@ -29,7 +29,7 @@ export class StagingDirectory {
   getEntry(path: string): VaultEntry {
     const entry = this.entries.get(path);
     if (!entry) {
-      throw new DamagedEntryError(path, 'is missing');
+      throw new DamagedEntryError(path, 'missing');
     }
     return entry;
   }
@@ -40,12 +40,7 @@ export class StagingDirectory {
         throw new NewerBackupError();
       }
       const field = error instanceof DamagedDataError && error.invalidField;
-      throw new DamagedEntryError(
-        path,
-        field
-          ? `has no valid “${field}”`
-          : 'is too large, or cannot be read as a record in UTF-8 JSON',
-      );
+      throw field ? new InvalidEntryError(path, field) : new DamagedEntryError(path, 'unreadable');
     });
   }
 }

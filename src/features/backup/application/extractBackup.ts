@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import type { ArchiveEntry } from '../../../application/ports/Archiver';
 import { findBackupRoot } from '../domain/archiveLayout';
@@ -9,6 +10,7 @@ import { StagingDirectory } from './StagingDirectory';
 type ExtractDeps = Pick<Core, 'files' | 'archiver'>;
 
 /** The first three bytes of a zip, `PK\x03`. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- Base64 data.
 const zipSignatureBase64 = 'UEsD';
 
 async function listZipEntries(
@@ -20,7 +22,7 @@ async function listZipEntries(
   } catch {
     const signature = await files.readBase64(zipPath, { start: 0, length: 3 });
     throw signature === zipSignatureBase64
-      ? new DamagedBackupError('the zip is incomplete')
+      ? new DamagedBackupError(msg`This backup is damaged: the zip is incomplete.`)
       : new ForeignFileError();
   }
 }
@@ -46,7 +48,7 @@ export async function extractBackup(
     // The library reports a full disk and corrupt data with the same error code.
     await files.remove(directory);
     await assertFreeSpace(files, requiredBytes);
-    throw new DamagedBackupError('the zip cannot be unpacked');
+    throw new DamagedBackupError(msg`This backup is damaged: the zip cannot be unpacked.`);
   }
   return StagingDirectory.open(files, directory, root);
 }

@@ -77,7 +77,7 @@ export async function planRestore(
   for (const path of reader.manifest.forms) {
     const form = await reader.readForm(path);
     if (incomingForms.has(form.id)) {
-      throw new DamagedEntryError(path, 'repeats another form');
+      throw new DamagedEntryError(path, 'duplicate');
     }
     incomingForms.set(form.id, { id: form.id, number: form.number });
     formCounts[await planForm(deps, form)]++;

@@ -1,22 +1,26 @@
+import { msg } from '@lingui/core/macro';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactElement } from 'react';
 import { LinkRow, Txt } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { useStack } from '../../../navigation';
-import { describeLastBackup, reminderText } from '../domain/backupText';
+import { describeLastBackup, reminderMessage } from '../domain/backupText';
 import { useBackupStatus } from '../hooks/useBackupStatus';
-
-const label = 'Backup and restore';
 
 /** The row on the Settings tab. */
 export function BackupRow(): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const stack = useStack();
   const { data: status } = useBackupStatus();
+  const label = t(msg`Backup and restore`);
+  const reminderText = t(reminderMessage);
   return (
     <LinkRow
       icon={DatabaseBackup}
       label={label}
       name={status?.isReminderDue ? `${label}. ${reminderText}` : label}
-      value={status && describeLastBackup(status.lastBackupAt)}
+      value={status && describeLastBackup(status.lastBackupAt, locale)}
       onPress={() => stack.navigate('Backup')}
     >
       {status?.isReminderDue && (

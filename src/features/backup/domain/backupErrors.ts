@@ -1,65 +1,91 @@
-import { Refusal } from '../../../domain/errors';
-import { groupDigits, shorten } from '../../../domain/services/text';
+import { msg } from '@lingui/core/macro';
+import { DomainError } from '../../../domain/errors';
+import { formatInteger, type Message } from '../../../domain/locale';
+import { shorten } from '../../../domain/services/text';
 
 const maxPathLength = 100;
 const bytesPerMegabyte = 1_000_000;
 
-export class ForeignFileError extends Refusal {
+export class ForeignFileError extends DomainError {
   constructor() {
-    super('This file is not a Triplicate backup. Look for a zip named “Triplicate-backup”.');
+    super(msg`This file is not a Triplicate backup. Look for a zip named “Triplicate-backup”.`);
   }
 }
 
-export class MultipleBackupsError extends Refusal {
+export class MultipleBackupsError extends DomainError {
   constructor(backupCount: number) {
-    super(`This zip holds ${backupCount} backups. Zip each by itself, and restore them in turn.`);
+    super(
+      msg`This zip holds ${backupCount} backups. Zip each by itself, and restore them in turn.`,
+    );
   }
 }
 
-export class EncryptedBackupError extends Refusal {
+export class EncryptedBackupError extends DomainError {
   constructor() {
-    super('This zip has a password. Unzip it on a computer and zip it again without one.');
+    super(msg`This zip has a password. Unzip it on a computer and zip it again without one.`);
   }
 }
 
-export class DamagedBackupError extends Refusal {
-  constructor(problem: string) {
-    super(`This backup is damaged: ${problem}. Try another copy of it, or an earlier backup.`);
+export class DamagedBackupError extends DomainError {
+  /** `problem` is a whole sentence. */
+  constructor(problem: Message) {
+    super(({ t }) => msg`${{ problem: t(problem) }} Try another copy of it, or an earlier backup.`);
   }
 }
+
+const entryProblemMessages = {
+  missing: (path: string) => msg`This backup is damaged: “${path}” is missing.`,
+  changed: (path: string) =>
+    msg`This backup is damaged: “${path}” has changed since the backup was made.`,
+  duplicate: (path: string) => msg`This backup is damaged: “${path}” repeats another form.`,
+  unreadable: (path: string) =>
+    msg`This backup is damaged: “${path}” is too large, or cannot be read as a record in UTF-8 JSON.`,
+};
 
 export class DamagedEntryError extends DamagedBackupError {
-  constructor(path: string, problem: string) {
-    super(`“${shorten(path, maxPathLength)}” ${problem}`);
+  constructor(path: string, problem: keyof typeof entryProblemMessages) {
+    super(entryProblemMessages[problem](shorten(path, maxPathLength)));
   }
 }
 
-export class NewerBackupError extends Refusal {
+export class InvalidEntryError extends DamagedBackupError {
+  constructor(path: string, fieldName: string) {
+    super(
+      msg`This backup is damaged: “${{ path: shorten(path, maxPathLength) }}” has no valid “${fieldName}”.`,
+    );
+  }
+}
+
+export class NewerBackupError extends DomainError {
   constructor() {
-    super('This backup was made by a newer version of Triplicate. Update the app to restore it.');
+    super(
+      msg`This backup was made by a newer version of Triplicate. Update the app to restore it.`,
+    );
   }
 }
 
-export class UnsafePathError extends Refusal {
+export class UnsafePathError extends DomainError {
   constructor(path: string) {
     super(
-      `This zip is not safe to open: “${shorten(path, maxPathLength)}” points outside its folder.`,
+      msg`This zip is not safe to open: “${{ path: shorten(path, maxPathLength) }}” points outside its folder.`,
     );
   }
 }
 
-export class OversizedRecordError extends Refusal {
+export class OversizedRecordError extends DomainError {
   constructor(name: string) {
-    super(`${shorten(name, maxPathLength)} would pass the limit of 1 MB once restored.`);
+    super(
+      msg`${{ name: shorten(name, maxPathLength) }} would pass the limit of 1 MB once restored.`,
+    );
   }
 }
 
-export class InsufficientSpaceError extends Refusal {
+export class InsufficientSpaceError extends DomainError {
   constructor(requiredBytes: number, freeBytes: number) {
-    const required = groupDigits(Math.ceil(requiredBytes / bytesPerMegabyte));
-    const free = groupDigits(Math.floor(freeBytes / bytesPerMegabyte));
-    super(
-      `This backup needs ${required} MB of free space, and this device has ${free} MB. Free some space and try again.`,
-    );
+    super(locale => {
+      const required = formatInteger(Math.ceil(requiredBytes / bytesPerMegabyte), locale);
+      const free = formatInteger(Math.floor(freeBytes / bytesPerMegabyte), locale);
+      return msg`This backup needs ${required} MB of free space, and this device has ${free} MB. Free some space and try again.`;
+    });
   }
 }

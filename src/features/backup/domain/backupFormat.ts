@@ -25,7 +25,6 @@ export type BackupManifest = z.infer<typeof manifestSchema>;
 
 /** `maxBytes` allows for about half a million files. */
 export const manifestFormat: ValueFormat<BackupManifest> = {
-  noun: 'backup',
   schema: manifestSchema,
   maxBytes: 50_000_000,
 };
@@ -37,4 +36,5 @@ export const getFormPath = ({ number, id }: FieldForm): string =>
   `forms/${number.replace(/[^\w-]/g, '').slice(-24)}_${id}.json`;
 
 export const getBackupFileName = (createdAt: string): string =>
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- Messages in every language quote this name.
   `Triplicate-backup-${dayOf(createdAt)}.zip`;

@@ -1,7 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useAskUser, useAttempt } from '../../../components';
-import { useService, type Loadable } from '../../../hooks';
+import { useLocale, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import type { BackupStatus } from '../application/BackupStatusTracker';
 import {
@@ -30,6 +31,7 @@ export interface BackupScreenModel {
 }
 
 export function useBackupScreen(): BackupScreenModel {
+  const { t } = useLocale();
   const stack = useStack();
   const createBackup = useService(createBackupToken);
   const inspectBackup = useService(inspectBackupToken);
@@ -56,7 +58,7 @@ export function useBackupScreen(): BackupScreenModel {
   const confirmDelivery = async (destination: BackupDestination): Promise<boolean> =>
     destination === 'save' ||
     Platform.OS !== 'android' ||
-    ask({ title: 'Did you share the backup?', yes: 'Yes', no: 'No' });
+    ask({ title: t(msg`Did you share the backup?`), yes: t(msg`Yes`), no: t(msg`No`) });
 
   return {
     status,
@@ -65,8 +67,8 @@ export function useBackupScreen(): BackupScreenModel {
     stagedBackup,
     isRestored,
     createBackup: destination =>
-      attempt('Could not back up', async () => {
-        const result = await runTask('Making the backup…', onProgress =>
+      attempt(t(msg`Could not back up`), async () => {
+        const result = await runTask(t(msg`Making the backup…`), onProgress =>
           createBackup.execute(destination, onProgress),
         );
         if (result && (await confirmDelivery(destination))) {
@@ -76,14 +78,16 @@ export function useBackupScreen(): BackupScreenModel {
         }
       }),
     chooseBackup: () =>
-      attempt('Nothing was restored', async () => {
+      attempt(t(msg`Nothing was restored`), async () => {
         setStagedBackup(
-          await runTask('Checking the backup…', onProgress => inspectBackup.execute(onProgress)),
+          await runTask(t(msg`Checking the backup…`), onProgress =>
+            inspectBackup.execute(onProgress),
+          ),
         );
       }),
     confirmRestore: staged =>
-      attempt('Could not finish restoring', async () => {
-        await runTask('Restoring…', onProgress => restoreBackup.execute(staged, onProgress));
+      attempt(t(msg`Could not finish restoring`), async () => {
+        await runTask(t(msg`Restoring…`), onProgress => restoreBackup.execute(staged, onProgress));
         setIsRestored(true);
       }),
     cancelRestore: () => setStagedBackup(null),

@@ -1,8 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useAttempt } from '../../../components';
-import { cacheKeys, useService } from '../../../hooks';
+import { cacheKeys, useLocale, useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { missingRecordsToken } from '../application/backupTokens';
 
@@ -14,6 +15,7 @@ interface MissingRecordsNoticeModel {
 
 /** Refetches whenever the screen gains focus, since a restore ends the notice. */
 export function useMissingRecordsNotice(): MissingRecordsNoticeModel {
+  const { t } = useLocale();
   const stack = useStack();
   const missingRecords = useService(missingRecordsToken);
   const { attempt } = useAttempt();
@@ -28,7 +30,7 @@ export function useMissingRecordsNotice(): MissingRecordsNoticeModel {
     isVisible,
     openBackupScreen: () => stack.navigate('Backup'),
     dismissNotice: () =>
-      attempt('Could not save', async () => {
+      attempt(t(msg`Could not save`), async () => {
         await missingRecords.dismissNotice();
         await refetch();
       }),

@@ -1,15 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { DetailHeading, ProgressOverlay, ScreenFrame } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { BackupOptions } from '../components/BackupOptions';
 import { RestoreSummary } from '../components/RestoreSummary';
 import { useBackupScreen } from '../hooks/useBackupScreen';
 
 export function BackupScreen(): ReactElement {
+  const { t } = useLocale();
   const model = useBackupScreen();
   const { stagedBackup, progress, goBack } = model;
   return (
     <ScreenFrame>
-      <DetailHeading title="Backup and restore" onBack={goBack} />
+      <DetailHeading title={t(msg`Backup and restore`)} onBack={goBack} />
       {stagedBackup ? (
         <RestoreSummary backup={stagedBackup} model={model} />
       ) : (

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -10,21 +11,23 @@ import {
   TitledGroup,
 } from '../../../components';
 import type { Company } from '../../../domain/entities/Company';
+import { useLocale } from '../../../hooks';
 
 export function SecondTaxFields(): ReactElement {
+  const { t } = useLocale();
   const { getValues, reset } = useFormContext();
   const present = useWatch({ name: 'secondTax', compute: tax => tax !== null });
   const setTax = (secondTax: Company['secondTax']): void =>
     reset({ ...getValues(), secondTax }, { keepDefaultValues: true });
 
   return present ? (
-    <TitledGroup title="Second tax">
+    <TitledGroup title={t(msg`Second tax`)}>
       <Cells>
         <TextField
           name="secondTax.name"
-          label="Name"
-          spoken="Second tax name"
-          placeholder="PST"
+          label={t(msg`Name`)}
+          spoken={t(msg`Second tax name`)}
+          placeholder={t(msg`PST`)}
           autoCapitalize="characters"
           limit={20}
           className="grow basis-28"
@@ -32,29 +35,29 @@ export function SecondTaxFields(): ReactElement {
         <NumberField
           name="secondTax.pct"
           kind="percent"
-          label="Rate %"
-          spoken="Second tax %"
+          label={t(msg`Rate %`)}
+          spoken={t(msg`Second tax %`)}
           className="grow basis-28"
         />
       </Cells>
       <TextField
         name="secondTax.taxId"
-        label="Registration number"
-        spoken="Second tax registration number"
+        label={t(msg`Registration number`)}
+        spoken={t(msg`Second tax registration number`)}
         autoCapitalize="characters"
         autoCorrect={false}
         limit={60}
       />
       <TickField
         name="secondTax.onLabour"
-        label="Applies to labour"
-        spoken="Second tax applies to labour"
+        label={t(msg`Applies to labour`)}
+        spoken={t(msg`Second tax applies to labour`)}
       />
-      <PushButton label="Remove second tax" look="outline" onPress={() => setTax(null)} />
+      <PushButton label={t(msg`Remove second tax`)} look="outline" onPress={() => setTax(null)} />
     </TitledGroup>
   ) : (
     <PushButton
-      label="Add a second tax"
+      label={t(msg`Add a second tax`)}
       icon={Plus}
       look="tinted"
       onPress={() => setTax({ name: '', pct: 0, onLabour: true, taxId: '' })}

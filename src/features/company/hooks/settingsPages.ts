@@ -10,11 +10,12 @@ import {
   useCompany,
   useCounters,
   useFormRows,
+  useLocale,
   useService,
   type Loadable,
 } from '../../../hooks';
 import { saveSettingsToken } from '../application/SaveSettingsUseCase';
-import { numberingEntrySchema, type NumberingEntry } from '../domain/numberingEntry';
+import { createNumberingEntrySchema, type NumberingEntry } from '../domain/numberingEntry';
 
 /** A page that edits the part of the company that `schema` covers. */
 export function useCompanyPage<Typed extends FieldValues>(
@@ -33,6 +34,7 @@ export function useCompanyPage<Typed extends FieldValues>(
 export function useNumberingPage(): Loadable<
   EditPlan<NumberingEntry<NumericInput>, NumberingEntry>
 > {
+  const locale = useLocale();
   const catalog = useService(catalogToken);
   const settings = useService(saveSettingsToken);
   const { data, ...state } = together({
@@ -55,7 +57,7 @@ export function useNumberingPage(): Loadable<
           },
         ]),
       ),
-      schema: numberingEntrySchema(data.counters, data.rows),
+      schema: createNumberingEntrySchema(data.counters, data.rows, locale),
       save: entry => settings.saveNumbering(entry),
     },
   };

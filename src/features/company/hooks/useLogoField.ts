@@ -1,6 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import { photoSourceToken } from '../../../application/sharedTokens';
 import { useAttempt, useBoundField, usePickedPaths } from '../../../components';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { importLogoToken } from '../application/importLogoToken';
 
 interface LogoFieldModel {
@@ -11,6 +12,7 @@ interface LogoFieldModel {
 }
 
 export function useLogoField(): LogoFieldModel {
+  const { t } = useLocale();
   const photoSource = useService(photoSourceToken);
   const importLogo = useService(importLogoToken);
   const uri = useBoundField<string | null>('logoUri');
@@ -21,7 +23,7 @@ export function useLogoField(): LogoFieldModel {
     path: uri.value,
     busy,
     choose: () =>
-      attempt('Could not add the logo', async () => {
+      attempt(t(msg`Could not add the logo`), async () => {
         const [picked] = await pathsOf('library', await photoSource.fromLibrary(1));
         if (picked) {
           const logo = await importLogo(picked);

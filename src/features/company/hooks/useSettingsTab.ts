@@ -1,13 +1,14 @@
+import { msg } from '@lingui/core/macro';
 import Building from 'lucide-react-native/icons/building';
 import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
 import Percent from 'lucide-react-native/icons/percent';
 import { catalogToken } from '../../../application/sharedTokens';
 import type { GlyphShape } from '../../../components';
-import { formatCompanyTaxes } from '../../../domain/entities/Company';
+import { formatCompanyTaxes, getPaperSize } from '../../../domain/entities/Company';
 import { prefixOf } from '../../../domain/services/numbering';
 import { joinParts } from '../../../domain/services/text';
-import { useCompany, useService, type Loadable } from '../../../hooks';
+import { useCompany, useLocale, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { paperNames } from '../domain/companyEntries';
 
@@ -19,25 +20,27 @@ interface SettingsLink {
 }
 
 export function useSettingsTab(): Loadable<SettingsLink[]> {
+  const locale = useLocale();
+  const { t } = locale;
   const stack = useStack();
   const catalog = useService(catalogToken);
   const { data: company, error, refetch } = useCompany();
   const links = company && [
     {
       icon: Building,
-      label: 'Company',
-      value: company.name || 'Add your name, address and logo',
+      label: t(msg`Company`),
+      value: company.name || t(msg`Add your name, address and logo`),
       onPress: () => stack.navigate('CompanyProfile'),
     },
     {
       icon: Percent,
-      label: 'Tax and currency',
-      value: joinParts([formatCompanyTaxes(company), company.currency]),
+      label: t(msg`Tax and currency`),
+      value: joinParts([formatCompanyTaxes(company, locale), company.currency]),
       onPress: () => stack.navigate('Pricing'),
     },
     {
       icon: Hash,
-      label: 'Form numbers',
+      label: t(msg`Form numbers`),
       value: joinParts(
         catalog.all.map(definition => prefixOf(definition, company)),
         ' ',
@@ -46,10 +49,10 @@ export function useSettingsTab(): Loadable<SettingsLink[]> {
     },
     {
       icon: Mail,
-      label: 'PDF and e-mail',
+      label: t(msg`PDF and e-mail`),
       value: joinParts([
-        paperNames[company.paper],
-        company.officeEmail && `Copy to ${company.officeEmail}`,
+        t(paperNames[getPaperSize(company, locale)]),
+        company.officeEmail && t(msg`Copy to ${{ officeEmail: company.officeEmail }}`),
       ]),
       onPress: () => stack.navigate('Sending'),
     },

@@ -1,53 +1,57 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { EditPage, EmailField, MoreDetails, TextField, TitledGroup } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { LogoField } from '../components/LogoField';
-import { profileEntrySchema } from '../domain/companyEntries';
+import { createProfileEntrySchema } from '../domain/companyEntries';
 import { useCompanyPage } from '../hooks/settingsPages';
 
 export function CompanyProfileScreen(): ReactElement {
-  const plan = useCompanyPage(profileEntrySchema, company => ({
+  const locale = useLocale();
+  const { t } = locale;
+  const plan = useCompanyPage(createProfileEntrySchema(locale), company => ({
     ...company,
     addressLines: company.addressLines.join('\n'),
   }));
   return (
-    <EditPage title="Company" plan={plan}>
-      <TitledGroup title="Letterhead">
-        <TextField name="name" label="Company name" autoCapitalize="words" limit={200} />
+    <EditPage title={t(msg`Company`)} plan={plan}>
+      <TitledGroup title={t(msg`Letterhead`)}>
+        <TextField name="name" label={t(msg`Company name`)} autoCapitalize="words" limit={200} />
         <TextField
           name="addressLines"
-          label="Address"
+          label={t(msg`Address`)}
           autoCapitalize="words"
           multiline
           limit={500}
         />
-        <TextField name="phone" label="Phone" inputMode="tel" limit={60} />
-        <EmailField name="email" label="E-mail" spoken="Company e-mail" />
+        <TextField name="phone" label={t(msg`Phone`)} inputMode="tel" limit={60} />
+        <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Company e-mail`)} />
         <TextField
           name="taxId"
-          label="Tax ID"
+          label={t(msg`Tax ID`)}
           autoCapitalize="characters"
           autoCorrect={false}
           limit={60}
         />
         <TextField
           name="yourName"
-          label="Your name"
-          hint="Fills in From on each new form."
+          label={t(msg`Your name`)}
+          hint={t(msg`Fills in From on each new form.`)}
           autoCapitalize="words"
           limit={200}
         />
         <MoreDetails names={['licence', 'footer']}>
           <TextField
             name="licence"
-            label="Licence number"
+            label={t(msg`Licence number`)}
             autoCapitalize="characters"
             autoCorrect={false}
             limit={60}
           />
           <TextField
             name="footer"
-            label="Footer text"
-            hint="Prints at the foot of each page."
+            label={t(msg`Footer text`)}
+            hint={t(msg`Prints at the foot of each page.`)}
             multiline
             limit={500}
           />

@@ -1,32 +1,42 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   ChoiceField,
-  choicesOf,
   EditPage,
   EmailField,
   TickField,
   TitledGroup,
+  useChoices,
 } from '../../../components';
-import { paperNames, sendingEntrySchema } from '../domain/companyEntries';
+import { getPaperSize } from '../../../domain/entities/Company';
+import { useLocale } from '../../../hooks';
+import { createSendingEntrySchema, paperNames } from '../domain/companyEntries';
 import { useCompanyPage } from '../hooks/settingsPages';
 
 export function SendingScreen(): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const paperChoices = useChoices(paperNames);
+  const plan = useCompanyPage(createSendingEntrySchema(locale), company => ({
+    ...company,
+    paper: getPaperSize(company, locale),
+  }));
   return (
-    <EditPage title="PDF and e-mail" plan={useCompanyPage(sendingEntrySchema, company => company)}>
+    <EditPage title={t(msg`PDF and e-mail`)} plan={plan}>
       <TitledGroup title="PDF">
-        <ChoiceField name="paper" label="Paper size" choices={choicesOf(paperNames)} />
+        <ChoiceField name="paper" label={t(msg`Paper size`)} choices={paperChoices} />
       </TitledGroup>
-      <TitledGroup title="E-mail">
+      <TitledGroup title={t(msg`E-mail`)}>
         <EmailField
           name="officeEmail"
-          label="Office copy"
+          label={t(msg`Office copy`)}
 
-          hint="This address is added to every e-mail."
+          hint={t(msg`This address is added to every e-mail.`)}
         />
         <TickField
           name="pricesNeedSignature"
-          label="Quotes and invoices need a signature"
-          hint="Turn this off to e-mail them unsigned."
+          label={t(msg`Quotes and invoices need a signature`)}
+          hint={t(msg`Turn this off to e-mail them unsigned.`)}
         />
       </TitledGroup>
     </EditPage>

@@ -24,7 +24,6 @@ export class CrashLog {
   constructor(private readonly deps: CrashLogDeps) {
     this.reportStore = deps.openValue({
       key: 'crashReports',
-      noun: 'list of crash reports',
       schema: z.array(crashReportSchema),
       blank: [],
       disposable: true,
@@ -65,6 +64,7 @@ export class CrashLog {
     await this.deps.files.writeText(path, formatCrashReports(await this.listReports()));
     await this.deps.shareSheet.share({
       path,
+      // eslint-disable-next-line lingui/no-unlocalized-strings -- The file is read by developers.
       name: 'Triplicate crash reports.txt',
       mimeType: 'text/plain',
     });

@@ -1,3 +1,4 @@
+/* eslint-disable lingui/no-unlocalized-strings -- A crash report is read by developers. */
 import { z } from 'zod';
 import { instantSchema } from '../../../domain/entities/primitives';
 

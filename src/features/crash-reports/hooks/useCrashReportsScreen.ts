@@ -1,6 +1,6 @@
+import { msg, plural } from '@lingui/core/macro';
 import { useAskUser, useAttempt } from '../../../components';
-import { countText } from '../../../domain/services/text';
-import { useService, type Loadable } from '../../../hooks';
+import { useLocale, useService, type Loadable } from '../../../hooks';
 import { crashLogToken } from '../application/CrashLog';
 import { useStack } from '../../../navigation';
 import { useCrashLogState, type CrashLogState } from './useCrashLogState';
@@ -13,6 +13,7 @@ export interface CrashReportsModel {
 }
 
 export function useCrashReportsScreen(): CrashReportsModel {
+  const { t } = useLocale();
   const stack = useStack();
   const crashLog = useService(crashLogToken);
   const state = useCrashLogState();
@@ -22,9 +23,11 @@ export function useCrashReportsScreen(): CrashReportsModel {
 
   const confirmDeletion = (): Promise<boolean> =>
     ask({
-      title: 'Turn off crash reports?',
-      message: `This deletes ${countText(reportCount, 'report')} from this device.`,
-      yes: 'Turn off',
+      title: t(msg`Turn off crash reports?`),
+      message: t(
+        msg`${plural(reportCount, { one: 'This deletes # report from this device.', other: 'This deletes # reports from this device.' })}`,
+      ),
+      yes: t(msg`Turn off`),
       destructive: true,
     });
 
@@ -32,10 +35,10 @@ export function useCrashReportsScreen(): CrashReportsModel {
     state,
     setEnabled: async isEnabled => {
       if (isEnabled || reportCount === 0 || (await confirmDeletion())) {
-        await attempt('Could not save', () => crashLog.setEnabled(isEnabled));
+        await attempt(t(msg`Could not save`), () => crashLog.setEnabled(isEnabled));
       }
     },
-    shareReports: () => attempt('Could not share', () => crashLog.shareReports()),
+    shareReports: () => attempt(t(msg`Could not share`), () => crashLog.shareReports()),
     goBack: stack.goBack,
   };
 }

@@ -11,7 +11,6 @@ export class CompanyPrompt {
   constructor(private readonly deps: Pick<Core, 'openValue' | 'companyStore'>) {
     this.shown = deps.openValue({
       key: 'companyPrompted',
-      noun: 'reminder',
       schema: z.boolean(),
       blank: false,
       disposable: true,

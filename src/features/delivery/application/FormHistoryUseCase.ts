@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { readRecordFile } from '../../../application/recordFiles';
 import { createServiceToken } from '../../../application/ServiceToken';
@@ -7,7 +8,7 @@ import { restoreVersion } from '../../../domain/commands/restoreVersion';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormVersion } from '../../../domain/entities/FormVersion';
 import type { SentCopy } from '../../../domain/entities/SentCopy';
-import { MissingRecordError, Refusal } from '../../../domain/errors';
+import { MissingRecordError, DomainError } from '../../../domain/errors';
 import { getFormFormat } from '../../../domain/format/valueFormats';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { pdfFileName } from '../../../domain/services/numbering';
@@ -32,7 +33,7 @@ export class FormHistoryUseCase {
   constructor(
     private readonly deps: Pick<
       Core,
-      'sessions' | 'files' | 'projectStore' | 'catalog' | 'shareSheet' | 'pdfBuilder'
+      'sessions' | 'files' | 'projectStore' | 'catalog' | 'shareSheet' | 'pdfBuilder' | 'locales'
     >,
   ) {}
 
@@ -42,7 +43,7 @@ export class FormHistoryUseCase {
     const copy = form.sentCopies.find(({ id }) => id === entryId);
     return copy
       ? {
-          entry: describeCopy(form, copy),
+          entry: describeCopy(form, copy, await this.deps.locales.getScreenLocale()),
           path: await this.locateFile(copy.pdfUri),
           pageCount: copy.pages,
         }
@@ -102,7 +103,8 @@ export class FormHistoryUseCase {
       throw error;
     });
     const pdf = await this.deps.pdfBuilder.build(form, current.company, { project, signal });
-    return { entry: describeVersion(version), path: pdf.uri, pageCount: pdf.pages };
+    const entry = describeVersion(version, await this.deps.locales.getScreenLocale());
+    return { entry, path: pdf.uri, pageCount: pdf.pages };
   }
 
   private async readVersion({ recordUri }: FormVersion): Promise<FieldForm> {
@@ -111,19 +113,19 @@ export class FormHistoryUseCase {
     await sessions.flushChanges();
     return readRecordFile(files, await this.locateFile(recordUri), {
       ...getFormFormat(catalog),
-      noun: 'version',
+      recordType: 'version',
     });
   }
 
   private async locateFile(path: string | null): Promise<string> {
     if (path === null) {
-      throw new Refusal(
-        'This copy was shared with an earlier version of Triplicate, which did not keep the PDF.',
+      throw new DomainError(
+        msg`This copy was shared with an earlier version of Triplicate, which did not keep the PDF.`,
       );
     }
     if (!(await this.deps.files.exists(path))) {
-      throw new Refusal(
-        'This copy is missing from this device. Restore a backup to bring it back.',
+      throw new DomainError(
+        msg`This copy is missing from this device. Restore a backup to bring it back.`,
       );
     }
     return path;

@@ -2,6 +2,7 @@ import type { Core } from '../../../application/Core';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields } from '../../../application/sessions/formChecks';
 import { companyPromptToken, type CompanyPrompt } from './CompanyPrompt';
+import { documentLanguageToken, type DocumentLanguageUseCase } from './DocumentLanguageUseCase';
 import {
   prepareDocument,
   type PrepareDeps,
@@ -15,6 +16,7 @@ export class PreviewFormUseCase {
   constructor(
     private readonly deps: PrepareDeps & Pick<Core, 'sessions'>,
     private readonly companyPrompt: CompanyPrompt,
+    private readonly documentLanguage: DocumentLanguageUseCase,
   ) {}
 
   /** Saves, and resolves whether the preview may open. */
@@ -22,7 +24,10 @@ export class PreviewFormUseCase {
     await this.deps.sessions.saveChanges();
     return this.deps.sessions.runInIdleSession(
       formId,
-      session => checkFields(session, prompts) && this.companyPrompt.checkCompany(prompts),
+      async session =>
+        checkFields(session, prompts) &&
+        (await this.companyPrompt.checkCompany(prompts)) &&
+        this.documentLanguage.checkLanguage(session, prompts),
     );
   }
 
@@ -33,5 +38,6 @@ export class PreviewFormUseCase {
 
 export const previewFormToken = createServiceToken(
   'previewForm',
-  (core, resolve) => new PreviewFormUseCase(core, resolve(companyPromptToken)),
+  (core, resolve) =>
+    new PreviewFormUseCase(core, resolve(companyPromptToken), resolve(documentLanguageToken)),
 );

@@ -9,6 +9,7 @@ import { CancelledError } from '../../../domain/errors';
 import { listAddresses } from '../../../domain/services/recipients';
 import { buildMessage } from '../domain/message';
 import { companyPromptToken, type CompanyPrompt } from './CompanyPrompt';
+import { documentLanguageToken, type DocumentLanguageUseCase } from './DocumentLanguageUseCase';
 import { PendingDelivery, type PendingDeliveryDeps } from './PendingDelivery';
 import {
   countOutgoingBytes,
@@ -47,6 +48,7 @@ export class SendFormsUseCase {
       PendingDeliveryDeps &
       Pick<Core, 'projectStore' | 'mail' | 'shareSheet'>,
     private readonly companyPrompt: CompanyPrompt,
+    private readonly documentLanguage: DocumentLanguageUseCase,
   ) {}
 
   async emailForms(formIds: string[], prompts: SendPrompts): Promise<void> {
@@ -57,6 +59,7 @@ export class SendFormsUseCase {
         (await checkSignature(session, prompts)) &&
         (await checkReview(session, prompts, 'send')) &&
         (await this.companyPrompt.checkCompany(prompts)) &&
+        (await this.documentLanguage.checkLanguage(session, prompts)) &&
         checkRecipients(this.deps, session, prompts),
     );
     if (!isReady) {
@@ -84,7 +87,8 @@ export class SendFormsUseCase {
       async session =>
         checkFields(session, prompts) &&
         (await checkReview(session, prompts, 'send')) &&
-        this.companyPrompt.checkCompany(prompts),
+        (await this.companyPrompt.checkCompany(prompts)) &&
+        this.documentLanguage.checkLanguage(session, prompts),
     );
     if (!isReady) {
       return;
@@ -135,18 +139,22 @@ export class SendFormsUseCase {
     return bytes <= sizeWarningBytes || prompts.confirmLargeFiles(bytes);
   }
 
-  private composeMail({ recipients, documents }: MailGroup): Promise<MailResult> {
+  private async composeMail({ recipients, documents }: MailGroup): Promise<MailResult> {
+    const screenLocale = await this.deps.locales.getScreenLocale();
     return this.handOver(
       documents,
       { channel: 'email', recipients },
       (pdf, additionalAttachments) =>
-        this.deps.mail.compose({
-          ...buildMessage(documents),
-          to: recipients,
-          attachmentUri: pdf.path,
-          attachmentName: pdf.name,
-          additionalAttachments,
-        }),
+        this.deps.mail.compose(
+          {
+            ...buildMessage(documents),
+            to: recipients,
+            attachmentUri: pdf.path,
+            attachmentName: pdf.name,
+            additionalAttachments,
+          },
+          screenLocale,
+        ),
     );
   }
 
@@ -190,5 +198,6 @@ export class SendFormsUseCase {
 
 export const sendFormsToken = createServiceToken(
   'sendForms',
-  (core, resolve) => new SendFormsUseCase(core, resolve(companyPromptToken)),
+  (core, resolve) =>
+    new SendFormsUseCase(core, resolve(companyPromptToken), resolve(documentLanguageToken)),
 );

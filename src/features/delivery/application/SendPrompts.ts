@@ -1,4 +1,5 @@
 import type { FormPrompts } from '../../../application/ports/FormPrompts';
+import type { BaseLanguage } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { ReviewItem } from '../../../domain/services/review';
 
@@ -19,6 +20,9 @@ export interface SendPrompts extends FormPrompts {
   collectSignature(formId: string): Promise<void>;
   /** Resolves false if the user leaves to fill in the company. */
   offerCompanySetup(): Promise<boolean>;
+  /** Both offer `suggestedLanguage` first, and resolve `undefined` on cancel. */
+  chooseCompanyLanguage(suggestedLanguage: BaseLanguage): Promise<BaseLanguage | undefined>;
+  chooseFormLanguage(suggestedLanguage: BaseLanguage): Promise<BaseLanguage | undefined>;
   chooseRecipients(opened: OpenedForm): Promise<RecipientChoice | undefined>;
   confirmLargeFiles(bytes: number): Promise<boolean>;
   reportNoMailAccount(): Promise<unknown>;

@@ -1,6 +1,7 @@
 import type { Core } from '../../../application/Core';
 import type { BuiltPdf, PdfBuildOptions } from '../../../application/ports/PdfBuilder';
 import type { OutgoingFile } from '../../../application/ports/ShareSheet';
+import type { Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { dayOf } from '../../../domain/services/calendar';
 import { pdfFileName } from '../../../domain/services/numbering';
@@ -8,19 +9,22 @@ import { planCopy, type CopyPlan } from '../../../domain/services/revisions';
 
 /** A form as it was read, with the PDF that would go out for it. */
 export interface PreparedDocument extends OpenedForm {
+  /** That of the PDF and its e-mail. */
+  locale: Locale;
   plan: CopyPlan;
   pdf: BuiltPdf;
 }
 
-export type PrepareDeps = Pick<Core, 'pdfBuilder' | 'files' | 'now'>;
+export type PrepareDeps = Pick<Core, 'pdfBuilder' | 'files' | 'now' | 'locales'>;
 export type PrepareOptions = Pick<PdfBuildOptions, 'onProgress' | 'signal'>;
 
 /** Takes the stored copy if it prints the form as it is now, and otherwise builds a PDF. */
 export async function prepareDocument(
-  { pdfBuilder, files, now }: PrepareDeps,
+  { pdfBuilder, files, now, locales }: PrepareDeps,
   opened: OpenedForm,
   options: PrepareOptions = {},
 ): Promise<PreparedDocument> {
+  const locale = await locales.getDocumentLocale(opened);
   const plan = planCopy(opened);
   const form = { ...opened.form, revision: plan.revision };
   const { storedCopy } = plan;
@@ -29,6 +33,7 @@ export async function prepareDocument(
     return {
       ...opened,
       form,
+      locale,
       plan,
       pdf: { uri: storedCopy.pdfUri, pages: storedCopy.pages, bytes },
     };
@@ -38,7 +43,7 @@ export async function prepareDocument(
     project: opened.project,
     asOfDate: plan.needsAsOfDate ? dayOf(now()) : undefined,
   });
-  return { ...opened, form, plan: { ...plan, storedCopy: undefined }, pdf };
+  return { ...opened, form, locale, plan: { ...plan, storedCopy: undefined }, pdf };
 }
 
 /** The PDF at `pdfPath`, then the form's attachments. */

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -12,7 +13,7 @@ import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { SentCopy } from '../../../domain/entities/SentCopy';
 import { revisedNumber } from '../../../domain/services/numbering';
 import { listCopies } from '../../../domain/services/revisions';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { formHistoryToken } from '../application/FormHistoryUseCase';
 
 interface PendingCopyProps {
@@ -21,28 +22,29 @@ interface PendingCopyProps {
 }
 
 function PendingCopyQuestion({ form, copy }: PendingCopyProps): ReactNode {
+  const { t } = useLocale();
   const history = useService(formHistoryToken);
   const { attempt } = useAttempt();
   // The question about an earlier copy takes the same position as soon as this one is answered.
   const isGuarded = useDoubleTapGuard();
+  const number = revisedNumber({ number: form.number, revision: copy.revision });
   const resolveCopy = (state: 'confirmed' | 'withdrawn'): unknown =>
-    attempt('Could not save', () => history.resolveCopy(form.id, copy, state));
+    attempt(t(msg`Could not save`), () => history.resolveCopy(form.id, copy, state));
   return (
     <>
-      <Txt
-        variant="label"
-        tone="caution"
-      >{`Did ${revisedNumber({ number: form.number, revision: copy.revision })} go out?`}</Txt>
+      <Txt variant="label" tone="caution">
+        {t(msg`Did ${number} go out?`)}
+      </Txt>
       <View className="flex-row flex-wrap gap-2">
         <PushButton
-          label="Not sent"
+          label={t(msg`Not sent`)}
           look="outline"
           className="grow"
           disabled={isGuarded}
           onPress={() => resolveCopy('withdrawn')}
         />
         <PushButton
-          label="Mark as sent"
+          label={t(msg`Mark as sent`)}
           className="grow"
           disabled={isGuarded}
           onPress={() => resolveCopy('confirmed')}
@@ -54,6 +56,7 @@ function PendingCopyQuestion({ form, copy }: PendingCopyProps): ReactNode {
 
 /** Pinned under the header while a copy is pending, or the form has changed since it went out. */
 export function DeliveryBanner({ form }: { form: FieldForm }): ReactNode {
+  const { t } = useLocale();
   const pendingCopy = listCopies(form, 'pending').at(-1);
   const hasUnsentChanges = form.status !== 'sent' && listCopies(form, 'confirmed').length > 0;
   if (useIsKeyboardCrowding() || !(pendingCopy || hasUnsentChanges)) {
@@ -67,7 +70,7 @@ export function DeliveryBanner({ form }: { form: FieldForm }): ReactNode {
             <PendingCopyQuestion key={pendingCopy.id} form={form} copy={pendingCopy} />
           ) : (
             <Txt variant="label" tone="caution">
-              Changed since it was sent. This copy has not gone out.
+              {t(msg`Changed since it was sent. This copy has not gone out.`)}
             </Txt>
           )}
         </PinnedTextScope>

@@ -1,5 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ProgressOverlay } from '../../../components';
+import { useLocale } from '../../../hooks';
 import type { SendOverlayState } from '../hooks/useSendPrompts';
 import { RecipientSheet } from './RecipientSheet';
 
@@ -9,12 +11,15 @@ export function DeliveryOverlays({
 }: {
   sender: SendOverlayState;
 }): ReactElement {
+  const { t } = useLocale();
   return (
     <>
       {recipientQuestion && (
         <RecipientSheet key={recipientQuestion.opened.form.id} {...recipientQuestion} />
       )}
-      {progress !== undefined && <ProgressOverlay label="Making the PDF…" done={progress} />}
+      {progress !== undefined && (
+        <ProgressOverlay label={t(msg`Making the PDF…`)} done={progress} />
+      )}
     </>
   );
 }

@@ -1,16 +1,17 @@
+import { msg } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
 import type { RenderedPage } from '../../../application/ports/PdfPageImages';
 import { BlankSlate, PushButton, StoredImage, Waiting } from '../../../components';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { pageRendererToken } from '../application/pageRendererToken';
 
 const letterAspect = 8.5 / 11;
 
 /** One page, drawn when it nears the view. Its image is removed when it leaves. */
 export function PdfPage({ pdfPath, index }: { pdfPath: string; index: number }): ReactElement {
+  const { t } = useLocale();
   const { renderPage, releasePage } = useService(pageRendererToken);
   const [page, setPage] = useState<RenderedPage>();
   const [failed, setFailed] = useState(false);
@@ -34,13 +35,16 @@ export function PdfPage({ pdfPath, index }: { pdfPath: string; index: number }):
       {page ? (
         <StoredImage
           path={page.path}
-          name={`Page ${index + 1}`}
+          name={t(msg`Page ${{ pageNumber: index + 1 }}`)}
           fullResolution
           className="flex-1"
         />
       ) : failed ? (
-        <BlankSlate icon={TriangleAlert} text={`Could not show page ${index + 1}.`}>
-          <PushButton label="Retry" onPress={() => setFailed(false)} />
+        <BlankSlate
+          icon={TriangleAlert}
+          text={t(msg`Could not show page ${{ pageNumber: index + 1 }}.`)}
+        >
+          <PushButton label={t(msg`Retry`)} onPress={() => setFailed(false)} />
         </BlankSlate>
       ) : (
         <Waiting />

@@ -1,15 +1,17 @@
+import { msg, plural } from '@lingui/core/macro';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { Animated, FlatList, ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { GlyphButton, Txt } from '../../../components';
-import { countText } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { maxZoom, minZoom, useViewerZoom } from '../hooks/useViewerZoom';
 import { PdfPage } from './PdfPage';
 
 /** Renders the `pages` pages of the PDF at `path`, with pinch and button zoom. */
 export function PdfViewer({ path, pages }: { path: string; pages: number }): ReactElement {
+  const { t } = useLocale();
   const [viewportWidth, setViewportWidth] = useState(0);
   const { zoom, applyZoom, pinchGesture, pinchStyle, horizontalProps, verticalProps } =
     useViewerZoom();
@@ -42,16 +44,16 @@ export function PdfViewer({ path, pages }: { path: string; pages: number }): Rea
       </GestureDetector>
       <View className="flex-row items-center border-t border-border bg-card pl-4 pr-2">
         <Txt variant="small" tone="muted" className="flex-1">
-          {countText(pages, 'page')}
+          {t(msg`${plural(pages, { one: '# page', other: '# pages' })}`)}
         </Txt>
         <GlyphButton
-          name="Zoom out"
+          name={t(msg`Zoom out`)}
           icon={ZoomOut}
           disabled={zoom <= minZoom}
           onPress={() => applyZoom(zoom - 1, topLeft)}
         />
         <GlyphButton
-          name="Zoom in"
+          name={t(msg`Zoom in`)}
           icon={ZoomIn}
           disabled={zoom >= maxZoom}
           onPress={() => applyZoom(zoom + 1, topLeft)}

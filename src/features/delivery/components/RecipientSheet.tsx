@@ -1,13 +1,16 @@
+import { msg } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BottomSheet, PushButton, TickRow, Txt } from '../../../components';
 import { getPrintedDetails } from '../../../domain/services/printedDetails';
 import { findContacts } from '../../../domain/services/recipients';
 import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import type { RecipientQuestion } from '../hooks/useSendPrompts';
 
 /** Lists the project's contacts, last choice first. Only those ticked on the form start ticked. */
 export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactElement {
+  const { t } = useLocale();
   const { form, project, definition } = opened;
   const contacts = findContacts(project, [
     form.to?.id,
@@ -25,20 +28,24 @@ export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactEl
   return (
     <BottomSheet
       open={outcome === undefined}
-      title="Who gets this e-mail?"
+      title={t(msg`Who gets this e-mail?`)}
       onClose={() => closeSheet('cancelled')}
       onClosed={() => onAnswer(outcome === 'confirmed' ? { contactIds, isStanding } : undefined)}
       actions={
         <>
-          <PushButton label="Continue" onPress={() => closeSheet('confirmed')} />
-          <PushButton label="Cancel" look="outline" onPress={() => closeSheet('cancelled')} />
+          <PushButton label={t(msg`Continue`)} onPress={() => closeSheet('confirmed')} />
+          <PushButton
+            label={t(msg`Cancel`)}
+            look="outline"
+            onPress={() => closeSheet('cancelled')}
+          />
         </>
       }
     >
       <Txt variant="small" tone="muted">
         {getPrintedDetails(opened).to
-          ? `Only the people ticked here get ${form.number}.`
-          : `The first person you tick becomes the To of ${form.number}.`}
+          ? t(msg`Only the people ticked here get ${{ number: form.number }}.`)
+          : t(msg`The first person you tick becomes the To of ${{ number: form.number }}.`)}
       </Txt>
       {contacts.map(({ id, name, role, email }) => (
         <TickRow
@@ -54,7 +61,7 @@ export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactEl
       ))}
       <View className="border-t border-border pt-2">
         <TickRow
-          label={`Use for every ${definition.name} on this project`}
+          label={t(definition.standingRecipientsLabel)}
           on={isStanding}
           onChange={setIsStanding}
         />

@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormVersion } from '../../../domain/entities/FormVersion';
 import type { DeliveryAttempt, DeliveryState, SentCopy } from '../../../domain/entities/SentCopy';
-import { stampOf, stampText } from '../../../domain/services/calendar';
+import { formatTimestampWithOffset, type Locale, type Message } from '../../../domain/locale';
+import { stampOf } from '../../../domain/services/calendar';
 import { revisedNumber } from '../../../domain/services/numbering';
 import { getCopyState } from '../../../domain/services/revisions';
 import { joinParts, shorten } from '../../../domain/services/text';
@@ -15,31 +17,35 @@ export interface HistoryEntry {
 
 const maxNameListLength = 120;
 
-const versionTitles: Record<FormVersion['reason'], string> = {
-  edited: 'Before an edit',
-  signatureReplaced: 'Before a signature was replaced',
-  signatureRemoved: 'Before a signature was removed',
-  versionRestored: 'Before a version was restored',
-  merged: 'Set aside by a restore',
+const versionTitles: Record<FormVersion['reason'], Message> = {
+  edited: msg`Before an edit`,
+  signatureReplaced: msg`Before a signature was replaced`,
+  signatureRemoved: msg`Before a signature was removed`,
+  versionRestored: msg`Before a version was restored`,
+  merged: msg`Set aside by a restore`,
 };
 
 /** Uses U+2212 in the offset, because a line can break after a hyphen. */
-const formatTime = (stamp: string): string => stampText(stamp).replace('-', '\u2212');
+const formatTime = (stamp: string, locale: Locale): string =>
+  formatTimestampWithOffset(stamp, locale).replace('-', '\u2212');
 
-function describeAttempt({ time, channel, recipients }: DeliveryAttempt): string {
+function describeAttempt({ time, channel, recipients }: DeliveryAttempt, locale: Locale): string {
+  const { t } = locale;
   const mailRoute =
-    recipients.length > 0 ? `To ${recipients.join(', ')}` : 'Recipients not recorded';
-  return `${formatTime(time)}\n${channel === 'share' ? 'Shared' : mailRoute}`;
+    recipients.length > 0
+      ? t(msg`To ${{ VALUE: recipients.join(', ') }}`)
+      : t(msg`Recipients not recorded`);
+  return `${formatTime(time, locale)}\n${channel === 'share' ? t(msg`Shared`) : mailRoute}`;
 }
 
-export function describeCopy({ number }: FieldForm, copy: SentCopy): HistoryEntry {
+export function describeCopy({ number }: FieldForm, copy: SentCopy, locale: Locale): HistoryEntry {
   const kind = getCopyState(copy);
   const descriptions = copy.attempts
     .filter(({ state }) => state === kind || state === 'pending')
     .map(attempt =>
       attempt.state === kind
-        ? describeAttempt(attempt)
-        : `${describeAttempt(attempt)} (not confirmed)`,
+        ? describeAttempt(attempt, locale)
+        : locale.t(msg`${{ description: describeAttempt(attempt, locale) }} (not confirmed)`),
     );
   return {
     id: copy.id,
@@ -49,19 +55,26 @@ export function describeCopy({ number }: FieldForm, copy: SentCopy): HistoryEntr
   };
 }
 
-export function describeVersion({ id, reason, updatedAt, signerNames }: FormVersion): HistoryEntry {
+export function describeVersion(
+  { id, reason, updatedAt, signerNames }: FormVersion,
+  locale: Locale,
+): HistoryEntry {
+  const { t } = locale;
   const names = shorten(signerNames.join(', '), maxNameListLength);
   return {
     id,
     kind: 'version',
-    title: versionTitles[reason],
-    description: joinParts([formatTime(stampOf(updatedAt)), names && `Signed by ${names}`], '\n'),
+    title: t(versionTitles[reason]),
+    description: joinParts(
+      [formatTime(stampOf(updatedAt), locale), names && t(msg`Signed by ${names}`)],
+      '\n',
+    ),
   };
 }
 
 /** Newest first, by stored order, since a phone's clock may be wrong. */
-export const listHistoryEntries = (form: FieldForm): HistoryEntry[] =>
+export const listHistoryEntries = (form: FieldForm, locale: Locale): HistoryEntry[] =>
   [
-    ...form.versions.map(describeVersion),
-    ...form.sentCopies.map(copy => describeCopy(form, copy)),
+    ...form.versions.map(version => describeVersion(version, locale)),
+    ...form.sentCopies.map(copy => describeCopy(form, copy, locale)),
   ].reverse();

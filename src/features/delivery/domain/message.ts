@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { formatFact, type Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import {
   buildHeading,
@@ -12,22 +14,25 @@ const joinDistinct = (parts: string[], separator: string): string =>
   joinParts([...new Set(parts)], separator);
 
 function buildSummary(heading: FormHeading): string {
-  const { name, number, date, project, to, notices, keyDetails } = heading;
+  const { locale, name, number, date, project, to, notices, keyDetails } = heading;
+  const { t } = locale;
   const facts = [
-    { label: 'Type', value: name },
-    { label: 'Number', value: number },
-    { label: 'Project', value: project.name },
-    { label: 'Job number', value: project.jobNumber },
-    { label: 'Date', value: date },
-    { label: 'To', value: to?.name ?? '' },
+    { label: t(msg`Type`), value: name },
+    { label: t(msg`Number`), value: number },
+    { label: t(msg`Project`), value: project.name },
+    { label: t(msg`Job number`), value: project.jobNumber },
+    { label: t(msg`Date`), value: date },
+    { label: t(msg`To`), value: to?.name ?? '' },
     ...keyDetails,
   ];
   return joinParts(
     [
       ...notices.map(oneLine),
-      `${formatReference(heading)} is attached as a PDF.`,
+      t(msg`${{ reference: formatReference(heading) }} is attached as a PDF.`),
       joinParts(
-        facts.map(({ label, value }) => value && `${label}: ${oneLine(value)}`),
+        facts.map(
+          ({ label, value }) => value && formatFact({ label, value: oneLine(value) }, locale),
+        ),
         '\n',
       ),
     ],
@@ -39,9 +44,12 @@ const buildSignOff = ({ from, letterhead }: FormHeading): string =>
   joinParts([from, letterhead.name, letterhead.phone].map(oneLine), '\n');
 
 /** The e-mail for one or more forms. The body stands on its own, since some apps drop a subject. */
-export function buildMessage(forms: OpenedForm[]): { subject: string; body: string } {
+export function buildMessage(forms: (OpenedForm & { locale: Locale })[]): {
+  subject: string;
+  body: string;
+} {
   const headings = forms.map(opened => ({
-    ...buildHeading(opened),
+    ...buildHeading(opened, opened.locale),
     baseNumber: opened.form.number,
   }));
   const references = headings.map(({ name, baseNumber }) => `${name} ${baseNumber}`).join(', ');

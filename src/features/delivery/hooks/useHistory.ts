@@ -1,5 +1,5 @@
 import type { FormSession } from '../../../application/sessions/FormSession';
-import { useOpenedForm } from '../../../hooks';
+import { useLocale, useOpenedForm } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { listHistoryEntries, type HistoryEntry } from '../domain/historyEntries';
 
@@ -11,11 +11,12 @@ interface HistoryModel {
 }
 
 export function useHistory(session: FormSession): HistoryModel {
+  const locale = useLocale();
   const stack = useStack();
   const { form } = useOpenedForm(session);
   return {
     number: form.number,
-    entries: listHistoryEntries(form),
+    entries: listHistoryEntries(form, locale),
     openEntry: entryId => stack.navigate('HistoryEntry', { formId: form.id, entryId }),
     goBack: stack.goBack,
   };

@@ -1,7 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useAttempt, useFormPrompts } from '../../../components';
-import { cacheKeys, useService, type Loadable } from '../../../hooks';
+import { cacheKeys, useLocale, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { formHistoryToken, type HistoryPdf } from '../application/FormHistoryUseCase';
 
@@ -14,6 +15,7 @@ interface HistoryEntryModel {
 }
 
 export function useHistoryEntry(formId: string, entryId: string): HistoryEntryModel {
+  const { t } = useLocale();
   const stack = useStack();
   const history = useService(formHistoryToken);
   const prompts = useFormPrompts();
@@ -25,9 +27,9 @@ export function useHistoryEntry(formId: string, entryId: string): HistoryEntryMo
   return {
     pdf,
     isBusy: busy,
-    shareCopy: () => attempt('Could not share', () => history.shareCopy(formId, entryId)),
+    shareCopy: () => attempt(t(msg`Could not share`), () => history.shareCopy(formId, entryId)),
     restoreVersion: () =>
-      attempt('Could not restore this version', async () => {
+      attempt(t(msg`Could not restore this version`), async () => {
         if (await history.restoreVersion(formId, entryId, prompts)) {
           stack.popTo('FormEditor', { formId });
         }

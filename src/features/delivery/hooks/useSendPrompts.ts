@@ -1,7 +1,16 @@
+import { msg } from '@lingui/core/macro';
+import Big from 'big.js';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAskUser, useFormPrompts, useReviewDialog } from '../../../components';
+import { useAskUser, useFormPrompts, useReviewDialog, useShowDialog } from '../../../components';
+import {
+  baseLanguageNames,
+  baseLanguages,
+  formatDecimal,
+  type BaseLanguage,
+} from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
+import { useLocale } from '../../../hooks';
 import { useStack, waitForModalScreenDismissal } from '../../../navigation';
 import type { RecipientChoice, SendPrompts } from '../application/SendPrompts';
 
@@ -20,10 +29,22 @@ export interface SendOverlayState {
   recipientQuestion: RecipientQuestion | undefined;
 }
 
+/** The first button is the main one. */
+const listLanguageButtons = (
+  firstLanguage: BaseLanguage,
+): { label: string; answer: BaseLanguage }[] =>
+  [...new Set([firstLanguage, ...baseLanguages])].map(language => ({
+    label: baseLanguageNames[language],
+    answer: language,
+  }));
+
 /** The dialogs, sheets and navigation behind `SendPrompts`. Leaving the screen aborts a build. */
 export function useSendPrompts(): SendOverlayState & { prompts: SendPrompts } {
+  const locale = useLocale();
+  const { t } = locale;
   const stack = useStack();
   const ask = useAskUser();
+  const showDialog = useShowDialog();
   const showReview = useReviewDialog();
   const formPrompts = useFormPrompts();
   const [progress, setProgress] = useState<number>();
@@ -36,10 +57,12 @@ export function useSendPrompts(): SendOverlayState & { prompts: SendPrompts } {
     signal: controller.signal,
     confirmSigning: ({ form, definition }, items) =>
       showReview(form.id, items, {
-        title: 'Signature required',
-        message: `${form.number} must be signed before it is e-mailed. Signer: ${definition.signedBy.roleName}.`,
-        yes: 'Sign now',
-        no: 'Not now',
+        title: t(msg`Signature required`),
+        message: t(
+          msg`${{ number: form.number }} must be signed before it is e-mailed. Signer: ${{ roleName: t(definition.signedBy.roleName) }}.`,
+        ),
+        yes: t(msg`Sign now`),
+        no: t(msg`Not now`),
       }),
     collectSignature: formId => {
       stack.navigate('Sign', { formId });
@@ -47,32 +70,51 @@ export function useSendPrompts(): SendOverlayState & { prompts: SendPrompts } {
     },
     offerCompanySetup: async () => {
       const isLeaving = await ask({
-        title: 'Add your company?',
-        message:
-          'Your PDFs have a plain header until you fill in your company and logo in Settings.',
-        yes: 'Open Settings',
-        no: 'Not now',
+        title: t(msg`Add your company?`),
+        message: t(
+          msg`Your PDFs have a plain header until you fill in your company and logo in Settings.`,
+        ),
+        yes: t(msg`Open Settings`),
+        no: t(msg`Not now`),
       });
       if (isLeaving) {
         stack.navigate('CompanyProfile');
       }
       return !isLeaving;
     },
+    chooseCompanyLanguage: suggestedLanguage =>
+      showDialog({
+        title: t(msg`Which language for your PDFs?`),
+        message: t(
+          msg`Their e-mails use it too. You can change it in Settings, or for one project or form.`,
+        ),
+        buttons: listLanguageButtons(suggestedLanguage),
+      }),
+    chooseFormLanguage: suggestedLanguage =>
+      showDialog({
+        title: t(msg`PDF language`),
+        message: t(msg`For this form’s PDF and e-mail. What you typed is not translated.`),
+        buttons: listLanguageButtons(suggestedLanguage),
+      }),
     chooseRecipients: opened =>
       new Promise<RecipientChoice | undefined>(onAnswer =>
         setRecipientQuestion({ opened, onAnswer }),
       ).finally(() => setRecipientQuestion(undefined)),
-    confirmLargeFiles: bytes =>
-      ask({
-        title: 'This PDF is large',
-        message: `It is ${(bytes / bytesPerMegabyte).toFixed(1)} MB, and many mail servers refuse anything over 20 MB.`,
-        yes: 'Send anyway',
-      }),
+    confirmLargeFiles: bytes => {
+      const megabytes = formatDecimal(new Big(bytes).div(bytesPerMegabyte).round(1), locale, {
+        minimumFractionDigits: 1,
+      });
+      return ask({
+        title: t(msg`This PDF is large`),
+        message: t(msg`It is ${megabytes} MB, and many mail servers refuse anything over 20 MB.`),
+        yes: t(msg`Send anyway`),
+      });
+    },
     reportNoMailAccount: () =>
       ask({
-        title: 'Cannot open mail',
-        message: 'No mail account on this device. Use Share instead.',
-        no: 'Share',
+        title: t(msg`Cannot open mail`),
+        message: t(msg`No mail account on this device. Use Share instead.`),
+        no: t(msg`Share`),
       }),
     showProgress: fraction => {
       Keyboard.dismiss();

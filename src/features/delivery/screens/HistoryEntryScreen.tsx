@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -9,28 +10,30 @@ import {
   Txt,
   WhenLoaded,
 } from '../../../components';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { PdfViewer } from '../components/PdfViewer';
 import { useHistoryEntry } from '../hooks/useHistoryEntry';
 
 export function HistoryEntryScreen({ route }: RouteProps<'HistoryEntry'>): ReactElement {
+  const { t } = useLocale();
   const { formId, entryId } = route.params;
   const { pdf, isBusy, shareCopy, restoreVersion, goBack } = useHistoryEntry(formId, entryId);
   const kind = pdf.data?.entry.kind;
   return (
     <ScreenFrame>
-      <DetailHeading title={pdf.data?.entry.title ?? 'History'} onBack={goBack}>
+      <DetailHeading title={pdf.data?.entry.title ?? t(msg`History`)} onBack={goBack}>
         <Txt variant="small" tone="muted" numberOfLines={3} className="shrink text-center">
           {pdf.data?.entry.description}
         </Txt>
       </DetailHeading>
-      <WhenLoaded source={pdf} what="the PDF">
+      <WhenLoaded source={pdf} errorTitle={t(msg`Could not open the PDF`)}>
         {({ path, pageCount }) => <PdfViewer path={path} pages={pageCount} />}
       </WhenLoaded>
       {kind === 'confirmed' && (
         <ActionBar>
           <PushButton
-            label="Share"
+            label={t(msg`Share`)}
             icon={Share}
             className="grow"
             busy={isBusy}
@@ -41,7 +44,7 @@ export function HistoryEntryScreen({ route }: RouteProps<'HistoryEntry'>): React
       {kind === 'version' && (
         <ActionBar>
           <PushButton
-            label="Restore this version"
+            label={t(msg`Restore this version`)}
             icon={RotateCcw}
             className="grow"
             busy={isBusy}

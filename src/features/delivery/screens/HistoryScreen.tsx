@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import History from 'lucide-react-native/icons/history';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -6,22 +7,24 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import { BlankSlate, DetailHeading, FormScreenFrame, ScrollBody, Txt } from '../../../components';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { HistoryGroup } from '../components/HistoryGroup';
 import { useHistory } from '../hooks/useHistory';
 
 const groups = [
-  { kind: 'pending', title: 'Not confirmed', icon: MailQuestionMark },
-  { kind: 'confirmed', title: 'Sent', icon: MailCheck },
-  { kind: 'withdrawn', title: 'Not sent', icon: MailX },
-  { kind: 'version', title: 'Earlier versions', icon: FileClock },
+  { kind: 'pending', title: msg`Not confirmed`, icon: MailQuestionMark },
+  { kind: 'confirmed', title: msg`Sent`, icon: MailCheck },
+  { kind: 'withdrawn', title: msg`Not sent`, icon: MailX },
+  { kind: 'version', title: msg`Earlier versions`, icon: FileClock },
 ] as const;
 
 function HistoryContent({ session }: { session: FormSession }): ReactElement {
+  const { t } = useLocale();
   const { number, entries, openEntry, goBack } = useHistory(session);
   return (
     <>
-      <DetailHeading title="History" onBack={goBack}>
+      <DetailHeading title={t(msg`History`)} onBack={goBack}>
         <Txt variant="label" tone="muted">
           {number}
         </Txt>
@@ -30,14 +33,16 @@ function HistoryContent({ session }: { session: FormSession }): ReactElement {
         {entries.length === 0 && (
           <BlankSlate
             icon={History}
-            title="Not sent yet"
-            text="Each time you e-mail or share this form, the exact PDF is kept here. So is each signed version that you change."
+            title={t(msg`Not sent yet`)}
+            text={t(
+              msg`Each time you e-mail or share this form, the exact PDF is kept here. So is each signed version that you change.`,
+            )}
           />
         )}
         {groups.map(({ kind, title, icon }) => (
           <HistoryGroup
             key={kind}
-            title={title}
+            title={t(title)}
             icon={icon}
             entries={entries.filter(entry => entry.kind === kind)}
             onOpen={openEntry}
@@ -49,8 +54,9 @@ function HistoryContent({ session }: { session: FormSession }): ReactElement {
 }
 
 export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
+  const { t } = useLocale();
   return (
-    <FormScreenFrame formId={route.params.formId} title="History">
+    <FormScreenFrame formId={route.params.formId} title={t(msg`History`)}>
       {session => <HistoryContent session={session} />}
     </FormScreenFrame>
   );

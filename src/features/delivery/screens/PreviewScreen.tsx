@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -7,11 +9,13 @@ import {
   ActionBar,
   DetailHeading,
   FormScreenFrame,
+  GlyphButton,
   ProgressLine,
   PushButton,
   WhenLoaded,
 } from '../../../components';
 import { pdfFileName } from '../../../domain/services/numbering';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { DeliveryBanner } from '../components/DeliveryBanner';
 import { DeliveryOverlays } from '../components/DeliveryOverlays';
@@ -25,29 +29,45 @@ function PreviewContent({
   session: FormSession;
   onBack(): void;
 }): ReactElement {
+  const { t } = useLocale();
   const { form, prepared, progress, delivery } = usePreview(session);
   return (
     <>
-      <DetailHeading title={pdfFileName(form)} onBack={onBack} />
+      <DetailHeading
+        title={pdfFileName(form)}
+        onBack={onBack}
+        trailing={
+          <GlyphButton
+            name={t(msg`PDF language`)}
+            icon={Languages}
+            onPress={delivery.changeLanguage}
+          />
+        }
+      />
       <DeliveryBanner form={form} />
       {prepared.data || prepared.error ? (
-        <WhenLoaded source={prepared} what="the PDF">
+        <WhenLoaded source={prepared} errorTitle={t(msg`Could not open the PDF`)}>
           {({ pdf }) => <PdfViewer path={pdf.uri} pages={pdf.pages} />}
         </WhenLoaded>
       ) : (
         <View className="w-full max-w-sm flex-1 justify-center self-center p-8">
-          <ProgressLine label="Making the PDF…" done={progress} />
+          <ProgressLine label={t(msg`Making the PDF…`)} done={progress} />
         </View>
       )}
       <ActionBar>
         <PushButton
-          label="Share"
+          label={t(msg`Share`)}
           icon={Share}
           look="tinted"
           className="grow"
           onPress={delivery.shareForm}
         />
-        <PushButton label="E-mail" icon={Mail} className="grow" onPress={delivery.emailForm} />
+        <PushButton
+          label={t(msg`E-mail`)}
+          icon={Mail}
+          className="grow"
+          onPress={delivery.emailForm}
+        />
       </ActionBar>
       <DeliveryOverlays sender={delivery} />
     </>
@@ -55,8 +75,9 @@ function PreviewContent({
 }
 
 export function PreviewScreen({ route, navigation }: RouteProps<'Preview'>): ReactElement {
+  const { t } = useLocale();
   return (
-    <FormScreenFrame formId={route.params.formId} title="Preview">
+    <FormScreenFrame formId={route.params.formId} title={t(msg`Preview`)}>
       {session => <PreviewContent session={session} onBack={navigation.goBack} />}
     </FormScreenFrame>
   );

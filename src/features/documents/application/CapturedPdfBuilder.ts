@@ -1,12 +1,13 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { discardFiles, getFormCacheDirectory } from '../../../application/keptFiles';
 import type { BuiltPdf, PdfBuilder, PdfBuildOptions } from '../../../application/ports/PdfBuilder';
 import { TurnQueue } from '../../../application/TurnQueue';
-import type { Company } from '../../../domain/entities/Company';
+import { getPaperSize, type Company } from '../../../domain/entities/Company';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { CancelledError } from '../../../domain/errors';
+import { formatCalendarDate } from '../../../domain/locale';
 import type { Scene } from '../../../domain/Scene';
-import { dayText } from '../../../domain/services/calendar';
 import { buildHeading, formatReference } from '../../../domain/services/presentation';
 import { oneLine } from '../../../domain/services/text';
 import { buildContentBlocks, buildSignatureBlock } from '../domain/formBlocks';
@@ -29,7 +30,9 @@ export class CapturedPdfBuilder implements PdfBuilder {
   /** By form id. */
   private readonly lastPdfs = new Map<string, { key: string; pdf: BuiltPdf }>();
 
-  constructor(private readonly deps: Pick<Core, 'catalog' | 'easel' | 'files' | 'newId'>) {}
+  constructor(
+    private readonly deps: Pick<Core, 'catalog' | 'easel' | 'files' | 'newId' | 'locales'>,
+  ) {}
 
   build(
     form: FieldForm,
@@ -38,11 +41,14 @@ export class CapturedPdfBuilder implements PdfBuilder {
   ): Promise<BuiltPdf> {
     return this.builds.run(async () => {
       const opened = { form, company, project, definition: this.deps.catalog.of(form.type) };
-      const heading = { ...buildHeading(opened), asOf: asOfDate && `As of ${dayText(asOfDate)}` };
+      const locale = await this.deps.locales.getDocumentLocale(opened);
+      const asOf =
+        asOfDate && locale.t(msg`As of ${{ date: formatCalendarDate(asOfDate, locale) }}`);
+      const heading = { ...buildHeading(opened, locale), asOf };
       const scenes = layOutPages(
         heading,
-        [...buildContentBlocks(opened, heading), buildSignatureBlock(opened)],
-        papers[company.paper],
+        [...buildContentBlocks(opened, heading), buildSignatureBlock(opened, locale)],
+        papers[getPaperSize(company, locale)],
       );
 
       const pages: CapturedPage[] = [];

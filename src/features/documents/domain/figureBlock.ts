@@ -1,3 +1,4 @@
+import type { Locale } from '../../../domain/locale';
 import type { PrintedFigure } from '../../../domain/PdfBlock';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
@@ -31,6 +32,7 @@ function drawFigure(pen: PagePen, figure: PrintedFigure, left: number, box: Exte
 export function figureStrips(
   { title, note = '', perPage, figures }: BlockOf<'figures'>,
   body: Extent,
+  locale: Locale,
 ): Strip[] {
   const abreast = perPage === 4 ? 2 : 1;
   const width = (body.width - gutter * (abreast - 1)) / abreast;
@@ -68,5 +70,5 @@ export function figureStrips(
       position === 0 ? 4 : gutter,
     );
   });
-  return titled(title, body.width, rows, noteStrips);
+  return titled(title, body.width, rows, locale, noteStrips);
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import { formatFact } from '../../../domain/locale';
 import type { PdfBlock } from '../../../domain/PdfBlock';
 import type { Extent, Scene } from '../../../domain/Scene';
 import { formatReference, type FormHeading } from '../../../domain/services/presentation';
@@ -17,31 +19,33 @@ import { checklistStrips, factStrips, noticeStrips, paragraphStrips } from './te
 const footerLines = 4;
 
 function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip[] {
+  const { locale, date, keyDetails } = heading;
   switch (block.kind) {
     case 'notice':
       return noticeStrips(block, body.width);
     case 'facts':
-      return factStrips(block, body.width);
+      return factStrips(block, body.width, locale);
     case 'text':
-      return paragraphStrips(block, body.width);
+      return paragraphStrips(block, body.width, locale);
     case 'table':
-      return tableStrips(omitEmptyOptionalColumns(block), body.width);
+      return tableStrips(omitEmptyOptionalColumns(block), body.width, locale);
     case 'totals':
       return totalsStrips(block, body.width);
     case 'checklist':
-      return checklistStrips(block, body.width);
+      return checklistStrips(block, body.width, locale);
     case 'figures':
-      return figureStrips(block, body);
+      return figureStrips(block, body, locale);
     case 'signatures':
       return signatureStrips(
         block,
         body.width,
         joinParts([
-          `Signatures for ${formatReference(heading)} of ${heading.date}`,
-          ...heading.keyDetails
+          locale.t(msg`Signatures for ${{ reference: formatReference(heading) }} of ${date}`),
+          ...keyDetails
             .slice(0, 2)
-            .map(({ label, value }) => `${label}: ${shorten(value, 120)}`),
+            .map(({ label, value }) => formatFact({ label, value: shorten(value, 120) }, locale)),
         ]),
+        locale,
       );
   }
 }
@@ -110,7 +114,12 @@ export function layOutPages(heading: FormHeading, blocks: PdfBlock[], paper: Ext
       );
     drawFrom(0, index > 0 ? runningHead : []);
     placed.forEach(({ strip, y }) => drawFrom(y, [strip]));
-    drawFrom(footTop, foot(`Page ${index + 1} of ${pages.length}`));
+    drawFrom(
+      footTop,
+      foot(
+        heading.locale.t(msg`Page ${{ pageNumber: index + 1 }} of ${{ pageCount: pages.length }}`),
+      ),
+    );
     return page;
   });
 }

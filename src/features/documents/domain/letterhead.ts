@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import type { CompanyRegistration } from '../../../domain/entities/Company';
+import type { Locale } from '../../../domain/locale';
 import { scaleToFit } from '../../../domain/Scene';
 import type { FormHeading } from '../../../domain/services/presentation';
 import { joinParts } from '../../../domain/services/text';
@@ -31,9 +34,16 @@ function stack(column: TextColumn, top: number): Strip & { rest: TextColumn } {
   };
 }
 
+function formatRegistration({ kind, taxName, value }: CompanyRegistration, { t }: Locale): string {
+  if (kind === 'licence') {
+    return t(msg`Licence ${value}`);
+  }
+  return t(taxName ? msg`${taxName} no. ${value}` : msg`Tax ID ${value}`);
+}
+
 /** The logo and company at the left; the title, number and date at the right. */
 export function letterheadStrips(
-  { letterhead, name, number, date, asOf = '' }: FormHeading,
+  { locale, letterhead, name, number, date, asOf = '' }: FormHeading,
   width: number,
 ): Strip[] {
   const { logoUri, logoAspect } = letterhead;
@@ -53,7 +63,7 @@ export function letterheadStrips(
         [letterhead.addressLines.join('\n'), faces.small],
         [joinParts([letterhead.phone, letterhead.email]), faces.small],
         [
-          joinParts(letterhead.registrations.map(({ label, value }) => `${label} ${value}`)),
+          joinParts(letterhead.registrations.map(entry => formatRegistration(entry, locale))),
           faces.small,
         ],
       ],
@@ -93,9 +103,10 @@ export function letterheadStrips(
 
 /** The ruled block for project, To and From. */
 export function partyStrips(
-  { project, to, from, letterhead }: FormHeading,
+  { locale, project, to, from, letterhead }: FormHeading,
   width: number,
 ): Strip[] {
+  const { t } = locale;
   const cell = (label: string, lead = '', ...more: (string | undefined)[]): Run[] => [
     [label, faces.caption],
     [lead, faces.strong],
@@ -103,13 +114,13 @@ export function partyStrips(
   ];
   const cells = [
     cell(
-      'Project',
+      t(msg`Project`),
       project.name,
-      project.jobNumber && `Job ${project.jobNumber}`,
+      project.jobNumber && t(msg`Job ${{ jobNumber: project.jobNumber }}`),
       project.siteAddress,
     ),
-    cell('To', to?.name, to?.role),
-    from.trim() ? cell('From', from, letterhead.name) : cell('From', letterhead.name),
+    cell(t(msg`To`), to?.name, to?.role),
+    from.trim() ? cell(t(msg`From`), from, letterhead.name) : cell(t(msg`From`), letterhead.name),
   ];
   return spaced(boxedRow(cells, width), 12);
 }

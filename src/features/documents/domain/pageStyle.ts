@@ -1,8 +1,8 @@
-import type { Company } from '../../../domain/entities/Company';
+import type { PaperSize } from '../../../domain/entities/Company';
 import type { Extent } from '../../../domain/Scene';
 
 /** All lengths in the layout are points. */
-export const papers: Record<Company['paper'], Extent> = {
+export const papers: Record<PaperSize, Extent> = {
   letter: { width: 612, height: 792 },
   a4: { width: 595.28, height: 841.89 },
 };

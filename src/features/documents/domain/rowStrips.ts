@@ -1,4 +1,6 @@
+import { msg } from '@lingui/core/macro';
 import { labelLeading } from '../../../domain/Drawing';
+import type { Locale } from '../../../domain/locale';
 import { getTextDirection } from '../../../domain/services/textDirection';
 import { textWidth } from '../../../domain/services/textWidth';
 import { wrapText } from '../../../domain/services/wrapText';
@@ -77,6 +79,7 @@ export function titled(
   title: string,
   width: number,
   body: Strip[],
+  { t }: Locale,
   headings: Strip[] = [],
   laterHeadings = headings,
 ): Strip[] {
@@ -85,7 +88,7 @@ export function titled(
       ...rowStrips([{ x: 0, width, runs: [[text, faces.section]] }], { padding: 3 }),
       ...under,
     ]);
-  const repeat = head(title && `${title} (continued)`, laterHeadings);
+  const repeat = head(title && t(msg`${title} (continued)`), laterHeadings);
   return body.length > 0
     ? [...head(title, headings), ...body.map(strip => ({ ...strip, repeat }))]
     : [];

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../domain/locale';
 import { clampNumber } from '../../../domain/services/math';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { joinParts } from '../../../domain/services/text';
@@ -13,6 +15,7 @@ export function signatureStrips(
   { title, boxes }: BlockOf<'signatures'>,
   pageWidth: number,
   subject: string,
+  locale: Locale,
 ): Strip[] {
   const columnCount = clampNumber(boxes.length, 2, 4);
   const width = (pageWidth - gutter * (columnCount - 1)) / columnCount;
@@ -34,7 +37,10 @@ export function signatureStrips(
               height: height - 2,
             });
           } else {
-            pen.text('Not signed', x, height - 17, { ...faces.body, colour: inks.muted });
+            pen.text(locale.t(msg`Not signed`), x, height - 17, {
+              ...faces.body,
+              colour: inks.muted,
+            });
           }
           pen.rule(x, height, width, 0, inks.text);
         }),
@@ -46,7 +52,7 @@ export function signatureStrips(
         runs: [
           [name, faces.strong],
           [joinParts([role, detail]), faces.small],
-          [signed?.time ?? '', { ...faces.small, size: 8 }],
+          [joinParts([signed?.time, signed?.languageNote], '\n'), { ...faces.small, size: 8 }],
         ],
       })),
       { padding: 3 },
@@ -57,6 +63,7 @@ export function signatureStrips(
     title,
     pageWidth,
     rows,
+    locale,
     [],
     rowStrips([{ x: 0, width: pageWidth, runs: [[subject, faces.body]] }], { padding: 3 }),
   );

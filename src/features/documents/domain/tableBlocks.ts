@@ -1,3 +1,4 @@
+import type { Locale } from '../../../domain/locale';
 import type { TableCell } from '../../../domain/PdfBlock';
 import { textWidth } from '../../../domain/services/textWidth';
 import { cellPadding, faces, inks } from './pageStyle';
@@ -43,7 +44,7 @@ export function omitEmptyOptionalColumns(table: BlockOf<'table'>): BlockOf<'tabl
   };
 }
 
-export function tableStrips(block: BlockOf<'table'>, width: number): Strip[] {
+export function tableStrips(block: BlockOf<'table'>, width: number, locale: Locale): Strip[] {
   const widths = columnWidths(block, width);
   const cells = (runs: Run[]): TextColumn[] =>
     runs.map((run, index) => ({
@@ -67,7 +68,7 @@ export function tableStrips(block: BlockOf<'table'>, width: number): Strip[] {
       dress: (pen, { height, last }) => last && pen.rule(0, height, width, 0, inks.hairline),
     }),
   );
-  return titled(block.title, width, body, headings);
+  return titled(block.title, width, body, locale, headings);
 }
 
 export function totalsStrips({ rows }: BlockOf<'totals'>, width: number): Strip[] {

@@ -1,3 +1,4 @@
+import type { Locale } from '../../../domain/locale';
 import type { Fact, PdfBlock } from '../../../domain/PdfBlock';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import type { PagePen } from './PagePen';
@@ -39,7 +40,11 @@ export function boxedRow(cells: Run[][], width: number): Strip[] {
   );
 }
 
-export function factStrips({ title = '', facts }: BlockOf<'facts'>, width: number): Strip[] {
+export function factStrips(
+  { title = '', facts }: BlockOf<'facts'>,
+  width: number,
+  locale: Locale,
+): Strip[] {
   const filled = facts.filter(({ value }) => value.trim());
   const cell = ({ label, value }: Fact): Run[] => [
     [label, faces.caption],
@@ -51,11 +56,16 @@ export function factStrips({ title = '', facts }: BlockOf<'facts'>, width: numbe
     splitIntoChunks(filled.length === 4 ? 4 : 3, filled).flatMap(row =>
       boxedRow(row.map(cell), width),
     ),
+    locale,
   );
 }
 
-export const paragraphStrips = ({ title, text }: BlockOf<'text'>, width: number): Strip[] =>
-  titled(title, width, rowStrips([{ x: 0, width, runs: [[text, faces.body]] }]));
+export const paragraphStrips = (
+  { title, text }: BlockOf<'text'>,
+  width: number,
+  locale: Locale,
+): Strip[] =>
+  titled(title, width, rowStrips([{ x: 0, width, runs: [[text, faces.body]] }]), locale);
 
 export const noticeStrips = ({ text }: BlockOf<'notice'>, width: number): Strip[] =>
   rowStrips([{ x: 10, width: width - 20, runs: [[text, faces.lead]] }], {
@@ -69,7 +79,11 @@ export const noticeStrips = ({ text }: BlockOf<'notice'>, width: number): Strip[
 const tickBox = { d: 'M0.5 0.5h9v9h-9z', stroke: inks.muted, width: 0.7 };
 const tickMark = { d: 'M2.3 5.2l2 2.2l3.6-5', stroke: inks.text, width: 1.5, round: true };
 
-export function checklistStrips({ title, items }: BlockOf<'checklist'>, width: number): Strip[] {
+export function checklistStrips(
+  { title, items }: BlockOf<'checklist'>,
+  width: number,
+  locale: Locale,
+): Strip[] {
   const abreast = items.length === 4 ? 4 : 3;
   const each = width / abreast;
   const rows = splitIntoChunks(abreast, items).flatMap(row =>
@@ -96,5 +110,5 @@ export function checklistStrips({ title, items }: BlockOf<'checklist'>, width: n
       },
     ),
   );
-  return titled(title, width, rows);
+  return titled(title, width, rows, locale);
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { NumberField } from '../../../components';
+import { useLocale } from '../../../hooks';
 import type { DimensionField } from '../domain/fittingFields';
 
 interface DimensionInputProps {
@@ -21,6 +22,7 @@ export function DimensionInput({
   isLast,
   onSubmit,
 }: DimensionInputProps): ReactElement {
+  const { t } = useLocale();
   const [isPristine, setIsPristine] = useState(isNewFitting);
   if (isPristine && !isBlank) {
     setIsPristine(false);
@@ -29,9 +31,9 @@ export function DimensionInput({
     <NumberField
       name={name}
       kind={field.key === 'angleDeg' ? 'degrees' : 'inches'}
-      label={field.label}
-      hint={field.hint}
-      placeholder={field.placeholder}
+      label={t(field.label)}
+      hint={field.hint && t(field.hint)}
+      placeholder={field.placeholder && t(field.placeholder)}
       hideFormError={isPristine}
       className="min-w-[40%] grow basis-28"
       enterKeyHint={isLast ? 'done' : 'next'}

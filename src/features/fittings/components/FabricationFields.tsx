@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   Cells,
@@ -8,8 +9,10 @@ import {
   TitledGroup,
 } from '../../../components';
 import { limits } from '../../../domain/limits';
+import { useLocale } from '../../../hooks';
 import type { Fitting } from '../domain/Fitting';
-import { endOptions, gaugeOptions, listEndFields, shopStandard } from '../domain/fittingFields';
+import { listEndFields } from '../domain/fittingFields';
+import { endOptions, gaugeOptions } from '../domain/shopOptions';
 
 interface FabricationFieldsProps {
   /** The react-hook-form path of `fitting`. */
@@ -19,15 +22,21 @@ interface FabricationFieldsProps {
 
 /** The fields that are printed with the drawing and do not change it. */
 export function FabricationFields({ name, fitting }: FabricationFieldsProps): ReactElement {
+  const { t } = useLocale();
   return (
-    <TitledGroup title="For the shop">
+    <TitledGroup title={t(msg`For the shop`)}>
       <Cells>
-        <NumberField name={`${name}.qty`} kind="count" label="Quantity" className="grow basis-20" />
+        <NumberField
+          name={`${name}.qty`}
+          kind="count"
+          label={t(msg`Quantity`)}
+          className="grow basis-20"
+        />
         <PickField
           name={`${name}.gauge`}
-          label="Gauge"
+          label={t(msg`Gauge`)}
           options={gaugeOptions}
-          placeholder={shopStandard}
+          placeholder={t(msg`Shop standard`)}
           className="max-w-full grow basis-48"
         />
       </Cells>
@@ -35,20 +44,25 @@ export function FabricationFields({ name, fitting }: FabricationFieldsProps): Re
         <PickField
           key={key}
           name={`${name}.${key}`}
-          label={label}
+          label={t(label)}
           options={endOptions[fitting.shape]}
-          placeholder={shopStandard}
+          placeholder={t(msg`Shop standard`)}
         />
       ))}
-      <MoreDetails names={[`${name}.tag`, `${name}.note`]} spoken="More fitting details">
+      <MoreDetails names={[`${name}.tag`, `${name}.note`]} spoken={t(msg`More fitting details`)}>
         <TextField
           name={`${name}.tag`}
-          label="Tag"
-          hint="The mark on the part, such as SA-4"
+          label={t(msg`Tag`)}
+          hint={t(msg`The mark on the part, such as SA-4`)}
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <TextField name={`${name}.note`} label="Note" multiline limit={limits.cellCharacters} />
+        <TextField
+          name={`${name}.note`}
+          label={t(msg`Note`)}
+          multiline
+          limit={limits.cellCharacters}
+        />
       </MoreDetails>
     </TitledGroup>
   );

@@ -1,8 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DrawingView, GlyphTile, PinnedTextScope, Txt } from '../../../components';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
+import { useLocale } from '../../../hooks';
 import { usePalette } from '../../../theme';
 import { compactFrame, drawFitting, standardFrame } from '../domain/drawing/drawFitting';
 import type { Fitting } from '../domain/Fitting';
@@ -13,6 +15,8 @@ const compactBelowHeight = 190;
 
 /** The live diagram, scaled to fill its parent. While a field is invalid it shows a prompt instead. */
 export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const palette = usePalette();
   const [availableExtent, setAvailableExtent] = useState<Extent>(standardFrame);
   const frame = availableExtent.height < compactBelowHeight ? compactFrame : standardFrame;
@@ -22,8 +26,8 @@ export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement 
       annotation: palette['muted-foreground'],
       airflow: palette.primary,
     };
-    return drawFitting(fitting, { colours, frame });
-  }, [fitting, frame, palette]);
+    return drawFitting(fitting, locale, { colours, frame });
+  }, [fitting, frame, palette, locale]);
   return (
     <View
       className="flex-1 items-center justify-center gap-2 overflow-hidden"
@@ -33,7 +37,7 @@ export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement 
         <View
           accessible
           role="img"
-          aria-label={`Drawing: ${summarizeFitting(fitting)}`}
+          aria-label={t(msg`Drawing: ${{ summary: summarizeFitting(fitting, locale) }}`)}
           testID="fitting-diagram"
         >
           <DrawingView
@@ -45,7 +49,7 @@ export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement 
         <PinnedTextScope>
           <GlyphTile icon={Ruler} />
           <Txt variant="small" tone="muted" className="px-6 text-center">
-            {describeNextStep(fitting)}
+            {describeNextStep(fitting, locale)}
           </Txt>
         </PinnedTextScope>
       )}

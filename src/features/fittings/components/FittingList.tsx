@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +11,7 @@ import {
   TitledGroup,
   Txt,
 } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { useFittingList } from '../hooks/useFittingList';
 import { FittingEditor } from './FittingEditor';
 import { FittingTile } from './FittingTile';
@@ -24,6 +26,7 @@ interface FittingListProps {
 
 /** A section of the editor's scrolling page. Each fitting opens in a sheet that "Done" closes. */
 export function FittingList({ name }: FittingListProps): ReactElement {
+  const { t } = useLocale();
   const model = useFittingList(name);
   const { rowKeys, sheet } = model;
   const firstInlineIndex = Math.max(0, rowKeys.length - maxInlineCount);
@@ -38,16 +41,18 @@ export function FittingList({ name }: FittingListProps): ReactElement {
     />
   );
   return (
-    <TitledGroup title="Fittings" bare>
+    <TitledGroup title={t(msg`Fittings`)} bare>
       {rowKeys.length === 0 && (
         <Txt variant="small" tone="muted" className="px-1 pb-1">
-          Pick a fitting and type its sizes. The shop gets a dimensioned drawing of each one.
+          {t(
+            msg`Pick a fitting and type its sizes. The shop gets a dimensioned drawing of each one.`,
+          )}
         </Txt>
       )}
       {firstInlineIndex > 0 && (
         <PushButton
-          name="Show all"
-          label={`Show all ${rowKeys.length}`}
+          name={t(msg`Show all`)}
+          label={t(msg`Show all ${{ rowCount: rowKeys.length }}`)}
           icon={List}
           look="outline"
           onPress={model.showAllFittings}
@@ -56,14 +61,24 @@ export function FittingList({ name }: FittingListProps): ReactElement {
       {rowKeys
         .slice(firstInlineIndex)
         .map((rowKey, offset) => renderTile(rowKey, firstInlineIndex + offset))}
-      <PushButton label="Add fitting" icon={Plus} look="tinted" onPress={model.showTypeGrid} />
+      <PushButton
+        label={t(msg`Add fitting`)}
+        icon={Plus}
+        look="tinted"
+        onPress={model.showTypeGrid}
+      />
       <FullSheet
         open={sheet !== undefined}
         title={model.sheetTitle}
         onClose={model.closeSheet}
         trailing={
           sheet?.kind === 'editor' && (
-            <GlyphButton name="Done" icon={Check} look="primary" onPress={model.closeSheet} />
+            <GlyphButton
+              name={t(msg`Done`)}
+              icon={Check}
+              look="primary"
+              onPress={model.closeSheet}
+            />
           )
         }
       >

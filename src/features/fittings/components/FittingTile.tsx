@@ -1,21 +1,28 @@
+import { msg } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, GlyphButton, TintTag, Txt, useIsSingleColumn } from '../../../components';
-import { formatNumericInput } from '../../../domain/services/numbers';
+import { useLocale } from '../../../hooks';
 import type { Fitting } from '../domain/Fitting';
-import { formatFittingTitle, formatMainSizes, summarizeFitting } from '../domain/fittingText';
+import {
+  formatFittingQuantity,
+  formatFittingTitle,
+  formatMainSizes,
+  summarizeFitting,
+} from '../domain/fittingText';
 import { findMissingLength, validateFitting } from '../domain/fittingValidation';
 import { useWatchedFitting } from '../hooks/useWatchedFitting';
 import { FittingTypeIcon } from './FittingTypeIcon';
 
 function ValidationTag({ fitting }: { fitting: Fitting }): ReactNode {
+  const { t } = useLocale();
   if (validateFitting(fitting).length > 0) {
-    return <TintTag label="Check sizes" tint="alarm" />;
+    return <TintTag label={t(msg`Check sizes`)} tint="alarm" />;
   }
-  return findMissingLength(fitting) && <TintTag label="Length missing" tint="caution" />;
+  return findMissingLength(fitting) && <TintTag label={t(msg`Length missing`)} tint="caution" />;
 }
 
 interface FittingTileProps {
@@ -34,8 +41,11 @@ export function FittingTile({
   onDuplicate,
   onRemove,
 }: FittingTileProps): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
   const fitting = useWatchedFitting(name);
   const isSingleColumn = useIsSingleColumn();
+  const rowNumber = index + 1;
   if (!fitting) {
     return null;
   }
@@ -43,36 +53,36 @@ export function FittingTile({
     <View className="rounded-xl border border-border bg-card">
       <Pressable
         role="button"
-        aria-label={`Edit fitting ${index + 1}`}
-        accessibilityHint={summarizeFitting(fitting)}
+        aria-label={t(msg`Edit fitting ${rowNumber}`)}
+        accessibilityHint={summarizeFitting(fitting, locale)}
         onPress={() => onEdit(index)}
         className="flex-row items-center gap-3 p-3 active:opacity-70"
       >
         {!isSingleColumn && <FittingTypeIcon type={fitting.type} width={36} />}
         <View className="flex-1">
           <Txt variant="strong" numberOfLines={3}>
-            {formatFittingTitle(fitting, index)}
+            {formatFittingTitle(fitting, index, locale)}
           </Txt>
           <Txt variant="small" tone="muted">
-            {formatMainSizes(fitting)}
+            {formatMainSizes(fitting, locale)}
           </Txt>
         </View>
         <Glyph icon={ChevronRight} colour="muted-foreground" />
       </Pressable>
       <View className="flex-row items-center border-t border-border pl-3">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
-          <Txt variant="label">Qty {formatNumericInput(fitting.qty) || '?'}</Txt>
+          <Txt variant="label">{formatFittingQuantity(fitting, locale)}</Txt>
           <ValidationTag fitting={fitting} />
         </View>
         <GlyphButton
-          name={`Duplicate fitting ${index + 1}`}
+          name={t(msg`Duplicate fitting ${rowNumber}`)}
           icon={Copy}
           size={20}
           look="quiet"
           onPress={() => onDuplicate(index)}
         />
         <GlyphButton
-          name={`Remove fitting ${index + 1}`}
+          name={t(msg`Remove fitting ${rowNumber}`)}
           icon={Trash2}
           size={20}
           look="quiet"

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DrawingView } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { usePalette } from '../../../theme';
 import { drawTypeIcon } from '../domain/drawing/drawFitting';
 import type { FittingType } from '../domain/Fitting';
@@ -13,8 +14,9 @@ export function FittingTypeIcon({
   type: FittingType;
   width: number;
 }): ReactElement {
+  const locale = useLocale();
   const colour = usePalette()['accent-foreground'];
-  const drawing = useMemo(() => drawTypeIcon(type, colour), [colour, type]);
+  const drawing = useMemo(() => drawTypeIcon(type, colour, locale), [colour, type, locale]);
   return (
     <View aria-hidden className="rounded-xl bg-accent px-2 py-2.5">
       <DrawingView drawing={drawing} width={width} />

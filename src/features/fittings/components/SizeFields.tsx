@@ -1,26 +1,31 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Cells, ChoiceField, choicesOf, TickField, TitledGroup } from '../../../components';
+import { Cells, ChoiceField, TickField, TitledGroup, useChoices } from '../../../components';
+import type { Message } from '../../../domain/locale';
+import { useLocale } from '../../../hooks';
 import type { Fitting } from '../domain/Fitting';
 import { resolveFitting } from '../domain/resolveFitting';
 import { useFittingEditor } from '../hooks/useFittingEditor';
 import { DimensionInput } from './DimensionInput';
 
-const shapeChoices = choicesOf<Fitting['shape']>({ rectangular: 'Rectangular', round: 'Round' });
-const throatChoices = choicesOf<Fitting['throat']>({ radius: 'Radius', square: 'Square' });
-const offsetAxisChoices = choicesOf<Fitting['offsetAxis']>({
-  width: 'Across the width',
-  height: 'Across the height',
-});
-const horizontalChoices = choicesOf<Fitting['horizontalAlignment']>({
-  centred: 'Centred',
-  left: 'Flat left',
-  right: 'Flat right',
-});
-const verticalChoices = choicesOf<Fitting['verticalAlignment']>({
-  centred: 'Centred',
-  top: 'Flat on top',
-  bottom: 'Flat on bottom',
-});
+type OptionLabels<Key extends keyof Fitting> = Record<Fitting[Key] & string, Message>;
+
+const shapeLabels: OptionLabels<'shape'> = { rectangular: msg`Rectangular`, round: msg`Round` };
+const throatLabels: OptionLabels<'throat'> = { radius: msg`Radius`, square: msg`Square` };
+const offsetAxisLabels: OptionLabels<'offsetAxis'> = {
+  width: msg`Across the width`,
+  height: msg`Across the height`,
+};
+const horizontalLabels: OptionLabels<'horizontalAlignment'> = {
+  centred: msg`Centred`,
+  left: msg`Flat left`,
+  right: msg`Flat right`,
+};
+const verticalLabels: OptionLabels<'verticalAlignment'> = {
+  centred: msg`Centred`,
+  top: msg`Flat on top`,
+  bottom: msg`Flat on bottom`,
+};
 
 interface SizeFieldsProps {
   /** The react-hook-form path of `fitting`. */
@@ -31,15 +36,26 @@ interface SizeFieldsProps {
 
 /** The dimensions and the options that change the geometry. */
 export function SizeFields({ name, fitting, isNew }: SizeFieldsProps): ReactElement {
+  const { t } = useLocale();
   const { dimensionFields, focusNextField } = useFittingEditor(name, fitting);
   const { type, shape, throat, heightIn, outHeightIn } = resolveFitting(fitting);
+  const shapeChoices = useChoices(shapeLabels);
+  const throatChoices = useChoices(throatLabels);
+  const offsetAxisChoices = useChoices(offsetAxisLabels);
+  const horizontalChoices = useChoices(horizontalLabels);
+  const verticalChoices = useChoices(verticalLabels);
   const hasShapeChoice = type === 'reducer' || type === 'endCap' || type === 'tee';
   const isTaper = type === 'transition' || type === 'reducer';
   const isRectangularElbow = type === 'rectangularElbow';
   return (
-    <TitledGroup title="Sizes in inches">
+    <TitledGroup title={t(msg`Sizes in inches`)}>
       {hasShapeChoice && (
-        <ChoiceField unlabelled name={`${name}.shape`} label="Shape" choices={shapeChoices} />
+        <ChoiceField
+          unlabelled
+          name={`${name}.shape`}
+          label={t(msg`Shape`)}
+          choices={shapeChoices}
+        />
       )}
       <Cells>
         {dimensionFields.map((field, index) => (
@@ -55,26 +71,30 @@ export function SizeFields({ name, fitting, isNew }: SizeFieldsProps): ReactElem
         ))}
       </Cells>
       {isRectangularElbow && (
-        <ChoiceField name={`${name}.throat`} label="Throat" choices={throatChoices} />
+        <ChoiceField name={`${name}.throat`} label={t(msg`Throat`)} choices={throatChoices} />
       )}
       {isRectangularElbow && throat === 'square' && (
-        <TickField name={`${name}.hasVanes`} label="Turning vanes" />
+        <TickField name={`${name}.hasVanes`} label={t(msg`Turning vanes`)} />
       )}
       {type === 'offset' && (
-        <ChoiceField name={`${name}.offsetAxis`} label="Direction" choices={offsetAxisChoices} />
+        <ChoiceField
+          name={`${name}.offsetAxis`}
+          label={t(msg`Direction`)}
+          choices={offsetAxisChoices}
+        />
       )}
       {isTaper && shape === 'rectangular' && (
         <ChoiceField
           name={`${name}.horizontalAlignment`}
-          label="Sides, looking downstream"
+          label={t(msg`Sides, looking downstream`)}
           choices={horizontalChoices}
         />
       )}
       {(isTaper || (isRectangularElbow && heightIn !== outHeightIn)) && (
         <ChoiceField
           name={`${name}.verticalAlignment`}
-          label="Top and bottom"
-          hint={isRectangularElbow ? 'The top is the cheek in the drawing.' : undefined}
+          label={t(msg`Top and bottom`)}
+          hint={isRectangularElbow ? t(msg`The top is the cheek in the drawing.`) : undefined}
           choices={verticalChoices}
         />
       )}

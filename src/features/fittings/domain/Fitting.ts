@@ -1,5 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
-import { numericInputSchema } from '../../../domain/entities/NumericInput';
+import { formTextSchema } from '../../../domain/entities/FormText';
+import { getExactValue, numericInputSchema } from '../../../domain/entities/NumericInput';
+import type { Message } from '../../../domain/locale';
+import { isBlankCell } from '../../../domain/services/text';
 
 export const fittingTypes = [
   'rectangularElbow',
@@ -12,14 +16,14 @@ export const fittingTypes = [
 ] as const;
 export type FittingType = (typeof fittingTypes)[number];
 
-export const fittingTypeNames: Record<FittingType, string> = {
-  rectangularElbow: 'Rectangular elbow',
-  roundElbow: 'Round elbow',
-  transition: 'Transition',
-  offset: 'Offset',
-  reducer: 'Reducer',
-  endCap: 'End cap',
-  tee: 'Tee',
+export const fittingTypeNames: Record<FittingType, Message> = {
+  rectangularElbow: msg`Rectangular elbow`,
+  roundElbow: msg`Round elbow`,
+  transition: msg`Transition`,
+  offset: msg`Offset`,
+  reducer: msg`Reducer`,
+  endCap: msg`End cap`,
+  tee: msg`Tee`,
 };
 
 const inchFieldsSchema = z.object({
@@ -55,10 +59,10 @@ export const fittingSchema = inchFieldsSchema.extend({
   verticalAlignment: z.enum(['centred', 'top', 'bottom']),
   offsetAxis: z.enum(['width', 'height']),
   /** A blank gauge or end prints as "shop standard". */
-  gauge: z.string(),
-  inletEnd: z.string(),
-  outletEnd: z.string(),
-  branchEnd: z.string(),
+  gauge: formTextSchema,
+  inletEnd: formTextSchema,
+  outletEnd: formTextSchema,
+  branchEnd: formTextSchema,
   tag: z.string(),
   note: z.string(),
 });
@@ -99,7 +103,16 @@ const textKeys = ['gauge', 'inletEnd', 'outletEnd', 'branchEnd', 'tag', 'note'] 
 
 /** True if no size and no text was entered. A blank fitting is neither validated nor printed. */
 export const isBlankFitting = (fitting: Fitting): boolean =>
-  inchKeys.every(key => fitting[key] === null) && textKeys.every(key => !fitting[key].trim());
+  inchKeys.every(key => fitting[key] === null) && textKeys.every(key => isBlankCell(fitting[key]));
+
+/** Keeps the geometry alone, for a list row, whose size must stay bounded. */
+export const removeFittingText = (fitting: Fitting): Fitting => ({
+  ...fitting,
+  ...Object.fromEntries(textKeys.map(key => [key, ''])),
+  ...Object.fromEntries(
+    ([...inchKeys, 'angleDeg', 'qty'] as const).map(key => [key, getExactValue(fitting[key])]),
+  ),
+});
 
 /** The copy has no tag, because a tag identifies one part. */
 export const copyFitting = (fitting: Fitting): Fitting => ({ ...fitting, tag: '' });

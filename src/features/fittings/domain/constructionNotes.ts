@@ -1,109 +1,162 @@
+import { msg } from '@lingui/core/macro';
+import { formatDecimal, formatFact, type Locale, type Message } from '../../../domain/locale';
 import type { Fitting } from './Fitting';
 import { formatInches } from './inches';
 import { computeSteps, resolveFitting, type Alignment } from './resolveFitting';
 
-const alignmentNames: Record<Alignment, string> = {
-  centred: 'centred',
-  left: 'flat left',
-  right: 'flat right',
-  top: 'flat on top',
-  bottom: 'flat on bottom',
+const alignmentNames: Record<Alignment, Message> = {
+  centred: msg`centred`,
+  left: msg`flat left`,
+  right: msg`flat right`,
+  top: msg`flat on top`,
+  bottom: msg`flat on bottom`,
 };
 
-const sideNames = {
-  Width: ['left side', 'right side'],
-  Height: ['top', 'bottom'],
-  Diameter: ['top', 'bottom'],
-  Depth: ['top (cheek shown)', 'bottom'],
-} as const;
+/** How one dimension changes between the ends. `first` and `second` are the steps of its two sides. */
+interface StepMessages {
+  name: Message;
+  inward(first: string, second: string): Message;
+  outward(first: string, second: string): Message;
+}
+
+const widthSteps: StepMessages = {
+  name: msg`Width`,
+  inward: (first, second) => msg`left side steps in ${first}, right side ${second}`,
+  outward: (first, second) => msg`left side steps out ${first}, right side ${second}`,
+};
+const heightSteps: StepMessages = {
+  name: msg`Height`,
+  inward: (first, second) => msg`top steps in ${first}, bottom ${second}`,
+  outward: (first, second) => msg`top steps out ${first}, bottom ${second}`,
+};
+const diameterSteps: StepMessages = { ...heightSteps, name: msg`Diameter` };
+const depthSteps: StepMessages = {
+  name: msg`Depth`,
+  inward: (first, second) => msg`top (cheek shown) steps in ${first}, bottom ${second}`,
+  outward: (first, second) => msg`top (cheek shown) steps out ${first}, bottom ${second}`,
+};
 
 /** "Width: flat left; left side steps in 0, right side 12". */
 function describeSteps(
-  dimension: keyof typeof sideNames,
+  messages: StepMessages,
   inletSize: number,
   outletSize: number,
   alignment: Alignment,
+  locale: Locale,
 ): string {
+  const { t } = locale;
+  const label = t(messages.name);
   if (inletSize === outletSize) {
-    return `${dimension}: no change`;
+    return formatFact({ label, value: t(msg`no change`) }, locale);
   }
-  const [firstSide, secondSide] = sideNames[dimension];
-  const [firstStep, secondStep] = computeSteps(inletSize, outletSize, alignment).map(formatInches);
-  const direction = outletSize < inletSize ? 'in' : 'out';
-  return `${dimension}: ${alignmentNames[alignment]}; ${firstSide} steps ${direction} ${firstStep}, ${secondSide} ${secondStep}`;
+  const [first, second] = computeSteps(inletSize, outletSize, alignment);
+  const getSteps = outletSize < inletSize ? messages.inward : messages.outward;
+  const steps = getSteps(formatInches(first, locale), formatInches(second, locale));
+  return formatFact({ label, value: `${t(alignmentNames[alignment])}; ${t(steps)}` }, locale);
 }
 
+type OutletSide = 'size' | 'width' | 'height';
+
 /** Names the outlet or branch dimensions that were left blank, if any. */
-function getDefaultedOutletSide({ shape, outWidthIn, outHeightIn }: Fitting): string | undefined {
+function getDefaultedOutletSide({
+  shape,
+  outWidthIn,
+  outHeightIn,
+}: Fitting): OutletSide | undefined {
   if (outWidthIn === null) {
     return shape === 'round' || outHeightIn === null ? 'size' : 'width';
   }
   return shape === 'rectangular' && outHeightIn === null ? 'height' : undefined;
 }
 
-function describeThroat(fitting: Fitting): string {
+function describeThroat(fitting: Fitting, locale: Locale): string {
+  const { t } = locale;
   if (fitting.throat === 'square') {
-    return `Square throat and heel, ${fitting.hasVanes ? 'with' : 'no'} turning vanes`;
+    return fitting.hasVanes
+      ? t(msg`Square throat and heel, with turning vanes`)
+      : t(msg`Square throat and heel, no turning vanes`);
   }
   const { radiusIn, widthIn, outWidthIn } = resolveFitting(fitting);
-  const inletHeel = formatInches(radiusIn + widthIn);
-  const heel =
-    widthIn === outWidthIn
-      ? inletHeel
-      : `blends from ${inletHeel} to ${formatInches(radiusIn + outWidthIn)}`;
-  return `Throat radius ${formatInches(radiusIn)}, heel radius ${heel}`;
+  const throat = formatInches(radiusIn, locale);
+  const inletHeel = formatInches(radiusIn + widthIn, locale);
+  const outletHeel = formatInches(radiusIn + outWidthIn, locale);
+  return widthIn === outWidthIn
+    ? t(msg`Throat radius ${throat}, heel radius ${inletHeel}`)
+    : t(msg`Throat radius ${throat}, heel radius blends from ${inletHeel} to ${outletHeel}`);
 }
 
 /** How a valid fitting is built, one line for each fact that its sizes do not state. */
-export function listConstructionNotes(fitting: Fitting): string[] {
+export function listConstructionNotes(fitting: Fitting, locale: Locale): string[] {
+  const { t } = locale;
   const { widthIn, heightIn, outWidthIn, outHeightIn, radiusIn } = resolveFitting(fitting);
   const { type, shape, horizontalAlignment, verticalAlignment } = fitting;
   switch (type) {
     case 'rectangularElbow':
       return heightIn === outHeightIn
-        ? [describeThroat(fitting)]
+        ? [describeThroat(fitting, locale)]
         : [
-            describeThroat(fitting),
-            describeSteps('Depth', heightIn, outHeightIn, verticalAlignment),
+            describeThroat(fitting, locale),
+            describeSteps(depthSteps, heightIn, outHeightIn, verticalAlignment, locale),
           ];
     case 'roundElbow':
-      return [`Centreline radius ${formatInches(radiusIn)}, gores to shop standard`];
+      return [
+        t(
+          msg`Centreline radius ${{ radius: formatInches(radiusIn, locale) }}, gores to shop standard`,
+        ),
+      ];
     case 'transition':
     case 'reducer':
       return shape === 'round'
-        ? [describeSteps('Diameter', widthIn, outWidthIn, verticalAlignment)]
+        ? [describeSteps(diameterSteps, widthIn, outWidthIn, verticalAlignment, locale)]
         : [
-            describeSteps('Width', widthIn, outWidthIn, horizontalAlignment),
-            describeSteps('Height', heightIn, outHeightIn, verticalAlignment),
+            describeSteps(widthSteps, widthIn, outWidthIn, horizontalAlignment, locale),
+            describeSteps(heightSteps, heightIn, outHeightIn, verticalAlignment, locale),
           ];
     case 'offset':
-      return [`Offset across the ${fitting.offsetAxis}, same edge to same edge`];
+      return fitting.offsetAxis === 'width'
+        ? [t(msg`Offset across the width, same edge to same edge`)]
+        : [t(msg`Offset across the height, same edge to same edge`)];
     case 'endCap':
       return [];
     case 'tee':
-      return [`Branch at 90°, centred on the run’s ${shape === 'round' ? 'axis' : 'height'}`];
+      return shape === 'round'
+        ? [t(msg`Branch at 90°, centred on the run’s axis`)]
+        : [t(msg`Branch at 90°, centred on the run’s height`)];
   }
 }
 
+const outletAssumptions: Record<OutletSide, Message> = {
+  size: msg`outlet size as inlet`,
+  width: msg`outlet width as inlet`,
+  height: msg`outlet height as inlet`,
+};
+const branchAssumptions: Record<OutletSide, Message> = {
+  size: msg`branch size as run`,
+  width: msg`branch width as run`,
+  height: msg`branch height as run`,
+};
+
 /** One phrase for each blank dimension that `resolveFitting` gave a default. */
-export function listAssumptions(fitting: Fitting): string[] {
+export function listAssumptions(fitting: Fitting, { t }: Locale): string[] {
   const { type, throat, radiusIn, offsetIn } = fitting;
   const outletSide = getDefaultedOutletSide(fitting);
-  const assumptions: string[] = [];
+  const assumptions: Message[] = [];
   if (type === 'rectangularElbow' && outletSide) {
-    assumptions.push(`outlet ${outletSide} as inlet`);
+    assumptions.push(outletAssumptions[outletSide]);
   }
   if (type === 'rectangularElbow' && throat === 'radius' && radiusIn === null) {
-    assumptions.push('throat radius = width');
+    assumptions.push(msg`throat radius = width`);
   }
   if (type === 'roundElbow' && radiusIn === null) {
-    assumptions.push('centreline radius = 1.5 × diameter');
+    assumptions.push(
+      locale => msg`centreline radius = ${{ factor: formatDecimal(1.5, locale) }} × diameter`,
+    );
   }
   if (type === 'tee' && outletSide) {
-    assumptions.push(`branch ${outletSide} as run`);
+    assumptions.push(branchAssumptions[outletSide]);
   }
   if (type === 'tee' && offsetIn === null) {
-    assumptions.push('branch at middle of run');
+    assumptions.push(msg`branch at middle of run`);
   }
-  return assumptions;
+  return assumptions.map(t);
 }

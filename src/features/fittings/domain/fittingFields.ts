@@ -1,61 +1,67 @@
+import { msg } from '@lingui/core/macro';
+import { formatDecimal, type Message } from '../../../domain/locale';
+import { dimensionMessages, type DimensionMessages, type DimensionName } from './dimensionMessages';
 import type { DimensionKey, Fitting } from './Fitting';
 
-export interface DimensionField {
+export interface DimensionField extends DimensionMessages {
   key: DimensionKey;
-  label: string;
   /** A blank value is a validation error, is drawn as "?", or takes a default. */
   whenBlank: 'error' | 'unknown' | 'default';
   /** Describes the default to the user. */
-  placeholder?: string;
-  hint?: string;
+  placeholder?: Message;
+  hint?: Message;
 }
 
-function defineRequired(key: DimensionKey, label: string, hint?: string): DimensionField {
-  return { key, label, hint, whenBlank: 'error' };
+function defineRequired(key: DimensionKey, name: DimensionName, hint?: Message): DimensionField {
+  return { key, ...dimensionMessages[name], hint, whenBlank: 'error' };
 }
 
-function defineLength(key: DimensionKey, label: string, hint?: string): DimensionField {
-  return { key, label, hint, whenBlank: 'unknown' };
+function defineLength(key: DimensionKey, name: DimensionName, hint?: Message): DimensionField {
+  return { key, ...dimensionMessages[name], hint, whenBlank: 'unknown' };
 }
 
-function defineOptional(key: DimensionKey, label: string, placeholder: string): DimensionField {
-  return { key, label, placeholder, whenBlank: 'default' };
+function defineOptional(
+  key: DimensionKey,
+  name: DimensionName,
+  placeholder: Message,
+): DimensionField {
+  return { key, ...dimensionMessages[name], placeholder, whenBlank: 'default' };
 }
 
 const inletFields = {
-  rectangular: [defineRequired('widthIn', 'Width'), defineRequired('heightIn', 'Height')],
-  round: [defineRequired('widthIn', 'Diameter')],
+  rectangular: [defineRequired('widthIn', 'width'), defineRequired('heightIn', 'height')],
+  round: [defineRequired('widthIn', 'diameter')],
 };
 const outletFields = {
   rectangular: [
-    defineRequired('outWidthIn', 'Outlet width'),
-    defineRequired('outHeightIn', 'Outlet height'),
+    defineRequired('outWidthIn', 'outletWidth'),
+    defineRequired('outHeightIn', 'outletHeight'),
   ],
-  round: [defineRequired('outWidthIn', 'Outlet diameter')],
+  round: [defineRequired('outWidthIn', 'outletDiameter')],
 };
 const branchFields = {
   rectangular: [
-    defineOptional('outWidthIn', 'Branch width', 'As the run'),
-    defineOptional('outHeightIn', 'Branch height', 'As the run'),
+    defineOptional('outWidthIn', 'branchWidth', msg`As the run`),
+    defineOptional('outHeightIn', 'branchHeight', msg`As the run`),
   ],
-  round: [defineOptional('outWidthIn', 'Branch diameter', 'As the run')],
+  round: [defineOptional('outWidthIn', 'branchDiameter', msg`As the run`)],
 };
 const throatFields = {
-  radius: [defineOptional('radiusIn', 'Throat radius', 'As width')],
-  square: [defineLength('inletLegIn', 'Inlet leg'), defineLength('outletLegIn', 'Outlet leg')],
+  radius: [defineOptional('radiusIn', 'throatRadius', msg`As width`)],
+  square: [defineLength('inletLegIn', 'inletLeg'), defineLength('outletLegIn', 'outletLeg')],
 };
-const angleField = defineRequired('angleDeg', 'Angle', 'Degrees');
-const lengthField = defineLength('lengthIn', 'Length', 'Face to face');
+const angleField = defineRequired('angleDeg', 'angle', msg`Degrees`);
+const lengthField = defineLength('lengthIn', 'length', msg`Face to face`);
 
 /** The dimensions that apply to the fitting's type, shape and throat, in entry order. */
 export function listDimensionFields({ type, shape, throat }: Fitting): DimensionField[] {
   switch (type) {
     case 'rectangularElbow':
       return [
-        defineRequired('widthIn', 'Width', 'The cheek'),
-        defineRequired('heightIn', 'Height', 'The depth'),
-        defineOptional('outWidthIn', 'Outlet width', 'As the inlet'),
-        defineOptional('outHeightIn', 'Outlet height', 'As the inlet'),
+        defineRequired('widthIn', 'width', msg`The cheek`),
+        defineRequired('heightIn', 'height', msg`The depth`),
+        defineOptional('outWidthIn', 'outletWidth', msg`As the inlet`),
+        defineOptional('outHeightIn', 'outletHeight', msg`As the inlet`),
         ...throatFields[throat],
         angleField,
       ];
@@ -63,7 +69,11 @@ export function listDimensionFields({ type, shape, throat }: Fitting): Dimension
       return [
         ...inletFields.round,
         angleField,
-        defineOptional('radiusIn', 'Centreline radius', '1.5 × diameter'),
+        defineOptional(
+          'radiusIn',
+          'centrelineRadius',
+          locale => msg`${{ factor: formatDecimal(1.5, locale) }} × diameter`,
+        ),
       ];
     case 'transition':
     case 'reducer':
@@ -71,49 +81,42 @@ export function listDimensionFields({ type, shape, throat }: Fitting): Dimension
     case 'offset':
       return [
         ...inletFields[shape],
-        defineRequired('offsetIn', 'Offset', 'Same edge to same edge'),
+        defineRequired('offsetIn', 'offset', msg`Same edge to same edge`),
         lengthField,
       ];
     case 'endCap':
-      return [...inletFields[shape], defineLength('lengthIn', 'Lip')];
+      return [...inletFields[shape], defineLength('lengthIn', 'lip')];
     case 'tee':
       return [
         ...inletFields[shape],
         ...branchFields[shape],
-        defineLength('lengthIn', 'Length', 'Of the run'),
-        defineLength('branchLengthIn', 'Branch length', 'From the run’s side'),
-        defineOptional('offsetIn', 'Inlet to branch centre', 'Mid-run'),
+        defineLength('lengthIn', 'length', msg`Of the run`),
+        defineLength('branchLengthIn', 'branchLength', msg`From the run’s side`),
+        defineOptional('offsetIn', 'inletToBranchCentre', msg`Mid-run`),
       ];
   }
 }
 
 export interface EndField {
   key: 'inletEnd' | 'outletEnd' | 'branchEnd';
-  label: string;
+  label: Message;
 }
 
 /** The fitting's open ends. A tee's are numbered as on its drawing. */
 export function listEndFields({ type }: Fitting): EndField[] {
   switch (type) {
     case 'endCap':
-      return [{ key: 'inletEnd', label: 'Open end' }];
+      return [{ key: 'inletEnd', label: msg`Open end` }];
     case 'tee':
       return [
-        { key: 'inletEnd', label: 'End 1' },
-        { key: 'outletEnd', label: 'End 2' },
-        { key: 'branchEnd', label: 'End 3' },
+        { key: 'inletEnd', label: msg`End 1` },
+        { key: 'outletEnd', label: msg`End 2` },
+        { key: 'branchEnd', label: msg`End 3` },
       ];
     default:
       return [
-        { key: 'inletEnd', label: 'Inlet end' },
-        { key: 'outletEnd', label: 'Outlet end' },
+        { key: 'inletEnd', label: msg`Inlet end` },
+        { key: 'outletEnd', label: msg`Outlet end` },
       ];
   }
 }
-
-export const shopStandard = 'Shop standard';
-export const gaugeOptions = [shopStandard, '30', '28', '26', '24', '22', '20', '18', '16'];
-export const endOptions: Record<Fitting['shape'], string[]> = {
-  rectangular: ['S&D', 'TDC/TDF', 'Slip-on flange', 'Flange in', 'Flange out', 'Raw'],
-  round: ['Crimp', 'Plain', 'Coupling'],
-};

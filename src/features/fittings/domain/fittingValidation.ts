@@ -1,5 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import { isInvalidInput } from '../../../domain/entities/NumericInput';
 import type { FieldProblem } from '../../../domain/FormDefinition';
+import type { Message } from '../../../domain/locale';
 import { numberProblemMessages } from '../../../domain/services/numbers';
 import { isBlankFitting, type DimensionKey, type Fitting } from './Fitting';
 import { listDimensionFields } from './fittingFields';
@@ -8,7 +10,7 @@ import { resolveFitting, type ResolvedFitting } from './resolveFitting';
 
 export interface FittingError {
   key: DimensionKey | 'qty';
-  message: string;
+  message: Message;
 }
 
 function validateFields(fitting: Fitting): FittingError[] {
@@ -19,26 +21,29 @@ function validateFields(fitting: Fitting): FittingError[] {
       return [{ key, message: numberProblemMessages[figure.problem] }];
     }
     if (figure === 0) {
-      return [{ key, message: 'Must be over 0' }];
+      return [{ key, message: msg`Must be over 0` }];
     }
-    return figure === null && whenBlank === 'error' ? [{ key, message: 'Required' }] : [];
+    return figure === null && whenBlank === 'error' ? [{ key, message: msg`Required` }] : [];
   });
 }
 
 /** Both edges of a tee's branch must lie within the run. */
 function validateBranch({ lengthIn, outWidthIn, offsetIn }: ResolvedFitting): FittingError[] {
   if (lengthIn !== null && lengthIn < outWidthIn) {
-    const message = `Must be at least ${formatInches(outWidthIn)} to fit the branch`;
+    const message: Message = locale =>
+      msg`Must be at least ${{ minimum: formatInches(outWidthIn, locale) }} to fit the branch`;
     return [{ key: 'lengthIn', message }];
   }
   const minOffset = roundInches(outWidthIn / 2);
   const maxOffset = lengthIn === null ? Infinity : roundInches(lengthIn - outWidthIn / 2);
   if (offsetIn !== null && offsetIn < minOffset) {
-    const message = `Must be at least ${formatInches(minOffset)} to keep the branch on the run`;
+    const message: Message = locale =>
+      msg`Must be at least ${{ minimum: formatInches(minOffset, locale) }} to keep the branch on the run`;
     return [{ key: 'offsetIn', message }];
   }
   if (offsetIn !== null && offsetIn > maxOffset) {
-    const message = `Must be at most ${formatInches(maxOffset)} to keep the branch on the run`;
+    const message: Message = locale =>
+      msg`Must be at most ${{ maximum: formatInches(maxOffset, locale) }} to keep the branch on the run`;
     return [{ key: 'offsetIn', message }];
   }
   return [];
@@ -47,10 +52,11 @@ function validateBranch({ lengthIn, outWidthIn, offsetIn }: ResolvedFitting): Fi
 function validateGeometry(fitting: ResolvedFitting): FittingError[] {
   const { type, throat, angleDeg, radiusIn, widthIn } = fitting;
   if (type === 'rectangularElbow' && throat === 'square' && angleDeg > 90) {
-    return [{ key: 'angleDeg', message: 'A square throat turns 90° at most' }];
+    return [{ key: 'angleDeg', message: msg`A square throat turns 90° at most` }];
   }
   if (type === 'roundElbow' && radiusIn < widthIn / 2) {
-    const message = `Must be at least ${formatInches(widthIn / 2)}, half the diameter`;
+    const message: Message = locale =>
+      msg`Must be at least ${{ minimum: formatInches(widthIn / 2, locale) }}, half the diameter`;
     return [{ key: 'radiusIn', message }];
   }
   return type === 'tee' ? validateBranch(fitting) : [];
@@ -84,7 +90,7 @@ export const findMissingLength = (fitting: Fitting): DimensionKey | undefined =>
 export function listMissingLengths(fittings: Fitting[]): FieldProblem[] {
   return fittings.flatMap((fitting, index) => {
     const key = findMissingLength(fitting);
-    const message = `Fitting ${index + 1} is missing a length. The shop will see a “?” on the drawing.`;
+    const message = msg`Fitting ${{ rowNumber: index + 1 }} is missing a length. The shop will see a “?” on the drawing.`;
     return key ? [{ path: `fittings.${index}.${key}`, message }] : [];
   });
 }

@@ -1,5 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { useContext, useState } from 'react';
 import { FocusContext, useFocusRequest, useRowList, type RowKind } from '../../../components';
+import type { Locale } from '../../../domain/locale';
+import { useLocale } from '../../../hooks';
 import {
   copyFitting,
   createFitting,
@@ -32,23 +35,33 @@ export interface FittingListModel {
 
 /** Fittings are edited in a sheet, so the row kind has no inline cells. */
 const fittingRowKind: RowKind<Fitting> = {
-  noun: 'Fitting',
+  messages: {
+    addLabel: msg`Add fitting`,
+    getTitle: rowNumber => msg`Fitting ${rowNumber}`,
+    getRemoveLabel: rowNumber => msg`Remove fitting ${rowNumber}`,
+    getRemoveQuestion: rowNumber => msg`Remove fitting ${rowNumber}?`,
+  },
   cells: [],
   Fields: () => null,
   blank: () => createFitting('rectangularElbow'),
-  summary: summarizeFitting,
+  summary: (fitting, { locale }) => summarizeFitting(fitting, locale),
 };
 
-function getSheetTitle(sheet: SheetContent | undefined, fittings: Fitting[]): string {
+function getSheetTitle(
+  sheet: SheetContent | undefined,
+  fittings: Fitting[],
+  { t }: Locale,
+): string {
   if (sheet?.kind === 'typeGrid') {
-    return 'Choose a fitting';
+    return t(msg`Choose a fitting`);
   }
   const editedFitting = sheet?.kind === 'editor' ? fittings[sheet.index] : undefined;
-  return editedFitting ? fittingTypeNames[editedFitting.type] : 'Fittings';
+  return editedFitting ? t(fittingTypeNames[editedFitting.type]) : t(msg`Fittings`);
 }
 
 /** `name` is the react-hook-form path of the array of fittings. */
 export function useFittingList(name: string): FittingListModel {
+  const locale = useLocale();
   const list = useRowList(name, fittingRowKind);
   const focus = useContext(FocusContext);
   const [sheet, setSheet] = useState<SheetContent>();
@@ -81,7 +94,7 @@ export function useFittingList(name: string): FittingListModel {
   return {
     rowKeys: list.keys,
     sheet,
-    sheetTitle: getSheetTitle(sheet, list.rows()),
+    sheetTitle: getSheetTitle(sheet, list.rows(), locale),
     showTypeGrid: () => setSheet({ kind: 'typeGrid' }),
     showAllFittings: () => setSheet({ kind: 'allFittings' }),
     closeSheet: () => {

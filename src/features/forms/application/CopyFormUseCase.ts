@@ -1,10 +1,11 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { Refusal } from '../../../domain/errors';
+import { DomainError } from '../../../domain/errors';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { revisedNumber } from '../../../domain/services/numbering';
-import { getPrintContext } from '../../../domain/services/presentation';
+import { getPrintedDetails } from '../../../domain/services/printedDetails';
 import { crewRulesOf } from '../../../domain/services/signing';
 import { startFormToken, type StartFormUseCase } from './StartFormUseCase';
 
@@ -36,14 +37,14 @@ export class CopyFormUseCase {
     const { form, definition } = source;
     const followOn = definition.followOn?.(form.data, revisedNumber(form));
     if (!followOn) {
-      throw new Refusal('No other form can be made from this one.');
+      throw new DomainError(msg`No other form can be made from this one.`);
     }
     return this.startForm.execute({
       type: form.type,
       projectId: form.projectId,
       from: form.from,
       data: followOn.data,
-      currency: getPrintContext(source).currency,
+      currency: getPrintedDetails(source).letterhead.currency,
       recipientIds: form.to ? [form.to.id] : undefined,
     });
   }

@@ -1,28 +1,32 @@
-import dayjs from 'dayjs';
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Txt } from '../../../components';
-import { daysAfter, dayText } from '../../../domain/services/calendar';
-import { countText } from '../../../domain/services/text';
+import { formatCalendarDate, formatWeekday, type Locale } from '../../../domain/locale';
+import { daysAfter } from '../../../domain/services/calendar';
+import { formatFormCount } from '../../../domain/services/recordCounts';
+import { useLocale } from '../../../hooks';
 import type { DayHeader } from '../domain/projectOverview';
 
-function getDayName(day: string, today: string): string {
+function getDayName(day: string, today: string, locale: Locale): string {
+  const { t } = locale;
   if (day === today) {
-    return 'Today';
+    return t(msg`Today`);
   }
-  return day === daysAfter(today, -1) ? 'Yesterday' : dayjs(day).format('ddd');
+  return day === daysAfter(today, -1) ? t(msg`Yesterday`) : formatWeekday(day, locale, 'short');
 }
 
 export function DayHeading({ day, formCount, today }: DayHeader & { today: string }): ReactElement {
+  const locale = useLocale();
   return (
     <View className="flex-row items-center gap-2 px-1 pt-2">
       <View className="h-2.5 w-2.5 rounded-full bg-primary" />
       <Txt role="heading" aria-level={2} variant="label" className="shrink">
-        {`${getDayName(day, today)}, ${dayText(day)}`}
+        {`${getDayName(day, today, locale)}, ${formatCalendarDate(day, locale)}`}
       </Txt>
       <View className="h-px grow bg-border" />
       <Txt variant="small" tone="muted">
-        {countText(formCount, 'form')}
+        {formatFormCount(formCount, locale)}
       </Txt>
     </View>
   );

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Signature from 'lucide-react-native/icons/signature';
@@ -17,6 +18,7 @@ import {
 } from '../../../components';
 import { buildFormRow } from '../../../domain/services/listing';
 import { getDocumentName } from '../../../domain/services/presentation';
+import { useLocale } from '../../../hooks';
 import { DeliveryBanner, DeliveryOverlays } from '../../delivery';
 import { useCurrentDay } from '../hooks/useCurrentDay';
 import { useFormEditor, type FocusRequest, type FormEditorModel } from '../hooks/useFormEditor';
@@ -54,13 +56,15 @@ interface EditorShellProps {
 }
 
 export function EditorShell({ session, focusRequest }: EditorShellProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const model = useFormEditor(session, focusRequest);
   const { opened, delivery, menu, startSigning } = model;
   const { form, definition } = opened;
   return (
     <>
       <DetailHeading
-        title={getDocumentName(form, definition)}
+        title={getDocumentName(form, definition, locale)}
         onBack={model.goBack}
         trailing={
           <MoreMenu title={model.number} choices={menu.choices} onOpen={menu.prepareMenu} />
@@ -88,7 +92,7 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
       <ActionBar>
         <PushButton
           stacked
-          label="Signatures"
+          label={t(msg`Signatures`)}
           icon={Signature}
           look="tinted"
           className="grow"
@@ -96,7 +100,7 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
         />
         <PushButton
           stacked
-          label="Preview PDF"
+          label={t(msg`Preview PDF`)}
           icon={FileText}
           look="tinted"
           className="grow"
@@ -104,7 +108,7 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
         />
         <PushButton
           stacked
-          label="E-mail"
+          label={t(msg`E-mail`)}
           icon={Mail}
           className="grow-[2]"
           onPress={delivery.emailForm}

@@ -1,18 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
-  choicesOf,
   Pill,
   SearchBox,
   SelectChip,
+  useChoices,
   useIsSingleColumn,
   type Choice,
 } from '../../../components';
 import { statusNames } from '../../../domain/entities/FieldForm';
+import { useLocale } from '../../../hooks';
 import type { FormQuery } from '../domain/formSearch';
-
-const statuses = choicesOf(statusNames);
 
 interface FormFiltersProps {
   query: FormQuery;
@@ -23,13 +23,15 @@ interface FormFiltersProps {
 
 /** The search box over one row of chips, which scrolls sideways where it does not fit. */
 export function FormFilters({ query, types, onChange }: FormFiltersProps): ReactElement {
+  const { t } = useLocale();
+  const statuses = useChoices(statusNames);
   const isSingleColumn = useIsSingleColumn();
   return (
     <View className="w-full max-w-3xl gap-2 self-center pb-1">
       <View className="px-4">
         <SearchBox
-          label="Search forms"
-          placeholder={isSingleColumn ? 'Search' : 'Search number, project or title'}
+          label={t(msg`Search forms`)}
+          placeholder={isSingleColumn ? t(msg`Search`) : t(msg`Search number, project or title`)}
           value={query.text}
           onChangeText={text => onChange({ text })}
         />
@@ -39,10 +41,10 @@ export function FormFilters({ query, types, onChange }: FormFiltersProps): React
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="group" aria-label="Filters" className="flex-row gap-2 px-4">
+        <View role="group" aria-label={t(msg`Filters`)} className="flex-row gap-2 px-4">
           <SelectChip
-            name="Form type"
-            title="Filter by type"
+            name={t(msg`Form type`)}
+            title={t(msg`Filter by type`)}
             choices={types}
             value={query.type ?? ''}
             onChange={type => onChange({ type: type || null })}

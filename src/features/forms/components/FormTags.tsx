@@ -1,9 +1,11 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TintTag, type Tint } from '../../../components';
 import { statusNames, type FormStatus } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { followUpNames, getFollowUpState } from '../../../domain/services/followUp';
+import { useLocale } from '../../../hooks';
 
 const statusTints: Record<FormStatus, Tint> = { draft: 'caution', signed: 'info', sent: 'success' };
 const followUpTints: Record<keyof typeof followUpNames, Tint> = {
@@ -21,13 +23,14 @@ interface FormTagsProps {
 
 /** A form's status chip and those that qualify it, in lists and in the editor alike. */
 export function FormTags({ row, today, statusTestID }: FormTagsProps): ReactElement {
+  const { t } = useLocale();
   const followUp = row.followUp && getFollowUpState(row.followUp, today);
   return (
     <View className="shrink flex-row flex-wrap gap-1">
-      {row.isVoid && <TintTag label="VOID" tint="alarm" />}
-      {followUp && <TintTag label={followUpNames[followUp]} tint={followUpTints[followUp]} />}
+      {row.isVoid && <TintTag label={t(msg`VOID`)} tint="alarm" />}
+      {followUp && <TintTag label={t(followUpNames[followUp])} tint={followUpTints[followUp]} />}
       <TintTag
-        label={statusNames[row.status]}
+        label={t(statusNames[row.status])}
         tint={statusTints[row.status]}
         testID={statusTestID}
       />

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,13 +11,14 @@ import {
   useIsSingleColumn,
 } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
-import { dayText } from '../../../domain/services/calendar';
+import { formatCalendarDate } from '../../../domain/locale';
+import { formatListTitle } from '../../../domain/services/listing';
 import { revisedNumber } from '../../../domain/services/numbering';
 import { getKindName } from '../../../domain/services/presentation';
 import { formatSigningProgress } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
 import { unknownDefinition } from '../../../domain/unknownDefinition';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { FormTags } from './FormTags';
 
 interface FormTileProps {
@@ -38,13 +40,16 @@ export const FormTile = memo(function FormTileView({
   onOpen,
   onDelete,
 }: FormTileProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const { icon, definition = unknownDefinition } =
     useService(formTypesToken).find(module => module.definition.type === row.type) ?? {};
-  const name = getKindName(definition, row.kind);
+  const name = getKindName(definition, row.kind, locale);
+  const title = formatListTitle(row.title, definition, locale);
   const isSingleColumn = useIsSingleColumn();
   const detailLines = [
-    joinParts([!hideDate && row.date && dayText(row.date), row.title && name]),
-    joinParts([projectName, formatSigningProgress(row.progress)]),
+    joinParts([!hideDate && row.date && formatCalendarDate(row.date, locale), title && name]),
+    joinParts([projectName, formatSigningProgress(row.progress, locale)]),
   ];
   return (
     <PressableCard
@@ -62,13 +67,13 @@ export const FormTile = memo(function FormTileView({
             {revisedNumber(row)}
           </Txt>
           {row.damaged ? (
-            <TintTag label="Unreadable" tint="alarm" />
+            <TintTag label={t(msg`Unreadable`)} tint="alarm" />
           ) : (
             <FormTags row={row} today={today} />
           )}
         </View>
         <Txt variant="strong" numberOfLines={isSingleColumn ? 4 : 2}>
-          {row.title || name}
+          {title || name}
         </Txt>
         <Txt variant="small" tone="muted" numberOfLines={isSingleColumn ? 6 : 4}>
           {joinParts(detailLines, hideDate ? ' · ' : '\n')}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -16,6 +17,7 @@ import {
   type SiteContact,
 } from '../../../domain/entities/JobProject';
 import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { ContactChooser } from '../../projects';
 
 interface HeaderFieldsProps {
@@ -28,29 +30,35 @@ export const HeaderFields = memo(function HeaderFieldsView({
   project,
   printedTo,
 }: HeaderFieldsProps): ReactElement {
+  const { t } = useLocale();
   const to = useBoundField<SiteContact | null>('to');
   const others = project.contacts.filter(({ id, email }) => email && id !== to.value?.id);
   return (
     <Panel>
       <View>
         <Txt variant="label" tone="muted">
-          Project
+          {t(msg`Project`)}
         </Txt>
         <Txt variant="strong">{joinParts([project.name, project.jobNumber])}</Txt>
       </View>
       <Cells>
-        <DateField name="date" label="Date" className="grow basis-40" />
-        <TextField name="from" label="From" autoCapitalize="words" className="grow-[4] basis-28" />
+        <DateField name="date" label={t(msg`Date`)} className="grow basis-40" />
+        <TextField
+          name="from"
+          label={t(msg`From`)}
+          autoCapitalize="words"
+          className="grow-[4] basis-28"
+        />
       </Cells>
       <View ref={useScrollOnFocusRequest('to')}>
         <ContactChooser
-          label="To"
+          label={t(msg`To`)}
           project={project}
           value={to.value}
           onChange={to.set}
           hint={
             printedTo && printedTo !== resolveContact(to.value, project)?.name
-              ? `The PDF still names ${printedTo}.`
+              ? t(msg`The PDF still names ${printedTo}.`)
               : undefined
           }
         />
@@ -58,7 +66,7 @@ export const HeaderFields = memo(function HeaderFieldsView({
       {others.length > 0 && (
         <TicksField
           name="copyTo"
-          label="Copy to"
+          label={t(msg`Copy to`)}
           choices={others.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}

@@ -1,7 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { BottomSheet, PushButton, Txt, useAttempt, WhenLoaded } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { ProjectChooser, useProjectChoice } from '../../projects';
 import { moveFormToken } from '../application/MoveFormUseCase';
 
@@ -11,11 +12,12 @@ interface MoveProps {
 }
 
 function MoveFields({ form, onClose }: MoveProps): ReactElement {
+  const { t } = useLocale();
   const moveForm = useService(moveFormToken);
   const choice = useProjectChoice({ without: form.projectId });
   const { attempt, busy } = useAttempt();
   const confirm = (): unknown =>
-    attempt('Could not save', async () => {
+    attempt(t(msg`Could not save`), async () => {
       const projectId = await choice.settle();
       if (projectId) {
         await moveForm.execute(form.id, projectId);
@@ -23,16 +25,18 @@ function MoveFields({ form, onClose }: MoveProps): ReactElement {
       }
     });
   return (
-    <WhenLoaded source={choice.projects} what="your projects">
+    <WhenLoaded source={choice.projects} errorTitle={t(msg`Could not open your projects`)}>
       {() => (
         <>
           <Txt tone="muted">
             {form.frozen
-              ? 'It keeps its number and still prints the project that it was signed or sent under. Its recipients are cleared.'
-              : 'It keeps its number. Its To and other recipients are cleared.'}
+              ? t(
+                  msg`It keeps its number and still prints the project that it was signed or sent under. Its recipients are cleared.`,
+                )
+              : t(msg`It keeps its number. Its To and other recipients are cleared.`)}
           </Txt>
           <ProjectChooser choice={choice} />
-          <PushButton label="Move" busy={busy} onPress={confirm} />
+          <PushButton label={t(msg`Move`)} busy={busy} onPress={confirm} />
         </>
       )}
     </WhenLoaded>
@@ -40,8 +44,13 @@ function MoveFields({ form, onClose }: MoveProps): ReactElement {
 }
 
 export function MoveSheet({ open, ...props }: MoveProps & { open: boolean }): ReactElement {
+  const { t } = useLocale();
   return (
-    <BottomSheet open={open} title={`Move ${props.form.number}`} onClose={props.onClose}>
+    <BottomSheet
+      open={open}
+      title={t(msg`Move ${{ number: props.form.number }}`)}
+      onClose={props.onClose}
+    >
       <MoveFields {...props} />
     </BottomSheet>
   );

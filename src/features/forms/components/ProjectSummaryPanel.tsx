@@ -1,3 +1,4 @@
+import { msg, plural } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -5,14 +6,23 @@ import { Pressable, View } from 'react-native';
 import { Callout, Glyph, Txt } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { JobProject } from '../../../domain/entities/JobProject';
+import { formatInteger, type Message } from '../../../domain/locale';
 import { formatAddressLine } from '../../../domain/services/listing';
-import { groupDigits, joinParts } from '../../../domain/services/text';
+import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import type { FormSubset } from '../domain/projectOverview';
 
-const subsetLabels: { subset: FormSubset; singular: string; plural: string }[] = [
-  { subset: 'all', singular: 'form', plural: 'forms' },
-  { subset: 'unsent', singular: 'unsent', plural: 'unsent' },
-  { subset: 'awaiting', singular: 'open RFI', plural: 'open RFIs' },
+/** Each label is shown under its count. */
+const subsetLabels: { subset: FormSubset; getLabel(count: number): Message }[] = [
+  { subset: 'all', getLabel: count => msg`${plural(count, { one: 'form', other: 'forms' })}` },
+  {
+    subset: 'unsent',
+    getLabel: count => msg`${plural(count, { one: 'unsent', other: 'unsent' })}`,
+  },
+  {
+    subset: 'awaiting',
+    getLabel: count => msg`${plural(count, { one: 'open RFI', other: 'open RFIs' })}`,
+  },
 ];
 
 interface CountTileProps {
@@ -23,16 +33,17 @@ interface CountTileProps {
 }
 
 function CountTile({ count, label, isSelected, onPress }: CountTileProps): ReactElement {
+  const locale = useLocale();
   return (
     <Pressable
       role="radio"
-      aria-label={`${groupDigits(count)} ${label}`}
+      aria-label={`${formatInteger(count, locale)} ${label}`}
       aria-checked={isSelected}
       onPress={onPress}
       className={`min-w-[30%] grow rounded-2xl border p-3 active:opacity-70 ${isSelected ? 'border-primary bg-accent' : 'border-border bg-card'}`}
     >
       <Txt variant="screenTitle" tone={isSelected ? 'onAccent' : 'foreground'}>
-        {groupDigits(count)}
+        {formatInteger(count, locale)}
       </Txt>
       <Txt variant="label" tone={isSelected ? 'onAccent' : 'muted'}>
         {label}
@@ -55,8 +66,12 @@ export function ProjectSummaryPanel({
   selectedSubset,
   onSelectSubset,
 }: ProjectSummaryPanelProps): ReactElement {
+  const { t } = useLocale();
   const details = joinParts(
-    [formatAddressLine(project.siteAddress), project.jobNumber && `Job ${project.jobNumber}`],
+    [
+      formatAddressLine(project.siteAddress),
+      project.jobNumber && t(msg`Job ${{ jobNumber: project.jobNumber }}`),
+    ],
     '\n',
   );
   return (
@@ -64,7 +79,9 @@ export function ProjectSummaryPanel({
       {project.archived && (
         <Callout
           icon={Archive}
-          text="This project is archived, so New Form and Move leave it out. Unarchive it under More."
+          text={t(
+            msg`This project is archived, so New Form and Move leave it out. Unarchive it under More.`,
+          )}
         />
       )}
       {details ? (
@@ -76,12 +93,12 @@ export function ProjectSummaryPanel({
         </View>
       ) : null}
       {subsets.all.length > 0 && (
-        <View role="radiogroup" aria-label="Show" className="flex-row flex-wrap gap-2">
-          {subsetLabels.map(({ subset, singular, plural }) => (
+        <View role="radiogroup" aria-label={t(msg`Show`)} className="flex-row flex-wrap gap-2">
+          {subsetLabels.map(({ subset, getLabel }) => (
             <CountTile
               key={subset}
               count={subsets[subset].length}
-              label={subsets[subset].length === 1 ? singular : plural}
+              label={t(getLabel(subsets[subset].length))}
               isSelected={subset === selectedSubset}
               onPress={() => onSelectSubset(subset)}
             />

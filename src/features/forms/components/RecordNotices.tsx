@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Ban from 'lucide-react-native/icons/ban';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -9,17 +10,19 @@ import {
   useFormPrompts,
 } from '../../../components';
 import { updateDetails } from '../../../domain/commands/editCommands';
+import { formatCalendarDate } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
-import { dayText } from '../../../domain/services/calendar';
 import {
   getOutdatedProjectName,
   hasOutdatedDetails,
 } from '../../../domain/services/printedDetails';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { voidFormToken } from '../application/VoidFormUseCase';
 
 /** Says that a form is void, or prints details that have changed, and offers to correct that. */
 export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const { form } = opened;
   const { session } = useEditorScope();
   const voidForm = useService(voidFormToken);
@@ -32,13 +35,15 @@ export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement 
         <Callout
           icon={Ban}
           tint="alarm"
-          text={`VOID since ${dayText(form.voidedOn)}. It counts in no total.`}
+          text={t(
+            msg`VOID since ${{ date: formatCalendarDate(form.voidedOn, locale) }}. It counts in no total.`,
+          )}
         >
           <PushButton
-            label="Undo void"
+            label={t(msg`Undo void`)}
             look="outline"
             className="grow"
-            onPress={() => attempt('Could not save', () => voidForm.execute(form.id, false))}
+            onPress={() => attempt(t(msg`Could not save`), () => voidForm.execute(form.id, false))}
           />
         </Callout>
       )}
@@ -47,16 +52,18 @@ export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement 
           icon={RefreshCw}
           text={
             projectName === undefined
-              ? 'This form prints company, project or contact details that have since changed.'
-              : `This form still prints the project ${projectName}.`
+              ? t(
+                  msg`This form prints company, project or contact details that have since changed.`,
+                )
+              : t(msg`This form still prints the project ${projectName}.`)
           }
         >
           <PushButton
-            label="Update details"
+            label={t(msg`Update details`)}
             look="outline"
             className="grow"
             onPress={() =>
-              attempt('Could not save', () => session.requestChange(updateDetails, prompts))
+              attempt(t(msg`Could not save`), () => session.requestChange(updateDetails, prompts))
             }
           />
         </Callout>

@@ -1,12 +1,16 @@
+import { msg } from '@lingui/core/macro';
 import { useEffect, type ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formSessionsToken } from '../../../application/sharedTokens';
 import { PinnedTextScope, PushButton, Txt } from '../../../components';
-import { useSaveFailure, useService } from '../../../hooks';
+import { describeError } from '../../../domain/errors';
+import { useLocale, useSaveFailure, useService } from '../../../hooks';
 
 /** Stands over every screen while edits are unsaved, and saves when the app is left or returns. */
 export function UnsavedBanner(): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
   const { flushChanges } = useService(formSessionsToken);
   const failure = useSaveFailure();
   const { top, left, right } = useSafeAreaInsets();
@@ -25,13 +29,15 @@ export function UnsavedBanner(): ReactNode {
           <PinnedTextScope>
             <View role="alert" aria-live="assertive" className="flex-1">
               <Txt variant="strong" tone="alarm">
-                Could not save
+                {t(msg`Could not save`)}
               </Txt>
               <Txt variant="small" tone="alarm" numberOfLines={3}>
-                Your edits are kept while the app is open. {failure}
+                {t(
+                  msg`Your edits are kept while the app is open. ${{ reason: describeError(failure, locale) }}`,
+                )}
               </Txt>
             </View>
-            <PushButton label="Retry" onPress={flushChanges} />
+            <PushButton label={t(msg`Retry`)} onPress={flushChanges} />
           </PinnedTextScope>
         </View>
       </View>

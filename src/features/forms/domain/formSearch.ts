@@ -2,6 +2,8 @@ import type { FormStatus } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { ProjectListing } from '../../../domain/entities/JobProject';
 import type { FormCatalog } from '../../../domain/FormCatalog';
+import type { Locale } from '../../../domain/locale';
+import { formatListTitle } from '../../../domain/services/listing';
 import { getKindName } from '../../../domain/services/presentation';
 import { foldText } from '../../../domain/services/text';
 
@@ -13,20 +15,32 @@ export interface FormQuery {
 
 export const everyForm: FormQuery = { text: '', type: null, status: null };
 
-/** A row is never changed in place, so each is folded once. */
-const folded = new WeakMap<FormRow | ProjectListing, string>();
+/** A row is never changed in place, so each is folded once for a locale. */
+const searchTextCache = new WeakMap<FormRow | ProjectListing, { locale: Locale; text: string }>();
 
-function searchText(row: FormRow | ProjectListing, catalog: FormCatalog): string {
-  let text = folded.get(row);
-  if (text === undefined) {
-    text = foldText(
-      'number' in row
-        ? `${row.number} ${getKindName(catalog.of(row.type), row.kind)} ${row.title}`
-        : `${row.name} ${row.jobNumber}`,
-    );
-    folded.set(row, text);
+function describeRow(row: FormRow | ProjectListing, catalog: FormCatalog, locale: Locale): string {
+  if (!('number' in row)) {
+    return `${row.name} ${row.jobNumber}`;
   }
-  return text;
+  const definition = catalog.of(row.type);
+  return [
+    row.number,
+    getKindName(definition, row.kind, locale),
+    formatListTitle(row.title, definition, locale),
+  ].join(' ');
+}
+
+function getSearchText(
+  row: FormRow | ProjectListing,
+  catalog: FormCatalog,
+  locale: Locale,
+): string {
+  let entry = searchTextCache.get(row);
+  if (entry?.locale !== locale) {
+    entry = { locale, text: foldText(describeRow(row, catalog, locale)) };
+    searchTextCache.set(row, entry);
+  }
+  return entry.text;
 }
 
 /** The rows that hold every word, in their number, name, title or project. */
@@ -35,6 +49,7 @@ export function matchingForms(
   projects: ProjectListing[],
   { text, type, status }: FormQuery,
   catalog: FormCatalog,
+  locale: Locale,
 ): FormRow[] {
   let found =
     type || status
@@ -42,10 +57,12 @@ export function matchingForms(
       : rows;
   for (const word of foldText(text).split(/\s+/).filter(Boolean)) {
     const inProject = new Set(
-      projects.filter(project => searchText(project, catalog).includes(word)).map(({ id }) => id),
+      projects
+        .filter(project => getSearchText(project, catalog, locale).includes(word))
+        .map(({ id }) => id),
     );
     found = found.filter(
-      row => inProject.has(row.projectId) || searchText(row, catalog).includes(word),
+      row => inProject.has(row.projectId) || getSearchText(row, catalog, locale).includes(word),
     );
   }
   return found;

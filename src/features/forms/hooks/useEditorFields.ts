@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import equal from 'fast-deep-equal';
 import { useCallback, useEffect, useRef } from 'react';
 import {
@@ -11,16 +12,21 @@ import {
 import type { FormSession } from '../../../application/sessions/FormSession';
 import { useAskUser, useFormPrompts, type ChangeHandler } from '../../../components';
 import { getFormEdits } from '../../../domain/entities/FieldForm';
-import { reasonOf } from '../../../domain/errors';
-import type { FieldProblem } from '../../../domain/FormDefinition';
+import { describeError } from '../../../domain/errors';
 import { listFieldProblems } from '../../../domain/services/problems';
+import { useLocale } from '../../../hooks';
 
 export interface EditorFields {
   fields: UseFormReturn;
   handleChanges: ChangeHandler;
 }
 
-function toFieldErrors(problems: FieldProblem[]): FieldErrors {
+interface TranslatedProblem {
+  path: string;
+  message: string;
+}
+
+function toFieldErrors(problems: TranslatedProblem[]): FieldErrors {
   const errors: FieldErrors = {};
   for (const { path, message } of problems) {
     set(errors, `data.${path}`, { type: 'validate', message });
@@ -42,9 +48,11 @@ function showSessionState(fields: UseFormReturn, session: FormSession): void {
 
 /** The react-hook-form that shows a session. It holds only what the session has accepted. */
 export function useEditorFields(session: FormSession): EditorFields {
+  const locale = useLocale();
+  const { t } = locale;
   const ask = useAskUser();
   const prompts = useFormPrompts();
-  const problems = useRef<FieldProblem[]>([]);
+  const problems = useRef<TranslatedProblem[]>([]);
   const fields = useForm<FieldValues>({
     defaultValues: getFormEdits(session.getState().form),
     resolver: values =>
@@ -56,12 +64,15 @@ export function useEditorFields(session: FormSession): EditorFields {
   // `trigger` makes every field look at its error, so it runs only when the errors differ.
   const validateFields = useCallback(() => {
     const { form, definition } = session.getState();
-    const currentProblems = listFieldProblems(form.data, definition);
+    const currentProblems = listFieldProblems(form.data, definition).map(({ path, message }) => ({
+      path,
+      message: t(message),
+    }));
     if (!equal(currentProblems, problems.current)) {
       problems.current = currentProblems;
       fields.trigger();
     }
-  }, [fields, session]);
+  }, [fields, session, t]);
 
   useEffect(() => {
     const showState = (): void => {
@@ -80,8 +91,10 @@ export function useEditorFields(session: FormSession): EditorFields {
           showChanges();
           validateFields();
         })
-        .catch(error => ask({ title: 'Could not make that change', message: reasonOf(error) })),
-    [ask, prompts, session, validateFields],
+        .catch(error =>
+          ask({ title: t(msg`Could not make that change`), message: describeError(error, locale) }),
+        ),
+    [ask, prompts, session, validateFields, locale, t],
   );
 
   return { fields, handleChanges };

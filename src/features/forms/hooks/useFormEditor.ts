@@ -7,10 +7,11 @@ import {
   type FormTypeModule,
 } from '../../../components';
 import type { OpenedForm } from '../../../domain/OpenedForm';
+import { createTextResolver } from '../../../domain/services/builtInText';
 import { revisedNumber } from '../../../domain/services/numbering';
-import { getPrintContext } from '../../../domain/services/presentation';
+import { getPrintedDetails } from '../../../domain/services/printedDetails';
 import { computeRevision } from '../../../domain/services/revisions';
-import { useOpenedForm, useService } from '../../../hooks';
+import { useLocale, useOpenedForm, useService } from '../../../hooks';
 import { useStack, type StackRoutes } from '../../../navigation';
 import { useDelivery, type Delivery } from '../../delivery';
 import { useStartSigning } from '../../signatures';
@@ -34,8 +35,13 @@ export interface FormEditorModel extends EditorFields {
 
 export function useFormEditor(session: FormSession, focusRequest: FocusRequest): FormEditorModel {
   const opened = useOpenedForm(session);
-  const formId = opened.form.id;
-  const { currency } = getPrintContext(opened);
+  const { language } = useLocale();
+  const { id: formId, signedWording } = opened.form;
+  const { currency } = getPrintedDetails(opened).letterhead;
+  const resolveText = useMemo(
+    () => createTextResolver(opened.definition, language, signedWording),
+    [language, opened.definition, signedWording],
+  );
   const [focus] = useState(() => new FocusRequests());
   const delivery = useDelivery(formId);
 
@@ -53,7 +59,10 @@ export function useFormEditor(session: FormSession, focusRequest: FocusRequest):
       [opened],
     ),
     focus,
-    scope: useMemo(() => ({ formId, currency, session }), [currency, formId, session]),
+    scope: useMemo(
+      () => ({ formId, currency, session, resolveText }),
+      [currency, formId, resolveText, session],
+    ),
     Section: useService(formTypesToken).find(({ definition }) => definition === opened.definition)
       ?.Section,
     delivery,

@@ -1,7 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import { useAskUser, useAttempt } from '../../../components';
 import { DamagedDataError } from '../../../domain/errors';
-import { useFormSession, useService, type Loadable } from '../../../hooks';
+import { useFormSession, useLocale, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { deleteFormToken } from '../application/DeleteFormUseCase';
 
@@ -15,6 +16,7 @@ export interface FormEditorScreenModel {
 }
 
 export function useFormEditorScreen(formId: string): FormEditorScreenModel {
+  const { t } = useLocale();
   const stack = useStack();
   const deleteForm = useService(deleteFormToken);
   const session = useFormSession(formId);
@@ -23,9 +25,9 @@ export function useFormEditorScreen(formId: string): FormEditorScreenModel {
 
   const deleteAfterConfirmation = async (): Promise<void> => {
     const isConfirmed = await ask({
-      title: 'Delete the unreadable form?',
-      message: 'Its signatures, images and sent copies will go too. This cannot be undone.',
-      yes: 'Delete',
+      title: t(msg`Delete the unreadable form?`),
+      message: t(msg`Its signatures, images and sent copies will go too. This cannot be undone.`),
+      yes: t(msg`Delete`),
       destructive: true,
     });
     if (isConfirmed) {
@@ -36,9 +38,9 @@ export function useFormEditorScreen(formId: string): FormEditorScreenModel {
 
   return {
     session,
-    isDamaged: session.error instanceof DamagedDataError && session.error.noun === 'form',
+    isDamaged: session.error instanceof DamagedDataError && session.error.recordType === 'form',
     openBackup: () => stack.navigate('Backup'),
-    deleteDamagedForm: () => attempt('Could not delete', deleteAfterConfirmation),
+    deleteDamagedForm: () => attempt(t(msg`Could not delete`), deleteAfterConfirmation),
     goBack: stack.goBack,
   };
 }

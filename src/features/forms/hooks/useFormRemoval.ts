@@ -1,24 +1,30 @@
+import { msg } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import { useAttempt, useShowDialog } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { useService } from '../../../hooks';
+import type { Locale } from '../../../domain/locale';
+import { useLocale, useService } from '../../../hooks';
 import { deleteFormToken } from '../application/DeleteFormUseCase';
 import { voidFormToken } from '../application/VoidFormUseCase';
 
 const wasSignedOrSent = ({ status, sentCopies, versions }: FieldForm): boolean =>
   status !== 'draft' || sentCopies.length + versions.length > 0;
 
-function describeDeletion(form: FieldForm): string {
+function describeDeletion(form: FieldForm, { t }: Locale): string {
   if (!wasSignedOrSent(form)) {
-    return 'The form and its images will be deleted. This cannot be undone.';
+    return t(msg`The form and its images will be deleted. This cannot be undone.`);
   }
   return form.voidedOn
-    ? 'Its signatures, images and History will be deleted too. This cannot be undone.'
-    : 'This form has been signed or sent. Void keeps it in your records, marked VOID. Delete removes it with its signatures, images and History, and cannot be undone.';
+    ? t(msg`Its signatures, images and History will be deleted too. This cannot be undone.`)
+    : t(
+        msg`This form has been signed or sent. Void keeps it in your records, marked VOID. Delete removes it with its signatures, images and History, and cannot be undone.`,
+      );
 }
 
 /** Asks, then deletes or voids a form. Resolves whether it is gone. */
 export function useFormRemoval(): (formId: string) => Promise<boolean | undefined> {
+  const locale = useLocale();
+  const { t } = locale;
   const deleteForm = useService(deleteFormToken);
   const voidForm = useService(voidFormToken);
   const showDialog = useShowDialog();
@@ -26,15 +32,15 @@ export function useFormRemoval(): (formId: string) => Promise<boolean | undefine
 
   return useCallback(
     formId =>
-      attempt('Could not delete', async () => {
+      attempt(t(msg`Could not delete`), async () => {
         const form = await deleteForm.readForm(formId);
         const canVoid = wasSignedOrSent(form) && !form.voidedOn;
         const answer = await showDialog({
-          title: `Delete ${form.number}?`,
-          message: describeDeletion(form),
+          title: t(msg`Delete ${{ number: form.number }}?`),
+          message: describeDeletion(form, locale),
           buttons: [
-            ...(canVoid ? [{ label: 'Void', answer: 'void' }] : []),
-            { label: 'Delete', answer: 'delete', destructive: true },
+            ...(canVoid ? [{ label: t(msg`Void`), answer: 'void' }] : []),
+            { label: t(msg`Delete`), answer: 'delete', destructive: true },
           ],
         });
         if (answer === 'void') {
@@ -44,6 +50,6 @@ export function useFormRemoval(): (formId: string) => Promise<boolean | undefine
         }
         return answer === 'delete';
       }),
-    [attempt, deleteForm, showDialog, voidForm],
+    [attempt, deleteForm, showDialog, voidForm, locale, t],
   );
 }

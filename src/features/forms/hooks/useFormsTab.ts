@@ -1,11 +1,14 @@
+import { msg } from '@lingui/core/macro';
 import { useCallback, useMemo, useState } from 'react';
 import { catalogToken } from '../../../application/sharedTokens';
 import type { Choice } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
-import { countText } from '../../../domain/services/text';
+import { formatProjectName } from '../../../domain/services/listing';
+import { formatFormCount } from '../../../domain/services/recordCounts';
 import {
   together,
   useFormRows,
+  useLocale,
   useProjectDirectory,
   useService,
   type Loadable,
@@ -32,6 +35,8 @@ export interface FormsTabModel {
 }
 
 export function useFormsTab(): FormsTabModel {
+  const locale = useLocale();
+  const { t } = locale;
   const stack = useStack();
   const catalog = useService(catalogToken);
   const stored = useFormRows();
@@ -39,27 +44,32 @@ export function useFormsTab(): FormsTabModel {
   const { rows, projects } = both.data ?? {};
   const [query, setQuery] = useState(everyForm);
   const matches = useMemo(
-    () => rows && projects && matchingForms(rows, projects, query, catalog),
-    [catalog, projects, query, rows],
+    () => rows && projects && matchingForms(rows, projects, query, catalog, locale),
+    [catalog, projects, query, rows, locale],
   );
   const stillLooking = !stored.complete && matches?.length === 0;
 
   return {
     matches: { ...both, data: stillLooking ? undefined : matches },
     subtitle:
-      stored.complete && rows?.length ? countText(rows.length, 'form') : 'Fill in, sign and send',
+      stored.complete && rows?.length
+        ? formatFormCount(rows.length, locale)
+        : t(msg`Fill in, sign and send`),
     hasForms: Boolean(rows?.length),
     isSearchIncomplete:
       useMemo(() => rows?.some(row => row.isStale), [rows]) === true && query.text !== '',
     today: useCurrentDay(),
-    projectNames: useMemo(() => new Map(projects?.map(({ id, name }) => [id, name])), [projects]),
+    projectNames: useMemo(
+      () => new Map(projects?.map(project => [project.id, formatProjectName(project, locale)])),
+      [projects, locale],
+    ),
     query,
     types: useMemo(
       () => [
-        { value: '', label: 'All types' },
-        ...catalog.all.map(({ type, name }) => ({ value: type, label: name })),
+        { value: '', label: t(msg`All types`) },
+        ...catalog.all.map(({ type, name }) => ({ value: type, label: t(name) })),
       ],
-      [catalog],
+      [catalog, t],
     ),
     filter: useCallback(change => setQuery(current => ({ ...current, ...change })), []),
     startForm: () => {

@@ -1,6 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { formTypesToken, useAttempt, type FormTypeModule } from '../../../components';
-import { together, useFormRows, useService, type Loadable } from '../../../hooks';
+import { together, useFormRows, useLocale, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { useProjectChoice, type ProjectChoice } from '../../projects';
 import { startFormToken } from '../application/StartFormUseCase';
@@ -14,6 +15,7 @@ export interface NewFormModel {
 }
 
 export function useNewForm(projectId: string | undefined): NewFormModel {
+  const { t } = useLocale();
   const stack = useStack();
   const startForm = useService(startFormToken);
   const rows = useFormRows();
@@ -27,7 +29,7 @@ export function useNewForm(projectId: string | undefined): NewFormModel {
     project,
     types: useService(formTypesToken),
     start: type =>
-      attempt('Could not save', async () => {
+      attempt(t(msg`Could not save`), async () => {
         const chosenId = !started.current && (await project.settle());
         if (chosenId) {
           const form = await startForm.execute({ type, projectId: chosenId });

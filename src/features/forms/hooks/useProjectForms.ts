@@ -1,8 +1,16 @@
+import { msg } from '@lingui/core/macro';
 import { useCallback, useMemo, useState } from 'react';
 import { useAttempt } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { JobProject } from '../../../domain/entities/JobProject';
-import { together, useFormRows, useService, useStoredProject, type Loadable } from '../../../hooks';
+import {
+  together,
+  useFormRows,
+  useLocale,
+  useService,
+  useStoredProject,
+  type Loadable,
+} from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { shareRegisterToken } from '../../projects';
 import {
@@ -30,6 +38,7 @@ export interface ProjectFormsModel {
 }
 
 export function useProjectForms(projectId: string): ProjectFormsModel {
+  const { t } = useLocale();
   const stack = useStack();
   const shareRegister = useService(shareRegisterToken);
   const { attempt, busy } = useAttempt();
@@ -48,7 +57,7 @@ export function useProjectForms(projectId: string): ProjectFormsModel {
     isSharing: busy,
     selectSubset,
     shareRegister: () =>
-      attempt('Could not share the register', () => shareRegister.execute(projectId)),
+      attempt(t(msg`Could not share the register`), () => shareRegister.execute(projectId)),
     startForm: () => {
       // The new form must be visible on return.
       selectSubset('all');

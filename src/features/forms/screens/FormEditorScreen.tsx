@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import {
@@ -8,29 +9,33 @@ import {
   ScrollBody,
   WhenLoaded,
 } from '../../../components';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { EditorShell } from '../components/EditorShell';
 import { useFormEditorScreen } from '../hooks/useFormEditorScreen';
 
 export function FormEditorScreen({ route }: RouteProps<'FormEditor'>): ReactElement {
+  const { t } = useLocale();
   const model = useFormEditorScreen(route.params.formId);
   return (
     <ScreenFrame>
-      {!model.session.data && <DetailHeading title="Form" onBack={model.goBack} />}
+      {!model.session.data && <DetailHeading title={t(msg`Form`)} onBack={model.goBack} />}
       {model.isDamaged ? (
         <ScrollBody>
           <BlankSlate
             icon={TriangleAlert}
-            title="This form is unreadable"
-            text="It is damaged, and has been kept as it is. Your other forms are not affected. A backup that holds this form will bring it back."
+            title={t(msg`This form is unreadable`)}
+            text={t(
+              msg`It is damaged, and has been kept as it is. Your other forms are not affected. A backup that holds this form will bring it back.`,
+            )}
           >
             <PushButton
-              label="Restore a backup"
+              label={t(msg`Restore a backup`)}
 
               onPress={model.openBackup}
             />
             <PushButton
-              label="Delete form"
+              label={t(msg`Delete form`)}
               look="danger"
 
               onPress={model.deleteDamagedForm}
@@ -38,7 +43,7 @@ export function FormEditorScreen({ route }: RouteProps<'FormEditor'>): ReactElem
           </BlankSlate>
         </ScrollBody>
       ) : (
-        <WhenLoaded source={model.session} what="this form">
+        <WhenLoaded source={model.session} errorTitle={t(msg`Could not open this form`)}>
           {session => (
             <EditorShell
               key={route.params.formId}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Files from 'lucide-react-native/icons/files';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import {
   useIsKeyboardCrowding,
   WhenLoaded,
 } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { FormFilters } from '../components/FormFilters';
 import { FormTile } from '../components/FormTile';
 import { everyForm } from '../domain/formSearch';
@@ -18,22 +20,27 @@ import { useFormsTab } from '../hooks/useFormsTab';
 
 /** `notice` is another feature's message, shown above the rows. */
 export function FormsTab({ notice }: { notice: ReactElement }): ReactElement {
+  const { t } = useLocale();
   const model = useFormsTab();
   const isKeyboardCrowding = useIsKeyboardCrowding();
   const empty = model.hasForms ? (
-    <BlankSlate icon={SearchX} text="No forms match.">
-      <PushButton label="Show all forms" look="tinted" onPress={() => model.filter(everyForm)} />
+    <BlankSlate icon={SearchX} text={t(msg`No forms match.`)}>
+      <PushButton
+        label={t(msg`Show all forms`)}
+        look="tinted"
+        onPress={() => model.filter(everyForm)}
+      />
     </BlankSlate>
   ) : (
-    <BlankSlate icon={Files} text="No forms yet. Tap + to create your first form." />
+    <BlankSlate icon={Files} text={t(msg`No forms yet. Tap + to create your first form.`)} />
   );
   return (
     <ScreenFrame tab>
       {!isKeyboardCrowding && (
         <TabHeading
-          title="Forms"
+          title={t(msg`Forms`)}
           subtitle={model.subtitle}
-          add={{ name: 'New form', onPress: model.startForm }}
+          add={{ name: t(msg`New form`), onPress: model.startForm }}
         />
       )}
       {model.hasForms && (
@@ -41,10 +48,10 @@ export function FormsTab({ notice }: { notice: ReactElement }): ReactElement {
       )}
       {model.isSearchIncomplete && (
         <Txt aria-live="polite" variant="small" tone="muted" className="px-6 py-1">
-          Older forms are still being indexed, so some may not show yet.
+          {t(msg`Older forms are still being indexed, so some may not show yet.`)}
         </Txt>
       )}
-      <WhenLoaded source={model.matches} what="your forms">
+      <WhenLoaded source={model.matches} errorTitle={t(msg`Could not open your forms`)}>
         {rows => (
           <TileList
             items={rows}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   Cells,
@@ -11,37 +12,39 @@ import {
   Txt,
   WhenLoaded,
 } from '../../../components';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { ProjectChooser } from '../../projects';
 import { useNewForm } from '../hooks/useNewForm';
 
 export function NewFormScreen({ route }: RouteProps<'NewForm'>): ReactElement {
+  const { t } = useLocale();
   const model = useNewForm(route.params.projectId);
   return (
     <ScreenFrame>
-      <DetailHeading title="New Form" onBack={model.goBack} />
-      <WhenLoaded source={model.ready} what="your projects">
+      <DetailHeading title={t(msg`New Form`)} onBack={model.goBack} />
+      <WhenLoaded source={model.ready} errorTitle={t(msg`Could not open your projects`)}>
         {() => (
           <ScrollBody>
             <Panel>
               <ProjectChooser choice={model.project} />
             </Panel>
-            <TitledGroup title="Choose a form" bare>
+            <TitledGroup title={t(msg`Choose a form`)} bare>
               <Cells columnGap={12}>
                 {model.types.map(({ definition: { type, name, purpose }, icon }) => (
                   <PressableCard
                     key={type}
-                    aria-label={name}
-                    accessibilityHint={purpose}
+                    aria-label={t(name)}
+                    accessibilityHint={t(purpose)}
                     onPress={() => model.start(type)}
                     className="grow basis-2/5 gap-1"
                   >
                     <GlyphTile icon={icon} />
                     <Txt variant="strong" className="mt-1">
-                      {name}
+                      {t(name)}
                     </Txt>
                     <Txt variant="small" tone="muted">
-                      {purpose}
+                      {t(purpose)}
                     </Txt>
                   </PressableCard>
                 ))}

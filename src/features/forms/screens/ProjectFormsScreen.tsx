@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +12,9 @@ import {
   TileList,
   WhenLoaded,
 } from '../../../components';
+import type { Message } from '../../../domain/locale';
+import { formatProjectName } from '../../../domain/services/listing';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { ProjectMenu } from '../../projects';
 import { DayHeading } from '../components/DayHeading';
@@ -19,23 +23,25 @@ import { ProjectSummaryPanel } from '../components/ProjectSummaryPanel';
 import type { FormSubset } from '../domain/projectOverview';
 import { useProjectForms } from '../hooks/useProjectForms';
 
-const emptyMessages: Record<FormSubset, string> = {
-  all: 'No forms on this project yet. Tap New form to start one.',
-  unsent: 'Every form on this project has been sent.',
-  awaiting: 'No sent RFI is waiting for an answer.',
+const emptyMessages: Record<FormSubset, Message> = {
+  all: msg`No forms on this project yet. Tap New form to start one.`,
+  unsent: msg`Every form on this project has been sent.`,
+  awaiting: msg`No sent RFI is waiting for an answer.`,
 };
 
 export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const model = useProjectForms(route.params.projectId);
   const loadedProject = model.page.data?.project;
   return (
     <ScreenFrame>
       <DetailHeading
-        title={loadedProject?.name ?? 'Project'}
+        title={loadedProject ? formatProjectName(loadedProject, locale) : t(msg`Project`)}
         onBack={model.goBack}
         trailing={loadedProject && <ProjectMenu project={loadedProject} />}
       />
-      <WhenLoaded source={model.page} what="this project">
+      <WhenLoaded source={model.page} errorTitle={t(msg`Could not open this project`)}>
         {({ project, subsets }) => (
           <>
             <TileList
@@ -66,7 +72,7 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
               empty={
                 <BlankSlate
                   icon={Files}
-                  text={emptyMessages[subsets.all.length > 0 ? model.subset : 'all']}
+                  text={t(emptyMessages[subsets.all.length > 0 ? model.subset : 'all'])}
                 />
               }
             />
@@ -74,7 +80,7 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
               {subsets.all.length > 0 && (
                 <PushButton
                   stacked
-                  label="Share register"
+                  label={t(msg`Share register`)}
                   icon={FileSpreadsheet}
                   look="tinted"
                   className="grow"
@@ -84,7 +90,7 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
               )}
               <PushButton
                 stacked={subsets.all.length > 0}
-                label="New form"
+                label={t(msg`New form`)}
                 icon={Plus}
                 className="grow-[2]"
                 onPress={model.startForm}

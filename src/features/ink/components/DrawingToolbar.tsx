@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
@@ -9,27 +10,33 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import {
-  choicesOf,
   Glyph,
   GlyphButton,
   Txt,
   useAskUser,
+  useChoices,
   type GlyphShape,
 } from '../../../components';
+import type { Message } from '../../../domain/locale';
+import { useLocale } from '../../../hooks';
 import { inkColours, type InkColour } from '../domain/InkMark';
 import type { InkTool } from '../domain/tools';
 import type { DrawingEditorModel } from '../hooks/useDrawingEditor';
 import type { MarkHistory } from '../hooks/useMarkHistory';
 
-const toolOptions: { tool: InkTool; label: string; icon: GlyphShape }[] = [
-  { tool: 'pen', label: 'Pen', icon: Pencil },
-  { tool: 'line', label: 'Line', icon: Slash },
-  { tool: 'arrow', label: 'Arrow', icon: MoveUpRight },
-  { tool: 'label', label: 'Label', icon: Type },
-  { tool: 'eraser', label: 'Eraser', icon: Eraser },
+const toolOptions: { tool: InkTool; label: Message; icon: GlyphShape }[] = [
+  { tool: 'pen', label: msg`Pen`, icon: Pencil },
+  { tool: 'line', label: msg`Line`, icon: Slash },
+  { tool: 'arrow', label: msg`Arrow`, icon: MoveUpRight },
+  { tool: 'label', label: msg`Label`, icon: Type },
+  { tool: 'eraser', label: msg`Eraser`, icon: Eraser },
 ];
 
-const colourOptions = choicesOf<InkColour>({ black: 'Black', red: 'Red', blue: 'Blue' });
+const colourLabels: Record<InkColour, Message> = {
+  black: msg`Black`,
+  red: msg`Red`,
+  blue: msg`Blue`,
+};
 
 interface DrawingToolbarProps {
   editor: DrawingEditorModel;
@@ -42,13 +49,15 @@ export function DrawingToolbar({
   history,
   hasArrowTool,
 }: DrawingToolbarProps): ReactElement {
+  const { t } = useLocale();
   const ask = useAskUser();
+  const colourOptions = useChoices(colourLabels);
   const confirmClear = async (): Promise<void> => {
     if (
       await ask({
-        title: 'Clear the drawing?',
-        message: 'All of its lines and labels will be removed.',
-        yes: 'Clear all',
+        title: t(msg`Clear the drawing?`),
+        message: t(msg`All of its lines and labels will be removed.`),
+        yes: t(msg`Clear all`),
         destructive: true,
       })
     ) {
@@ -58,28 +67,28 @@ export function DrawingToolbar({
   const availableTools = toolOptions.filter(({ tool }) => hasArrowTool || tool !== 'arrow');
   return (
     <View className="rounded-2xl border border-border bg-card p-1">
-      <View role="radiogroup" aria-label="Tool" className="flex-row">
+      <View role="radiogroup" aria-label={t(msg`Tool`)} className="flex-row">
         {availableTools.map(({ tool, label, icon }) => {
           const isSelected = tool === editor.tool;
           return (
             <Pressable
               key={tool}
               role="radio"
-              aria-label={label}
+              aria-label={t(label)}
               aria-checked={isSelected}
               onPress={() => editor.selectTool(tool)}
               className={`min-h-12 min-w-12 flex-1 items-center justify-center rounded-xl active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-card'}`}
             >
               <Glyph icon={icon} colour={isSelected ? 'primary-foreground' : 'foreground'} />
               <Txt variant="tag" tone={isSelected ? 'onPrimary' : 'foreground'}>
-                {label}
+                {t(label)}
               </Txt>
             </Pressable>
           );
         })}
       </View>
       <View className="flex-row pt-1">
-        <View role="radiogroup" aria-label="Colour" className="flex-1 flex-row">
+        <View role="radiogroup" aria-label={t(msg`Colour`)} className="flex-1 flex-row">
           {colourOptions.map(({ value, label }) => (
             <Pressable
               key={value}
@@ -99,13 +108,13 @@ export function DrawingToolbar({
           ))}
         </View>
         <GlyphButton
-          name="Undo"
+          name={t(msg`Undo`)}
           icon={Undo2}
           disabled={!history.canUndo}
           onPress={history.undoChange}
         />
         <GlyphButton
-          name="Clear"
+          name={t(msg`Clear`)}
           icon={Trash2}
           disabled={history.marks.length === 0}
           onPress={confirmClear}

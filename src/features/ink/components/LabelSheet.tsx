@@ -1,5 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { BottomSheet, PushButton, TextBox } from '../../../components';
+import { useLocale } from '../../../hooks';
 
 const maximumLabelLength = 120;
 
@@ -11,22 +13,25 @@ interface LabelSheetProps {
 
 /** Opens on mount. Every way of closing it submits, so typed text is never lost. */
 export function LabelSheet({ initialText, onSubmit }: LabelSheetProps): ReactElement {
+  const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(true);
   const [text, setText] = useState(initialText);
   const closeSheet = (): void => setIsOpen(false);
   return (
     <BottomSheet
       open={isOpen}
-      title={initialText ? 'Edit label' : 'Add label'}
+      title={initialText ? t(msg`Edit label`) : t(msg`Add label`)}
       onClose={closeSheet}
       onClosed={() => onSubmit(text)}
     >
       <TextBox
-        label="Label text"
+        label={t(msg`Label text`)}
         hint={
-          initialText ? 'Delete the text to remove the label.' : 'Drag a label later to move it.'
+          initialText
+            ? t(msg`Delete the text to remove the label.`)
+            : t(msg`Drag a label later to move it.`)
         }
-        placeholder="A size or a note"
+        placeholder={t(msg`A size or a note`)}
         autoFocus
         autoCorrect={false}
         enterKeyHint="done"
@@ -35,7 +40,7 @@ export function LabelSheet({ initialText, onSubmit }: LabelSheetProps): ReactEle
         onChangeText={setText}
         onSubmitEditing={closeSheet}
       />
-      <PushButton label="Done" onPress={closeSheet} />
+      <PushButton label={t(msg`Done`)} onPress={closeSheet} />
     </BottomSheet>
   );
 }

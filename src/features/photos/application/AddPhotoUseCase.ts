@@ -13,7 +13,7 @@ export type AddPhotoResult = 'added' | 'declined' | 'limitReached';
 export class AddPhotoUseCase {
   constructor(private readonly deps: ImageDeps & Pick<Core, 'sessions'>) {}
 
-  /** Rejects with a Refusal if `pickedPath` is not a readable image. */
+  /** Rejects with a DomainError if `pickedPath` is not a readable image. */
   execute(formId: string, pickedPath: string, prompts: ChangePrompts): Promise<AddPhotoResult> {
     const { sessions, files } = this.deps;
     return sessions.runInSession(formId, async session => {

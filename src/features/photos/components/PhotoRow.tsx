@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -7,6 +8,7 @@ import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { Cells, GlyphButton, PushButton, TextField, Txt } from '../../../components';
 import { limits } from '../../../domain/limits';
+import { useLocale } from '../../../hooks';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
 import type { PhotoSheetMode } from '../hooks/usePhotoSheet';
 import { MarkedPhoto } from './MarkedPhoto';
@@ -37,10 +39,12 @@ export function PhotoRow({
   onMove,
   onRemove,
 }: PhotoRowProps): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
   const fieldName = `photos.${index}`;
   const photo: FormPhoto | undefined = useWatch({ name: fieldName });
-  const title = getPhotoTitle(index);
-  const noun = title.toLowerCase();
+  const title = getPhotoTitle(index, locale);
+  const photoNumber = index + 1;
   if (!photo) {
     return null;
   }
@@ -52,7 +56,7 @@ export function PhotoRow({
       <Cells>
         <Pressable
           role="button"
-          aria-label={`View ${noun}`}
+          aria-label={t(msg`View photo ${photoNumber}`)}
           onPress={() => onOpen(index, 'view')}
           className="items-center justify-center overflow-hidden rounded-lg bg-muted active:opacity-70"
           style={{ width: thumbnailSize, height: thumbnailSize }}
@@ -61,9 +65,9 @@ export function PhotoRow({
         </Pressable>
         <TextField
           name={`${fieldName}.caption`}
-          label={`${title} caption`}
+          label={t(msg`Photo ${photoNumber} caption`)}
           unlabelled
-          placeholder="Caption"
+          placeholder={t(msg`Caption`)}
           multiline
           limit={limits.cellCharacters}
           className="grow basis-32"
@@ -71,15 +75,15 @@ export function PhotoRow({
       </Cells>
       <View className="-mr-2 flex-row flex-wrap items-center justify-between">
         <PushButton
-          label="Mark up"
-          name={`Mark up ${noun}`}
+          label={t(msg`Mark up`)}
+          name={t(msg`Mark up photo ${photoNumber}`)}
           icon={PencilLine}
           look="tinted"
           onPress={() => onOpen(index, 'markup')}
         />
         <View className="flex-row">
           <GlyphButton
-            name={`Move ${noun} up`}
+            name={t(msg`Move photo ${photoNumber} up`)}
             icon={ArrowUp}
             size={20}
             look="quiet"
@@ -87,7 +91,7 @@ export function PhotoRow({
             onPress={() => onMove(index, index - 1)}
           />
           <GlyphButton
-            name={`Move ${noun} down`}
+            name={t(msg`Move photo ${photoNumber} down`)}
             icon={ArrowDown}
             size={20}
             look="quiet"
@@ -95,7 +99,7 @@ export function PhotoRow({
             onPress={() => onMove(index, index + 1)}
           />
           <GlyphButton
-            name={`Remove ${noun}`}
+            name={t(msg`Remove photo ${photoNumber}`)}
             icon={Trash2}
             size={20}
             look="quiet"

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -5,6 +6,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ActionBar, FullSheet, GlyphButton, PushButton } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
 import type { PhotoSheetModel } from '../hooks/usePhotoSheet';
 import { PhotoMarkupEditor } from './PhotoMarkupEditor';
@@ -16,10 +18,12 @@ interface PhotoSheetProps {
 }
 
 function PhotoSheetContent({ photoCount, sheet }: PhotoSheetProps): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
   const { index, mode, openPhoto } = sheet;
   const photos: FormPhoto[] = useWatch({ name: 'photos' });
   const photo = photos[index];
-  const title = getPhotoTitle(index);
+  const title = getPhotoTitle(index, locale);
   if (!photo) {
     return null;
   }
@@ -31,20 +35,20 @@ function PhotoSheetContent({ photoCount, sheet }: PhotoSheetProps): ReactNode {
       <PhotoViewer photo={photo} title={title} />
       <ActionBar>
         <GlyphButton
-          name="Previous photo"
+          name={t(msg`Previous photo`)}
           icon={ChevronLeft}
           look="tinted"
           disabled={index === 0}
           onPress={() => openPhoto(index - 1, 'view')}
         />
         <PushButton
-          label="Mark up"
+          label={t(msg`Mark up`)}
           icon={PencilLine}
           className="flex-1"
           onPress={() => openPhoto(index, 'markup')}
         />
         <GlyphButton
-          name="Next photo"
+          name={t(msg`Next photo`)}
           icon={ChevronRight}
           look="tinted"
           disabled={index === photoCount - 1}
@@ -57,16 +61,23 @@ function PhotoSheetContent({ photoCount, sheet }: PhotoSheetProps): ReactNode {
 
 /** The viewer and the markup editor share one modal, since iOS presents one at a time. */
 export function PhotoSheet(props: PhotoSheetProps): ReactElement {
+  const { t } = useLocale();
   const { isOpen, index, mode, closeSheet } = props.sheet;
-  const title = getPhotoTitle(index);
+  const photoNumber = index + 1;
   const isMarkup = mode === 'markup';
   return (
     <FullSheet
       open={isOpen}
-      title={isMarkup ? `Mark up ${title.toLowerCase()}` : `${title} of ${props.photoCount}`}
+      title={
+        isMarkup
+          ? t(msg`Mark up photo ${photoNumber}`)
+          : t(msg`Photo ${photoNumber} of ${{ photoCount: props.photoCount }}`)
+      }
       onClose={closeSheet}
       trailing={
-        isMarkup && <GlyphButton name="Done" icon={Check} look="primary" onPress={closeSheet} />
+        isMarkup && (
+          <GlyphButton name={t(msg`Done`)} icon={Check} look="primary" onPress={closeSheet} />
+        )
       }
     >
       <PhotoSheetContent {...props} />

@@ -1,9 +1,11 @@
+import { msg } from '@lingui/core/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TitledGroup, Waiting } from '../../../components';
 import { limits } from '../../../domain/limits';
+import { useLocale } from '../../../hooks';
 import { usePhotoSheet } from '../hooks/usePhotoSheet';
 import { usePhotosField } from '../hooks/usePhotosField';
 import { AddPhotoTile } from './AddPhotoTile';
@@ -12,12 +14,17 @@ import { PhotoSheet } from './PhotoSheet';
 
 /** The editor section for the form's photos. */
 export function PhotosField(): ReactElement {
+  const { t } = useLocale();
   const model = usePhotosField();
   const sheet = usePhotoSheet();
   const photoCount = model.photoKeys.length;
   return (
     <TitledGroup
-      title={photoCount > 0 ? `Photos · ${photoCount} of ${limits.photos}` : 'Photos'}
+      title={
+        photoCount > 0
+          ? t(msg`Photos · ${photoCount} of ${{ photos: limits.photos }}`)
+          : t(msg`Photos`)
+      }
       bare
     >
       {model.photoKeys.map((key, index) => (
@@ -34,13 +41,13 @@ export function PhotosField(): ReactElement {
       {model.isImporting && <Waiting />}
       <View className="flex-row flex-wrap gap-2">
         <AddPhotoTile
-          label="Add photo"
+          label={t(msg`Add photo`)}
           icon={Camera}
           disabled={model.isImporting}
           onPress={() => model.importPhotos('camera')}
         />
         <AddPhotoTile
-          label="From library"
+          label={t(msg`From library`)}
           icon={Images}
           disabled={model.isImporting}
           onPress={() => model.importPhotos('library')}

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useState } from 'react';
 import { formSessionsToken, photoSourceToken } from '../../../application/sharedTokens';
 import {
@@ -8,7 +9,7 @@ import {
   usePickedPaths,
 } from '../../../components';
 import { limits } from '../../../domain/limits';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { addPhotoToken } from '../application/AddPhotoUseCase';
 
 type PhotoOrigin = 'camera' | 'library';
@@ -18,13 +19,9 @@ export interface PhotoImport {
   importPhotos(origin: PhotoOrigin): Promise<void>;
 }
 
-const limitDialog = {
-  title: 'No room for more photos',
-  message: `A form can hold up to ${limits.photos} photos. Remove one to add another.`,
-};
-
 /** Opens the camera or the library, and adds each picked image to the form. */
 export function usePhotoImport(): PhotoImport {
+  const { t } = useLocale();
   const photoSource = useService(photoSourceToken);
   const sessions = useService(formSessionsToken);
   const addPhoto = useService(addPhotoToken);
@@ -35,10 +32,18 @@ export function usePhotoImport(): PhotoImport {
   const { attempt } = useAttempt();
   const [isImporting, setIsImporting] = useState(false);
 
+  const reportLimit = (): Promise<boolean> =>
+    ask({
+      title: t(msg`No room for more photos`),
+      message: t(
+        msg`A form can hold up to ${{ maxPhotoCount: limits.photos }} photos. Remove one to add another.`,
+      ),
+    });
+
   const pickImages = async (origin: PhotoOrigin): Promise<string[]> => {
     const remainingCount = limits.photos - session.getState().form.photos.length;
     if (remainingCount <= 0) {
-      await ask(limitDialog);
+      await reportLimit();
       return [];
     }
     // Android may kill the process while the picker's activity is in the foreground.
@@ -50,12 +55,15 @@ export function usePhotoImport(): PhotoImport {
 
   const addImages = async (paths: string[]): Promise<void> => {
     for (const [index, path] of paths.entries()) {
-      const subject = paths.length > 1 ? `photo ${index + 1} of ${paths.length}` : 'the photo';
-      const result = await attempt(`Could not add ${subject}`, () =>
-        addPhoto.execute(formId, path, prompts),
-      );
+      const failureTitle =
+        paths.length > 1
+          ? t(
+              msg`Could not add photo ${{ photoNumber: index + 1 }} of ${{ photoCount: paths.length }}`,
+            )
+          : t(msg`Could not add the photo`);
+      const result = await attempt(failureTitle, () => addPhoto.execute(formId, path, prompts));
       if (result === 'limitReached') {
-        await ask(limitDialog);
+        await reportLimit();
       }
       if (result === 'limitReached' || result === 'declined') {
         break;
@@ -65,7 +73,7 @@ export function usePhotoImport(): PhotoImport {
   };
 
   const importPhotos = async (origin: PhotoOrigin): Promise<void> => {
-    const paths = await attempt('Could not add a photo', () => pickImages(origin));
+    const paths = await attempt(t(msg`Could not add a photo`), () => pickImages(origin));
     if (!paths?.length) {
       return;
     }

@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { useAskUser, useEditorScope, useFieldWriter } from '../../../components';
 import { shorten } from '../../../domain/services/text';
-import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
+import { useLocale } from '../../../hooks';
+import type { FormPhoto } from '../domain/FormPhoto';
 import { usePhotoImport, type PhotoImport } from './usePhotoImport';
 
 interface PhotosFieldModel extends PhotoImport {
@@ -12,6 +14,7 @@ interface PhotosFieldModel extends PhotoImport {
 }
 
 export function usePhotosField(): PhotosFieldModel {
+  const { t } = useLocale();
   const { session } = useEditorScope();
   const writeFields = useFieldWriter();
   const ask = useAskUser();
@@ -31,9 +34,9 @@ export function usePhotosField(): PhotosFieldModel {
     confirmRemoval: async index => {
       const photo = getPhotos()[index];
       const isConfirmed = await ask({
-        title: `Remove ${getPhotoTitle(index).toLowerCase()}?`,
+        title: t(msg`Remove photo ${{ photoNumber: index + 1 }}?`),
         message: shorten(photo?.caption ?? '', 120),
-        yes: 'Remove',
+        yes: t(msg`Remove`),
         destructive: true,
       });
       if (isConfirmed) {

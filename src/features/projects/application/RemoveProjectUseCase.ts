@@ -1,10 +1,11 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { createServiceToken } from '../../../application/ServiceToken';
-import { Refusal } from '../../../domain/errors';
+import { DomainError } from '../../../domain/errors';
 
-export class ProjectInUseError extends Refusal {
+export class ProjectInUseError extends DomainError {
   constructor() {
-    super("Move or delete this project's forms first.");
+    super(msg`Move or delete this project's forms first.`);
   }
 }
 

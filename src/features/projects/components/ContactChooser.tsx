@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { msg } from '@lingui/core/macro';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -14,14 +15,9 @@ import {
   useAttempt,
 } from '../../../components';
 import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { saveProjectToken } from '../application/SaveProjectUseCase';
-import { blankContact, contactEntrySchema } from '../domain/projectEntry';
-
-const namedContactSchema = contactEntrySchema.refine(({ name }) => name, {
-  path: ['name'],
-  error: 'Enter a name',
-});
+import { blankContact, createNamedContactSchema } from '../domain/projectEntry';
 
 interface ContactChooserProps {
   label: string;
@@ -39,6 +35,8 @@ export function ContactChooser({
   value,
   onChange,
 }: ContactChooserProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const newId = useService(idGeneratorToken);
   const save = useService(saveProjectToken);
   const { attempt, busy } = useAttempt();
@@ -46,7 +44,7 @@ export function ContactChooser({
   const addedContact = useRef<SiteContact>(null);
   const fields = useForm({
     defaultValues: blankContact(''),
-    resolver: zodResolver(namedContactSchema),
+    resolver: zodResolver(createNamedContactSchema(locale)),
     mode: 'onTouched',
   });
 
@@ -60,14 +58,14 @@ export function ContactChooser({
   );
   const choices = useMemo(
     () => [
-      { value: '', label: 'Nobody' },
+      { value: '', label: t(msg`Nobody`) },
       ...contacts.map(({ id, name, role }) => ({ value: id, label: name, detail: role })),
     ],
-    [contacts],
+    [contacts, t],
   );
 
   const add = fields.handleSubmit(entry =>
-    attempt('Could not save', async () => {
+    attempt(t(msg`Could not save`), async () => {
       const contact = { ...entry, id: newId() };
       await save.addContact(project.id, contact);
       addedContact.current = contact;
@@ -89,7 +87,7 @@ export function ContactChooser({
       <RowLead
         button={
           <GlyphButton
-            name="Add contact"
+            name={t(msg`Add contact`)}
             icon={UserPlus}
             size={20}
             look="link"
@@ -100,7 +98,7 @@ export function ContactChooser({
         <SelectBox
           label={label}
           hint={hint}
-          placeholder="Choose a contact"
+          placeholder={t(msg`Choose a contact`)}
           choices={choices}
           value={value?.id ?? null}
           onChange={id => onChange(contacts.find(contact => contact.id === id) ?? null)}
@@ -108,16 +106,21 @@ export function ContactChooser({
       </RowLead>
       <BottomSheet
         open={adding}
-        title="New contact"
+        title={t(msg`New contact`)}
         onClose={() => setAdding(false)}
         onClosed={selectAddedContact}
       >
         <FormProvider {...fields}>
-          <TextField name="name" label="Name" spoken="Contact name" autoCapitalize="words" />
-          <TextField name="role" label="Role" spoken="Contact role" />
-          <EmailField name="email" label="E-mail" spoken="Contact e-mail" />
+          <TextField
+            name="name"
+            label={t(msg`Name`)}
+            spoken={t(msg`Contact name`)}
+            autoCapitalize="words"
+          />
+          <TextField name="role" label={t(msg`Role`)} spoken={t(msg`Contact role`)} />
+          <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Contact e-mail`)} />
         </FormProvider>
-        <PushButton label="Save" busy={busy} onPress={add} />
+        <PushButton label={t(msg`Save`)} busy={busy} onPress={add} />
       </BottomSheet>
     </>
   );

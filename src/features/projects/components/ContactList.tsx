@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   EmailField,
@@ -10,32 +11,43 @@ import {
 } from '../../../components';
 import type { SiteContact } from '../../../domain/entities/JobProject';
 import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { blankContact } from '../domain/projectEntry';
 
-function ContactFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+function ContactFields({ name, rowNumber, removeButton }: RowFieldsProps): ReactElement {
+  const { t } = useLocale();
   return (
     <>
       <RowLead button={removeButton}>
         <TextField
           name={`${name}.name`}
-          label="Name"
-          spoken={`${title} name`}
+          label={t(msg`Name`)}
+          spoken={t(msg`Contact ${rowNumber} name`)}
           autoCapitalize="words"
         />
       </RowLead>
       <TextField
         name={`${name}.role`}
-        label="Role"
-        spoken={`${title} role`}
-        placeholder="Client, project manager, consultant"
+        label={t(msg`Role`)}
+        spoken={t(msg`Contact ${rowNumber} role`)}
+        placeholder={t(msg`Client, project manager, consultant`)}
       />
-      <EmailField name={`${name}.email`} label="E-mail" spoken={`${title} e-mail`} />
+      <EmailField
+        name={`${name}.email`}
+        label={t(msg`E-mail`)}
+        spoken={t(msg`Contact ${rowNumber} e-mail`)}
+      />
     </>
   );
 }
 
 const contactRows: RowKind<SiteContact> = {
-  noun: 'Contact',
+  messages: {
+    addLabel: msg`Add contact`,
+    getTitle: rowNumber => msg`Contact ${rowNumber}`,
+    getRemoveLabel: rowNumber => msg`Remove contact ${rowNumber}`,
+    getRemoveQuestion: rowNumber => msg`Remove contact ${rowNumber}?`,
+  },
   cells: ['name', 'role', 'email'],
   Fields: ContactFields,
   blank: newId => blankContact(newId()),
@@ -43,5 +55,6 @@ const contactRows: RowKind<SiteContact> = {
 };
 
 export function ContactList(): ReactElement {
-  return <RowList title="Contacts" list={useRowList('contacts', contactRows)} />;
+  const { t } = useLocale();
+  return <RowList title={t(msg`Contacts`)} list={useRowList('contacts', contactRows)} />;
 }

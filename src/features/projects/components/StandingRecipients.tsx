@@ -1,12 +1,14 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { catalogToken } from '../../../application/sharedTokens';
 import { TicksField, TitledGroup, Txt } from '../../../components';
 import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 
 /** Edits the choices made with "Use for every…". A project with none shows nothing. */
 export function StandingRecipients(): ReactNode {
+  const { t } = useLocale();
   const contacts: SiteContact[] = useWatch({ name: 'contacts' });
   const recipientsByType: JobProject['standingRecipients'] = useWatch({
     name: 'standingRecipients',
@@ -18,15 +20,15 @@ export function StandingRecipients(): ReactNode {
   return (
     definitions.length > 0 &&
     choices.length > 0 && (
-      <TitledGroup title="Usual recipients">
+      <TitledGroup title={t(msg`Usual recipients`)}>
         <Txt variant="small" tone="muted">
-          New forms start with these people. The first one ticked is the To.
+          {t(msg`New forms start with these people. The first one ticked is the To.`)}
         </Txt>
         {definitions.map(({ type, name }) => (
           <TicksField
             key={type}
             name={`standingRecipients.${type}`}
-            label={name}
+            label={t(name)}
             choices={choices}
           />
         ))}

@@ -12,8 +12,13 @@ const maxCellLength = 16_000;
 
 const formulaPattern = /^[=+\-@＝＋－＠]/;
 const plainIntegerPattern = /^(0|[1-9]\d{0,10})$/;
-const numberOrDatePattern =
-  /^(?=.*\d)([\d\s.,:/%$()e-]|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)+$/i;
+/** Excel reads month abbreviations in its own language: here English, Spanish and French. */
+const monthPattern =
+  /janv?|feb|mars?|apr|may|jun|jul|aug|sept?|oct|nov|dec|ene|abr|ago|dic|févr|avr|mai|juin|juil|août|déc/;
+const numberOrDatePattern = new RegExp(
+  `^(?=.*\\d)([\\d\\s.,:/%$()e-]|${monthPattern.source})+$`,
+  'i',
+);
 
 /** Whether Excel would evaluate `text`, or convert it as it does "0042", "3/4" and "1E5". */
 const needsTextPrefix = (text: string): boolean =>

@@ -1,26 +1,48 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
-import type { SiteContact } from '../../../domain/entities/JobProject';
-import { emailAddressSchema } from '../../../domain/services/emailAddress';
+import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
+import { baseLanguageSchema, type Locale } from '../../../domain/locale';
+import { createEmailAddressSchema } from '../../../domain/services/emailAddress';
 import { lineSchema } from '../../../domain/services/text';
 
 /** A contact with an address alone goes by that address. */
-export const contactEntrySchema = z
-  .object({ id: z.string(), name: lineSchema, role: lineSchema, email: emailAddressSchema })
-  .transform((contact): SiteContact => ({
-    ...contact,
-    name: contact.name || contact.email || contact.role,
-  }));
+const createContactEntrySchema = (locale: Locale): z.ZodType<SiteContact, SiteContact> =>
+  z
+    .object({
+      id: z.string(),
+      name: lineSchema,
+      role: lineSchema,
+      email: createEmailAddressSchema(locale),
+    })
+    .transform((contact): SiteContact => ({
+      ...contact,
+      name: contact.name || contact.email || contact.role,
+    }));
 
-export const missingProjectName = 'Enter a name for the project';
+export const createNamedContactSchema = (locale: Locale): z.ZodType<SiteContact, SiteContact> =>
+  createContactEntrySchema(locale).refine(({ name }) => name, {
+    path: ['name'],
+    error: locale.t(msg`Enter a name`),
+  });
+
+export type ProjectEntry = Pick<
+  JobProject,
+  'name' | 'jobNumber' | 'siteAddress' | 'language' | 'contacts' | 'standingRecipients'
+>;
+
+export const missingProjectName = msg`Enter a name for the project`;
 
 /** A project as it is typed. Wholly blank contacts are dropped. */
-export const projectEntrySchema = z.object({
-  name: lineSchema.refine(Boolean, missingProjectName),
-  jobNumber: lineSchema,
-  siteAddress: z.string().trim(),
-  contacts: z.array(contactEntrySchema).transform(contacts => contacts.filter(({ name }) => name)),
-  standingRecipients: z.record(z.string(), z.array(z.string())),
-});
-export type ProjectEntry = z.output<typeof projectEntrySchema>;
+export const createProjectEntrySchema = (locale: Locale): z.ZodType<ProjectEntry, ProjectEntry> =>
+  z.object({
+    name: lineSchema.refine(Boolean, locale.t(missingProjectName)),
+    jobNumber: lineSchema,
+    siteAddress: z.string().trim(),
+    language: baseLanguageSchema.nullable(),
+    contacts: z
+      .array(createContactEntrySchema(locale))
+      .transform(contacts => contacts.filter(({ name }) => name)),
+    standingRecipients: z.record(z.string(), z.array(z.string())),
+  });
 
 export const blankContact = (id: string): SiteContact => ({ id, name: '', role: '', email: '' });

@@ -1,83 +1,102 @@
+import { msg } from '@lingui/core/macro';
 import type Big from 'big.js';
 import { statusNames } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { FormDefinition } from '../../../domain/FormDefinition';
+import { formatFact, type Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { followUpNames, getFollowUpState } from '../../../domain/services/followUp';
-import { buildFormRow } from '../../../domain/services/listing';
+import { buildFormRow, formatListTitle } from '../../../domain/services/listing';
 import { buildHeading, getKindName } from '../../../domain/services/presentation';
 import { joinParts } from '../../../domain/services/text';
 import { encodeCsv, type CsvCell } from './csv';
 
 /** The same for every project, so that registers can be pasted under one another. */
-const registerColumns = [
-  'Number',
-  'Revision',
-  'Type',
-  'Date',
-  'Project',
-  'Title',
-  'Status',
-  'To',
-  'From',
-  'Signed by',
-  'Sent on',
-  'Sent to',
-  'Follow-up',
-  'Currency',
-  'Subtotal',
-  'Discount',
-  'Tax',
-  'Second tax',
-  'Total',
-  'Details',
-] as const;
+const columnHeadings = {
+  number: msg`Number`,
+  revision: msg`Revision`,
+  type: msg`Type`,
+  date: msg`Date`,
+  project: msg`Project`,
+  title: msg`Title`,
+  status: msg`Status`,
+  to: msg`To`,
+  from: msg`From`,
+  signedBy: msg`Signed by`,
+  sentOn: msg`Sent on`,
+  sentTo: msg`Sent to`,
+  followUp: msg`Follow-up`,
+  currency: msg`Currency`,
+  subtotal: msg`Subtotal`,
+  discount: msg`Discount`,
+  tax: msg`Tax`,
+  secondTax: msg`Second tax`,
+  total: msg`Total`,
+  details: msg`Details`,
+};
 
-export type RegisterEntry = Partial<Record<(typeof registerColumns)[number], CsvCell>>;
+type RegisterColumn = keyof typeof columnHeadings;
+export type RegisterEntry = Partial<Record<RegisterColumn, CsvCell>>;
 
 const buildAmountCell = (amount: Big | undefined): CsvCell => (amount ? { amount } : '');
 
-const buildRowEntry = (row: FormRow, definition: FormDefinition): RegisterEntry => ({
-  Number: row.number,
-  Revision: String(row.revision),
-  Type: getKindName(definition, row.kind),
-  Date: { isoDate: row.date },
-  Title: row.title,
-  Status: row.isVoid ? 'Void' : statusNames[row.status],
+const buildRowEntry = (
+  row: FormRow,
+  definition: FormDefinition,
+  locale: Locale,
+): RegisterEntry => ({
+  number: row.number,
+  revision: String(row.revision),
+  type: getKindName(definition, row.kind, locale),
+  date: { isoDate: row.date },
+  title: formatListTitle(row.title, definition, locale),
+  status: locale.t(
+    row.isVoid ? msg({ message: 'Void', context: 'status' }) : statusNames[row.status],
+  ),
 });
 
-export function buildRegisterEntry(opened: OpenedForm, today: string): RegisterEntry {
+export function buildRegisterEntry(
+  opened: OpenedForm,
+  today: string,
+  locale: Locale,
+): RegisterEntry {
   const { form, definition, project } = opened;
   const row = buildFormRow(form, definition);
-  const heading = buildHeading(opened);
+  const heading = buildHeading(opened, locale);
   const amounts = row.isVoid ? undefined : definition.computeAmounts?.(form.data);
   return {
-    ...buildRowEntry(row, definition),
-    Project: project.name,
-    Title: definition.listTitle(form.data),
-    To: heading.to?.name,
-    From: heading.from,
-    'Signed by': form.signatures.map(({ signerName }) => signerName).join(', '),
-    'Sent on': form.sentAt ? { isoDate: form.sentAt.slice(0, 10) } : '',
-    'Sent to': form.sentTo.join(', '),
-    'Follow-up': row.followUp && followUpNames[getFollowUpState(row.followUp, today)],
-    Currency: amounts && heading.letterhead.currency,
-    Subtotal: buildAmountCell(amounts?.subtotal),
-    Discount: buildAmountCell(amounts?.discount),
-    Tax: buildAmountCell(amounts?.taxes[0]?.amount),
-    'Second tax': buildAmountCell(amounts?.taxes[1]?.amount),
-    Total: buildAmountCell(amounts?.total),
-    Details: joinParts(heading.keyDetails.map(({ label, value }) => `${label}: ${value}`)),
+    ...buildRowEntry(row, definition, locale),
+    project: project.name,
+    title: formatListTitle(definition.listTitle(form.data), definition, locale, form.signedWording),
+    to: heading.to?.name,
+    from: heading.from,
+    signedBy: form.signatures.map(({ signerName }) => signerName).join(', '),
+    sentOn: form.sentAt ? { isoDate: form.sentAt.slice(0, 10) } : '',
+    sentTo: form.sentTo.join(', '),
+    followUp: row.followUp && locale.t(followUpNames[getFollowUpState(row.followUp, today)]),
+    currency: amounts && heading.letterhead.currency,
+    subtotal: buildAmountCell(amounts?.subtotal),
+    discount: buildAmountCell(amounts?.discount),
+    tax: buildAmountCell(amounts?.taxes[0]?.amount),
+    secondTax: buildAmountCell(amounts?.taxes[1]?.amount),
+    total: buildAmountCell(amounts?.total),
+    details: joinParts(heading.keyDetails.map(fact => formatFact(fact, locale))),
   };
 }
 
 /** Lists a form whose record cannot be parsed, so that its number leaves no gap. */
-export const buildUnreadableEntry = (row: FormRow, definition: FormDefinition): RegisterEntry => ({
-  ...buildRowEntry(row, definition),
-  Details: 'This form could not be read on the device.',
+export const buildUnreadableEntry = (
+  row: FormRow,
+  definition: FormDefinition,
+  locale: Locale,
+): RegisterEntry => ({
+  ...buildRowEntry(row, definition, locale),
+  details: locale.t(msg`This form could not be read on the device.`),
 });
 
-export function encodeRegister(entries: RegisterEntry[], decimalMark: string): string {
-  const rows = entries.map(entry => registerColumns.map(column => entry[column] ?? ''));
-  return encodeCsv([[...registerColumns], ...rows], decimalMark);
+export function encodeRegister(entries: RegisterEntry[], { t, region }: Locale): string {
+  const columns = Object.keys(columnHeadings) as RegisterColumn[];
+  const headings = columns.map(column => t(columnHeadings[column]));
+  const rows = entries.map(entry => columns.map(column => entry[column] ?? ''));
+  return encodeCsv([headings, ...rows], region.decimalSeparator);
 }

@@ -1,7 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import type { Choice } from '../../../components';
 import { joinParts } from '../../../domain/services/text';
-import { useProjectDirectory, useService, type Loadable } from '../../../hooks';
+import { useLocale, useProjectDirectory, useService, type Loadable } from '../../../hooks';
 import { saveProjectToken } from '../application/SaveProjectUseCase';
 
 const newProject = 'new';
@@ -27,6 +28,7 @@ interface ChoiceOptions {
 
 /** The choice of a current project, or of a new one named on the spot. */
 export function useProjectChoice({ chosen, suggested, without }: ChoiceOptions): ProjectChoice {
+  const { t } = useLocale();
   const save = useService(saveProjectToken);
   const projects = useProjectDirectory();
   const [picked, choose] = useState(chosen);
@@ -35,7 +37,7 @@ export function useProjectChoice({ chosen, suggested, without }: ChoiceOptions):
 
   const choices = useMemo(
     () => [
-      { value: newProject, label: 'New project' },
+      { value: newProject, label: t(msg`New project`) },
       ...(projects.data ?? [])
         .filter(
           ({ id, archived, damaged }) => id === chosen || (!archived && !damaged && id !== without),
@@ -45,7 +47,7 @@ export function useProjectChoice({ chosen, suggested, without }: ChoiceOptions):
           label: joinParts([project.name, project.jobNumber]),
         })),
     ],
-    [chosen, projects.data, without],
+    [chosen, projects.data, without, t],
   );
   const value =
     picked ??

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { idGeneratorToken } from '../../../application/sharedTokens';
 import type { EditPlan } from '../../../components';
-import { useService, useStoredProject, type Loadable } from '../../../hooks';
+import { useLocale, useService, useStoredProject, type Loadable } from '../../../hooks';
 import { saveProjectToken } from '../application/SaveProjectUseCase';
-import { projectEntrySchema, type ProjectEntry } from '../domain/projectEntry';
+import { createProjectEntrySchema, type ProjectEntry } from '../domain/projectEntry';
 
 const blankEntry: ProjectEntry = {
   name: '',
   jobNumber: '',
   siteAddress: '',
+  language: null,
   contacts: [],
   standingRecipients: {},
 };
@@ -16,6 +17,7 @@ const blankEntry: ProjectEntry = {
 export function useProjectEditor(
   projectId: string | undefined,
 ): Loadable<EditPlan<ProjectEntry, ProjectEntry>> {
+  const locale = useLocale();
   const save = useService(saveProjectToken);
   // Chosen once, so that a second tap on Save adds no second project.
   const [freshId] = useState(useService(idGeneratorToken));
@@ -26,7 +28,7 @@ export function useProjectEditor(
     refetch,
     data: initial && {
       initial,
-      schema: projectEntrySchema,
+      schema: createProjectEntrySchema(locale),
       save: entry => (projectId ? save.change(projectId, entry) : save.add(entry, freshId)),
     },
   };

@@ -1,15 +1,17 @@
+import { msg } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useAskUser, useAttempt, type MenuChoice } from '../../../components';
 import type { JobProject } from '../../../domain/entities/JobProject';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { removeProjectToken } from '../application/RemoveProjectUseCase';
 import { saveProjectToken } from '../application/SaveProjectUseCase';
 
 export function useProjectMenu(project: JobProject): MenuChoice[] {
+  const { t } = useLocale();
   const stack = useStack();
   const save = useService(saveProjectToken);
   const remove = useService(removeProjectToken);
@@ -19,15 +21,15 @@ export function useProjectMenu(project: JobProject): MenuChoice[] {
   const editProject = (): void => stack.navigate('ProjectEditor', { projectId: project.id });
 
   const setArchived = (archived: boolean): unknown =>
-    attempt('Could not save', () => save.change(project.id, { archived }));
+    attempt(t(msg`Could not save`), () => save.change(project.id, { archived }));
 
   const deleteProject = (): unknown =>
-    attempt('Could not delete', async () => {
+    attempt(t(msg`Could not delete`), async () => {
       await remove.check(project.id);
       const isConfirmed = await ask({
-        title: 'Delete this project?',
-        message: `${project.name} and its contacts will be deleted.`,
-        yes: 'Delete',
+        title: t(msg`Delete this project?`),
+        message: t(msg`${{ name: project.name }} and its contacts will be deleted.`),
+        yes: t(msg`Delete`),
         destructive: true,
       });
       if (isConfirmed) {
@@ -37,10 +39,10 @@ export function useProjectMenu(project: JobProject): MenuChoice[] {
     });
 
   return [
-    { label: 'Edit project', icon: Pencil, run: editProject },
+    { label: t(msg`Edit project`), icon: Pencil, run: editProject },
     project.archived
-      ? { label: 'Unarchive', icon: ArchiveRestore, run: () => setArchived(false) }
-      : { label: 'Archive', icon: Archive, run: () => setArchived(true) },
-    { label: 'Delete', icon: Trash2, destructive: true, run: deleteProject },
+      ? { label: t(msg`Unarchive`), icon: ArchiveRestore, run: () => setArchived(false) }
+      : { label: t(msg`Archive`), icon: Archive, run: () => setArchived(true) },
+    { label: t(msg`Delete`), icon: Trash2, destructive: true, run: deleteProject },
   ];
 }

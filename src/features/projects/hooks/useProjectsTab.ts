@@ -1,7 +1,10 @@
+import { msg, plural } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import type { ProjectListing } from '../../../domain/entities/JobProject';
-import { countText, groupDigits, joinParts } from '../../../domain/services/text';
-import { useProjectDirectory, type Loadable } from '../../../hooks';
+import { formatInteger, type Locale } from '../../../domain/locale';
+import { formatProjectCount } from '../../../domain/services/recordCounts';
+import { joinParts } from '../../../domain/services/text';
+import { useLocale, useProjectDirectory, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
 
 export type ProjectsTabItem = ProjectListing | { id: string; heading: string };
@@ -14,32 +17,38 @@ export interface ProjectsTabModel {
   openProject(projectId: string): void;
 }
 
-function buildItems(projects: ProjectListing[]): ProjectsTabItem[] {
+function buildItems(projects: ProjectListing[], { t }: Locale): ProjectsTabItem[] {
   const active = projects.filter(project => !project.archived);
   const archived = projects.filter(project => project.archived);
   return archived.length > 0
-    ? [...active, { id: 'archived-heading', heading: 'Archived' }, ...archived]
+    ? [...active, { id: 'archived-heading', heading: t(msg`Archived`) }, ...archived]
     : active;
 }
 
-function buildSubtitle(projects: ProjectListing[]): string {
+function buildSubtitle(projects: ProjectListing[], locale: Locale): string {
+  const { t } = locale;
   if (projects.length === 0) {
-    return 'Jobs and their contacts';
+    return t(msg`Jobs and their contacts`);
   }
   const archivedCount = projects.filter(project => project.archived).length;
+  const formattedCount = formatInteger(archivedCount, locale);
   return joinParts([
-    countText(projects.length, 'project'),
-    archivedCount > 0 && `${groupDigits(archivedCount)} archived`,
+    formatProjectCount(projects.length, locale),
+    archivedCount > 0 &&
+      t(
+        msg`${plural(archivedCount, { one: `${formattedCount} archived`, other: `${formattedCount} archived` })}`,
+      ),
   ]);
 }
 
 export function useProjectsTab(): ProjectsTabModel {
+  const locale = useLocale();
   const stack = useStack();
   const { data: projects, error, refetch } = useProjectDirectory();
-  const items = useMemo(() => projects && buildItems(projects), [projects]);
+  const items = useMemo(() => projects && buildItems(projects, locale), [projects, locale]);
   return {
     items: { data: items, error, refetch },
-    subtitle: buildSubtitle(projects ?? []),
+    subtitle: buildSubtitle(projects ?? [], locale),
     addProject: () => stack.navigate('ProjectEditor', {}),
     openProject: projectId => stack.navigate('ProjectForms', { projectId }),
   };

@@ -1,30 +1,52 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { EditPage, Panel, TextField } from '../../../components';
+import {
+  ChoiceField,
+  EditPage,
+  languageChoices,
+  MoreDetails,
+  Panel,
+  TextField,
+} from '../../../components';
 import { limits } from '../../../domain/limits';
+import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { ContactList } from '../components/ContactList';
 import { StandingRecipients } from '../components/StandingRecipients';
 import { useProjectEditor } from '../hooks/useProjectEditor';
 
 export function ProjectEditorScreen({ route }: RouteProps<'ProjectEditor'>): ReactElement {
+  const { t } = useLocale();
   const { projectId } = route.params;
   return (
-    <EditPage title={projectId ? 'Edit project' : 'New project'} plan={useProjectEditor(projectId)}>
+    <EditPage
+      title={projectId ? t(msg`Edit project`) : t(msg`New project`)}
+      plan={useProjectEditor(projectId)}
+    >
       <Panel>
-        <TextField name="name" label="Project name" autoCapitalize="words" />
+        <TextField name="name" label={t(msg`Project name`)} autoCapitalize="words" />
         <TextField
           name="jobNumber"
-          label="Job number"
+          label={t(msg`Job number`)}
           autoCapitalize="characters"
           autoCorrect={false}
         />
         <TextField
           name="siteAddress"
-          label="Site address"
+          label={t(msg`Site address`)}
           autoCapitalize="words"
           multiline
           limit={limits.cellCharacters}
         />
+        <MoreDetails names={['language']}>
+          <ChoiceField
+            name="language"
+            label={t(msg`PDF language`)}
+            hint={t(msg`With none chosen, this project uses the one in Settings.`)}
+            choices={languageChoices}
+            clearable
+          />
+        </MoreDetails>
       </Panel>
       <ContactList />
       <StandingRecipients />

@@ -1,3 +1,4 @@
+import { msg, plural } from '@lingui/core/macro';
 import Archive from 'lucide-react-native/icons/archive';
 import Building2 from 'lucide-react-native/icons/building-2';
 import type { ReactElement } from 'react';
@@ -10,19 +11,36 @@ import {
   TileList,
   WhenLoaded,
 } from '../../../components';
-import { countText, joinParts } from '../../../domain/services/text';
+import type { ProjectListing } from '../../../domain/entities/JobProject';
+import type { Locale } from '../../../domain/locale';
+import { formatProjectName } from '../../../domain/services/listing';
+import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { useProjectsTab } from '../hooks/useProjectsTab';
 
+function describeProject(
+  { siteAddress, jobNumber, contactCount }: ProjectListing,
+  { t }: Locale,
+): string {
+  const details = joinParts([
+    jobNumber && t(msg`Job ${jobNumber}`),
+    contactCount > 0 && t(msg`${plural(contactCount, { one: '# contact', other: '# contacts' })}`),
+  ]);
+  return joinParts([siteAddress, details], '\n');
+}
+
 export function ProjectsTab(): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const model = useProjectsTab();
   return (
     <ScreenFrame tab>
       <TabHeading
-        title="Projects"
+        title={t(msg`Projects`)}
         subtitle={model.subtitle}
-        add={{ name: 'New project', onPress: model.addProject }}
+        add={{ name: t(msg`New project`), onPress: model.addProject }}
       />
-      <WhenLoaded source={model.items} what="your projects">
+      <WhenLoaded source={model.items} errorTitle={t(msg`Could not open your projects`)}>
         {items => (
           <TileList
             items={items}
@@ -34,17 +52,8 @@ export function ProjectsTab(): ReactElement {
               ) : (
                 <LinkRow
                   icon={item.archived ? Archive : Building2}
-                  label={item.name}
-                  value={joinParts(
-                    [
-                      item.siteAddress,
-                      joinParts([
-                        item.jobNumber && `Job ${item.jobNumber}`,
-                        item.contactCount > 0 && countText(item.contactCount, 'contact'),
-                      ]),
-                    ],
-                    '\n',
-                  )}
+                  label={formatProjectName(item, locale)}
+                  value={describeProject(item, locale)}
                   onPress={() => model.openProject(item.id)}
                 />
               )
@@ -52,7 +61,9 @@ export function ProjectsTab(): ReactElement {
             empty={
               <BlankSlate
                 icon={Building2}
-                text="No projects yet. Tap + to add your first project and the people who get its forms."
+                text={t(
+                  msg`No projects yet. Tap + to add your first project and the people who get its forms.`,
+                )}
               />
             }
           />

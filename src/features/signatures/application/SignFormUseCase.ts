@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { keepScene, type ImageDeps } from '../../../application/keepImage';
 import { discardFiles } from '../../../application/keptFiles';
@@ -6,7 +7,8 @@ import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
 import type { ChangePrompts } from '../../../application/sessions/FormSession';
 import { addSignature } from '../../../domain/commands/addSignature';
-import { Refusal } from '../../../domain/errors';
+import { DomainError } from '../../../domain/errors';
+import type { BaseLanguage } from '../../../domain/locale';
 import type { Scene } from '../../../domain/Scene';
 import { stampOf } from '../../../domain/services/calendar';
 import { oneLine } from '../../../domain/services/text';
@@ -16,6 +18,8 @@ export interface Signing {
   /** The crew row that the pad shows. It is signed only if it is `signerName`'s or has no name. */
   signatureId?: string;
   signerName: string;
+  /** That of the pad. */
+  language: BaseLanguage;
   ink: Scene;
 }
 
@@ -36,13 +40,13 @@ export class SignFormUseCase {
    * to replace a signature. If the record cannot be saved, the signature stays in the session.
    */
   async execute(
-    { formId, signatureId, signerName, ink }: Signing,
+    { formId, signatureId, signerName, language, ink }: Signing,
     prompts: ChangePrompts,
   ): Promise<boolean> {
     const { sessions, files, newId, now } = this.deps;
     const name = oneLine(signerName);
     if (!name || ink.paths.length === 0) {
-      throw new Refusal('A signature needs a name and some ink.');
+      throw new DomainError(msg`A signature needs a name and some ink.`);
     }
     return sessions.runInSession(formId, async session => {
       const signature = {
@@ -50,6 +54,7 @@ export class SignFormUseCase {
         role: session.getState().definition.signedBy.role,
         signerName: name,
         signedAt: stampOf(now()),
+        language,
         imageUri: await keepScene(this.deps, ink, ink.width, { format: 'png' }),
       };
       const isSigned = await session.requestChange(addSignature(signature, signatureId), prompts);

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { createContext, useContext, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,29 +9,39 @@ import {
   TextField,
   type RowFieldsProps,
   type RowKind,
+  type RowMessages,
 } from '../../../components';
 import type { CrewMember, Signature } from '../../../domain/entities/Signature';
+import type { Message } from '../../../domain/locale';
 import { normalizeName } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { SignatureDetails } from './SignatureDetails';
 
 /** The stored signatures of the form being edited. */
 export const SignaturesContext = createContext<Signature[] | undefined>(undefined);
 
 interface CrewRowOptions {
-  /** "Worker" gives "Add worker" and "Worker 1 name". */
-  noun: string;
-  /** Whether each member has an optional company field. */
-  hasCompany: boolean;
+  messages: RowMessages;
+  /** "Worker 1 name". */
+  getNameLabel(rowNumber: number): Message;
+  /** The accessible names of each member's optional company field, if the crew has one. */
+  companyField?: {
+    getLabel(rowNumber: number): Message;
+    getDetailsLabel(rowNumber: number): Message;
+  };
 }
 
 /** A signed member's name is read-only. Their company can still be corrected. */
 function CrewMemberFields({
   name,
   title,
+  rowNumber,
   removeButton,
-  hasCompany,
-}: RowFieldsProps & Pick<CrewRowOptions, 'hasCompany'>): ReactElement {
+  getNameLabel,
+  companyField,
+}: RowFieldsProps & Omit<CrewRowOptions, 'messages'>): ReactElement {
+  const { t } = useLocale();
   const { getValues } = useFormContext();
   const signatureId: string = useWatch({ name: `${name}.signatureId` });
   const signature = useContext(SignaturesContext)?.find(({ id }) => id === signatureId);
@@ -57,23 +68,26 @@ function CrewMemberFields({
         <RowLead button={removeButton}>
           <SuggestionField
             category="crew"
-            cellNames={hasCompany ? ['company'] : []}
+            cellNames={companyField ? ['company'] : []}
             isExcluded={isListedElsewhere}
             name={`${name}.name`}
             label={title}
-            spoken={`${title} name`}
-            placeholder="Name"
+            spoken={t(getNameLabel(rowNumber))}
+            placeholder={t(msg`Name`)}
             autoCapitalize="words"
             autoCorrect={false}
           />
         </RowLead>
       )}
-      {hasCompany && (
-        <MoreDetails names={[`${name}.company`]} spoken={`${title} more details`}>
+      {companyField && (
+        <MoreDetails
+          names={[`${name}.company`]}
+          spoken={t(companyField.getDetailsLabel(rowNumber))}
+        >
           <TextField
             name={`${name}.company`}
-            label="Company"
-            spoken={`${title} company`}
+            label={t(msg`Company`)}
+            spoken={t(companyField.getLabel(rowNumber))}
             autoCapitalize="words"
           />
         </MoreDetails>
@@ -83,11 +97,11 @@ function CrewMemberFields({
 }
 
 /** Call once per form type, outside any component. */
-export function createCrewRowKind({ noun, hasCompany }: CrewRowOptions): RowKind<CrewMember> {
+export function createCrewRowKind({ messages, ...labels }: CrewRowOptions): RowKind<CrewMember> {
   return {
-    noun,
+    messages,
     cells: ['name'],
-    Fields: props => <CrewMemberFields {...props} hasCompany={hasCompany} />,
+    Fields: props => <CrewMemberFields {...props} {...labels} />,
     blank: newId => ({ signatureId: newId(), name: '', company: '' }),
     summary: ({ name, company }) => joinParts([name, company]),
   };

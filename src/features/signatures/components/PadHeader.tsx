@@ -1,11 +1,21 @@
+import { msg } from '@lingui/core/macro';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
-import { GlyphButton, PinnedTextScope, PushButton, TextBox, Txt } from '../../../components';
+import {
+  GlyphButton,
+  LanguagePills,
+  PinnedTextScope,
+  PushButton,
+  TextBox,
+  Txt,
+} from '../../../components';
+import { formatFact } from '../../../domain/locale';
 import { formatSigningProgress, getSigningProgress } from '../../../domain/services/signing';
 import { joinParts, shorten } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { unlistedSigner } from '../domain/signers';
 import type { SigningPadModel } from '../hooks/useSigningPad';
 import { ReadSheet } from './ReadSheet';
@@ -26,6 +36,8 @@ interface PadHeaderProps {
 
 /** What is being signed and by whom. It scrolls, so large text cannot displace the pad. */
 export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const { opened, heading, nextMember } = model;
   const [isReading, setIsReading] = useState(false);
   const scrollView = useRef<ScrollView>(null);
@@ -56,20 +68,33 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
           </PinnedTextScope>
         </View>
         <GlyphButton
-          name={model.isCrew ? 'Stop signing' : 'Cancel'}
+          name={model.isCrew ? t(msg`Stop signing`) : t(msg`Cancel`)}
           icon={X}
           onPress={model.cancelSigning}
         />
       </View>
+      <View className="py-1">
+        <PinnedTextScope>
+          <LanguagePills
+            name={t(msg`Language`)}
+            value={model.language}
+            onChange={model.selectLanguage}
+          />
+        </PinnedTextScope>
+      </View>
       <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-1">
         <View className="shrink grow basis-32">
-          <Txt variant="strong">{`Signing as: ${opened.definition.signedBy.roleName}`}</Txt>
+          <Txt variant="strong">
+            {t(msg`Signing as: ${{ role: t(opened.definition.signedBy.roleName) }}`)}
+          </Txt>
           {heading.keyDetails.slice(0, maxDetailCount).map(({ label, value }) => (
-            <Txt key={label} variant="label">{`${label}: ${shorten(value, maxDetailLength)}`}</Txt>
+            <Txt key={label} variant="label">
+              {formatFact({ label, value: shorten(value, maxDetailLength) }, locale)}
+            </Txt>
           ))}
         </View>
         <PushButton
-          label="Read"
+          label={t(msg`Read`)}
           icon={BookOpenText}
           look="tinted"
           onPress={() => setIsReading(true)}
@@ -84,7 +109,7 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
       <View onLayout={({ nativeEvent }) => (nameOffset.current = nativeEvent.layout.y)}>
         <TextBox
           ref={nameInput}
-          label="Signer name"
+          label={t(msg`Signer name`)}
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="done"
@@ -100,15 +125,16 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
           <Txt variant="small" tone="muted" className="grow basis-28 py-1">
             {joinParts(
               [
-                formatSigningProgress(getSigningProgress(opened.form, opened.definition)),
-                nextMember?.name && `Next: ${shorten(nextMember.name, maxDetailLength)}`,
+                formatSigningProgress(getSigningProgress(opened.form, opened.definition), locale),
+                nextMember?.name &&
+                  t(msg`Next: ${{ name: shorten(nextMember.name, maxDetailLength) }}`),
               ],
               '\n',
             )}
           </Txt>
           {model.signer.signatureId !== undefined && (
             <PushButton
-              label="Add person"
+              label={t(msg`Add person`)}
               icon={UserPlus}
               look="link"
               onPress={() => model.selectSigner(unlistedSigner)}

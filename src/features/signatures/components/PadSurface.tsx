@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { Txt } from '../../../components';
 import type { Extent } from '../../../domain/Scene';
+import { useLocale } from '../../../hooks';
 import { dayPalette } from '../../../theme';
 import { InkCanvas, type InkStroke } from '../../ink';
 import { fitInkToPad, type PadInk } from '../domain/signatureInk';
@@ -17,6 +19,7 @@ interface PadSurfaceProps {
 
 /** Fills the available space. When that changes, the strokes are refitted so that none is hidden. */
 export function PadSurface({ signerName, ink, onStroke }: PadSurfaceProps): ReactElement {
+  const { t } = useLocale();
   const [size, setSize] = useState<Extent>();
   const strokes = useMemo(() => (size ? fitInkToPad(ink, size) : []), [ink, size]);
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
@@ -29,7 +32,7 @@ export function PadSurface({ signerName, ink, onStroke }: PadSurfaceProps): Reac
       <View aria-hidden className="absolute inset-x-6 bottom-[12%] gap-1">
         {strokes.length === 0 && (
           <Txt variant="small" tone="muted">
-            Sign here
+            {t(msg`Sign here`)}
           </Txt>
         )}
         <View className="min-h-8 border-t border-input pt-1">
@@ -41,7 +44,7 @@ export function PadSurface({ signerName, ink, onStroke }: PadSurfaceProps): Reac
       <View testID="pad-surface" className="absolute inset-0" onLayout={handleLayout}>
         {size && (
           <InkCanvas
-            name="Signature pad"
+            name={t(msg`Signature pad`)}
             sheet={size}
             width={size.width}
             pen={pen}

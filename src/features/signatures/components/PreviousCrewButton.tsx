@@ -1,3 +1,4 @@
+import { msg, plural } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -6,8 +7,7 @@ import { idGeneratorToken } from '../../../application/sharedTokens';
 import { PushButton, type RowListControl } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { CrewMember } from '../../../domain/entities/Signature';
-import { countText } from '../../../domain/services/text';
-import { cacheKeys, useService } from '../../../hooks';
+import { cacheKeys, useLocale, useService } from '../../../hooks';
 import { findPreviousCrewToken } from '../application/findPreviousCrew';
 import { excludeListedMembers } from '../domain/excludeListedMembers';
 
@@ -18,6 +18,7 @@ interface PreviousCrewButtonProps {
 
 /** Appends the previous form's crew. Hidden when that would add nobody. */
 export function PreviousCrewButton({ form, list }: PreviousCrewButtonProps): ReactNode {
+  const { t } = useLocale();
   const findPreviousCrew = useService(findPreviousCrewToken);
   const newId = useService(idGeneratorToken);
   const listedMembers: CrewMember[] = useWatch({ name: list.name });
@@ -33,9 +34,13 @@ export function PreviousCrewButton({ form, list }: PreviousCrewButtonProps): Rea
   if (!previousCrew || newMembers.length === 0) {
     return null;
   }
+  const { formNumber } = previousCrew;
+  const nameCount = newMembers.length;
   return (
     <PushButton
-      label={`Add ${countText(newMembers.length, 'name')} from ${previousCrew.formNumber}`}
+      label={t(
+        msg`${plural(nameCount, { one: `Add # name from ${formNumber}`, other: `Add # names from ${formNumber}` })}`,
+      )}
       icon={Users}
       look="tinted"
       className="max-w-full grow"

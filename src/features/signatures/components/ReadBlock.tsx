@@ -1,7 +1,9 @@
+import { msg } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Callout, DrawingView, Panel, StoredImage, TitledGroup, Txt } from '../../../components';
+import type { Locale } from '../../../domain/locale';
 import type {
   Fact,
   PdfBlock,
@@ -10,6 +12,7 @@ import type {
   TableColumn,
 } from '../../../domain/PdfBlock';
 import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 
 function FactLine({ label, value, isTotal }: Fact & { isTotal?: boolean }): ReactElement {
   return (
@@ -66,7 +69,7 @@ function FigureView({ image, drawing, heading, caption }: PrintedFigure): ReactE
   );
 }
 
-function renderLines(block: PdfBlock): ReactElement[] {
+function renderLines(block: PdfBlock, { t }: Locale): ReactElement[] {
   switch (block.kind) {
     case 'facts':
       return renderFacts(block.facts);
@@ -80,7 +83,10 @@ function renderLines(block: PdfBlock): ReactElement[] {
       ));
     case 'checklist':
       return renderFacts(
-        block.items.map(({ label, ticked }) => ({ label, value: ticked ? 'Yes' : 'No' })),
+        block.items.map(({ label, ticked }) => ({
+          label,
+          value: ticked ? t(msg`Yes`) : t(msg`No`),
+        })),
       );
     case 'figures':
       return block.figures.map((figure, index) => <FigureView key={index} {...figure} />);
@@ -92,10 +98,11 @@ function renderLines(block: PdfBlock): ReactElement[] {
 
 /** One block of a PDF as a card. A block with nothing in it is left out, as on the PDF. */
 export function ReadBlock({ block }: { block: PdfBlock }): ReactNode {
+  const locale = useLocale();
   if (block.kind === 'notice') {
     return <Callout icon={Info} text={block.text} />;
   }
-  const lines = renderLines(block);
+  const lines = renderLines(block, locale);
   if (lines.length === 0) {
     return null;
   }

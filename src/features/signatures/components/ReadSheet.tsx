@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FullSheet, ScrollBody } from '../../../components';
 import type { OpenedForm } from '../../../domain/OpenedForm';
@@ -12,16 +13,23 @@ interface ReadContentProps {
   heading: FormHeading;
 }
 
-const buildPartiesBlock = ({ date, project, to, from, letterhead }: FormHeading): PdfBlock => ({
+const buildPartiesBlock = ({
+  locale,
+  date,
+  project,
+  to,
+  from,
+  letterhead,
+}: FormHeading): PdfBlock => ({
   kind: 'facts',
   facts: [
-    { label: 'Date', value: date },
+    { label: locale.t(msg`Date`), value: date },
     {
-      label: 'Project',
+      label: locale.t(msg`Project`),
       value: joinParts([project.name, project.jobNumber, project.siteAddress], '\n'),
     },
-    { label: 'To', value: joinParts([to?.name, to?.role]) },
-    { label: 'From', value: joinParts([from, letterhead.name]) },
+    { label: locale.t(msg`To`), value: joinParts([to?.name, to?.role]) },
+    { label: locale.t(msg`From`), value: joinParts([from, letterhead.name]) },
   ],
 });
 

@@ -1,6 +1,6 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { Pill, PillGroup, PushButton, TitledGroup, Txt } from '../../../components';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import {
@@ -11,6 +11,7 @@ import {
   slotsOf,
 } from '../../../domain/services/signing';
 import { shorten } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { SignatureDetails } from './SignatureDetails';
 
 const maxShortcutCount = 20;
@@ -26,28 +27,31 @@ function CrewSummary({
   opened: { form, definition },
   onSign,
 }: SignatureSummaryProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const unsignedMembers = listUnsignedMembers(form, definition);
   return (
-    <TitledGroup title="Sign-off">
+    <TitledGroup title={t(msg`Sign-off`)}>
       <View>
         <Txt variant="strong">
-          {formatSigningProgress(getSigningProgress(form, definition)) ?? 'Not signed'}
+          {formatSigningProgress(getSigningProgress(form, definition), locale) ??
+            t(msg`Not signed`)}
         </Txt>
         <Txt variant="small" tone="muted">
           {unsignedMembers.length > 0
-            ? 'Tap a name to start, then pass the phone round.'
-            : 'Anyone who is not listed can tap Signatures to sign.'}
+            ? t(msg`Tap a name to start, then pass the phone round.`)
+            : t(msg`Anyone who is not listed can tap Signatures to sign.`)}
         </Txt>
       </View>
       {unsignedMembers.length > 0 && (
-        <PillGroup name="Still to sign">
+        <PillGroup name={t(msg`Still to sign`)}>
           {unsignedMembers.slice(0, maxShortcutCount).map(({ signatureId, name, company }) => {
             const label = shorten(name.trim() || company, maxShortcutLength);
             return (
               <Pill
                 key={signatureId}
                 label={label}
-                name={`Sign as ${label}`}
+                name={t(msg`Sign as ${label}`)}
                 onPress={() => onSign(signatureId)}
               />
             );
@@ -62,26 +66,28 @@ function SingleSignerSummary({
   opened: { form, definition },
   onSign,
 }: SignatureSummaryProps): ReactNode {
+  const { t } = useLocale();
   const [state] = slotsOf(form, definition);
   if (!state || (state.slot.optional && !state.signature)) {
     return null;
   }
   const { slot, signature } = state;
+  const role = t(slot.roleName);
   return (
-    <TitledGroup title="Sign-off">
+    <TitledGroup title={t(msg`Sign-off`)}>
       {signature ? (
         <SignatureDetails signature={signature} />
       ) : (
         <View className="flex-row flex-wrap items-center gap-3">
           <View className="max-w-full grow">
-            <Txt variant="strong">{slot.roleName}</Txt>
+            <Txt variant="strong">{role}</Txt>
             <Txt variant="small" tone="muted">
-              Not signed
+              {t(msg`Not signed`)}
             </Txt>
           </View>
           <PushButton
-            label="Sign"
-            name={`Sign as ${slot.roleName}`}
+            label={t(msg`Sign`)}
+            name={t(msg`Sign as ${role}`)}
             look="tinted"
             onPress={onSign}
           />

@@ -1,12 +1,15 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { OptionMenu } from '../../../components';
 import { slotsOf } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
+import { useLocale } from '../../../hooks';
 import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
 import type { SigningPadModel } from '../hooks/useSigningPad';
 
 /** Picks any listed member of a crew, at the end of the name input. */
 export function SignerMenu({ model }: { model: SigningPadModel }): ReactNode {
+  const { t } = useLocale();
   const { form, definition } = model.opened;
   const choices = slotsOf(form, definition).flatMap(({ slot, signature }) =>
     slot.signatureId && slot.name
@@ -14,7 +17,7 @@ export function SignerMenu({ model }: { model: SigningPadModel }): ReactNode {
           {
             value: slot.signatureId,
             label: slot.name,
-            detail: joinParts([slot.detail, signature && 'Signed']),
+            detail: joinParts([slot.detail, signature && t(msg`Signed`)]),
           },
         ]
       : [],
@@ -23,8 +26,8 @@ export function SignerMenu({ model }: { model: SigningPadModel }): ReactNode {
     choices.length > 0 && (
       <OptionMenu
         chevronOnly
-        name="Choose signer"
-        title="Who is signing?"
+        name={t(msg`Choose signer`)}
+        title={t(msg`Who is signing?`)}
         choices={choices}
         value={model.signer.signatureId ?? null}
         onChange={async signatureId => {

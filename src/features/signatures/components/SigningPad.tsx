@@ -1,7 +1,10 @@
+import { msg } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { FormSession } from '../../../application/sessions/FormSession';
-import { PinnedTextScope, PushButton } from '../../../components';
+import { DialogOutlet, PinnedTextScope, PushButton, Waiting } from '../../../components';
+import { LocaleContext, useLocale } from '../../../hooks';
+import { useCurrentSigner, type CurrentSigner } from '../hooks/useCurrentSigner';
 import { useSigningPad, type SigningPadModel } from '../hooks/useSigningPad';
 import { PadHeader } from './PadHeader';
 import { PadSurface } from './PadSurface';
@@ -10,15 +13,21 @@ import { PadSurface } from './PadSurface';
 const landscapeBreakpoint = { minWidth: 520, maxHeight: 500 };
 
 function PadActions({ model }: { model: SigningPadModel }): ReactElement {
+  const { t } = useLocale();
   return (
     <View className="flex-row flex-wrap gap-2">
-      <PushButton label="Clear" look="outline" className="grow" onPress={model.clearInk} />
+      <PushButton label={t(msg`Clear`)} look="outline" className="grow" onPress={model.clearInk} />
       {model.canSkip && (
-        <PushButton label="Skip" look="outline" className="grow" onPress={model.skipSigner} />
+        <PushButton
+          label={t(msg`Skip`)}
+          look="outline"
+          className="grow"
+          onPress={model.skipSigner}
+        />
       )}
       {model.isCrew && !model.canSkip && (
         <PushButton
-          label="Next person"
+          label={t(msg`Next person`)}
           look="tinted"
           className="grow"
           disabled={!model.canSave}
@@ -26,7 +35,7 @@ function PadActions({ model }: { model: SigningPadModel }): ReactElement {
         />
       )}
       <PushButton
-        label="Done"
+        label={t(msg`Done`)}
         className="grow-[3]"
         disabled={!model.canSave}
         busy={model.isSaving}
@@ -36,15 +45,14 @@ function PadActions({ model }: { model: SigningPadModel }): ReactElement {
   );
 }
 
-interface SigningPadProps {
+interface PadLayoutProps {
   session: FormSession;
-  /** The crew member who signs first, in place of the first unsigned one. */
-  firstSignatureId: string | undefined;
+  current: CurrentSigner;
 }
 
 /** Both orientations render the same tree, so a rotation remounts nothing. */
-export function SigningPad({ session, firstSignatureId }: SigningPadProps): ReactElement {
-  const model = useSigningPad(session, firstSignatureId);
+function PadLayout({ session, current }: PadLayoutProps): ReactElement {
+  const model = useSigningPad(session, current);
   const [isLandscape, setIsLandscape] = useState(false);
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     setIsLandscape(
@@ -66,5 +74,24 @@ export function SigningPad({ session, firstSignatureId }: SigningPadProps): Reac
       {/* Blocks touches during a save, which would drop any stroke or name entered meanwhile. */}
       {model.isSaving && <View collapsable={false} className="absolute inset-0 bg-paper/40" />}
     </View>
+  );
+}
+
+interface SigningPadProps {
+  session: FormSession;
+  /** The crew member who signs first, in place of the first unsigned one. */
+  firstSignatureId: string | undefined;
+}
+
+/** The pad, with Read and its dialogs, in the language of whoever is signing. */
+export function SigningPad({ session, firstSignatureId }: SigningPadProps): ReactElement {
+  const current = useCurrentSigner(session, firstSignatureId);
+  return current.signerLocale ? (
+    <LocaleContext.Provider value={current.signerLocale}>
+      <DialogOutlet />
+      <PadLayout session={session} current={current} />
+    </LocaleContext.Provider>
+  ) : (
+    <Waiting />
   );
 }

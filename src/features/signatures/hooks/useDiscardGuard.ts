@@ -1,6 +1,8 @@
+import { msg } from '@lingui/core/macro';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useAskUser } from '../../../components';
+import { useLocale } from '../../../hooks';
 import { useStack } from '../../../navigation';
 
 interface DiscardGuard {
@@ -12,6 +14,7 @@ interface DiscardGuard {
 
 /** Intercepts Cancel and Android's Back button while the pad holds an unsaved signature. */
 export function useDiscardGuard(hasInk: boolean, isSaving: boolean): DiscardGuard {
+  const { t } = useLocale();
   const stack = useStack();
   const ask = useAskUser();
   const isClosing = useRef(false);
@@ -19,10 +22,10 @@ export function useDiscardGuard(hasInk: boolean, isSaving: boolean): DiscardGuar
   const confirmDiscard = async (): Promise<boolean> =>
     !hasInk ||
     ask({
-      title: 'Discard this signature?',
-      message: 'It is not saved until you tap Done.',
-      yes: 'Discard',
-      no: 'Keep signing',
+      title: t(msg`Discard this signature?`),
+      message: t(msg`It is not saved until you tap Done.`),
+      yes: t(msg`Discard`),
+      no: t(msg`Keep signing`),
       destructive: true,
     });
 

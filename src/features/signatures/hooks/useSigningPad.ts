@@ -1,15 +1,17 @@
+import { msg } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import { formSessionsToken } from '../../../application/sharedTokens';
 import { useAttempt, useFormPrompts } from '../../../components';
 import type { CrewMember } from '../../../domain/entities/Signature';
+import { getBaseLanguage, type BaseLanguage } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { Extent } from '../../../domain/Scene';
 import { buildHeading, type FormHeading } from '../../../domain/services/presentation';
 import { crewRulesOf } from '../../../domain/services/signing';
 import { oneLine } from '../../../domain/services/text';
-import { useOpenedForm, useService } from '../../../hooks';
+import { useLocale, useOpenedForm, useService } from '../../../hooks';
 import { strokePath, type InkStroke } from '../../ink';
 import { signFormToken } from '../application/SignFormUseCase';
 import {
@@ -19,7 +21,8 @@ import {
   signatureScene,
   type PadInk,
 } from '../domain/signatureInk';
-import { getFirstSigner, listWaitingMembers, unlistedSigner, type Signer } from '../domain/signers';
+import { listWaitingMembers, unlistedSigner, type Signer } from '../domain/signers';
+import type { CurrentSigner } from './useCurrentSigner';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export interface SigningPadModel {
@@ -30,6 +33,8 @@ export interface SigningPadModel {
   /** Who signs after `signer`. */
   nextMember: CrewMember | undefined;
   setName(name: string): void;
+  language: BaseLanguage;
+  selectLanguage(language: BaseLanguage): void;
   /** Takes up the line that `nameError` will need, so the pad does not move between strokes. */
   nameHint: string | undefined;
   nameError: string | undefined;
@@ -49,10 +54,12 @@ export interface SigningPadModel {
   cancelSigning(): void;
 }
 
-export function useSigningPad(
-  session: FormSession,
-  firstSignatureId: string | undefined,
-): SigningPadModel {
+/** Call it under the signer's locale, so that its dialogs are in that language. */
+export function useSigningPad(session: FormSession, current: CurrentSigner): SigningPadModel {
+  const locale = useLocale();
+  const { t } = locale;
+  const { signer } = current;
+  const language = getBaseLanguage(locale.language);
   const opened = useOpenedForm(session);
   const sessions = useService(formSessionsToken);
   const signForm = useService(signFormToken);
@@ -60,7 +67,6 @@ export function useSigningPad(
   const { attempt, busy: isSaving } = useAttempt();
   // Its own attempt, so that Retry after a failed save does not sign a second time.
   const { attempt: attemptSave } = useAttempt();
-  const [signer, setSigner] = useState(() => getFirstSigner(opened, firstSignatureId));
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const [ink, setInk] = useState<PadInk<InkStroke>>(emptyInk);
   const hasInk = !isBlankInk(ink.strokes);
@@ -74,26 +80,25 @@ export function useSigningPad(
   const showSigner = (nextSigner: Signer | undefined): void => {
     Keyboard.dismiss();
     if (nextSigner) {
-      setSigner(nextSigner);
+      current.showSigner(nextSigner);
       setInk(emptyInk);
-      AccessibilityInfo.announceForAccessibility(
-        nextSigner.name ? `${nextSigner.name} to sign` : 'Next person to sign',
-      );
     } else {
       closePad();
     }
   };
 
   const saveAndContinue = (getNextSigner: () => Signer | undefined): Promise<void> =>
-    attempt('Could not save', async () => {
+    attempt(t(msg`Could not save`), async () => {
       const signing = {
         formId: opened.form.id,
         signatureId: signer.signatureId,
         signerName: signer.name,
+        language,
         ink: signatureScene(ink.strokes, ink.strokes.map(strokePath)),
       };
       if (await signForm.execute(signing, prompts)) {
-        await attemptSave('Could not save', () => sessions.saveChanges());
+        await attemptSave(t(msg`Could not save`), () => sessions.saveChanges());
+        await current.rememberLanguage();
         showSigner(getNextSigner());
       }
     });
@@ -113,16 +118,18 @@ export function useSigningPad(
 
   return {
     opened,
-    heading: useMemo(() => buildHeading(opened), [opened]),
+    heading: useMemo(() => buildHeading(opened, locale), [opened, locale]),
     isCrew: crewRulesOf(opened.definition) !== undefined,
     signer,
     nextMember,
-    setName: name => setSigner({ ...signer, name }),
-    nameHint: hasName ? undefined : 'First and last name',
-    nameError: hasInk && !hasName ? 'Enter your name' : undefined,
+    setName: current.setName,
+    language,
+    selectLanguage: current.selectLanguage,
+    nameHint: hasName ? undefined : t(msg`First and last name`),
+    nameError: hasInk && !hasName ? t(msg`Enter your name`) : undefined,
     ink,
     addStroke: (stroke, padSize) =>
-      setInk(current => ({ padSize, strokes: [...fitInkToPad(current, padSize), stroke] })),
+      setInk(previous => ({ padSize, strokes: [...fitInkToPad(previous, padSize), stroke] })),
     clearInk: () => setInk(emptyInk),
     canSave: hasInk && hasName,
     canSkip: signer.signatureId !== undefined || nextMember !== undefined,

@@ -1,16 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import { useAttempt, useFormPrompts } from '../../../components';
-import { useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { signFormToken } from '../application/SignFormUseCase';
 
 /** Reviews the form, then opens the pad, on the crew row `signatureId` if one is given. */
 export function useStartSigning(formId: string): (signatureId?: string) => void {
+  const { t } = useLocale();
   const stack = useStack();
   const signForm = useService(signFormToken);
   const prompts = useFormPrompts();
   const { attempt } = useAttempt();
   return signatureId =>
-    attempt('Could not save', async () => {
+    attempt(t(msg`Could not save`), async () => {
       if (await signForm.checkForm(formId, prompts)) {
         stack.navigate('Sign', { formId, signatureId });
       }

@@ -1,7 +1,11 @@
 import type { Migration } from '../../Migration';
+import { migrateListTitle } from './migrateBuiltInText';
 import { migrateForm } from './migrateForm';
+import { migrateLetterhead, type Format1Letterhead } from './migrateLetterhead';
 
 interface Format1Row {
+  type: string;
+  title: string;
   name: string;
   status: string;
   revision: number;
@@ -21,6 +25,7 @@ function migrateRow({ name, progress, awaiting, ...row }: Format1Row): object {
   return {
     ...row,
     kind: kindsByName[name],
+    title: migrateListTitle(row.type, row.title),
     progress: progress && { signedCount, slotCount },
     followUp: awaiting && wasSent ? { isAnswered: false, neededBy: awaiting.by } : undefined,
     isStale: true,
@@ -34,10 +39,13 @@ export const migrationToFormat2: Migration = {
     ...project,
     lastRecipients: lastCopyTo,
     standingRecipients: {},
+    language: null,
   }),
-  company: (company: { currency: string }) => ({
+  company: (company: { currency: string; firstLetterhead: Format1Letterhead | null }) => ({
     ...company,
     startingNumbers: {},
     fallbackCurrency: company.currency,
+    language: null,
+    firstLetterhead: company.firstLetterhead && migrateLetterhead(company.firstLetterhead),
   }),
 };

@@ -1,4 +1,6 @@
+import { migrateBuiltInText } from './migrateBuiltInText';
 import { migrateFormData } from './migrateFormData';
+import { migrateLetterhead, type Format1Letterhead } from './migrateLetterhead';
 
 interface Format1Copy {
   id: string;
@@ -14,7 +16,7 @@ interface Format1Form {
   copyTo: string[];
   signatures: { role: string }[];
   data: { photos?: unknown[] };
-  frozen: { letterhead: { name: string } } | null;
+  frozen: { letterhead: Format1Letterhead } | null;
   sentAt: string | null;
   sharedAt: string | null;
   sentCopies: Format1Copy[];
@@ -71,9 +73,12 @@ function migrateShare({ status, sharedAt, revision }: Format1Form): object[] {
 
 export function migrateForm(form: Format1Form): object {
   const { photos = [], ...data } = form.data;
+  const keyed = migrateBuiltInText(form.type, migrateFormData(data));
   return {
     ...form,
-    data: migrateFormData(data),
+    data: keyed.data,
+    signedWording: form.signatures.length > 0 ? keyed.wording : {},
+    language: null,
     photos,
     attachments: [],
     currency: null,
@@ -82,9 +87,11 @@ export function migrateForm(form: Format1Form): object {
     signatures: form.signatures.map(signature => ({
       ...signature,
       role: roleKeys[signature.role] ?? signature.role,
+      language: 'en',
     })),
     frozen: form.frozen && {
       ...form.frozen,
+      letterhead: migrateLetterhead(form.frozen.letterhead),
       isLetterheadProvisional: !form.frozen.letterhead.name,
     },
     acceptedReview: [],

@@ -1,4 +1,5 @@
 import type { Drawing } from '../../../../domain/Drawing';
+import type { Locale } from '../../../../domain/locale';
 import { scaleToFit, type Extent } from '../../../../domain/Scene';
 import { createFitting, type Fitting, type FittingType } from '../Fitting';
 import { validateFitting } from '../fittingValidation';
@@ -14,7 +15,10 @@ import { getBounds, type Bounds } from './geometry';
 import { measureRendering, renderPart, renderViews, type Rendering } from './renderViews';
 import { toDrawing, type DrawingColours } from './toDrawing';
 
-const viewBuilders: Record<FittingType, (fitting: ResolvedFitting) => FittingViews> = {
+const viewBuilders: Record<
+  FittingType,
+  (fitting: ResolvedFitting, locale: Locale) => FittingViews
+> = {
   rectangularElbow: buildRectangularElbowViews,
   roundElbow: buildRoundElbowViews,
   transition: buildTaperViews,
@@ -77,6 +81,7 @@ function renderToFit(views: FittingViews, frame: Extent): Rendering {
 /** The dimensioned drawing, or `undefined` if the fitting has a validation error. */
 export function drawFitting(
   fitting: Fitting,
+  locale: Locale,
   {
     colours = printColours,
     frame = standardFrame,
@@ -85,7 +90,7 @@ export function drawFitting(
   if (validateFitting(fitting).length > 0) {
     return undefined;
   }
-  const rendering = renderToFit(viewBuilders[fitting.type](resolveFitting(fitting)), frame);
+  const rendering = renderToFit(viewBuilders[fitting.type](resolveFitting(fitting), locale), frame);
   // If long labels overflow at the smallest part size, the frame grows and the text appears smaller.
   const growth = Math.max(1, getOverflowRatio(rendering, frame));
   const grownFrame = { width: frame.width * growth, height: frame.height * growth };
@@ -105,9 +110,9 @@ const iconProportions: Record<FittingType, Partial<Fitting>> = {
 };
 
 /** A type's outline at typical proportions, without annotations. */
-export function drawTypeIcon(type: FittingType, colour: string): Drawing {
+export function drawTypeIcon(type: FittingType, colour: string, locale: Locale): Drawing {
   const fitting = createFitting(type, { widthIn: 12, heightIn: 12, ...iconProportions[type] });
-  const { main, secondary } = viewBuilders[type](resolveFitting(fitting));
+  const { main, secondary } = viewBuilders[type](resolveFitting(fitting), locale);
   // An end cap's face is a plain rectangle; the open channel of its edge view identifies it.
   const view = type === 'endCap' && secondary ? { ...secondary.view, seams: [] } : main;
   const lines = renderPart(view, scaleToFit(measureOutlines({ main: view }), iconPartExtent));

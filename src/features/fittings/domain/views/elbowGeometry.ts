@@ -1,4 +1,4 @@
-import { decimalText } from '../../../../domain/services/numbers';
+import { formatDecimal, type Locale } from '../../../../domain/locale';
 import type { FittingView, LeaderNote } from '../drawing/FittingView';
 import { closePolygon, directions, fromPolar, sampleArc, type Vector } from '../drawing/geometry';
 import type { ResolvedFitting } from '../resolveFitting';
@@ -11,8 +11,7 @@ const minDrawnDeg = 20;
 
 export const getDrawnAngle = ({ angleDeg }: ResolvedFitting): number =>
   Math.max(minDrawnDeg, angleDeg);
-export const formatAngleLabel = ({ angleDeg }: ResolvedFitting): string =>
-  `${decimalText(angleDeg)}°`;
+export const formatAngleLabel = ({ angleDeg }: ResolvedFitting, locale: Locale): string => `${formatDecimal(angleDeg, locale)}°`;
 
 /** The point at `radius` from the origin, `turnDeg` past the inlet face. */
 export const getTurnPoint = (radius: number, turnDeg: number): Vector =>
@@ -38,6 +37,7 @@ export function buildCurvedView(
   throat: number,
   inletHeel: number,
   outletHeel: number,
+  locale: Locale,
 ): Omit<FittingView, 'title'> {
   const { shape, widthIn, heightIn, outWidthIn, outHeightIn } = fitting;
   const sweepDeg = getDrawnAngle(fitting);
@@ -58,13 +58,13 @@ export function buildCurvedView(
         start: getTurnPoint(throat, 0),
         end: getTurnPoint(inletHeel, 0),
         side: directions.down,
-        text: formatSizeLabel(shape, widthIn, heightIn),
+        text: formatSizeLabel(shape, widthIn, heightIn, locale),
       },
       {
         start: getTurnPoint(throat, sweepDeg),
         end: getTurnPoint(outletHeel, sweepDeg),
         side: getFlowDirection(sweepDeg),
-        text: formatSizeLabel(shape, outWidthIn, outHeightIn),
+        text: formatSizeLabel(shape, outWidthIn, outHeightIn, locale),
       },
     ],
     angle: {
@@ -72,7 +72,7 @@ export function buildCurvedView(
       sweepDeg,
       startRadius: inletHeel,
       endRadius: outletHeel,
-      text: formatAngleLabel(fitting),
+      text: formatAngleLabel(fitting, locale),
     },
   };
 }

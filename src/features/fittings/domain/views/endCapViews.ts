@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../../domain/locale';
 import { clampNumber } from '../../../../domain/services/math';
 import type { FittingView, FittingViews, LinearDimension } from '../drawing/FittingView';
 import { closePolygon, directions, listCorners, sampleArc } from '../drawing/geometry';
@@ -15,6 +17,7 @@ function buildFaceView(
   { shape, widthIn, heightIn }: ResolvedFitting,
   width: number,
   height: number,
+  locale: Locale,
 ): FittingView {
   const [left, right, top, bottom] = [-width / 2, width / 2, -height / 2, height / 2];
   const isRound = shape === 'round';
@@ -24,16 +27,18 @@ function buildFaceView(
     end: { x: right, y: widthY },
     side: directions.down,
     clearance: bottom - widthY,
-    text: isRound ? formatDuctSize(shape, widthIn, heightIn) : formatInches(widthIn),
+    text: isRound
+      ? formatDuctSize(shape, widthIn, heightIn, locale)
+      : formatInches(widthIn, locale),
   };
   const heightDimension: LinearDimension = {
     start: { x: left, y: top },
     end: { x: left, y: bottom },
     side: directions.left,
-    text: formatInches(heightIn),
+    text: formatInches(heightIn, locale),
   };
   return {
-    title: 'FACE',
+    title: locale.t(msg`FACE`),
     outline: isRound
       ? sampleArc(0, 360, width / 2)
       : closePolygon(listCorners({ left, top, right, bottom })),
@@ -42,7 +47,7 @@ function buildFaceView(
   };
 }
 
-export function buildEndCapViews(fitting: ResolvedFitting): FittingViews {
+export function buildEndCapViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
   const { widthIn, heightIn, lengthIn } = fitting;
   const clampLength = createLengthClamp([widthIn, heightIn]);
   const width = clampLength(widthIn);
@@ -54,7 +59,7 @@ export function buildEndCapViews(fitting: ResolvedFitting): FittingViews {
   const openBottom = { x: 0, y: height / 2 };
   const closedBottom = { x: lip, y: height / 2 };
   const edgeView: FittingView = {
-    title: 'EDGE',
+    title: locale.t(msg`EDGE`),
     outline: [openTop, { x: lip, y: -height / 2 }, closedBottom, openBottom],
     seams: [[openTop, openBottom]],
     centrelines: [],
@@ -64,12 +69,12 @@ export function buildEndCapViews(fitting: ResolvedFitting): FittingViews {
         start: openBottom,
         end: closedBottom,
         side: directions.down,
-        text: formatLengthLabel(lengthIn, 'Lip'),
+        text: formatLengthLabel(lengthIn, locale, msg`Lip`),
       },
     ],
   };
   return {
-    main: buildFaceView(fitting, width, height),
+    main: buildFaceView(fitting, width, height, locale),
     secondary: { view: edgeView, position: 'right' },
   };
 }

@@ -1,3 +1,6 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../../domain/locale';
+import { dimensionMessages } from '../dimensionMessages';
 import type { FittingViews } from '../drawing/FittingView';
 import { closePolygon, directions, getDirection, origin, type Vector } from '../drawing/geometry';
 import { formatInches } from '../inches';
@@ -11,7 +14,8 @@ const straightFraction = 0.16;
 const minLengthToShiftRatio = 0.8;
 
 /** The view in the plane of the shift. Air flows to the right from the origin, the inlet's bottom. */
-export function buildOffsetViews(fitting: ResolvedFitting): FittingViews {
+export function buildOffsetViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
+  const { t } = locale;
   const { shape, widthIn, heightIn, lengthIn, offsetIn } = fitting;
   const isPlan = fitting.offsetAxis === 'width';
   const [visibleSide, hiddenSide] = isPlan ? [widthIn, heightIn] : [heightIn, widthIn];
@@ -27,10 +31,10 @@ export function buildOffsetViews(fitting: ResolvedFitting): FittingViews {
   const outletBottom = { x: length, y: -shift };
   const traceEdge = (height: number): Vector[] =>
     [origin, firstBend, secondBend, outletBottom].map(({ x, y }) => ({ x, y: y - height }));
-  const sizeText = formatSizeLabel(shape, visibleSide, hiddenSide);
+  const sizeText = formatSizeLabel(shape, visibleSide, hiddenSide, locale);
   return {
     main: {
-      title: isPlan ? 'PLAN' : 'ELEVATION',
+      title: isPlan ? t(msg`PLAN`) : t(msg`ELEVATION`),
       outline: closePolygon([...traceEdge(0), ...traceEdge(size).reverse()]),
       centrelines: [traceEdge(size / 2)],
       airflow: {
@@ -49,13 +53,13 @@ export function buildOffsetViews(fitting: ResolvedFitting): FittingViews {
           start: firstBend,
           end: outletBottom,
           side: directions.right,
-          text: `Offset\n${formatInches(offsetIn)}`,
+          text: `${t(dimensionMessages.offset.label)}\n${formatInches(offsetIn, locale)}`,
         },
         {
           start: origin,
           end: outletBottom,
           side: directions.down,
-          text: formatLengthLabel(lengthIn),
+          text: formatLengthLabel(lengthIn, locale),
         },
       ],
     },

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../../domain/locale';
 import type { FittingView, FittingViews } from '../drawing/FittingView';
 import {
   closePolygon,
@@ -11,7 +13,6 @@ import {
   toRadians,
   type Vector,
 } from '../drawing/geometry';
-import { formatInches } from '../inches';
 import type { ResolvedFitting } from '../resolveFitting';
 import {
   buildCurvedView,
@@ -22,22 +23,22 @@ import {
   getTurnPoint,
   inletDeg,
 } from './elbowGeometry';
-import { formatLengthLabel, formatSizeLabel } from './labelText';
+import { formatLengthLabel, formatRadiusLabel, formatSizeLabel } from './labelText';
 import { createLengthClamp } from './proportions';
 
-function buildRadiusCheek(fitting: ResolvedFitting): FittingView {
+function buildRadiusCheek(fitting: ResolvedFitting, locale: Locale): FittingView {
   const { widthIn, outWidthIn, radiusIn } = fitting;
   const clampLength = createLengthClamp([widthIn, outWidthIn, radiusIn]);
   const throat = clampLength(radiusIn);
   const heel = throat + clampLength(widthIn);
   const sweepDeg = getDrawnAngle(fitting);
-  const throatText = `Throat\nR ${formatInches(radiusIn)}`;
-  const heelText = `Heel\nR ${formatInches(radiusIn + widthIn)}`;
+  const throatText = formatRadiusLabel(msg`Throat`, radiusIn, locale);
+  const heelText = formatRadiusLabel(msg`Heel`, radiusIn + widthIn, locale);
   const throatNote = createRadiusNote(throatText, throat, sweepDeg / 2, 'inside');
   const heelNote = createRadiusNote(heelText, heel, sweepDeg / 6, 'outside');
   return {
-    ...buildCurvedView(fitting, throat, heel, throat + clampLength(outWidthIn)),
-    title: 'CHEEK',
+    ...buildCurvedView(fitting, throat, heel, throat + clampLength(outWidthIn), locale),
+    title: locale.t(msg`CHEEK`),
     // The heel of a reducing elbow has no single radius.
     leaderNotes: widthIn === outWidthIn ? [throatNote, heelNote] : [throatNote],
   };
@@ -55,7 +56,7 @@ function traceVanes(heelCorner: Vector, sweepDeg: number, radius: number): Vecto
 }
 
 /** The throat corner is the origin. */
-function buildSquareCheek(fitting: ResolvedFitting): FittingView {
+function buildSquareCheek(fitting: ResolvedFitting, locale: Locale): FittingView {
   const { shape, widthIn, heightIn, outWidthIn, outHeightIn, inletLegIn, outletLegIn } = fitting;
   const inletLeg = inletLegIn ?? widthIn / 2;
   const outletLeg = outletLegIn ?? widthIn / 2;
@@ -78,7 +79,7 @@ function buildSquareCheek(fitting: ResolvedFitting): FittingView {
   const inletCentre = getMidpoint(inletThroat, inletHeel);
   const turnCentre = getMidpoint(origin, heelCorner);
   return {
-    title: 'CHEEK',
+    title: locale.t(msg`CHEEK`),
     outline: closePolygon([origin, inletThroat, inletHeel, heelCorner, outletHeel, outletThroat]),
     seams: fitting.hasVanes ? traceVanes(heelCorner, sweepDeg, Math.min(width, outWidth) / 5) : [],
     centrelines: [[inletCentre, turnCentre, getMidpoint(outletThroat, outletHeel)]],
@@ -88,13 +89,13 @@ function buildSquareCheek(fitting: ResolvedFitting): FittingView {
         start: inletThroat,
         end: inletHeel,
         side: directions.down,
-        text: formatSizeLabel(shape, widthIn, heightIn),
+        text: formatSizeLabel(shape, widthIn, heightIn, locale),
       },
       {
         start: outletThroat,
         end: outletHeel,
         side: outflow,
-        text: formatSizeLabel(shape, outWidthIn, outHeightIn),
+        text: formatSizeLabel(shape, outWidthIn, outHeightIn, locale),
       },
     ],
     angle: {
@@ -102,24 +103,30 @@ function buildSquareCheek(fitting: ResolvedFitting): FittingView {
       sweepDeg,
       startRadius: 0,
       endRadius: 0,
-      text: formatAngleLabel(fitting),
+      text: formatAngleLabel(fitting, locale),
     },
     // Dimension lines for the two legs would cross inside the throat, so each has a leader.
     leaderNotes: [
       {
         target: getMidpoint(origin, outletThroat),
         side: fromPolar(1, sweepDeg / 3),
-        text: formatLengthLabel(outletLegIn, 'Leg'),
+        text: formatLengthLabel(outletLegIn, locale, msg`Leg`),
       },
       {
         target: getMidpoint(origin, inletThroat),
         side: fromPolar(1, sweepDeg / 3),
-        text: formatLengthLabel(inletLegIn, 'Leg'),
+        text: formatLengthLabel(inletLegIn, locale, msg`Leg`),
       },
     ],
   };
 }
 
-export const buildRectangularElbowViews = (fitting: ResolvedFitting): FittingViews => ({
-  main: fitting.throat === 'square' ? buildSquareCheek(fitting) : buildRadiusCheek(fitting),
+export const buildRectangularElbowViews = (
+  fitting: ResolvedFitting,
+  locale: Locale,
+): FittingViews => ({
+  main:
+    fitting.throat === 'square'
+      ? buildSquareCheek(fitting, locale)
+      : buildRadiusCheek(fitting, locale),
 });

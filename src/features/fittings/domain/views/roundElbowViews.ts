@@ -1,13 +1,15 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../../domain/locale';
 import type { FittingViews } from '../drawing/FittingView';
 import { closePolygon, toRadians, type Vector } from '../drawing/geometry';
-import { formatInches } from '../inches';
 import type { ResolvedFitting } from '../resolveFitting';
 import { buildCurvedView, createRadiusNote, getDrawnAngle, getTurnPoint } from './elbowGeometry';
+import { formatRadiusLabel } from './labelText';
 import { createLengthClamp } from './proportions';
 
 const maxDegPerGoreSeam = 22.5;
 
-export function buildRoundElbowViews(fitting: ResolvedFitting): FittingViews {
+export function buildRoundElbowViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
   const { widthIn, radiusIn } = fitting;
   const throatIn = radiusIn - widthIn / 2;
   const clampLength = createLengthClamp([widthIn, throatIn]);
@@ -26,12 +28,12 @@ export function buildRoundElbowViews(fitting: ResolvedFitting): FittingViews {
     ...seamAngles.map(turnDeg => getSeamPoint(radius, turnDeg)),
     getTurnPoint(radius, sweepDeg),
   ];
-  const radiusText = `Centre\nR ${formatInches(radiusIn)}`;
+  const radiusText = formatRadiusLabel(msg`Centre`, radiusIn, locale);
   const radiusNote = createRadiusNote(radiusText, (throat + heel) / 2, sweepDeg / 3, 'inside');
   return {
     main: {
-      ...buildCurvedView(fitting, throat, heel, heel),
-      title: 'SIDE',
+      ...buildCurvedView(fitting, throat, heel, heel, locale),
+      title: locale.t(msg`SIDE`),
       outline: closePolygon([...traceEdge(heel), ...traceEdge(throat).reverse()]),
       seams: seamAngles.map(turnDeg => [
         getSeamPoint(throat, turnDeg),

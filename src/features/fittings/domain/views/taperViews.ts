@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../../domain/locale';
 import type { FittingView, FittingViews, LinearDimension } from '../drawing/FittingView';
 import {
   closePolygon,
@@ -46,10 +48,15 @@ function getDrawnSizes(
   };
 }
 
-const formatStepLabel = (step: number): string => (step === 0 ? '0 (flat)' : formatInches(step));
+const formatStepLabel = (step: number, locale: Locale): string =>
+  step === 0 ? locale.t(msg`0 (flat)`) : formatInches(step, locale);
 
 /** Air flows to the right, so the upper edge is the left side in plan and the top in elevation. */
-function buildProjection(fitting: ResolvedFitting, projection: TaperProjection): FittingView {
+function buildProjection(
+  fitting: ResolvedFitting,
+  projection: TaperProjection,
+  locale: Locale,
+): FittingView {
   const { title, inlet, outlet, alignment, hasLengthDimension } = projection;
   const { length, inletSize, outletSize } = getDrawnSizes(fitting, inlet[0], outlet[0]);
   const isNarrowing = outletSize < inletSize;
@@ -66,25 +73,25 @@ function buildProjection(fitting: ResolvedFitting, projection: TaperProjection):
       start: inletTop,
       end: inletBottom,
       side: directions.left,
-      text: formatSizeLabel(fitting.shape, ...inlet),
+      text: formatSizeLabel(fitting.shape, ...inlet, locale),
     },
     {
       start: outletTop,
       end: outletBottom,
       side: directions.right,
-      text: formatSizeLabel(fitting.shape, ...outlet),
+      text: formatSizeLabel(fitting.shape, ...outlet, locale),
     },
   ];
   if (inlet[0] !== outlet[0]) {
     const [upperStep, lowerStep] = computeSteps(inlet[0], outlet[0], alignment);
     const side = isNarrowing ? directions.right : directions.left;
     dimensions.push(
-      { start: inletTop, end: outletTop, side, text: formatStepLabel(upperStep) },
-      { start: inletBottom, end: outletBottom, side, text: formatStepLabel(lowerStep) },
+      { start: inletTop, end: outletTop, side, text: formatStepLabel(upperStep, locale) },
+      { start: inletBottom, end: outletBottom, side, text: formatStepLabel(lowerStep, locale) },
     );
   }
   if (hasLengthDimension) {
-    const text = formatLengthLabel(fitting.lengthIn);
+    const text = formatLengthLabel(fitting.lengthIn, locale);
     dimensions.push({ start: inletBottom, end: outletBottom, side: directions.down, text });
   }
 
@@ -117,24 +124,33 @@ function buildProjection(fitting: ResolvedFitting, projection: TaperProjection):
 }
 
 /** Transitions and reducers: a side view if round, a plan over an elevation if rectangular. */
-export function buildTaperViews(fitting: ResolvedFitting): FittingViews {
+export function buildTaperViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
+  const { t } = locale;
   const { shape, widthIn, heightIn, outWidthIn, outHeightIn } = fitting;
-  const elevation = buildProjection(fitting, {
-    title: shape === 'round' ? 'SIDE' : 'ELEVATION',
-    inlet: [heightIn, widthIn],
-    outlet: [outHeightIn, outWidthIn],
-    alignment: fitting.verticalAlignment,
-    hasLengthDimension: true,
-  });
+  const elevation = buildProjection(
+    fitting,
+    {
+      title: shape === 'round' ? t(msg`SIDE`) : t(msg`ELEVATION`),
+      inlet: [heightIn, widthIn],
+      outlet: [outHeightIn, outWidthIn],
+      alignment: fitting.verticalAlignment,
+      hasLengthDimension: true,
+    },
+    locale,
+  );
   if (shape === 'round') {
     return { main: elevation };
   }
-  const plan = buildProjection(fitting, {
-    title: 'PLAN',
-    inlet: [widthIn, heightIn],
-    outlet: [outWidthIn, outHeightIn],
-    alignment: fitting.horizontalAlignment,
-    hasLengthDimension: false,
-  });
+  const plan = buildProjection(
+    fitting,
+    {
+      title: t(msg`PLAN`),
+      inlet: [widthIn, heightIn],
+      outlet: [outWidthIn, outHeightIn],
+      alignment: fitting.horizontalAlignment,
+      hasLengthDimension: false,
+    },
+    locale,
+  );
   return { main: plan, secondary: { view: elevation, position: 'below' } };
 }

@@ -1,3 +1,5 @@
+import { msg } from '@lingui/core/macro';
+import type { Locale } from '../../../../domain/locale';
 import { clampNumber } from '../../../../domain/services/math';
 import type { FittingViews } from '../drawing/FittingView';
 import { closePolygon, directions, sampleArc, type Vector } from '../drawing/geometry';
@@ -24,7 +26,8 @@ function traceSaddle(branchCentre: number, branchDiameter: number, runDiameter: 
 }
 
 /** The plan: end 1 is the inlet on the left, end 2 the outlet, and end 3 the branch, upward. */
-export function buildTeeViews(fitting: ResolvedFitting): FittingViews {
+export function buildTeeViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
+  const { t } = locale;
   const { shape, widthIn, heightIn, outWidthIn, outHeightIn, lengthIn, offsetIn } = fitting;
   const nominalLength = lengthIn ?? Math.max(outWidthIn + widthIn, 2 * (offsetIn ?? 0));
   const nominalBranchLength = fitting.branchLengthIn ?? outWidthIn / 2;
@@ -46,15 +49,15 @@ export function buildTeeViews(fitting: ResolvedFitting): FittingViews {
   const tipRight = { x: baseRight.x, y: branchTop };
   const centreBottom = { x: branchCentre, y: width };
 
-  const runSize = formatSizeLabel(shape, widthIn, heightIn);
-  const branchSize = formatSizeLabel(shape, outWidthIn, outHeightIn);
-  const offsetText = offsetIn === null ? 'L/2' : formatInches(offsetIn);
-  const lengthText = formatLengthLabel(lengthIn);
-  const branchLengthText = formatLengthLabel(fitting.branchLengthIn, 'Branch L');
+  const runSize = formatSizeLabel(shape, widthIn, heightIn, locale);
+  const branchSize = formatSizeLabel(shape, outWidthIn, outHeightIn, locale);
+  const offsetText = offsetIn === null ? 'L/2' : formatInches(offsetIn, locale);
+  const lengthText = formatLengthLabel(lengthIn, locale);
+  const branchLengthText = formatLengthLabel(fitting.branchLengthIn, locale, msg`Branch L`);
   const { left, right, up, down } = directions;
   return {
     main: {
-      title: 'PLAN',
+      title: t(msg`PLAN`),
       outline: closePolygon([
         inletTop,
         baseLeft,
@@ -74,9 +77,9 @@ export function buildTeeViews(fitting: ResolvedFitting): FittingViews {
       ],
       airflow: { position: { x: 0.16 * length, y: width / 2 }, direction: right },
       dimensions: [
-        { start: inletTop, end: inletBottom, side: left, text: `End 1\n${runSize}` },
-        { start: outletTop, end: outletBottom, side: right, text: `End 2\n${runSize}` },
-        { start: tipLeft, end: tipRight, side: up, text: `End 3\n${branchSize}` },
+        { start: inletTop, end: inletBottom, side: left, text: `${t(msg`End 1`)}\n${runSize}` },
+        { start: outletTop, end: outletBottom, side: right, text: `${t(msg`End 2`)}\n${runSize}` },
+        { start: tipLeft, end: tipRight, side: up, text: `${t(msg`End 3`)}\n${branchSize}` },
         { start: baseRight, end: tipRight, side: right, text: branchLengthText },
         { start: inletBottom, end: outletBottom, side: down, text: lengthText, isOuter: true },
         { start: inletBottom, end: centreBottom, side: down, text: offsetText },

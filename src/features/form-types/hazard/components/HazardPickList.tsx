@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import {
@@ -6,18 +7,25 @@ import {
   PushButton,
   ScrollBody,
   TickRow,
+  useEditorScope,
   type RowListControl,
 } from '../../../../components';
 import { foldText, oneLine } from '../../../../domain/services/text';
+import { useLocale } from '../../../../hooks';
 import { commonHazards, type CommonHazard } from '../../commonHazards';
 import type { HazardRow } from '../domain/HazardData';
 
 /** A button that opens the pick-list. Done appends the selection as unrated rows. */
 export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): ReactElement {
+  const { t } = useLocale();
+  const { resolveText } = useEditorScope();
   const [isOpen, setIsOpen] = useState(false);
   const [selection, setSelection] = useState<CommonHazard[]>([]);
-  const listedHazards = new Set(list.rows().map(({ hazard }) => foldText(oneLine(hazard))));
-  const isListed = ({ hazard }: CommonHazard): boolean => listedHazards.has(foldText(hazard));
+  const listedHazards = new Set(
+    list.rows().map(({ hazard }) => foldText(oneLine(resolveText(hazard)))),
+  );
+  const isListed = ({ hazard }: CommonHazard): boolean =>
+    listedHazards.has(foldText(resolveText(hazard)));
 
   const closeSheet = (): void => setIsOpen(false);
   const cancelSelection = (): void => {
@@ -38,7 +46,7 @@ export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): R
   return (
     <>
       <PushButton
-        label="Pick hazards"
+        label={t(msg`Pick hazards`)}
         icon={ListChecks}
         look="tinted"
         className="max-w-full grow"
@@ -46,16 +54,16 @@ export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): R
       />
       <FullSheet
         open={isOpen}
-        title="Common hazards"
+        title={t(msg`Common hazards`)}
         onClose={cancelSelection}
         onClosed={appendSelection}
       >
         <ScrollBody className="gap-3 p-4">
           {commonHazards.map(option => (
             <TickRow
-              key={option.hazard}
-              label={option.hazard}
-              hint={isListed(option) ? 'Already on this form' : option.control}
+              key={option.hazard.key}
+              label={resolveText(option.hazard)}
+              hint={isListed(option) ? t(msg`Already on this form`) : resolveText(option.control)}
               on={isListed(option) || selection.includes(option)}
               disabled={isListed(option)}
               onChange={isSelected => setSelected(option, isSelected)}
@@ -63,7 +71,7 @@ export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): R
           ))}
         </ScrollBody>
         <ActionBar>
-          <PushButton label="Done" className="grow" onPress={closeSheet} />
+          <PushButton label={t(msg`Done`)} className="grow" onPress={closeSheet} />
         </ActionBar>
       </FullSheet>
     </>

@@ -1,30 +1,16 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import { formTextSchema } from '../../../../domain/entities/FormText';
 import { crewMemberSchema } from '../../../../domain/entities/Signature';
 
-export const riskNames = { low: 'Low', medium: 'Medium', high: 'High' } as const;
-export const unratedRiskName = 'Not rated';
-
-export const ppeItems = [
-  'Hard hat',
-  'Safety glasses',
-  'Safety boots',
-  'Hi-vis',
-  'Cut-resistant gloves',
-  'Hearing protection',
-  'Face shield',
-  'Respirator',
-  'Harness and lanyard',
-  'Arc-rated clothing',
-  'Insulated gloves',
-  'Welding helmet',
-  'Gas monitor',
-];
+export const riskNames = { low: msg`Low`, medium: msg`Medium`, high: msg`High` } as const;
+export const unratedRiskName = msg`Not rated`;
 
 const hazardRowSchema = z.object({
-  hazard: z.string(),
+  hazard: formTextSchema,
   /** `null` until the user rates it. */
   risk: z.enum(['low', 'medium', 'high']).nullable(),
-  control: z.string(),
+  control: formTextSchema,
 });
 export type HazardRow = z.infer<typeof hazardRowSchema>;
 
@@ -32,9 +18,9 @@ export const hazardSchema = z.object({
   task: z.string(),
   location: z.string(),
   hazards: z.array(hazardRowSchema),
-  /** The selected entries of `ppeItems`. */
-  ppe: z.array(z.string()),
-  /** Free text for equipment that is not in `ppeItems`. */
+  /** The selected entries of `ppeVocabulary`. */
+  ppe: z.array(formTextSchema),
+  /** Free text for equipment that is not in `ppeVocabulary`. */
   otherPpe: z.string(),
   workers: z.array(crewMemberSchema),
   time: z.string(),

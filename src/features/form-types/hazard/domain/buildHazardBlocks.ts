@@ -1,57 +1,63 @@
+import { msg } from '@lingui/core/macro';
+import type { PrintContext } from '../../../../domain/FormDefinition';
+import type { Locale } from '../../../../domain/locale';
 import type { PdfBlock, TableCell } from '../../../../domain/PdfBlock';
 import { isBlankRow } from '../../../../domain/services/text';
-import {
-  ppeItems,
-  riskNames,
-  unratedRiskName,
-  type HazardData,
-  type HazardRow,
-} from './HazardData';
+import { riskNames, unratedRiskName, type HazardData, type HazardRow } from './HazardData';
+import { ppeVocabulary } from './ppeVocabulary';
 
-function buildRiskCell(risk: HazardRow['risk']): TableCell {
-  if (risk === null) {
-    return unratedRiskName;
-  }
-  return risk === 'high' ? { text: riskNames.high, bold: true } : riskNames[risk];
+function buildRiskCell(risk: HazardRow['risk'], { t }: Locale): TableCell {
+  const text = t(risk === null ? unratedRiskName : riskNames[risk]);
+  return risk === 'high' ? { text, bold: true } : text;
 }
 
 /** Lists every standard item, selected or not, followed by any other selected equipment. */
-function buildPpeChecklist({ ppe, otherPpe }: HazardData): PdfBlock {
-  const selectedItems = [...ppe, otherPpe.trim()].filter(Boolean);
+function buildPpeChecklist(
+  { ppe, otherPpe }: HazardData,
+  { locale, resolveText }: PrintContext,
+): PdfBlock {
+  const standardItems = ppeVocabulary.options.map(resolveText);
+  const selectedItems = [...ppe.map(resolveText), otherPpe.trim()].filter(Boolean);
   return {
     kind: 'checklist',
-    title: 'Personal protective equipment',
-    items: [...new Set([...ppeItems, ...selectedItems])].map(label => ({
+    title: locale.t(msg`Personal protective equipment`),
+    items: [...new Set([...standardItems, ...selectedItems])].map(label => ({
       label,
       ticked: selectedItems.includes(label),
     })),
   };
 }
 
-export function buildHazardBlocks(data: HazardData): PdfBlock[] {
+export function buildHazardBlocks(data: HazardData, context: PrintContext): PdfBlock[] {
+  const { locale, resolveText } = context;
+  const { t } = locale;
   return [
-    { kind: 'text', title: 'Task', text: data.task },
+    { kind: 'text', title: t(msg`Task`), text: data.task },
     {
       kind: 'facts',
       facts: [
-        { label: 'Location', value: data.location },
-        { label: 'Time', value: data.time },
-        { label: 'Muster point', value: data.musterPoint },
-        { label: 'Emergency contact', value: data.emergencyContact },
+        { label: t(msg`Location`), value: data.location },
+        { label: t(msg`Time`), value: data.time },
+        { label: t(msg`Muster point`), value: data.musterPoint },
+        { label: t(msg`Emergency contact`), value: data.emergencyContact },
       ],
     },
     {
       kind: 'table',
-      title: 'Hazards and controls',
+      title: t(msg`Hazards and controls`),
       columns: [
-        { heading: 'Hazard', weight: 32 },
-        { heading: 'Risk', weight: 13 },
-        { heading: 'Control', weight: 55 },
+        { heading: t(msg`Hazard`), weight: 32 },
+        { heading: t(msg`Risk`), weight: 13 },
+        { heading: t(msg`Control`), weight: 55 },
       ],
       rows: data.hazards
         .filter(row => !isBlankRow(row))
-        .map(({ hazard, risk, control }) => [hazard, buildRiskCell(risk), control]),
+        .map(({ hazard, risk, control }) => [
+          resolveText(hazard),
+          buildRiskCell(risk, locale),
+          resolveText(control),
+        ]),
     },
-    buildPpeChecklist(data),
+    buildPpeChecklist(data, context),
   ];
 }

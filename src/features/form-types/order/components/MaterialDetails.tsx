@@ -1,29 +1,30 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Cells, MoreDetails, PickField, TitledGroup } from '../../../../components';
-
-const materialOptions = ['Galvanized', 'Paint-grip', 'Aluminum', 'Stainless', 'Black steel'];
-const linerOptions = ['None', '1/2 in', '1 in', '1 1/2 in', '2 in'];
+import { useLocale } from '../../../../hooks';
+import { linerVocabulary, materialVocabulary } from '../domain/materials';
 
 export function MaterialDetails(): ReactElement {
+  const { t } = useLocale();
   return (
-    <TitledGroup title="Material and liner">
+    <TitledGroup title={t(msg`Material and liner`)}>
       <MoreDetails
         names={['data.material', 'data.liner']}
-        spoken="More details of material and liner"
+        spoken={t(msg`More details of material and liner`)}
       >
         <Cells>
           <PickField
             name="data.material"
-            label="Material"
-            placeholder="Shop standard"
-            options={materialOptions}
+            label={t(msg`Material`)}
+            placeholder={t(msg`Shop standard`)}
+            options={materialVocabulary.options}
             className="grow basis-44"
           />
           <PickField
             name="data.liner"
-            label="Liner"
-            placeholder="None"
-            options={linerOptions}
+            label={t(msg`Liner`)}
+            placeholder={t(msg`None`)}
+            options={linerVocabulary.options}
             className="grow basis-32"
           />
         </Cells>

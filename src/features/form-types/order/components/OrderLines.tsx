@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   Cells,
@@ -8,12 +9,15 @@ import {
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
-import { formatNumericInput } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { joinParts } from '../../../../domain/services/text';
+import { useLocale } from '../../../../hooks';
+import { itemRowMessages } from '../../itemRowMessages';
 import { QuantityFields } from '../../QuantityFields';
 import type { OrderLine } from '../domain/OrderData';
 
-function OrderLineFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+function OrderLineFields({ name, title, rowNumber, removeButton }: RowFieldsProps): ReactElement {
+  const { t } = useLocale();
   return (
     <>
       <RowLead button={removeButton}>
@@ -23,25 +27,27 @@ function OrderLineFields({ name, title, removeButton }: RowFieldsProps): ReactEl
           nextCellName="qty"
           name={`${name}.desc`}
           label={title}
-          spoken={`${title} description`}
-          placeholder="Description"
+          spoken={t(msg`Item ${rowNumber} description`)}
+          placeholder={t(msg`Description`)}
         />
       </RowLead>
       <Cells>
-        <QuantityFields name={name} title={title} />
+        <QuantityFields name={name} rowNumber={rowNumber} />
       </Cells>
     </>
   );
 }
 
 const orderLineKind: RowKind<OrderLine> = {
-  noun: 'Item',
+  messages: itemRowMessages,
   cells: ['desc', 'qty', 'unit'],
   Fields: OrderLineFields,
   blank: () => ({ qty: null, unit: '', desc: '' }),
-  summary: ({ qty, unit, desc }) => joinParts([formatNumericInput(qty), unit, desc], ' '),
+  summary: ({ qty, unit, desc }, { locale, resolveText }) =>
+    joinParts([formatNumericInput(qty, locale), resolveText(unit), desc], ' '),
 };
 
 export function OrderLines(): ReactElement {
-  return <RowList title="Items" list={useRowList('data.lines', orderLineKind)} />;
+  const { t } = useLocale();
+  return <RowList title={t(msg`Items`)} list={useRowList('data.lines', orderLineKind)} />;
 }

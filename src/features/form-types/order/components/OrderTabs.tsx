@@ -1,13 +1,16 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { choicesOf, Pill, PinnedTextScope } from '../../../../components';
+import { Pill, PinnedTextScope, useChoices } from '../../../../components';
+import type { Message } from '../../../../domain/locale';
+import { useLocale } from '../../../../hooks';
 import type { OrderTab } from '../hooks/useOrderSection';
 
-const tabs = choicesOf<OrderTab>({
-  lines: 'Quantity/Description',
-  sketch: 'Grid Line',
-  fittings: 'HVAC',
-});
+const tabLabels: Record<OrderTab, Message> = {
+  lines: msg`Quantity/Description`,
+  sketch: msg`Grid Line`,
+  fittings: msg`HVAC`,
+};
 
 interface OrderTabsProps {
   activeTab: OrderTab;
@@ -16,6 +19,8 @@ interface OrderTabsProps {
 
 /** The chips' padding is reduced so that they fit at 320 pt. With larger text the row scrolls. */
 export function OrderTabs({ activeTab, onSelect }: OrderTabsProps): ReactElement {
+  const { t } = useLocale();
+  const tabs = useChoices(tabLabels);
   return (
     <View className="w-full max-w-3xl self-center">
       <ScrollView
@@ -26,7 +31,7 @@ export function OrderTabs({ activeTab, onSelect }: OrderTabsProps): ReactElement
       >
         <View
           role="tablist"
-          aria-label="Parts of the order"
+          aria-label={t(msg`Parts of the order`)}
           className="grow flex-row gap-1 px-3 py-2"
         >
           <PinnedTextScope>

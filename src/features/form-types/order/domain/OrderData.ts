@@ -1,12 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import { formTextSchema } from '../../../../domain/entities/FormText';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 import { daySchema, keptPathSchema } from '../../../../domain/entities/primitives';
 import { fittingSchema } from '../../../fittings/domain';
 import { inkMarksSchema } from '../../../ink/domain';
 
-export const deliveryMethodNames = { deliver: 'Deliver', pickUp: 'Pick up' } as const;
+export const deliveryMethodNames = { deliver: msg`Deliver`, pickUp: msg`Pick up` } as const;
 
-const orderLineSchema = z.object({ qty: numericInputSchema, unit: z.string(), desc: z.string() });
+const orderLineSchema = z.object({
+  qty: numericInputSchema,
+  unit: formTextSchema,
+  desc: z.string(),
+});
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 export const orderSchema = z.object({
@@ -17,8 +23,8 @@ export const orderSchema = z.object({
   sketchUri: keptPathSchema.nullable(),
   fittings: z.array(fittingSchema),
   /** `material` and `liner` apply to all the fittings. */
-  material: z.string(),
-  liner: z.string(),
+  material: formTextSchema,
+  liner: formTextSchema,
   neededBy: daySchema.nullable(),
   deliveryMethod: z.enum(['deliver', 'pickUp']).nullable(),
   po: z.string(),

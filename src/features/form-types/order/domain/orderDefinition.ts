@@ -1,17 +1,25 @@
-import type { FormDefinition } from '../../../../domain/FormDefinition';
+import { msg } from '@lingui/core/macro';
+import type { ListTitle } from '../../../../domain/entities/FormRow';
+import type { FormDefinition, PrintContext } from '../../../../domain/FormDefinition';
+import { formatCalendarDate, type Locale } from '../../../../domain/locale';
 import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
-import { dayText } from '../../../../domain/services/calendar';
-import { formatNumericInput } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { isBlankRow } from '../../../../domain/services/text';
 import type { Suggestion } from '../../../../domain/Suggestion';
+import { defineVocabulary } from '../../../../domain/Vocabulary';
 import {
   buildFittingBlocks,
   findFittingProblems,
+  fittingSchema,
+  fittingVocabularies,
   isBlankFitting,
   listMissingLengths,
+  removeFittingText,
   summarizeFitting,
   type Fitting,
 } from '../../../fittings/domain';
+import { unitVocabulary } from '../../units';
+import { linerVocabulary, materialVocabulary } from './materials';
 import { deliveryMethodNames, orderSchema, type OrderData, type OrderLine } from './OrderData';
 import { buildSketchBlock } from './sketch';
 
@@ -21,10 +29,13 @@ const listFilledLines = ({ lines }: OrderData): OrderLine[] =>
 const listFilledFittings = ({ fittings }: OrderData): Fitting[] =>
   fittings.filter(fitting => !isBlankFitting(fitting));
 
-const listDeliveryFacts = ({ neededBy, deliveryMethod, po }: OrderData): Fact[] => [
-  { label: 'Needed by', value: neededBy ? dayText(neededBy) : '' },
-  { label: 'Delivery', value: deliveryMethod ? deliveryMethodNames[deliveryMethod] : '' },
-  { label: 'PO number', value: po },
+const listDeliveryFacts = ({ neededBy, deliveryMethod, po }: OrderData, locale: Locale): Fact[] => [
+  { label: locale.t(msg`Needed by`), value: neededBy ? formatCalendarDate(neededBy, locale) : '' },
+  {
+    label: locale.t(msg`Delivery`),
+    value: deliveryMethod ? locale.t(deliveryMethodNames[deliveryMethod]) : '',
+  },
+  { label: locale.t(msg`PO number`), value: po },
 ];
 
 /** A line without a quantity may have been abandoned in mid-word. */
@@ -33,52 +44,78 @@ const listItemSuggestions = ({ lines }: OrderData): Suggestion[] =>
     .filter(({ qty }) => qty !== null)
     .map(({ desc, unit }) => ({ text: desc, cells: { unit } }));
 
+const titleVocabulary = defineVocabulary('orderTitle', { sketch: msg`Sketch` });
+
 /** The first item, or else the first fitting, or else the sketch. */
-function getListTitle({ lines, fittings, sketchStrokes }: OrderData): string {
+function getListTitle({ lines, fittings, sketchStrokes }: OrderData): ListTitle {
   const firstLine = lines.find(({ desc }) => desc.trim());
   if (firstLine) {
     return firstLine.desc;
   }
   const firstFitting = fittings.find(fitting => !isBlankFitting(fitting));
   if (firstFitting) {
-    return summarizeFitting(firstFitting);
+    return { data: removeFittingText(firstFitting) };
   }
-  return sketchStrokes.length > 0 ? 'Sketch' : '';
+  return sketchStrokes.length > 0 ? titleVocabulary.entries.sketch : '';
+}
+
+function formatFittingTitle(data: unknown, locale: Locale): string {
+  const result = fittingSchema.safeParse(data);
+  return result.success ? summarizeFitting(result.data, locale) : '';
 }
 
 const formatNonZeroCount = (count: number): string => (count > 0 ? String(count) : '');
 
-const listKeyDetails = (data: OrderData): Fact[] => [
-  { label: 'Items', value: formatNonZeroCount(listFilledLines(data).length) },
-  { label: 'Fittings', value: formatNonZeroCount(listFilledFittings(data).length) },
-  { label: 'Sketch', value: data.sketchStrokes.length > 0 ? 'Included' : '' },
-  ...listDeliveryFacts(data),
+const listKeyDetails = (data: OrderData, locale: Locale): Fact[] => [
+  { label: locale.t(msg`Items`), value: formatNonZeroCount(listFilledLines(data).length) },
+  { label: locale.t(msg`Fittings`), value: formatNonZeroCount(listFilledFittings(data).length) },
+  {
+    label: locale.t(msg`Sketch`),
+    value: data.sketchStrokes.length > 0 ? locale.t(msg`Included`) : '',
+  },
+  ...listDeliveryFacts(data, locale),
 ];
 
-const buildOrderBlocks = (data: OrderData): PdfBlock[] => [
-  { kind: 'facts', facts: listDeliveryFacts(data) },
-  { kind: 'text', title: 'Notes', text: data.notes },
-  {
-    kind: 'table',
-    title: 'Items',
-    columns: [
-      { heading: 'Qty', weight: 12, align: 'right' },
-      { heading: 'Unit', weight: 13 },
-      { heading: 'Description', weight: 75 },
-    ],
-    rows: listFilledLines(data).map(({ qty, unit, desc }) => [formatNumericInput(qty), unit, desc]),
-  },
-  buildSketchBlock(data.sketchStrokes),
-  ...buildFittingBlocks(data.fittings, data),
-];
+function buildOrderBlocks(data: OrderData, context: PrintContext): PdfBlock[] {
+  const { locale, resolveText } = context;
+  const { t } = locale;
+  return [
+    { kind: 'facts', facts: listDeliveryFacts(data, locale) },
+    { kind: 'text', title: t(msg`Notes`), text: data.notes },
+    {
+      kind: 'table',
+      title: t(msg`Items`),
+      columns: [
+        { heading: t(msg`Qty`), weight: 12, align: 'right' },
+        { heading: t(msg`Unit`), weight: 13 },
+        { heading: t(msg`Description`), weight: 75 },
+      ],
+      rows: listFilledLines(data).map(({ qty, unit, desc }) => [
+        formatNumericInput(qty, locale),
+        resolveText(unit),
+        desc,
+      ]),
+    },
+    buildSketchBlock(data.sketchStrokes, locale),
+    ...buildFittingBlocks(data.fittings, data, context),
+  ];
+}
 
 export const orderDefinition: FormDefinition<OrderData> = {
   type: 'order',
-  name: 'Order Form',
-  purpose: 'Materials, a sketch and duct fittings',
+  name: msg`Order Form`,
+  purpose: msg`Materials, a sketch and duct fittings`,
+  standingRecipientsLabel: msg`Use for every Order Form on this project`,
   defaultPrefix: 'ORD-',
   schema: orderSchema,
-  signedBy: { role: 'orderedBy', roleName: 'Ordered by', signer: 'from', optional: true },
+  vocabularies: [
+    unitVocabulary,
+    materialVocabulary,
+    linerVocabulary,
+    titleVocabulary,
+    ...fittingVocabularies,
+  ],
+  signedBy: { role: 'orderedBy', roleName: msg`Ordered by`, signer: 'from', optional: true },
   suggestions: [{ category: 'item', listSuggestions: listItemSuggestions }],
 
   blank: () => ({
@@ -95,7 +132,8 @@ export const orderDefinition: FormDefinition<OrderData> = {
   }),
   needsSignature: () => false,
   listTitle: getListTitle,
-  keyDetails: listKeyDetails,
+  formatTitleData: formatFittingTitle,
+  keyDetails: (data, { locale }) => listKeyDetails(data, locale),
   blocks: buildOrderBlocks,
   problems: ({ fittings }) => findFittingProblems(fittings),
   listReviewItems: ({ fittings }) => listMissingLengths(fittings),

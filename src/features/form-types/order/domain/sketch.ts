@@ -1,4 +1,6 @@
+import { msg } from '@lingui/core/macro';
 import type { Drawing } from '../../../../domain/Drawing';
+import type { Locale } from '../../../../domain/locale';
 import type { PdfBlock } from '../../../../domain/PdfBlock';
 import { buildMarkDrawing, type InkMark, type InkSheet } from '../../../ink/domain';
 
@@ -23,9 +25,9 @@ function buildPrintedSketch(marks: InkMark[]): Drawing {
   };
 }
 
-export const buildSketchBlock = (marks: InkMark[]): PdfBlock => ({
+export const buildSketchBlock = (marks: InkMark[], { t }: Locale): PdfBlock => ({
   kind: 'figures',
-  title: 'Sketch',
+  title: t(msg`Sketch`),
   perPage: 2,
   figures:
     marks.length > 0 ? [{ drawing: buildPrintedSketch(marks), heading: '', caption: '' }] : [],

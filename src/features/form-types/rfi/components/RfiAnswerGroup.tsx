@@ -1,20 +1,27 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { DateField, TextBox, TitledGroup } from '../../../../components';
+import { useLocale } from '../../../../hooks';
 import { useRfiAnswer } from '../hooks/useRfiAnswer';
 
 export function RfiAnswerGroup(): ReactNode {
+  const { t } = useLocale();
   const { isVisible, answer, changeAnswer } = useRfiAnswer();
   return (
     isVisible && (
-      <TitledGroup title="Follow-up">
+      <TitledGroup title={t(msg`Follow-up`)}>
         <TextBox
-          label="Answer"
-          hint="Recording the answer closes this RFI."
+          label={t(msg`Answer`)}
+          hint={t(msg`Recording the answer closes this RFI.`)}
           multiline
           value={answer}
           onChangeText={changeAnswer}
         />
-        <DateField name="data.answeredOn" label="Answered on" clearable />
+        <DateField
+          name="data.answeredOn"
+          label={t(msg`Answered on`)}
+          clearLabel={t(msg`Clear answered on`)}
+        />
       </TitledGroup>
     )
   );

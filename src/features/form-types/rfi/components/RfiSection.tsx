@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -9,39 +10,45 @@ import {
   TitledGroup,
   type EditorSectionProps,
 } from '../../../../components';
+import { useLocale } from '../../../../hooks';
 import { PhotosField } from '../../../photos';
 import { RfiAnswerGroup } from './RfiAnswerGroup';
 
 export function RfiSection({ Page }: EditorSectionProps): ReactElement {
+  const { t } = useLocale();
   return (
     <Page>
       <RfiAnswerGroup />
-      <TitledGroup title="Request">
-        <TextField name="data.subject" label="Subject" />
-        <TextField name="data.question" label="Question" multiline />
-        <TextField name="data.suggestion" label="Suggested answer" multiline />
-        <DateField name="data.neededBy" label="Response needed by" clearable />
+      <TitledGroup title={t(msg`Request`)}>
+        <TextField name="data.subject" label={t(msg`Subject`)} />
+        <TextField name="data.question" label={t(msg`Question`)} multiline />
+        <TextField name="data.suggestion" label={t(msg`Suggested answer`)} multiline />
+        <DateField
+          name="data.neededBy"
+          label={t(msg`Response needed by`)}
+          clearLabel={t(msg`Clear response needed by`)}
+        />
         <View className="-my-1">
-          <TickField name="data.costImpact" label="Cost impact" />
-          <TickField name="data.scheduleImpact" label="Schedule impact" />
+          <TickField name="data.costImpact" label={t(msg`Cost impact`)} />
+          <TickField name="data.scheduleImpact" label={t(msg`Schedule impact`)} />
         </View>
         <MoreDetails names={['data.drawing', 'data.specSection', 'data.location']}>
           <Cells>
             <TextField
               name="data.drawing"
-              label="Drawing"
+              label={t(msg`Drawing`)}
               autoCapitalize="characters"
               autoCorrect={false}
               className="grow basis-28"
             />
             <TextField
               name="data.specSection"
-              label="Spec section"
+              label={t(msg`Spec section`)}
               autoCorrect={false}
               className="grow basis-28"
             />
           </Cells>
-          <TextField name="data.location" label="Location" />
+          <TextField name="data.location" label={t(msg`Location`)} />
         </MoreDetails>
       </TitledGroup>
       <PhotosField />

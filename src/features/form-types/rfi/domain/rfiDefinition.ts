@@ -1,40 +1,48 @@
-import type { FormDefinition } from '../../../../domain/FormDefinition';
+import { msg } from '@lingui/core/macro';
+import type { FormDefinition, PrintContext } from '../../../../domain/FormDefinition';
+import { formatCalendarDate, type Locale } from '../../../../domain/locale';
 import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
-import { dayText } from '../../../../domain/services/calendar';
 import { joinParts } from '../../../../domain/services/text';
-
 import { isAnswered, rfiSchema, type RfiData } from './RfiData';
 
 const emptyAnswer = { answer: '', answeredOn: null };
 
-const getRequestFacts = (data: RfiData): Fact[] => [
-  { label: 'Response needed by', value: data.neededBy ? dayText(data.neededBy) : '' },
-  { label: 'Drawing', value: data.drawing },
-  { label: 'Spec section', value: data.specSection },
-  { label: 'Location', value: data.location },
+const getRequestFacts = (data: RfiData, locale: Locale): Fact[] => [
+  {
+    label: locale.t(msg`Response needed by`),
+    value: data.neededBy ? formatCalendarDate(data.neededBy, locale) : '',
+  },
+  { label: locale.t(msg`Drawing`), value: data.drawing },
+  { label: locale.t(msg`Spec section`), value: data.specSection },
+  { label: locale.t(msg`Location`), value: data.location },
 ];
 
-const formatImpact = ({ costImpact, scheduleImpact }: RfiData): string =>
-  joinParts([costImpact && 'Cost', scheduleImpact && 'Schedule'], ', ');
+const formatImpact = ({ costImpact, scheduleImpact }: RfiData, { t }: Locale): string =>
+  joinParts([costImpact && t(msg`Cost`), scheduleImpact && t(msg`Schedule`)], ', ');
 
-function buildRfiBlocks(data: RfiData): PdfBlock[] {
+function buildRfiBlocks(data: RfiData, { locale }: PrintContext): PdfBlock[] {
+  const { t } = locale;
   return [
-    { kind: 'facts', facts: getRequestFacts(data) },
-    { kind: 'text', title: 'Question', text: data.question },
-    { kind: 'text', title: 'Suggested answer', text: data.suggestion },
+    { kind: 'facts', facts: getRequestFacts(data, locale) },
+    { kind: 'text', title: t(msg`Question`), text: data.question },
+    { kind: 'text', title: t(msg`Suggested answer`), text: data.suggestion },
     {
       kind: 'checklist',
-      title: 'Impact',
+      title: t(msg`Impact`),
       items: [
-        { label: 'Cost impact', ticked: data.costImpact },
-        { label: 'Schedule impact', ticked: data.scheduleImpact },
+        { label: t(msg`Cost impact`), ticked: data.costImpact },
+        { label: t(msg`Schedule impact`), ticked: data.scheduleImpact },
       ],
     },
     {
       kind: 'text',
-      title: 'Answer received',
+      title: t(msg`Answer received`),
       text: joinParts(
-        [data.answer.trim(), data.answeredOn && `Answered on ${dayText(data.answeredOn)}`],
+        [
+          data.answer.trim(),
+          data.answeredOn &&
+            t(msg`Answered on ${{ date: formatCalendarDate(data.answeredOn, locale) }}`),
+        ],
         '\n',
       ),
     },
@@ -43,11 +51,12 @@ function buildRfiBlocks(data: RfiData): PdfBlock[] {
 
 export const rfiDefinition: FormDefinition<RfiData> = {
   type: 'rfi',
-  name: 'RFI',
-  purpose: 'Ask a question, with photos',
+  name: msg`RFI`,
+  purpose: msg`Ask a question, with photos`,
+  standingRecipientsLabel: msg`Use for every RFI on this project`,
   defaultPrefix: 'RFI-',
   schema: rfiSchema,
-  signedBy: { role: 'requestedBy', roleName: 'Requested by', signer: 'from', optional: true },
+  signedBy: { role: 'requestedBy', roleName: msg`Requested by`, signer: 'from', optional: true },
 
   blank: () => ({
     subject: '',
@@ -64,10 +73,10 @@ export const rfiDefinition: FormDefinition<RfiData> = {
   }),
   needsSignature: () => false,
   listTitle: ({ subject, question }) => subject.trim() || question,
-  keyDetails: data => [
-    { label: 'Subject', value: data.subject },
-    ...getRequestFacts(data),
-    { label: 'Impact', value: formatImpact(data) },
+  keyDetails: (data, { locale }) => [
+    { label: locale.t(msg`Subject`), value: data.subject },
+    ...getRequestFacts(data, locale),
+    { label: locale.t(msg`Impact`), value: formatImpact(data, locale) },
   ],
   blocks: buildRfiBlocks,
   getNotice: ({ subject }) => subject,

@@ -1,33 +1,35 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   ChoiceField,
-  choicesOf,
   RowLead,
   RowList,
   TextField,
+  useChoices,
   useRowList,
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
 import { joinParts } from '../../../../domain/services/text';
+import { useLocale } from '../../../../hooks';
 import { checkResultLabels, type EquipmentCheck } from '../domain/StartupData';
 
-const resultChoices = choicesOf(checkResultLabels);
-
-function CheckFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+function CheckFields({ name, title, rowNumber, removeButton }: RowFieldsProps): ReactElement {
+  const { t } = useLocale();
+  const resultChoices = useChoices(checkResultLabels);
   return (
     <>
       <RowLead button={removeButton}>
         <TextField
           name={`${name}.label`}
           label={title}
-          spoken={`${title} label`}
-          placeholder="What to check"
+          spoken={t(msg`Check ${rowNumber} label`)}
+          placeholder={t(msg`What to check`)}
         />
       </RowLead>
       <ChoiceField
         name={`${name}.result`}
-        label={`${title} result`}
+        label={t(msg`Check ${rowNumber} result`)}
         unlabelled
         clearable
         choices={resultChoices}
@@ -38,13 +40,20 @@ function CheckFields({ name, title, removeButton }: RowFieldsProps): ReactElemen
 }
 
 const checkRowKind: RowKind<EquipmentCheck> = {
-  noun: 'Check',
+  messages: {
+    addLabel: msg`Add check`,
+    getTitle: rowNumber => msg`Check ${rowNumber}`,
+    getRemoveLabel: rowNumber => msg`Remove check ${rowNumber}`,
+    getRemoveQuestion: rowNumber => msg`Remove check ${rowNumber}?`,
+  },
   cells: ['label'],
   Fields: CheckFields,
   blank: () => ({ label: '', result: null }),
-  summary: ({ label, result }) => joinParts([label, result && checkResultLabels[result]]),
+  summary: ({ label, result }, { locale, resolveText }) =>
+    joinParts([resolveText(label), result && locale.t(checkResultLabels[result])]),
 };
 
 export function EquipmentCheckList(): ReactElement {
-  return <RowList title="Checks" list={useRowList('data.checks', checkRowKind)} />;
+  const { t } = useLocale();
+  return <RowList title={t(msg`Checks`)} list={useRowList('data.checks', checkRowKind)} />;
 }

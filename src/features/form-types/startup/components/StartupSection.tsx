@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   Cells,
@@ -7,6 +8,7 @@ import {
   TitledGroup,
   type EditorSectionProps,
 } from '../../../../components';
+import { useLocale } from '../../../../hooks';
 import { EquipmentCheckList } from './EquipmentCheckList';
 import { EquipmentTypeField } from './EquipmentTypeField';
 import { ReadingList } from './ReadingList';
@@ -26,23 +28,24 @@ const optionalFieldNames = [
 ];
 
 export function StartupSection({ Page }: EditorSectionProps): ReactElement {
+  const { t } = useLocale();
   return (
     <Page>
-      <TitledGroup title="Equipment">
+      <TitledGroup title={t(msg`Equipment`)}>
         <EquipmentTypeField />
-        <TextField name="data.equipment" label="Equipment" />
+        <TextField name="data.equipment" label={t(msg`Equipment`)} />
         <Cells>
-          <TextField name="data.model" label="Model" {...identifierProps} />
-          <TextField name="data.serial" label="Serial" {...identifierProps} />
+          <TextField name="data.model" label={t(msg`Model`)} {...identifierProps} />
+          <TextField name="data.serial" label={t(msg`Serial`)} {...identifierProps} />
         </Cells>
         <MoreDetails names={optionalFieldNames}>
           <Cells>
-            <TextField name="data.unitTag" label="Unit tag" {...identifierProps} />
-            <TextField name="data.make" label="Make" className="grow basis-36" />
+            <TextField name="data.unitTag" label={t(msg`Unit tag`)} {...identifierProps} />
+            <TextField name="data.make" label={t(msg`Make`)} className="grow basis-36" />
           </Cells>
-          <TextField name="data.location" label="Location" />
-          <TextField name="data.deficiencies" label="Deficiencies" multiline />
-          <TickField name="data.showRatedInputs" label="Rated value beside each reading" />
+          <TextField name="data.location" label={t(msg`Location`)} />
+          <TextField name="data.deficiencies" label={t(msg`Deficiencies`)} multiline />
+          <TickField name="data.showRatedInputs" label={t(msg`Rated value beside each reading`)} />
         </MoreDetails>
       </TitledGroup>
       <ReadingList />

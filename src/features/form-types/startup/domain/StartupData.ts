@@ -1,22 +1,21 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import { formTextSchema } from '../../../../domain/entities/FormText';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 
-export const checkResultLabels = { pass: 'Pass', fail: 'Fail', na: 'N/A' } as const;
-
-export const readingUnits =
-  'V,A,Hz,°F,°C,psig,kPa,in. w.c.,Pa,CFM,L/s,RPM,GPM,%,ppm,microns,µA,lb,oz'.split(',');
+export const checkResultLabels = { pass: msg`Pass`, fail: msg`Fail`, na: msg`N/A` } as const;
 
 const readingSchema = z.object({
-  param: z.string(),
+  param: formTextSchema,
   value: numericInputSchema,
-  unit: z.string(),
+  unit: formTextSchema,
   /** The nameplate or design value, in the same `unit`. */
   rated: numericInputSchema,
 });
 export type EquipmentReading = z.infer<typeof readingSchema>;
 
 const checkSchema = z.object({
-  label: z.string(),
+  label: formTextSchema,
   /** `null` until the technician answers. */
   result: z.enum(['pass', 'fail', 'na']).nullable(),
 });
@@ -25,7 +24,7 @@ export type EquipmentCheck = z.infer<typeof checkSchema>;
 export const startupSchema = z.object({
   /** The key in `equipmentTemplates` that was applied last, or ''. Not printed. */
   equipmentType: z.string(),
-  equipment: z.string(),
+  equipment: formTextSchema,
   model: z.string(),
   serial: z.string(),
   unitTag: z.string(),

@@ -1,101 +1,108 @@
+import type { readingUnits } from './readingUnits';
+import type {
+  checkVocabulary,
+  equipmentVocabulary,
+  readingVocabulary,
+} from './startupVocabularies';
+
+export type EquipmentType = keyof typeof equipmentVocabulary.entries;
+
+/** Vocabulary entries by name, in display order. */
 export interface EquipmentTemplate {
-  /** Maps each reading's parameter to its default unit, in display order. */
-  readings: Record<string, string>;
-  checks: string[];
+  readings: [parameter: keyof typeof readingVocabulary.entries, unit: keyof typeof readingUnits][];
+  checks: (keyof typeof checkVocabulary.entries)[];
 }
 
 function addCommonRows({ readings, checks }: EquipmentTemplate): EquipmentTemplate {
   return {
-    readings: {
-      'Volts L1–L2': 'V',
-      'Volts L2–L3': 'V',
-      'Volts L1–L3': 'V',
-      'Control volts': 'V',
-      'Motor amps': 'A',
+    readings: [
+      ['voltsL1L2', 'volts'],
+      ['voltsL2L3', 'volts'],
+      ['voltsL1L3', 'volts'],
+      ['controlVolts', 'volts'],
+      ['motorAmps', 'amps'],
       ...readings,
-    },
+    ],
     checks: [
-      'No damage',
-      'Shipping braces out',
-      'Clearances',
-      'Disconnect and fuses',
-      'Terminals tight',
+      'noDamage',
+      'shippingBracesOut',
+      'clearances',
+      'disconnectAndFuses',
+      'terminalsTight',
       ...checks,
-      'Controls work',
-      'Panels on',
+      'controlsWork',
+      'panelsOn',
     ],
   };
 }
 
-export const equipmentTemplates = {
-  'Rooftop unit': addCommonRows({
-    readings: {
-      'Outdoor air': '°F',
-      'Return air': '°F',
-      'Supply air': '°F',
-      'Suction pressure': 'psig',
-      'Liquid pressure': 'psig',
-      Superheat: '°F',
-      Subcooling: '°F',
-      'Compressor amps': 'A',
-      'External static': 'in. w.c.',
-      'Fan speed': 'RPM',
-    },
+export const equipmentTemplates: Record<EquipmentType, EquipmentTemplate> = {
+  rooftop: addCommonRows({
+    readings: [
+      ['outdoorAir', 'fahrenheit'],
+      ['returnAir', 'fahrenheit'],
+      ['supplyAir', 'fahrenheit'],
+      ['suctionPressure', 'psig'],
+      ['liquidPressure', 'psig'],
+      ['superheat', 'fahrenheit'],
+      ['subcooling', 'fahrenheit'],
+      ['compressorAmps', 'amps'],
+      ['externalStatic', 'inchesOfWater'],
+      ['fanSpeed', 'rpm'],
+    ],
     checks: [
-      'Curb sealed',
-      'Trap primed',
-      'Filters',
-      'Belts',
-      'Rotation',
-      'Crankcase heat',
-      'Economizer',
-      'No leaks',
+      'curbSealed',
+      'trapPrimed',
+      'filters',
+      'belts',
+      'rotation',
+      'crankcaseHeat',
+      'economizer',
+      'noLeaks',
     ],
   }),
-  'Split system or heat pump': addCommonRows({
-    readings: {
-      'Suction pressure': 'psig',
-      'Liquid pressure': 'psig',
-      Superheat: '°F',
-      Subcooling: '°F',
-      'Line length': 'ft',
-      Vacuum: 'microns',
-      'Charge added': 'oz',
-    },
-    checks: ['Pressure test', 'Valves open', 'Drain', 'Defrost', 'Backup heat'],
+  splitSystem: addCommonRows({
+    readings: [
+      ['suctionPressure', 'psig'],
+      ['liquidPressure', 'psig'],
+      ['superheat', 'fahrenheit'],
+      ['subcooling', 'fahrenheit'],
+      ['lineLength', 'foot'],
+      ['vacuum', 'microns'],
+      ['chargeAdded', 'ounces'],
+    ],
+    checks: ['pressureTest', 'valvesOpen', 'drain', 'defrost', 'backupHeat'],
   }),
-  'Furnace or unit heater': addCommonRows({
-    readings: {
-      'Inlet gas pressure': 'in. w.c.',
-      'Manifold pressure': 'in. w.c.',
-      'Temperature rise': '°F',
-      'External static': 'in. w.c.',
-      'Flue CO': 'ppm',
-      'Flame signal': 'µA',
-    },
-    checks: ['Leak test', 'Venting', 'Combustion air', 'Limits'],
+  furnace: addCommonRows({
+    readings: [
+      ['inletGasPressure', 'inchesOfWater'],
+      ['manifoldPressure', 'inchesOfWater'],
+      ['temperatureRise', 'fahrenheit'],
+      ['externalStatic', 'inchesOfWater'],
+      ['flueCo', 'ppm'],
+      ['flameSignal', 'microamps'],
+    ],
+    checks: ['leakTest', 'venting', 'combustionAir', 'limits'],
   }),
-  'Air handler or fan': addCommonRows({
-    readings: {
-      Airflow: 'CFM',
-      'Fan speed': 'RPM',
-      'External static': 'in. w.c.',
-      'Filter drop': 'in. w.c.',
-      'Drive frequency': 'Hz',
-    },
-    checks: ['Wheel turns free', 'Rotation', 'Belts', 'Dampers', 'Freeze stat', 'Interlocks'],
+  airHandler: addCommonRows({
+    readings: [
+      ['airflow', 'cfm'],
+      ['fanSpeed', 'rpm'],
+      ['externalStatic', 'inchesOfWater'],
+      ['filterDrop', 'inchesOfWater'],
+      ['driveFrequency', 'hertz'],
+    ],
+    checks: ['wheelTurnsFree', 'rotation', 'belts', 'dampers', 'freezeStat', 'interlocks'],
   }),
-  'Boiler or pump': addCommonRows({
-    readings: {
-      'Water in': '°F',
-      'Water out': '°F',
-      'Inlet pressure': 'psig',
-      'Outlet pressure': 'psig',
-      Flow: 'GPM',
-    },
-    checks: ['Filled and vented', 'Relief valve', 'Low-water cut-off', 'Alignment', 'Strainer'],
+  boiler: addCommonRows({
+    readings: [
+      ['waterIn', 'fahrenheit'],
+      ['waterOut', 'fahrenheit'],
+      ['inletPressure', 'psig'],
+      ['outletPressure', 'psig'],
+      ['flow', 'gpm'],
+    ],
+    checks: ['filledAndVented', 'reliefValve', 'lowWaterCutOff', 'alignment', 'strainer'],
   }),
-  'Other equipment': addCommonRows({ readings: {}, checks: [] }),
+  other: addCommonRows({ readings: [], checks: [] }),
 };
-
-export type EquipmentType = keyof typeof equipmentTemplates;

@@ -1,15 +1,20 @@
+import { msg } from '@lingui/core/macro';
 import type { FormDefinition } from '../../../../domain/FormDefinition';
-import { joinParts } from '../../../../domain/services/text';
+import { isBlankCell, joinParts } from '../../../../domain/services/text';
+import { readingUnitVocabulary } from './readingUnits';
 import { buildStartupBlocks, formatFailureNotice } from './startupBlocks';
 import { startupSchema, type StartupData } from './StartupData';
+import { checkVocabulary, equipmentVocabulary, readingVocabulary } from './startupVocabularies';
 
 export const startupDefinition: FormDefinition<StartupData> = {
   type: 'startup',
-  name: 'Start-up Report',
-  purpose: 'Readings and checks on new equipment',
+  name: msg`Start-up Report`,
+  purpose: msg`Readings and checks on new equipment`,
+  standingRecipientsLabel: msg`Use for every Start-up Report on this project`,
   defaultPrefix: 'SR-',
   schema: startupSchema,
-  signedBy: { role: 'technician', roleName: 'Technician', signer: 'from' },
+  vocabularies: [equipmentVocabulary, readingVocabulary, readingUnitVocabulary, checkVocabulary],
+  signedBy: { role: 'technician', roleName: msg`Technician`, signer: 'from' },
 
   blank: () => ({
     equipmentType: '',
@@ -25,14 +30,14 @@ export const startupDefinition: FormDefinition<StartupData> = {
     deficiencies: '',
   }),
   needsSignature: () => true,
-  listTitle: ({ unitTag, equipment }) => joinParts([unitTag, equipment]),
-  keyDetails: ({ unitTag, equipment, model, serial }) => [
-    { label: 'Equipment', value: joinParts([unitTag, equipment]) },
-    { label: 'Serial', value: serial },
-    { label: 'Model', value: model },
+  listTitle: ({ unitTag, equipment }) => [unitTag, equipment].filter(part => !isBlankCell(part)),
+  keyDetails: ({ unitTag, equipment, model, serial }, { locale, resolveText }) => [
+    { label: locale.t(msg`Equipment`), value: joinParts([unitTag, resolveText(equipment)]) },
+    { label: locale.t(msg`Serial`), value: serial },
+    { label: locale.t(msg`Model`), value: model },
   ],
   blocks: buildStartupBlocks,
-  getNotice: ({ checks }) => formatFailureNotice(checks),
+  getNotice: ({ checks }, context) => formatFailureNotice(checks, context),
   fieldKinds: { showRatedInputs: 'tracking' },
   duplicate: data => ({
     ...data,

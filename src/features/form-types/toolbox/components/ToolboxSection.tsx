@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   MoreDetails,
@@ -6,36 +7,54 @@ import {
   TitledGroup,
   type EditorSectionProps,
 } from '../../../../components';
+import { useLocale } from '../../../../hooks';
 import { createCrewRowKind, CrewList } from '../../../signatures';
-import { commonHazards } from '../../commonHazards';
+import { hazardVocabulary } from '../../commonHazards';
 import { TimeOfDayField } from '../../TimeOfDayField';
 import { TalkingPointButton } from './TalkingPointButton';
 
-const topics = commonHazards.map(({ hazard }) => hazard);
-const attendeeRowKind = createCrewRowKind({ noun: 'Attendee', hasCompany: true });
+const attendeeRowKind = createCrewRowKind({
+  messages: {
+    addLabel: msg`Add attendee`,
+    getTitle: rowNumber => msg`Attendee ${rowNumber}`,
+    getRemoveLabel: rowNumber => msg`Remove attendee ${rowNumber}`,
+    getRemoveQuestion: rowNumber => msg`Remove attendee ${rowNumber}?`,
+  },
+  getNameLabel: rowNumber => msg`Attendee ${rowNumber} name`,
+  companyField: {
+    getLabel: rowNumber => msg`Attendee ${rowNumber} company`,
+    getDetailsLabel: rowNumber => msg`Attendee ${rowNumber} more details`,
+  },
+});
 
 export function ToolboxSection({ Page }: EditorSectionProps): ReactElement {
+  const { t } = useLocale();
   return (
     <Page>
-      <TitledGroup title="Meeting">
+      <TitledGroup title={t(msg`Meeting`)}>
         <PickField
           name="data.topic"
-          label="Topic"
-          options={topics}
-          placeholder="Type or pick a topic"
+          label={t(msg`Topic`)}
+          options={hazardVocabulary.options}
+          placeholder={t(msg`Type or pick a topic`)}
           autoCapitalize="sentences"
           autoCorrect
         />
-        <TextField name="data.notes" label="Discussion notes" multiline />
+        <TextField name="data.notes" label={t(msg`Discussion notes`)} multiline />
         <TalkingPointButton />
-        <TextField name="data.actions" label="Actions" multiline />
+        <TextField name="data.actions" label={t(msg`Actions`)} multiline />
         <MoreDetails names={['data.time', 'data.ledBy', 'data.concerns']}>
           <TimeOfDayField name="data.time" />
-          <TextField name="data.ledBy" label="Led by" autoCapitalize="words" autoCorrect={false} />
-          <TextField name="data.concerns" label="Workers’ concerns" multiline />
+          <TextField
+            name="data.ledBy"
+            label={t(msg`Led by`)}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <TextField name="data.concerns" label={t(msg`Workers’ concerns`)} multiline />
         </MoreDetails>
       </TitledGroup>
-      <CrewList name="data.attendees" title="Attendees" rowKind={attendeeRowKind} />
+      <CrewList name="data.attendees" title={t(msg`Attendees`)} rowKind={attendeeRowKind} />
     </Page>
   );
 }

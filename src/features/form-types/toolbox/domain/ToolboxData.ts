@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { formTextSchema } from '../../../../domain/entities/FormText';
 import { crewMemberSchema } from '../../../../domain/entities/Signature';
 
 export const toolboxSchema = z.object({
-  topic: z.string(),
-  notes: z.string(),
+  topic: formTextSchema,
+  notes: formTextSchema,
   actions: z.string(),
   attendees: z.array(crewMemberSchema),
   time: z.string(),

@@ -1,34 +1,39 @@
-import type { FormDefinition } from '../../../../domain/FormDefinition';
+import { msg } from '@lingui/core/macro';
+import type { FormDefinition, PrintContext } from '../../../../domain/FormDefinition';
 import type { PdfBlock } from '../../../../domain/PdfBlock';
 import { listCrewSuggestions } from '../../../../domain/services/signing';
+import { controlVocabulary, hazardVocabulary } from '../../commonHazards';
 import { toolboxSchema, type ToolboxData } from './ToolboxData';
 
-function buildToolboxBlocks(data: ToolboxData): PdfBlock[] {
+function buildToolboxBlocks(data: ToolboxData, { locale, resolveText }: PrintContext): PdfBlock[] {
+  const { t } = locale;
   return [
-    { kind: 'text', title: 'Topic', text: data.topic },
+    { kind: 'text', title: t(msg`Topic`), text: resolveText(data.topic) },
     {
       kind: 'facts',
       facts: [
-        { label: 'Time', value: data.time },
-        { label: 'Led by', value: data.ledBy },
+        { label: t(msg`Time`), value: data.time },
+        { label: t(msg`Led by`), value: data.ledBy },
       ],
     },
-    { kind: 'text', title: 'Discussion notes', text: data.notes },
-    { kind: 'text', title: 'Workers’ concerns', text: data.concerns },
-    { kind: 'text', title: 'Actions', text: data.actions },
+    { kind: 'text', title: t(msg`Discussion notes`), text: resolveText(data.notes) },
+    { kind: 'text', title: t(msg`Workers’ concerns`), text: data.concerns },
+    { kind: 'text', title: t(msg`Actions`), text: data.actions },
   ];
 }
 
 export const toolboxDefinition: FormDefinition<ToolboxData> = {
   type: 'toolbox',
-  name: 'Tool Box Meeting',
-  purpose: 'A safety talk and who attended',
+  name: msg`Tool Box Meeting`,
+  purpose: msg`A safety talk and who attended`,
+  standingRecipientsLabel: msg`Use for every Tool Box Meeting on this project`,
   defaultPrefix: 'TB-',
   schema: toolboxSchema,
+  vocabularies: [hazardVocabulary, controlVocabulary],
   signedBy: {
     role: 'attendee',
-    roleName: 'Attendee',
-    title: 'Attendees',
+    roleName: msg`Attendee`,
+    title: msg`Attendees`,
     read: ({ attendees }) => attendees,
     write: (data, attendees) => ({ ...data, attendees }),
   },
@@ -44,9 +49,9 @@ export const toolboxDefinition: FormDefinition<ToolboxData> = {
   }),
   needsSignature: () => false,
   listTitle: ({ topic }) => topic,
-  keyDetails: ({ topic, ledBy }) => [
-    { label: 'Topic', value: topic },
-    { label: 'Led by', value: ledBy },
+  keyDetails: ({ topic, ledBy }, { locale, resolveText }) => [
+    { label: locale.t(msg`Topic`), value: resolveText(topic) },
+    { label: locale.t(msg`Led by`), value: ledBy },
   ],
   blocks: buildToolboxBlocks,
   // `time` and `concerns` record what happened at one meeting, so a copy starts without them.

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   Cells,
@@ -10,26 +11,34 @@ import {
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
-import { formatNumericInput } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { joinParts } from '../../../../domain/services/text';
+import { useLocale } from '../../../../hooks';
+import { itemRowMessages } from '../../itemRowMessages';
 import type { TransmittalItem } from '../domain/TransmittalData';
 
-function TransmittalItemFields({ name, title, removeButton }: RowFieldsProps): ReactElement {
+function TransmittalItemFields({
+  name,
+  title,
+  rowNumber,
+  removeButton,
+}: RowFieldsProps): ReactElement {
+  const { t } = useLocale();
   return (
     <>
       <RowLead button={removeButton}>
         <TextField
           name={`${name}.desc`}
           label={title}
-          spoken={`${title} description`}
-          placeholder="Description"
+          spoken={t(msg`Item ${rowNumber} description`)}
+          placeholder={t(msg`Description`)}
         />
       </RowLead>
       <Cells>
         <TextField
           name={`${name}.docNo`}
-          label="Document number"
-          spoken={`${title} document number`}
+          label={t(msg`Document number`)}
+          spoken={t(msg`Item ${rowNumber} document number`)}
           autoCapitalize="characters"
           autoCorrect={false}
           className="grow-[2] basis-36"
@@ -37,16 +46,16 @@ function TransmittalItemFields({ name, title, removeButton }: RowFieldsProps): R
         <NumberField
           name={`${name}.copies`}
           kind="count"
-          label="Copies"
-          spoken={`${title} copies`}
+          label={t(msg`Copies`)}
+          spoken={t(msg`Item ${rowNumber} copies`)}
           className="grow basis-20"
         />
       </Cells>
-      <MoreDetails names={[`${name}.revision`]} spoken={`${title} more details`}>
+      <MoreDetails names={[`${name}.revision`]} spoken={t(msg`Item ${rowNumber} more details`)}>
         <TextField
           name={`${name}.revision`}
-          label="Revision"
-          spoken={`${title} revision`}
+          label={t(msg`Revision`)}
+          spoken={t(msg`Item ${rowNumber} revision`)}
           autoCapitalize="characters"
           autoCorrect={false}
         />
@@ -56,14 +65,15 @@ function TransmittalItemFields({ name, title, removeButton }: RowFieldsProps): R
 }
 
 const itemRowKind: RowKind<TransmittalItem> = {
-  noun: 'Item',
+  messages: itemRowMessages,
   cells: ['desc', 'docNo', 'copies'],
   Fields: TransmittalItemFields,
   blank: () => ({ desc: '', copies: null, docNo: '', revision: '' }),
-  summary: item =>
-    joinParts([item.desc, item.docNo, item.revision, formatNumericInput(item.copies)]),
+  summary: (item, { locale }) =>
+    joinParts([item.desc, item.docNo, item.revision, formatNumericInput(item.copies, locale)]),
 };
 
 export function TransmittalItemList(): ReactElement {
-  return <RowList title="Items" list={useRowList('data.items', itemRowKind)} />;
+  const { t } = useLocale();
+  return <RowList title={t(msg`Items`)} list={useRowList('data.items', itemRowKind)} />;
 }

@@ -1,23 +1,28 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   ChoiceField,
-  choicesOf,
   TextField,
   TicksField,
   TitledGroup,
+  useChoices,
   type EditorSectionProps,
 } from '../../../../components';
+import { useLocale } from '../../../../hooks';
 import { deliveryMethodLabels, purposeLabels } from '../domain/TransmittalData';
 import { TransmittalItemList } from './TransmittalItemList';
 
 export function TransmittalSection({ Page }: EditorSectionProps): ReactElement {
+  const { t } = useLocale();
+  const purposeChoices = useChoices(purposeLabels);
+  const deliveryChoices = useChoices(deliveryMethodLabels);
   return (
     <Page>
       <TransmittalItemList />
-      <TitledGroup title="Delivery">
-        <TicksField name="data.purposes" label="Purpose" choices={choicesOf(purposeLabels)} />
-        <ChoiceField name="data.via" label="Sent via" choices={choicesOf(deliveryMethodLabels)} />
-        <TextField name="data.remarks" label="Remarks" multiline />
+      <TitledGroup title={t(msg`Delivery`)}>
+        <TicksField name="data.purposes" label={t(msg`Purpose`)} choices={purposeChoices} />
+        <ChoiceField name="data.via" label={t(msg`Sent via`)} choices={deliveryChoices} />
+        <TextField name="data.remarks" label={t(msg`Remarks`)} multiline />
       </TitledGroup>
     </Page>
   );

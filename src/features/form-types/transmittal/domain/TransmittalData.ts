@@ -1,14 +1,19 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 
 export const purposeLabels = {
-  approval: 'For approval',
-  review: 'For review',
-  information: 'For information',
-  requested: 'As requested',
+  approval: msg`For approval`,
+  review: msg`For review`,
+  information: msg`For information`,
+  requested: msg`As requested`,
 } as const;
 
-export const deliveryMethodLabels = { email: 'E-mail', hand: 'Hand', courier: 'Courier' } as const;
+export const deliveryMethodLabels = {
+  email: msg`E-mail`,
+  hand: msg`Hand`,
+  courier: msg`Courier`,
+} as const;
 
 const itemSchema = z.object({
   desc: z.string(),

@@ -1,6 +1,8 @@
-import type { FormDefinition } from '../../../../domain/FormDefinition';
+import { msg } from '@lingui/core/macro';
+import type { FormDefinition, PrintContext } from '../../../../domain/FormDefinition';
+import type { Locale } from '../../../../domain/locale';
 import type { PdfBlock } from '../../../../domain/PdfBlock';
-import { formatNumericInput } from '../../../../domain/services/numbers';
+import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { isBlankRow, joinParts } from '../../../../domain/services/text';
 import {
   deliveryMethodLabels,
@@ -10,56 +12,72 @@ import {
   type TransmittalItem,
 } from './TransmittalData';
 
-function listPurposes({ purposes }: TransmittalData): { label: string; ticked: boolean }[] {
+function listPurposes(
+  { purposes }: TransmittalData,
+  { t }: Locale,
+): { label: string; ticked: boolean }[] {
   return Object.entries(purposeLabels).map(([key, label]) => ({
-    label,
+    label: t(label),
     ticked: purposes.includes(key),
   }));
 }
 
-function formatDocumentNumber({ docNo, revision }: TransmittalItem): string {
-  return docNo.trim() && revision.trim() ? `${docNo} (revision ${revision})` : docNo;
+function formatDocumentNumber({ docNo, revision }: TransmittalItem, { t }: Locale): string {
+  return docNo.trim() && revision.trim() ? t(msg`${docNo} (revision ${revision})`) : docNo;
 }
 
-function buildBlocks(data: TransmittalData): PdfBlock[] {
+function buildBlocks(data: TransmittalData, { locale }: PrintContext): PdfBlock[] {
+  const { t } = locale;
   return [
-    { kind: 'checklist', title: 'Purpose', items: listPurposes(data) },
+    { kind: 'checklist', title: t(msg`Purpose`), items: listPurposes(data, locale) },
     {
       kind: 'table',
-      title: 'Items',
+      title: t(msg`Items`),
       columns: [
-        { heading: 'Description', weight: 52 },
-        { heading: 'Document no.', weight: 24 },
-        { heading: 'Revision', weight: 12, optional: true },
-        { heading: 'Copies', weight: 12, align: 'right' },
+        { heading: t(msg`Description`), weight: 52 },
+        { heading: t(msg`Document no.`), weight: 24 },
+        { heading: t(msg`Revision`), weight: 12, optional: true },
+        { heading: t(msg`Copies`), weight: 12, align: 'right' },
       ],
       rows: data.items
         .filter(item => !isBlankRow(item))
-        .map(item => [item.desc, item.docNo, item.revision, formatNumericInput(item.copies)]),
+        .map(item => [
+          item.desc,
+          item.docNo,
+          item.revision,
+          formatNumericInput(item.copies, locale),
+        ]),
     },
-    { kind: 'text', title: 'Sent via', text: deliveryMethodLabels[data.via] },
-    { kind: 'text', title: 'Remarks', text: data.remarks },
+    { kind: 'text', title: t(msg`Sent via`), text: t(deliveryMethodLabels[data.via]) },
+    { kind: 'text', title: t(msg`Remarks`), text: data.remarks },
   ];
 }
 
 export const transmittalDefinition: FormDefinition<TransmittalData> = {
   type: 'transmittal',
-  name: 'Transmittal',
-  purpose: 'A record of documents handed over',
+  name: msg`Transmittal`,
+  purpose: msg`A record of documents handed over`,
+  standingRecipientsLabel: msg`Use for every Transmittal on this project`,
   defaultPrefix: 'TR-',
   schema: transmittalSchema,
-  signedBy: { role: 'receivedBy', roleName: 'Received by', signer: 'to', optional: true },
+  signedBy: { role: 'receivedBy', roleName: msg`Received by`, signer: 'to', optional: true },
 
   blank: () => ({ items: [], purposes: [], via: 'email', remarks: '' }),
   needsSignature: () => false,
   listTitle: ({ items }) =>
     items.map(item => item.desc.trim() || item.docNo.trim()).find(Boolean) ?? '',
-  keyDetails: data => [
-    { label: 'Document numbers', value: joinParts(data.items.map(formatDocumentNumber), ', ') },
+  keyDetails: (data, { locale }) => [
     {
-      label: 'Purpose',
+      label: locale.t(msg`Document numbers`),
       value: joinParts(
-        listPurposes(data).map(({ label, ticked }) => ticked && label),
+        data.items.map(item => formatDocumentNumber(item, locale)),
+        ', ',
+      ),
+    },
+    {
+      label: locale.t(msg`Purpose`),
+      value: joinParts(
+        listPurposes(data, locale).map(({ label, ticked }) => ticked && label),
         ', ',
       ),
     },

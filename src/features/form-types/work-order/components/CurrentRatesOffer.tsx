@@ -1,15 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import Coins from 'lucide-react-native/icons/coins';
 import Percent from 'lucide-react-native/icons/percent';
 import type { ReactNode } from 'react';
 import { Callout, PushButton, useEditorScope } from '../../../../components';
 import { editFields } from '../../../../domain/commands/editCommands';
 import { formatCompanyTaxes } from '../../../../domain/entities/Company';
-import { useOpenedForm } from '../../../../hooks';
+import { useLocale, useOpenedForm } from '../../../../hooks';
 import { findNewerTaxes } from '../domain/companyTaxes';
 import type { WorkOrderData } from '../domain/WorkOrderData';
 
 /** Offers a draft the taxes and currency in Settings, where they differ from its own. */
 export function CurrentRatesOffer(): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
   const { session, currency } = useEditorScope();
   const { form, company } = useOpenedForm(session);
   if (form.status !== 'draft') {
@@ -23,9 +26,12 @@ export function CurrentRatesOffer(): ReactNode {
   return (
     <>
       {taxes && (
-        <Callout icon={Percent} text={`Settings has ${formatCompanyTaxes(company)}.`}>
+        <Callout
+          icon={Percent}
+          text={t(msg`Settings has ${{ taxes: formatCompanyTaxes(company, locale) }}.`)}
+        >
           <PushButton
-            label="Use current taxes"
+            label={t(msg`Use current taxes`)}
             look="outline"
             className="grow"
             onPress={applyTaxes}
@@ -35,10 +41,12 @@ export function CurrentRatesOffer(): ReactNode {
       {company.currency !== currency && (
         <Callout
           icon={Coins}
-          text={`The currency in Settings is ${company.currency}. Changing to it converts no amounts.`}
+          text={t(
+            msg`The currency in Settings is ${{ currency: company.currency }}. Changing to it converts no amounts.`,
+          )}
         >
           <PushButton
-            label="Use current currency"
+            label={t(msg`Use current currency`)}
             look="outline"
             className="grow"
             onPress={() => session.applyCommand(editFields({ currency: company.currency }))}

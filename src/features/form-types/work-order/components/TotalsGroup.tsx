@@ -1,17 +1,19 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Cells, NumberField, TitledGroup, Txt, useEditorScope } from '../../../../components';
-
-import { totalLines } from '../domain/totals';
+import { useLocale } from '../../../../hooks';
+import { listTotalLines } from '../domain/totals';
 import type { WorkOrderData } from '../domain/WorkOrderData';
 import { CurrentRatesOffer } from './CurrentRatesOffer';
 
 function LiveTotals(): ReactElement {
+  const locale = useLocale();
   const { currency } = useEditorScope();
   const lines = useWatch({
     name: 'data',
-    compute: (data: WorkOrderData) => totalLines(data, currency),
+    compute: (data: WorkOrderData) => listTotalLines(data, currency, locale),
   });
   return (
     <View className="gap-2">
@@ -36,25 +38,26 @@ function LiveTotals(): ReactElement {
 }
 
 export function TotalsGroup(): ReactElement {
+  const { t } = useLocale();
   const { currency } = useEditorScope();
   const [taxName, secondTaxName]: (string | undefined)[] = useWatch({
     name: ['data.taxName', 'data.secondTax.name'],
   });
   return (
-    <TitledGroup title="Totals">
+    <TitledGroup title={t(msg`Totals`)}>
       <Cells>
         <NumberField
           name="data.discount"
           kind="amount"
           currency={currency}
-          label="Discount"
+          label={t(msg`Discount`)}
           className="grow basis-24"
         />
         <NumberField
           name="data.taxPct"
           kind="percent"
-          label={`${taxName || 'Tax'} %`}
-          spoken="Tax %"
+          label={`${taxName || t(msg`Tax`)} %`}
+          spoken={t(msg`Tax %`)}
           className="grow basis-24"
         />
         {secondTaxName !== undefined && (

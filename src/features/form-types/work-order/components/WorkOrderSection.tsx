@@ -1,29 +1,34 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   Cells,
   ChoiceField,
-  choicesOf,
   MoreDetails,
   PickField,
   TextField,
   TitledGroup,
+  useChoices,
   type EditorSectionProps,
 } from '../../../../components';
 import { limits } from '../../../../domain/limits';
-import { kindNames, paymentTerms } from '../domain/WorkOrderData';
+import { useLocale } from '../../../../hooks';
+import { termsVocabulary } from '../domain/paymentTerms';
+import { kindNames } from '../domain/WorkOrderData';
 import { ItemLines, LabourLines } from './PricedLines';
 import { TotalsGroup } from './TotalsGroup';
 
 export function WorkOrderSection({ Page }: EditorSectionProps): ReactElement {
+  const { t } = useLocale();
+  const kindChoices = useChoices(kindNames);
   return (
     <Page>
-      <TitledGroup title="Job">
-        <ChoiceField name="data.kind" label="Document" choices={choicesOf(kindNames)} />
-        <TextField name="data.jobDesc" label="Job description" multiline />
+      <TitledGroup title={t(msg`Job`)}>
+        <ChoiceField name="data.kind" label={t(msg`Document`)} choices={kindChoices} />
+        <TextField name="data.jobDesc" label={t(msg`Job description`)} multiline />
         <MoreDetails names={['data.billTo', 'data.po', 'data.terms']}>
           <TextField
             name="data.billTo"
-            label="Bill-to address"
+            label={t(msg`Bill-to address`)}
             autoCapitalize="words"
             multiline
             limit={limits.cellCharacters}
@@ -31,15 +36,15 @@ export function WorkOrderSection({ Page }: EditorSectionProps): ReactElement {
           <Cells>
             <TextField
               name="data.po"
-              label="PO number"
+              label={t(msg`PO number`)}
               autoCapitalize="characters"
               autoCorrect={false}
               className="grow basis-28"
             />
             <PickField
               name="data.terms"
-              label="Terms"
-              options={paymentTerms}
+              label={t(msg`Terms`)}
+              options={termsVocabulary.options}
               className="grow basis-40"
             />
           </Cells>

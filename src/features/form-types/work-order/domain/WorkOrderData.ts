@@ -1,13 +1,18 @@
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
+import { formTextSchema } from '../../../../domain/entities/FormText';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 
-export const kindNames = { workOrder: 'Work Order', invoice: 'Invoice', quote: 'Quote' } as const;
-export const paymentTerms = ['On receipt', 'Net 15', 'Net 30', 'Net 45', 'Net 60'];
+export const kindNames = {
+  workOrder: msg`Work Order`,
+  invoice: msg`Invoice`,
+  quote: msg`Quote`,
+} as const;
 
 const itemSchema = z.object({
   desc: z.string(),
   qty: numericInputSchema,
-  unit: z.string(),
+  unit: formTextSchema,
   rate: numericInputSchema,
 });
 export type PricedItem = z.infer<typeof itemSchema>;
@@ -34,8 +39,11 @@ export const workOrderSchema = z.object({
     .nullable(),
   billTo: z.string(),
   po: z.string(),
-  terms: z.string(),
-  /** The form that an invoice was made from, such as "Quote WO-0006". */
-  source: z.string(),
+  terms: formTextSchema,
+  /** The form that an invoice was made from, or `''`. `number` includes its revision. */
+  source: z.union([
+    z.string(),
+    z.object({ kind: z.enum(['workOrder', 'quote']), number: z.string() }),
+  ]),
 });
 export type WorkOrderData = z.infer<typeof workOrderSchema>;

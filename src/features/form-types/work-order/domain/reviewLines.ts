@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
 import type { FieldProblem } from '../../../../domain/FormDefinition';
 import type { WorkOrderData } from './WorkOrderData';
@@ -11,21 +12,21 @@ export function listIncompleteLines({ items, labour }: WorkOrderData): FieldProb
     ...items.flatMap(({ qty, rate }, index) => [
       isOnlyBlank(qty, rate) && {
         path: `items.${index}.qty`,
-        message: `Item ${index + 1} has no quantity, so it adds nothing to the total.`,
+        message: msg`Item ${{ rowNumber: index + 1 }} has no quantity, so it adds nothing to the total.`,
       },
       isOnlyBlank(rate, qty) && {
         path: `items.${index}.rate`,
-        message: `Item ${index + 1} has no rate, so it adds nothing to the total.`,
+        message: msg`Item ${{ rowNumber: index + 1 }} has no rate, so it adds nothing to the total.`,
       },
     ]),
     ...labour.flatMap(({ hours, rate }, index) => [
       isOnlyBlank(hours, rate) && {
         path: `labour.${index}.hours`,
-        message: `Labour ${index + 1} has no hours, so it adds nothing to the total.`,
+        message: msg`Labour ${{ rowNumber: index + 1 }} has no hours, so it adds nothing to the total.`,
       },
       isOnlyBlank(rate, hours) && {
         path: `labour.${index}.rate`,
-        message: `Labour ${index + 1} has no rate, so it adds nothing to the total.`,
+        message: msg`Labour ${{ rowNumber: index + 1 }} has no rate, so it adds nothing to the total.`,
       },
     ]),
   ].filter(item => item !== false);

@@ -1,5 +1,7 @@
+import { msg } from '@lingui/core/macro';
 import Big from 'big.js';
 import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
+import { formatMoney, formatPercentage, type Locale } from '../../../../domain/locale';
 import type { Fact } from '../../../../domain/PdfBlock';
 import {
   multiplyAmounts,
@@ -8,8 +10,7 @@ import {
   toExactAmount,
   type ExactAmount,
 } from '../../../../domain/services/ExactAmount';
-import { moneyText, toCents } from '../../../../domain/services/money';
-import { decimalText } from '../../../../domain/services/numbers';
+import { toCents } from '../../../../domain/services/money';
 import type { WorkOrderData } from './WorkOrderData';
 
 const zero = new Big(0);
@@ -20,14 +21,23 @@ const roundToCents = (amount: ExactAmount): Big => toCents(toDecimal(amount));
 const sum = (amounts: Big[]): Big => amounts.reduce((total, amount) => total.plus(amount), zero);
 
 /** A line's printed amount. It is blank until both figures are there. */
-export const lineAmountText = (
+export const formatLineAmount = (
   count: NumericInput,
   rate: NumericInput,
   currency: string,
+  locale: Locale,
 ): string =>
   getNumericValue(count) === null || getNumericValue(rate) === null
     ? ''
-    : moneyText(roundToCents(computeLineAmount(count, rate)), currency);
+    : formatMoney(roundToCents(computeLineAmount(count, rate)), currency, locale);
+
+export interface ComputedTax {
+  /** As typed. It may be blank. */
+  name: string;
+  percentage: Big;
+  excludesLabour: boolean;
+  amount: Big;
+}
 
 export interface OrderTotals {
   /** The subtotal less the sum of the printed line amounts. */
@@ -36,7 +46,7 @@ export interface OrderTotals {
   /** 0 while the one typed exceeds the subtotal. */
   discount: Big;
   discountTooLarge: boolean;
-  taxes: { label: string; amount: Big }[];
+  taxes: ComputedTax[];
   total: Big;
 }
 
@@ -53,7 +63,7 @@ export function computeTotals(data: WorkOrderData): OrderTotals {
   const net = subtotal.minus(discount);
 
   const rates = [
-    { name: data.taxName || 'Tax', pct: data.taxPct, onLabour: data.taxOnLabour },
+    { name: data.taxName, pct: data.taxPct, onLabour: data.taxOnLabour },
     ...(data.secondTax ? [data.secondTax] : []),
   ];
   const taxes = rates.map(({ name, pct, onLabour }) => {
@@ -62,7 +72,9 @@ export function computeTotals(data: WorkOrderData): OrderTotals {
     // rounded like `net`, so without a discount the taxed amount is exactly `itemSubtotal`.
     const excludesLabour = !onLabour && subtotal.gt(itemSubtotal);
     return {
-      label: `${name} (${decimalText(exact(pct))}%${excludesLabour ? ', not on labour' : ''})`,
+      name,
+      percentage: exact(pct),
+      excludesLabour,
       amount: toCents(excludesLabour ? taxOnNet.times(itemSubtotal).div(subtotal) : taxOnNet),
     };
   });
@@ -77,25 +89,34 @@ export function computeTotals(data: WorkOrderData): OrderTotals {
   };
 }
 
+function formatTaxLabel({ name, percentage, excludesLabour }: ComputedTax, locale: Locale): string {
+  const taxName = name || locale.t(msg`Tax`);
+  const rate = formatPercentage(percentage, locale);
+  return excludesLabour
+    ? locale.t(msg`${taxName} (${rate}, not on labour)`)
+    : `${taxName} (${rate})`;
+}
+
 export interface TotalLine extends Fact {
   id: string;
 }
 
 /** The lines under the tables, in the editor and on the PDF alike. The last is the total. */
-export function totalLines(data: WorkOrderData, currency: string): TotalLine[] {
+export function listTotalLines(data: WorkOrderData, currency: string, locale: Locale): TotalLine[] {
+  const { t } = locale;
   const { rounding, subtotal, discount, taxes, total } = computeTotals(data);
   const line = (id: string, label: string, amount: Big): TotalLine => ({
     id,
     label,
-    value: moneyText(amount, currency),
+    value: formatMoney(amount, currency, locale),
   });
   return [
-    ...(rounding.eq(0) ? [] : [line('rounding', 'Rounding', rounding)]),
-    line('subtotal', 'Subtotal', subtotal),
-    ...(discount.eq(0) ? [] : [line('discount', 'Discount', discount.neg())]),
-    ...taxes.map(({ label, amount }, index) =>
-      line(index === 0 ? 'tax' : 'second-tax', label, amount),
+    ...(rounding.eq(0) ? [] : [line('rounding', t(msg`Rounding`), rounding)]),
+    line('subtotal', t(msg`Subtotal`), subtotal),
+    ...(discount.eq(0) ? [] : [line('discount', t(msg`Discount`), discount.neg())]),
+    ...taxes.map((tax, index) =>
+      line(index === 0 ? 'tax' : 'second-tax', formatTaxLabel(tax, locale), tax.amount),
     ),
-    line('total', 'Total', total),
+    line('total', t(msg`Total`), total),
   ];
 }

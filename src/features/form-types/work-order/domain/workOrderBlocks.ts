@@ -1,73 +1,86 @@
+import { msg } from '@lingui/core/macro';
 import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
 import type { PrintContext } from '../../../../domain/FormDefinition';
+import { formatCalendarDate, formatMoney, type Locale } from '../../../../domain/locale';
 import type { PdfBlock, TableColumn } from '../../../../domain/PdfBlock';
-import { daysAfter, dayText } from '../../../../domain/services/calendar';
-import { moneyText } from '../../../../domain/services/money';
-import { formatNumericInput } from '../../../../domain/services/numbers';
+import { daysAfter } from '../../../../domain/services/calendar';
+import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { isBlankRow } from '../../../../domain/services/text';
-import { lineAmountText, totalLines } from './totals';
-import type { WorkOrderData } from './WorkOrderData';
+import { getNetDays } from './paymentTerms';
+import { formatLineAmount, listTotalLines } from './totals';
+import { kindNames, type WorkOrderData } from './WorkOrderData';
 
-const priceColumns: TableColumn[] = [
-  { heading: 'Rate', weight: 17, align: 'right' },
-  { heading: 'Amount', weight: 19, align: 'right' },
-];
-
-function dueText({ kind, terms }: WorkOrderData, date: string): string {
-  const days = /^\s*net[\s-]*(\d{1,3})(\s*days)?\s*$/i.exec(terms)?.[1];
-  return kind === 'invoice' && days ? dayText(daysAfter(date, Number(days))) : '';
+function formatDueDate({ kind, terms }: WorkOrderData, date: string, locale: Locale): string {
+  const netDays = kind === 'invoice' ? getNetDays(terms) : undefined;
+  return netDays === undefined ? '' : formatCalendarDate(daysAfter(date, netDays), locale);
 }
 
-export function workOrderBlocks(data: WorkOrderData, { currency, date }: PrintContext): PdfBlock[] {
+/** "Quote WO-0006". */
+export const formatSource = ({ source }: WorkOrderData, { t }: Locale): string =>
+  typeof source === 'string' ? source : `${t(kindNames[source.kind])} ${source.number}`;
+
+export function buildWorkOrderBlocks(
+  data: WorkOrderData,
+  { locale, resolveText, currency, date }: PrintContext,
+): PdfBlock[] {
+  const { t } = locale;
+  const priceColumns: TableColumn[] = [
+    { heading: t(msg`Rate`), weight: 17, align: 'right' },
+    { heading: t(msg`Amount`), weight: 19, align: 'right' },
+  ];
   const prices = (count: NumericInput, rate: NumericInput): string[] => {
     const value = getNumericValue(rate);
     return [
-      value === null ? '' : moneyText(value, currency),
-      lineAmountText(count, rate, currency),
+      value === null ? '' : formatMoney(value, currency, locale),
+      formatLineAmount(count, rate, currency, locale),
     ];
   };
   return [
     {
       kind: 'facts',
       facts: [
-        { label: 'Bill to', value: data.billTo },
-        { label: 'PO number', value: data.po },
-        { label: 'Terms', value: data.terms },
-        { label: 'Payment due', value: dueText(data, date) },
-        { label: 'Based on', value: data.source },
+        { label: t(msg`Bill to`), value: data.billTo },
+        { label: t(msg`PO number`), value: data.po },
+        { label: t(msg`Terms`), value: resolveText(data.terms) },
+        { label: t(msg`Payment due`), value: formatDueDate(data, date, locale) },
+        { label: t(msg`Based on`), value: formatSource(data, locale) },
       ],
     },
-    { kind: 'text', title: 'Job description', text: data.jobDesc },
+    { kind: 'text', title: t(msg`Job description`), text: data.jobDesc },
     {
       kind: 'table',
-      title: 'Items',
+      title: t(msg`Items`),
       columns: [
-        { heading: 'Description', weight: 43 },
-        { heading: 'Qty', weight: 11, align: 'right' },
-        { heading: 'Unit', weight: 10 },
+        { heading: t(msg`Description`), weight: 43 },
+        { heading: t(msg`Qty`), weight: 11, align: 'right' },
+        { heading: t(msg`Unit`), weight: 10 },
         ...priceColumns,
       ],
       rows: data.items
         .filter(item => !isBlankRow(item))
         .map(({ desc, qty, unit, rate }) => [
           desc,
-          formatNumericInput(qty),
-          unit,
+          formatNumericInput(qty, locale),
+          resolveText(unit),
           ...prices(qty, rate),
         ]),
     },
     {
       kind: 'table',
-      title: 'Labour',
+      title: t(msg`Labour`),
       columns: [
-        { heading: 'Description', weight: 50 },
-        { heading: 'Hours', weight: 14, align: 'right' },
+        { heading: t(msg`Description`), weight: 50 },
+        { heading: t(msg`Hours`), weight: 14, align: 'right' },
         ...priceColumns,
       ],
       rows: data.labour
         .filter(line => !isBlankRow(line))
-        .map(({ desc, hours, rate }) => [desc, formatNumericInput(hours), ...prices(hours, rate)]),
+        .map(({ desc, hours, rate }) => [
+          desc,
+          formatNumericInput(hours, locale),
+          ...prices(hours, rate),
+        ]),
     },
-    { kind: 'totals', rows: totalLines(data, currency) },
+    { kind: 'totals', rows: listTotalLines(data, currency, locale) },
   ];
 }

@@ -1,29 +1,35 @@
+import { msg } from '@lingui/core/macro';
 import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
 import type { FieldProblem, FormDefinition } from '../../../../domain/FormDefinition';
 import { limits } from '../../../../domain/limits';
-import { moneyText } from '../../../../domain/services/money';
+import { formatDecimal, formatMoney, type Message } from '../../../../domain/locale';
+import { unitVocabulary } from '../../units';
 import { findNewerTaxes, getCompanyTaxes } from './companyTaxes';
+import { termsVocabulary } from './paymentTerms';
 import { listIncompleteLines } from './reviewLines';
 import { computeTotals } from './totals';
-import { workOrderBlocks } from './workOrderBlocks';
+import { buildWorkOrderBlocks, formatSource } from './workOrderBlocks';
 import { kindNames, workOrderSchema, type WorkOrderData } from './WorkOrderData';
 import { workOrderSuggestions } from './workOrderSuggestions';
+
+const lineLimitMessage: Message = locale =>
+  msg`This line comes to over the limit of ${{ limit: formatDecimal(limits.amount, locale) }}`;
 
 function lineProblem(path: string, count: NumericInput, rate: NumericInput): FieldProblem[] {
   const tooLarge =
     (getNumericValue(count) ?? 0) * (getNumericValue(rate) ?? 0) > limits.amount + 0.005;
-  return tooLarge
-    ? [{ path: `${path}.rate`, message: 'This line comes to over the limit of 999,999,999.99' }]
-    : [];
+  return tooLarge ? [{ path: `${path}.rate`, message: lineLimitMessage }] : [];
 }
 
 export const workOrderDefinition: FormDefinition<WorkOrderData> = {
   type: 'workOrder',
-  name: 'Work Order',
-  purpose: 'Work done, an invoice or a quote',
+  name: msg`Work Order`,
+  purpose: msg`Work done, an invoice or a quote`,
+  standingRecipientsLabel: msg`Use for every Work Order on this project`,
   defaultPrefix: 'WO-',
   schema: workOrderSchema,
-  signedBy: { role: 'customer', roleName: 'Customer', signer: 'to' },
+  vocabularies: [unitVocabulary, termsVocabulary],
+  signedBy: { role: 'customer', roleName: msg`Customer`, signer: 'to' },
   suggestions: workOrderSuggestions,
 
   blank: company => ({
@@ -41,18 +47,21 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
   needsSignature: ({ kind }, company) => kind === 'workOrder' || company.pricesNeedSignature,
   kinds: { names: kindNames, getKind: ({ kind }) => kind },
   listTitle: ({ jobDesc, items }) => jobDesc.trim() || (items[0]?.desc ?? ''),
-  keyDetails: (data, { currency }) => [
-    { label: 'Total', value: moneyText(computeTotals(data).total, currency) },
-    { label: 'PO number', value: data.po },
-    { label: 'Based on', value: data.source },
+  keyDetails: (data, { currency, locale }) => [
+    {
+      label: locale.t(msg`Total`),
+      value: formatMoney(computeTotals(data).total, currency, locale),
+    },
+    { label: locale.t(msg`PO number`), value: data.po },
+    { label: locale.t(msg`Based on`), value: formatSource(data, locale) },
   ],
-  blocks: workOrderBlocks,
+  blocks: buildWorkOrderBlocks,
   computeAmounts: computeTotals,
   problems: data => [
     ...data.items.flatMap(({ qty, rate }, index) => lineProblem(`items.${index}`, qty, rate)),
     ...data.labour.flatMap(({ hours, rate }, index) => lineProblem(`labour.${index}`, hours, rate)),
     ...(getNumericValue(data.discount) && computeTotals(data).discountTooLarge
-      ? [{ path: 'discount', message: 'Cannot be more than the subtotal' }]
+      ? [{ path: 'discount', message: msg`Cannot be more than the subtotal` }]
       : []),
   ],
   listReviewItems: listIncompleteLines,
@@ -61,7 +70,7 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
     data.kind === 'invoice'
       ? undefined
       : {
-          label: 'Create invoice',
-          data: { ...data, kind: 'invoice', source: `${kindNames[data.kind]} ${sourceNumber}` },
+          label: msg`Create invoice`,
+          data: { ...data, kind: 'invoice', source: { kind: data.kind, number: sourceNumber } },
         },
 };

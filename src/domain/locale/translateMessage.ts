@@ -1,4 +1,4 @@
-import { setupI18n, type I18n, type Messages } from '@lingui/core';
+import { setupI18n, type I18n, type MessageDescriptor, type Messages } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { messages as canadianMessages } from '../../locales/en';
 import { messages as usMessages } from '../../locales/en-US';
@@ -14,6 +14,9 @@ const catalogLoaders: Record<Language, () => Messages> = {
   fr: () => frenchMessages,
 };
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- An escape sequence.
+const escapedBackslash = '\\x5c';
+
 const instances: Partial<Record<Language, I18n>> = {};
 
 function createI18n(language: Language): I18n {
@@ -25,7 +28,20 @@ function createI18n(language: Language): I18n {
   return i18n.setMessagesCompiler(compileMessage);
 }
 
-/** Returns the shared instance for `language`. Never activate another language on it. */
-export function getI18n(language: Language): I18n {
-  return (instances[language] ??= createI18n(language));
+/** Lingui decodes `\uXXXX` and `\xXX` in its result, so a backslash in a value must be escaped. */
+function escapeValues(values: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value.replaceAll('\\', escapedBackslash) : value,
+    ]),
+  );
+}
+
+/** Prefer `Locale.t`. This is for code that has a language and no region. */
+export function translateMessage(descriptor: MessageDescriptor, language: Language): string {
+  const i18n = (instances[language] ??= createI18n(language));
+  const { values } = descriptor;
+  const escapedDescriptor = values ? { ...descriptor, values: escapeValues(values) } : descriptor;
+  return i18n._(escapedDescriptor);
 }

@@ -1,0 +1,2 @@
+export { LanguageRow } from './components/LanguageRow';
+export { LanguageScreen } from './screens/LanguageScreen';
