@@ -80,7 +80,7 @@ function ComposedSettingsTab(): ReactElement {
   const { t } = useLocale();
   return (
     <SettingsTab>
-      <TitledGroup title={t(msg`This phone`)} bare>
+      <TitledGroup title={t(msg`General`)} bare>
         <LanguageRow />
       </TitledGroup>
       <TitledGroup title={t(msg`Your data`)} bare>

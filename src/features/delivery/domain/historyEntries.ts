@@ -33,7 +33,7 @@ function describeAttempt({ time, channel, recipients }: DeliveryAttempt, locale:
   const { t } = locale;
   const mailRoute =
     recipients.length > 0
-      ? t(msg`To ${{ VALUE: recipients.join(', ') }}`)
+      ? t(msg`To ${{ recipients: recipients.join(', ') }}`)
       : t(msg`Recipients not recorded`);
   return `${formatTime(time, locale)}\n${channel === 'share' ? t(msg`Shared`) : mailRoute}`;
 }

@@ -63,7 +63,7 @@ function PreviewContent({
           onPress={delivery.shareForm}
         />
         <PushButton
-          label={t(msg`E-mail`)}
+          label={t(msg({ message: 'E-mail', context: 'action' }))}
           icon={Mail}
           className="grow"
           onPress={delivery.emailForm}

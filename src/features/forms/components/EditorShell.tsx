@@ -108,7 +108,7 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
         />
         <PushButton
           stacked
-          label={t(msg`E-mail`)}
+          label={t(msg({ message: 'E-mail', context: 'action' }))}
           icon={Mail}
           className="grow-[2]"
           onPress={delivery.emailForm}

@@ -22,7 +22,7 @@ export function PhotosField(): ReactElement {
     <TitledGroup
       title={
         photoCount > 0
-          ? t(msg`Photos · ${photoCount} of ${{ photos: limits.photos }}`)
+          ? t(msg`Photos · ${photoCount} of ${{ maxPhotoCount: limits.photos }}`)
           : t(msg`Photos`)
       }
       bare

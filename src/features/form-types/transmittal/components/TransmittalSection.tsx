@@ -19,7 +19,7 @@ export function TransmittalSection({ Page }: EditorSectionProps): ReactElement {
   return (
     <Page>
       <TransmittalItemList />
-      <TitledGroup title={t(msg`Delivery`)}>
+      <TitledGroup title={t(msg({ message: 'Delivery', context: 'of documents' }))}>
         <TicksField name="data.purposes" label={t(msg`Purpose`)} choices={purposeChoices} />
         <ChoiceField name="data.via" label={t(msg`Sent via`)} choices={deliveryChoices} />
         <TextField name="data.remarks" label={t(msg`Remarks`)} multiline />
