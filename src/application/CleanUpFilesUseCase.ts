@@ -4,9 +4,9 @@ import type { RecordStore } from '../domain/repositories/RecordStore';
 import type { ValueStore } from '../domain/repositories/ValueStore';
 import { dayOf } from '../domain/services/calendar';
 import type { Core, Stores } from './Core';
-import { readJsonFile, writeJsonFile } from './jsonFiles';
 import { discardFiles } from './keptFiles';
 import { temporaryFolder } from './ports/FileVault';
+import { readRecordFile, writeRecordFile } from './recordFiles';
 
 /** Keeps the stored state under the 1 MB limit. A later run finds the remaining files. */
 const maxCandidateCount = 5000;
@@ -16,7 +16,7 @@ const stateSchema = z.object({ lastRunDay: z.string(), candidatePaths: z.array(z
 
 /** Lists the paths that no run deletes. It is a file because it can exceed a value's 1 MB limit. */
 const retainedListPath = 'retained-files.json';
-const retainedListSchema = z.array(z.string());
+const retainedListFormat = { noun: 'file list', schema: z.array(z.string()), maxBytes: 50_000_000 };
 
 async function canReadAllRecords(store: RecordStore<unknown, { id: string }>): Promise<boolean> {
   let failureCount = 0;
@@ -99,14 +99,14 @@ export class CleanUpFilesUseCase {
     const paths = await this.listUnreferencedPaths(keptFolders);
     await files.remove(retainedListPath);
     if (paths.length > 0) {
-      await writeJsonFile(files, retainedListPath, paths);
+      await writeRecordFile(files, retainedListPath, paths);
     }
   }
 
   private async readRetainedPaths(): Promise<string[]> {
     const { files } = this.deps;
     return (await files.exists(retainedListPath))
-      ? retainedListSchema.parse(await readJsonFile(files, retainedListPath))
+      ? readRecordFile(files, retainedListPath, retainedListFormat)
       : [];
   }
 
