@@ -16,7 +16,7 @@ const stateSchema = z.object({ lastRunDay: z.string(), candidatePaths: z.array(z
 
 /** Lists the paths that no run deletes. It is a file because it can exceed a value's 1 MB limit. */
 const retainedListPath = 'retained-files.json';
-const retainedListFormat = { noun: 'file list', schema: z.array(z.string()), maxBytes: 50_000_000 };
+const retainedListFormat = { schema: z.array(z.string()), maxBytes: 50_000_000 };
 
 async function canReadAllRecords(store: RecordStore<unknown, { id: string }>): Promise<boolean> {
   let failureCount = 0;
