@@ -22,7 +22,7 @@ const nonTextPatterns = [
   '^[MLQ][MLHVQCAZlhvaz\\d .,-]*$',
   '^(translate|scale|rotate|rgba)\\(',
   '^px px$',
-// A font or a form number's prefix.
+  // A font or a form number's prefix.
   '^(Inter-\\w+|[A-Z]+-)$',
 ];
 
@@ -65,11 +65,8 @@ const textPositions = [
   `Property[key.name=${textName}]`,
 ].join(', ');
 const wordLiteral = `:matches(Literal[raw=/^['"]/][value=${lowerCaseWord}], TemplateLiteral:has(> TemplateElement[value.raw=${lowerCaseWord}]))`;
-const insideMessage = [
-  'TaggedTemplateExpression[tag.name=/^(t|msg)$/] *',
-  'CallExpression[callee.name=/^(t|msg)$/] *',
-  'JSXElement[openingElement.name.name=/^(Trans|Plural|Select)$/] *',
-].join(', ');
+const insideMessage =
+  'TaggedTemplateExpression[tag.name="msg"] *, CallExpression[callee.name="msg"] *';
 
 const unlocalizedWordRestrictions = [
   `JSXText[value=${lowerCaseWord}]`,

@@ -15,7 +15,7 @@ module.exports = defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     // Wide enough for the panel beside the phone.
     viewport: { width: 1000, height: 884 },
-    locale: 'en-US',
+    locale: 'en-CA',
     timezoneId: 'America/Vancouver',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

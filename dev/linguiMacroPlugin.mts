@@ -9,12 +9,12 @@ export function createLinguiMacroPlugin(): Plugin {
     // The dependency scan reads the source before the macro imports are replaced.
     config: () => ({
       optimizeDeps: {
-        exclude: ['@lingui/core/macro', '@lingui/react/macro'],
-        include: ['@lingui/core', '@lingui/react'],
+        exclude: ['@lingui/core/macro'],
+        include: ['@lingui/core'],
       },
     }),
     transform: {
-      filter: { id: /\.tsx?$/, code: /@lingui\/(core|react)\/macro/ },
+      filter: { id: /\.tsx?$/, code: /@lingui\/core\/macro/ },
       async handler(source, filename) {
         const result = await transformAsync(source, {
           filename,

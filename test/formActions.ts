@@ -69,7 +69,7 @@ export function formActions(services) {
         paths: [{ d: `M0 0L${[...Buffer.from(signerName)].join(' 9 ')} 9`, stroke: '#000000' }],
       };
       await services(signFormToken).execute(
-        { formId, signerName, signatureId, ink },
+        { formId, signerName, signatureId, language: 'en', ink },
         acceptingPrompts,
       );
       return readSavedForm(formId);

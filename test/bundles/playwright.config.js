@@ -1,13 +1,17 @@
 // Playwright is only the test runner here. No browser starts.
 const { defineConfig } = require('@playwright/test');
 
-const tourProjects = ['ios', 'android'].flatMap(platform =>
-  ['light', 'dark'].map(colorScheme => ({
-    name: `${platform}-${colorScheme}`,
-    testMatch: 'tours/*.spec.ts',
-    use: { deviceSettings: { platform, colorScheme } },
-  })),
-);
+// Colours do not depend on the language, nor layout on the colours, so the dark runs are translated.
+const tourProjects = [
+  ['ios', 'light'],
+  ['ios', 'dark', 'fr'],
+  ['android', 'light'],
+  ['android', 'dark', 'es'],
+].map(([platform, colorScheme, screenLanguage]) => ({
+  name: [platform, colorScheme, screenLanguage].filter(Boolean).join('-'),
+  testMatch: 'tours/*.spec.ts',
+  use: { deviceSettings: { platform, colorScheme }, screenLanguage },
+}));
 
 module.exports = defineConfig({
   outputDir: '../../test-results/bundles',

@@ -5,7 +5,11 @@ import linguiConfigs from '../../eslint.lingui';
 
 function lintSource(source: string) {
   return new Linter()
-    .verify(source, [...linguiConfigs, { languageOptions: { parser } }], 'src/domain/locale/a.tsx')
+    .verify(
+      source,
+      [...linguiConfigs, { languageOptions: { parser } }],
+      'src/features/forms/screens/Example.tsx',
+    )
     .map(({ ruleId }) => ruleId);
 }
 
@@ -14,6 +18,8 @@ test.each([
   ['const names = ["HVAC"]', 'lingui/no-unlocalized-strings'],
   ['const names = ["All"]', 'lingui/no-unlocalized-strings'],
   ['const status = "e-mail sent"', 'lingui/no-unlocalized-strings'],
+  ['<PushButton label="Save" />', 'lingui/no-unlocalized-strings'],
+  ['throw new DomainError("This list is full.")', 'lingui/no-unlocalized-strings'],
   ['<Txt>optional</Txt>', 'no-restricted-syntax'],
   ['<Txt>{`${count} signed`}</Txt>', 'no-restricted-syntax'],
   ['<Field placeholder="each" />', 'no-restricted-syntax'],
@@ -27,8 +33,9 @@ test.each([
 });
 
 test.each([
-  '<Field name="data.lines" testID="form-number" className="flex-1 px-4" label={t`Rate`} />',
-  '<Trans>optional</Trans>',
+  '<Field name="data.lines" testID="form-number" className="flex-1 px-4" label={t(msg`Rate`)} />',
+  '<Txt>{t(msg`optional`)}</Txt>',
+  'stack.navigate("Backup")',
   'const look = { primary: "bg-primary active:opacity-80" }',
   'const path = `M${x} ${y}L${x} 0Z`',
   'msg({ message: "each", context: "unit" })',

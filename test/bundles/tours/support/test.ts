@@ -1,7 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 import { auditScreen } from '../../audit/auditScreen';
 import { AppDriver } from '../../driver/AppDriver';
+import type { TranslatedLanguage } from '../../driver/createBackTranslator';
 import { describeScreen } from '../../driver/findElement';
+import { TranslatedAppDriver } from '../../driver/TranslatedAppDriver';
 import type { DeviceSettings } from '../../host/DeviceSettings';
 import { readStorage } from '../../host/deviceStorage';
 import { launchApp, type LaunchOptions, type RunningApp } from '../../host/launchApp';
@@ -9,6 +11,8 @@ import { launchApp, type LaunchOptions, type RunningApp } from '../../host/launc
 interface Fixtures {
   /** Set by the project. */
   deviceSettings: Partial<DeviceSettings>;
+  /** Set by the project. The app starts with this language chosen in Settings. */
+  screenLanguage: TranslatedLanguage | null;
   /** Starts the app on a phone of its own. Every screen that its driver reaches is audited. */
   launch(options?: LaunchOptions): Promise<AppDriver>;
   /** Terminates `app`, and starts it again on the same storage. */
@@ -20,18 +24,31 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   deviceSettings: [{}, { option: true }],
 
-  launch: async ({ deviceSettings }, runTest, testInfo) => {
+  screenLanguage: [null, { option: true }],
+
+  launch: async ({ deviceSettings, screenLanguage }, runTest, testInfo) => {
     const hosts: RunningApp[] = [];
     const firstActionByDefect = new Map<string, string>();
 
-    await runTest(async options => {
-      const host = await launchApp({ ...deviceSettings, ...options });
+    await runTest(async ({ storage = { values: {}, files: {} }, ...options } = {}) => {
+      const languageEntry = screenLanguage && {
+        screenLanguage: JSON.stringify({ version: 2, value: screenLanguage }),
+      };
+      const values = { ...languageEntry, ...storage.values };
+      const host = await launchApp({
+        ...deviceSettings,
+        ...options,
+        storage: { ...storage, values },
+      });
       hosts.push(host);
-      const app = new AppDriver(host, action => {
+      const recordDefects = (action: string): void => {
         for (const defect of auditScreen(host.rootView, host.settings)) {
           firstActionByDefect.set(defect, firstActionByDefect.get(defect) ?? action);
         }
-      });
+      };
+      const app = screenLanguage
+        ? new TranslatedAppDriver(host, recordDefects, screenLanguage)
+        : new AppDriver(host, recordDefects);
       await app.settle('launching');
       return app;
     });
