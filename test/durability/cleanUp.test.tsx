@@ -1,5 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { cleanUpDelayMs } from '../../src/app/useFileCleanUp';
+import { cleanUpDelayMs } from '../../src/app/useMaintenanceTasks';
+import { cleanUpFilesToken } from '../../src/application/maintenanceTokens';
+import { restoreBackupToken } from '../../src/features/backup/application/backupTokens';
+import { previewFormToken } from '../../src/features/delivery/application/PreviewFormUseCase';
+import { deleteFormToken } from '../../src/features/forms/application/DeleteFormUseCase';
 import { createBackup, inspectBackup } from '../backupActions';
 import { renderApp } from '../renderApp';
 import { jpegBytes } from '../standIns/scenePainter';
@@ -14,8 +18,8 @@ let phone, form;
 beforeEach(async () => {
   const app = launchApp();
   phone = app.phone;
-  await app.services('cleanUpFiles').execute();
-  await app.services('settings').company({ name: 'Northline Mechanical' });
+  await app.services(cleanUpFilesToken).execute();
+  await app.actions.saveCompany({ name: 'Northline Mechanical' });
   const { id } = await app.actions.start('workOrder');
   await app.actions.sign(id);
   form = await app.actions.send(id);
@@ -31,7 +35,7 @@ function launchNextDay() {
 
 async function runDailyCleanUps(dayCount) {
   for (let day = 0; day < dayCount; day++) {
-    await launchNextDay().services('cleanUpFiles').execute();
+    await launchNextDay().services(cleanUpFilesToken).execute();
   }
 }
 
@@ -45,7 +49,7 @@ test('the second run leaves only the files that records refer to', async () => {
 });
 
 test('two runs in one launch delete nothing', async () => {
-  const cleanUpFiles = launchNextDay().services('cleanUpFiles');
+  const cleanUpFiles = launchNextDay().services(cleanUpFilesToken);
 
   await cleanUpFiles.execute();
   advanceDays(phone, 1);
@@ -58,7 +62,7 @@ test('a second launch on the same day reads no record', async () => {
   await runDailyCleanUps(1);
   const getMany = jest.spyOn(phone.ports.keyValue, 'getMany');
 
-  await launchApp(phone).services('cleanUpFiles').execute();
+  await launchApp(phone).services(cleanUpFilesToken).execute();
 
   expect(getMany.mock.calls).toEqual([[['fileCleanUp']]]);
 });
@@ -68,7 +72,7 @@ test('a file written in this launch and not yet saved in a record is preserved',
   const { services } = launchNextDay();
   await phone.files.writeText('images/unsaved.jpg', 'photo');
 
-  await services('cleanUpFiles').execute();
+  await services(cleanUpFilesToken).execute();
 
   expect(phone.stored.has('images/unsaved.jpg')).toBe(true);
 });
@@ -76,18 +80,18 @@ test('a file written in this launch and not yet saved in a record is preserved',
 test('cached pages and the built PDF are preserved', async () => {
   await runDailyCleanUps(1);
   const { services } = launchNextDay();
-  const { pdf } = await services('delivery').deliver.pack(form.id);
+  const { pdf } = await services(previewFormToken).execute(form.id);
   phone.painted.length = 0;
 
-  await services('cleanUpFiles').execute();
+  await services(cleanUpFilesToken).execute();
 
-  expect((await services('delivery').deliver.pack(form.id)).pdf).toEqual(pdf);
+  expect((await services(previewFormToken).execute(form.id)).pdf).toEqual(pdf);
   expect(phone.painted).toEqual([]);
 });
 
 test('a candidate that a record has referred to since is preserved', async () => {
   await runDailyCleanUps(1);
-  await launchApp(phone).services('settings').company({ logoUri: 'images/orphan.png' });
+  await launchApp(phone).actions.saveCompany({ logoUri: 'images/orphan.png' });
 
   await runDailyCleanUps(1);
 
@@ -107,9 +111,9 @@ describe('a restore of a form whose files are clean-up candidates', () => {
   });
 
   test('is complete when the clean-up runs while the backup is staged', async () => {
-    await app.services('cleanUpFiles').execute();
+    await app.services(cleanUpFilesToken).execute();
 
-    await app.services('backup').restore.execute(stagedBackup);
+    await app.services(restoreBackupToken).execute(stagedBackup);
 
     expect((await readVerifiedState(app)).forms).toEqual([form]);
   });
@@ -118,12 +122,12 @@ describe('a restore of a form whose files are clean-up candidates', () => {
     let pendingCleanUp;
     const putForms = app.formStore.put.bind(app.formStore);
     app.formStore.put = async forms => {
-      pendingCleanUp = app.services('cleanUpFiles').execute();
+      pendingCleanUp = app.services(cleanUpFilesToken).execute();
       await new Promise(resolve => setTimeout(resolve, 0));
       await putForms(forms);
     };
 
-    await app.services('backup').restore.execute(stagedBackup);
+    await app.services(restoreBackupToken).execute(stagedBackup);
     await pendingCleanUp;
 
     expect((await readVerifiedState(app)).forms).toEqual([form]);
@@ -137,9 +141,9 @@ describe('a replaced logo', () => {
   beforeEach(async () => {
     app = launchApp(phone);
     await phone.files.writeBytes(logoUri, jpegBytes(100, 100));
-    await app.services('settings').company({ logoUri });
+    await app.actions.saveCompany({ logoUri });
     signedForm = await app.actions.sign((await app.actions.start('workOrder')).id);
-    await app.services('settings').company({ logoUri: null });
+    await app.actions.saveCompany({ logoUri: null });
   });
 
   test('is preserved while a signed form prints it', async () => {
@@ -149,7 +153,7 @@ describe('a replaced logo', () => {
   });
 
   test('is deleted once no form prints it', async () => {
-    await app.services('forms').remove.execute(signedForm.id);
+    await app.services(deleteFormToken).execute(signedForm.id);
 
     await runDailyCleanUps(2);
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { crashLogToken } from '../../src/features/crash-reports/application/CrashLog';
 import { renderApp } from '../renderApp';
 import { launchApp } from './support/launchApp';
 import { allowAllWrites, failAllWrites } from './support/storageFaults';
@@ -61,7 +62,7 @@ test('a render error is recorded', async () => {
   await triggerRenderError();
 
   await findText(/latest edits to them are saved/);
-  expect(await app.services('crashLog').listReports()).toMatchObject([
+  expect(await app.services(crashLogToken).listReports()).toMatchObject([
     { errorName: 'TypeError', isFatal: false },
   ]);
 });
@@ -77,7 +78,7 @@ test('a fatal error saves the pending edits before the app terminates', async ()
 test('a fatal error is recorded', async () => {
   await act(() => app.phone.fatalErrorListener(new RangeError('uncaught')));
 
-  expect(await app.services('crashLog').listReports()).toMatchObject([
+  expect(await app.services(crashLogToken).listReports()).toMatchObject([
     { errorName: 'RangeError', isFatal: true },
   ]);
 });

@@ -8,7 +8,7 @@ let phone, firstForm, secondForm;
 beforeEach(async () => {
   const app = launchApp();
   phone = app.phone;
-  await app.services('settings').company({ name: 'Northline Mechanical' });
+  await app.actions.saveCompany({ name: 'Northline Mechanical' });
   firstForm = await app.actions.start('workOrder', { jobDesc: 'Replace fan motor' });
   phone.time = new Date('2027-03-10T16:00:00Z');
   secondForm = await app.actions.start('workOrder', {}, firstForm.projectId);
@@ -137,7 +137,7 @@ describe('a damaged company', () => {
   test('is not overwritten by an update', async () => {
     const damagedText = damageValue(phone, 'company');
 
-    await getRejection(launchApp(phone).services('settings').company({ phone: '555-0100' }));
+    await getRejection(launchApp(phone).actions.saveCompany({ phone: '555-0100' }));
 
     expect(phone.values.get('company')).toBe(damagedText);
   });
@@ -154,10 +154,10 @@ describe('a damaged company', () => {
 
   test('is not reset by a stale repair', async () => {
     damageValue(phone, 'company');
-    const { companyStore, services } = launchApp(phone);
+    const { companyStore, actions } = launchApp(phone);
     const error = await getRejection(companyStore.get());
     await error.repairData();
-    await services('settings').company({ name: 'Entered again' });
+    await actions.saveCompany({ name: 'Entered again' });
 
     await error.repairData();
 
@@ -189,7 +189,7 @@ describe('data from a newer version', () => {
     ['writing the index', () => 'forms', createForm],
     ['writing an index page', () => 'forms/page/1', createForm],
     ['writing the counters', () => 'counters', createForm],
-    ['saving the company', () => 'company', app => app.services('settings').company({ name: 'X' })],
+    ['saving the company', () => 'company', app => app.actions.saveCompany({ name: 'X' })],
   ])('blocks %s', async (_name, getKey, writeData) => {
     markValueAsNewer(phone, getKey());
     const expectedValues = new Map(phone.values);

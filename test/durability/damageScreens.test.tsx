@@ -38,6 +38,7 @@ test('a damaged form can be deleted after a confirmation', async () => {
 
   await tap(/WO-0001/);
   await tap('Delete form');
+  await screen.findByRole('button', { name: 'Delete', disabled: false }, { timeout: 10_000 });
   await tap('Delete');
 
   expect(await findText(/No forms yet/)).toBeOnTheScreen();
@@ -56,7 +57,7 @@ test.each([
   ['company profile', () => 'company'],
   ['project', () => `project/${form.projectId}`],
 ])('a form opens after its damaged %s is repaired', async (noun, getKey) => {
-  await phone.launch()('settings').company({ name: 'Northline Mechanical' });
+  await actions.saveCompany({ name: 'Northline Mechanical' });
   damageValue(phone, getKey());
   const { tap } = renderApp(phone);
 

@@ -1,20 +1,40 @@
+import { cleanUpFilesToken } from '../../src/application/maintenanceTokens';
 import { listReferencedFiles, readVerifiedState } from './support/invariants';
 import { advanceDays, clonePhone, launchApp } from './support/launchApp';
 import { runOperation } from './support/operations';
 import { createScenario, scenarioNames } from './support/scenarios';
+
+/** Omits the count of saves, and what an interrupted send stores. The model test checks pending copies. */
+const omitIntermediateState = form => ({
+  ...form,
+  versionVector: undefined,
+  acceptedReview: undefined,
+  updatedAt: undefined,
+  sentCopies: form.sentCopies
+    .map(copy => ({ ...copy, attempts: copy.attempts.filter(({ state }) => state !== 'pending') }))
+    .filter(copy => copy.attempts.length > 0),
+});
 
 /**
  * Restarts `phone`, checks the invariants, and returns its records by name. Generated ids differ
  * between runs, so they are masked.
  */
 async function readSnapshot(phone) {
-  const { forms, company, counters } = await readVerifiedState(launchApp(phone));
+  const app = launchApp(phone);
+  const { forms, company, counters } = await readVerifiedState(app);
+  const projects = await app.projectStore.allRows();
+  const getProjectName = form => projects.find(({ id }) => id === form.projectId).name;
   const records = {
     company,
     counters,
-    ...Object.fromEntries(forms.map(form => [form.number, form])),
+    ...Object.fromEntries(
+      forms.map(form => [
+        form.number,
+        { ...omitIntermediateState(form), projectName: getProjectName(form) },
+      ]),
+    ),
   };
-  return JSON.parse(JSON.stringify(records).replace(/id-\d+/g, 'id'));
+  return JSON.parse(JSON.stringify(records).replace(/id-\d+|[\da-f-]{36}/g, 'id'));
 }
 
 describe.each(scenarioNames)('%s', name => {
@@ -23,7 +43,7 @@ describe.each(scenarioNames)('%s', name => {
   beforeAll(async () => {
     ({ initialPhone, operation } = await createScenario(name));
     // A store's first clean-up retains every file that it finds.
-    await launchApp(initialPhone).services('cleanUpFiles').execute();
+    await launchApp(initialPhone).services(cleanUpFilesToken).execute();
     advanceDays(initialPhone, 1);
     snapshotBefore = await readSnapshot(initialPhone);
     const phone = clonePhone(initialPhone);
@@ -66,10 +86,10 @@ describe.each(scenarioNames)('%s', name => {
 
   test('after a power cut at any write, the clean-up leaves exactly the referenced files', () =>
     forEachFailedWrite('powerCut', async phone => {
-      await launchApp(phone).services('cleanUpFiles').execute();
+      await launchApp(phone).services(cleanUpFilesToken).execute();
       advanceDays(phone, 1);
       const app = launchApp(phone);
-      await app.services('cleanUpFiles').execute();
+      await app.services(cleanUpFilesToken).execute();
       const expectedPaths = listReferencedFiles(app, await readVerifiedState(app));
       expect([...phone.stored.keys()].sort()).toEqual(expectedPaths.sort());
     }));

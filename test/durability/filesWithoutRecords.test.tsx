@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { cleanUpFilesToken } from '../../src/application/maintenanceTokens';
+import { missingRecordsToken } from '../../src/features/backup/application/backupTokens';
 import { createBackup, restoreBackup } from '../backupActions';
 import { renderApp } from '../renderApp';
 import { testPhone } from '../standIns/testPhone';
@@ -29,7 +31,7 @@ const listRemainingPaths = () => transferredPaths.filter(path => phone.stored.ha
 async function runDailyCleanUps(dayCount) {
   for (let day = 0; day < dayCount; day++) {
     advanceDays(phone, 1);
-    await launchApp(phone).services('cleanUpFiles').execute();
+    await launchApp(phone).services(cleanUpFilesToken).execute();
   }
 }
 
@@ -102,7 +104,7 @@ test('a restore over the transferred files brings the form back whole', async ()
 
 describe('the notice', () => {
   const isNoticeDue = (device = phone) =>
-    launchApp(device).services('backup').missingRecords.isNoticeDue();
+    launchApp(device).services(missingRecordsToken).isNoticeDue();
 
   test('is not due on a fresh install', async () => {
     expect(await isNoticeDue(testPhone())).toBe(false);

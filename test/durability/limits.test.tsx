@@ -54,7 +54,7 @@ test('an amount accepts 999,999,999.99 and refuses one cent more', async () => {
   expect(screen.getByTestId('total')).toHaveTextContent('$999,999,999.99');
 });
 
-test('the editor reverts a change that would take the record past 1 MB', async () => {
+test('the editor refuses a change that would take the record past 1 MB', async () => {
   const { fill, tap } = await openWorkOrder({ jobDesc: 'Retrofit', items: largeItems });
 
   await fill('Job description', 'é'.repeat(20_000));
@@ -67,7 +67,7 @@ test('the editor reverts a change that would take the record past 1 MB', async (
   );
 });
 
-test('the store measures the 1 MB limit in UTF-8 bytes', async () => {
+test('a session measures the 1 MB limit in UTF-8 bytes', async () => {
   const { actions, formStore } = launchApp();
   const form = await actions.start('workOrder');
 

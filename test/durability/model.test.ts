@@ -1,35 +1,42 @@
-import assert from 'node:assert';
 import fc from 'fast-check';
-import equal from 'fast-deep-equal';
-import { readVerifiedState } from './support/invariants';
+import { acceptingPrompts } from '../../dev/standIns/acceptingPrompts';
+import { deliveryCommands } from './model/deliveryCommands';
+import { editCommands } from './model/editCommands';
+import { createPdfReader } from './model/printout';
+import { officeEmail } from './model/recordRules';
+import { createContact, storeCommands } from './model/storeCommands';
+import { verifyStep } from './model/verifyStep';
 import { advanceDays, launchApp } from './support/launchApp';
-import { commands, toModelForm } from './support/modelCommands';
 import { runOperation } from './support/operations';
 
-const stepCount = Number(process.env.MODEL_STEPS ?? 1000);
+const stepCount = Number(process.env.MODEL_STEPS ?? 2000);
 const seed = Number(process.env.MODEL_SEED ?? 1);
 const stepsPerSequence = 200;
 const timeoutMs = 60_000 + stepCount * 100;
 
+/** Each command returns its operation and the states that it expects, or `undefined` if it does not apply. */
+const commands = { ...editCommands, ...deliveryCommands, ...storeCommands };
+
+/** Any other command has a weight of 1. */
 const commandWeights = {
-  create: 4,
-  edit: 6,
-  sign: 6,
-  addPhoto: 4,
-  removePhotos: 1,
-  send: 4,
-  move: 2,
-  delete: 5,
-  backUp: 1,
-  restore: 1,
-  cleanUp: 3,
+  create: 2,
+  delete: 2,
+  edit: 3,
+  sign: 5,
+  send: 2,
+  share: 2,
+  restoreVersion: 3,
+  removeSignature: 2,
+  answer: 2,
+  addPhoto: 2,
+  removePhotos: 2,
 };
 
 const stepArbitrary = fc.record({
   commandName: fc.oneof(
-    ...Object.entries(commandWeights).map(([name, weight]) => ({
+    ...Object.keys(commands).map(name => ({
       arbitrary: fc.constant(name),
-      weight,
+      weight: commandWeights[name] ?? 1,
     })),
   ),
   choice: fc.nat(),
@@ -37,72 +44,93 @@ const stepArbitrary = fc.record({
     fc.record({
       mode: fc.constantFrom('powerCut', 'retry', 'cancel'),
       // Most operations make few writes, but a send or a restore makes dozens.
-      writeIndex: fc.oneof(fc.constant(0), fc.nat(4), fc.nat(60)),
+      writeIndex: fc.oneof(fc.constant(0), fc.nat(4), fc.nat(15), fc.nat(60)),
     }),
     { nil: undefined, freq: 2 },
   ),
   restartsAfterwards: fc.nat(9).map(value => value === 0),
 });
 
-/** Plans the step's command, or a create if there is no form for it, or else an edit. */
-function planStep(model, { commandName, choice }, time) {
-  const input = { time, pick: items => items[choice % items.length] };
-  return (
-    commands[commandName](model, input) ??
-    commands.create(model, input) ??
-    commands.edit(model, input)
-  );
+/** Returns a function that selects an item of a list. Each call consumes other digits of `choice`. */
+function createPicker(choice) {
+  let remainder = choice;
+  return items => {
+    const item = items[remainder % items.length];
+    remainder = Math.floor(remainder / Math.max(items.length, 1));
+    return item;
+  };
 }
 
-/** Compares the stored `forms` with the plan. A form may be unchanged only if the step failed. */
-function assertMatchesPlan(model, plan, forms, isAcknowledged) {
-  const storedForms = Object.fromEntries(forms.map(form => [form.number, form]));
-  const expectedForms = { ...model.forms, ...plan.changedForms };
-  for (const number of Object.keys({ ...expectedForms, ...storedForms })) {
-    const actual = storedForms[number] && toModelForm(storedForms[number]);
-    if (isAcknowledged || !equal(actual, model.forms[number])) {
-      assert.deepEqual({ number, form: actual }, { number, form: expectedForms[number] });
-      const supersededTime = plan.supersededTimes?.[number];
-      assert.ok(
-        !supersededTime ||
-          storedForms[number].otherVersions.some(
-            version => Date.parse(version.updatedAt) === supersededTime,
-          ),
-        `The superseded version of number=${number} is not in its history`,
-      );
-    }
-  }
+/** Plans the step's command, or a create if there is no form for it, or else a signature. */
+function planStep(model, { commandName, choice }, stepIndex) {
+  const planCommand = name => {
+    const plan = commands[name](model, { stepIndex, pick: createPicker(choice) });
+    return plan && { ...plan, name };
+  };
+  return planCommand(commandName) ?? planCommand('create') ?? planCommand('sign');
 }
 
-function updateModel(model, forms) {
-  model.forms = Object.fromEntries(forms.map(form => [form.number, toModelForm(form)]));
-  for (const { number, id } of forms) {
-    model.formIds[number] ??= id;
-    assert.equal(id, model.formIds[number], `number=${number} was issued twice`);
+async function createModel({ phone, actions }) {
+  await actions.saveCompany({ officeEmail });
+  const projects = {};
+  // These indexes exceed every step index, which later names are made from.
+  for (const index of [1000, 2000]) {
+    const contacts = [index, index + 1, index + 2].map(createContact);
+    const project = await actions.addProject({
+      name: `Project${index}`,
+      jobNumber: `Job${index}`,
+      contacts,
+    });
+    projects[project.id] = project;
   }
+  return {
+    projects,
+    companyName: '',
+    forms: {},
+    /** Every number ever issued, including those of deleted forms. */
+    formIds: {},
+    backups: [],
+    seenPrintouts: new Map(),
+    readPdfPrintout: createPdfReader(phone),
+  };
+}
+
+/** Runs `plan` for a user who accepts every question, and adds what those questions named to the result. */
+async function runPlan(app, plan, fault) {
+  const askedPaths = [];
+  const warnings = [];
+  const prompts = {
+    ...acceptingPrompts,
+    async confirmLoss(_form, loss) {
+      askedPaths.push(...loss.signatures.map(({ imageUri }) => imageUri));
+      return true;
+    },
+    async confirmReview(_form, items) {
+      warnings.push(...items.map(({ message }) => message));
+      return true;
+    },
+  };
+  const result = await runOperation({ ...app, prompts }, plan.operation, fault);
+  return { ...result, askedPaths, warnings };
 }
 
 async function runSequence(steps, totals) {
   let app = launchApp();
-  const { phone, actions } = app;
-  const projectIds = [(await actions.addProject()).id, (await actions.addProject()).id];
-  // `formIds` holds every number ever issued, including those of deleted forms.
-  const model = { projectIds, forms: {}, formIds: {}, backups: [] };
+  const model = await createModel(app);
 
   for (const [stepIndex, step] of steps.entries()) {
     try {
-      advanceDays(phone, 1);
-      const plan = planStep(model, step, phone.time.getTime());
-      const { isAcknowledged, failedWrite } = await runOperation(app, plan.operation, step.fault);
-      const outcome = failedWrite ? step.fault.mode : 'noFault';
+      advanceDays(app.phone, 1);
+      const plan = planStep(model, step, stepIndex);
+      const result = await runPlan(app, plan, step.fault);
+      const outcome = result.failedWrite ? step.fault.mode : 'noFault';
+      totals[plan.name]++;
       totals[outcome]++;
-      if (outcome === 'powerCut' || step.restartsAfterwards) {
-        app = launchApp(phone);
+      if (outcome === 'powerCut' || plan.deliveryResult === 'killed' || step.restartsAfterwards) {
+        app = launchApp(app.phone);
         totals.restarts++;
       }
-      const { forms } = await readVerifiedState(app);
-      assertMatchesPlan(model, plan, forms, isAcknowledged);
-      updateModel(model, forms);
+      await verifyStep(app, model, plan, result);
     } catch (error) {
       throw new Error(`stepIndex=${stepIndex} step=${JSON.stringify(step)}: ${error.stack}`);
     }
@@ -110,9 +138,17 @@ async function runSequence(steps, totals) {
 }
 
 test(
-  `${stepCount} random steps with faults and restarts match the model`,
+  `${stepCount} random steps with faults and restarts keep the rules of records`,
   async () => {
-    const totals = { noFault: 0, powerCut: 0, retry: 0, cancel: 0, restarts: 0 };
+    const totalNames = [
+      ...Object.keys(commands),
+      'noFault',
+      'powerCut',
+      'retry',
+      'cancel',
+      'restarts',
+    ];
+    const totals = Object.fromEntries(totalNames.map(name => [name, 0]));
     const sequenceArbitrary = fc.array(stepArbitrary, {
       minLength: stepsPerSequence,
       maxLength: stepsPerSequence,
@@ -128,7 +164,7 @@ test(
       },
     );
 
-    expect(Object.values(totals)).not.toContain(0);
+    expect(totalNames.filter(name => totals[name] === 0)).toEqual([]);
     if (process.env.MODEL_STEPS) {
       console.info(totals);
     }

@@ -58,7 +58,7 @@ describe('reads', () => {
   test.each([
     ['truncated JSON', text => text.slice(0, 40)],
     ['an empty value', () => ''],
-    ['a missing format version', text => text.replace('"version":1,', '')],
+    ['a missing format version', text => text.replace(/"version":\d+,/, '')],
     ['an invalid shared field', text => text.replace('"status":"draft"', '"status":"lost"')],
     ['an invalid type-specific field', text => text.replace('"items":[]', '"items":7')],
   ])('a record with %s is rejected as damaged', async (_name, corruptText) => {

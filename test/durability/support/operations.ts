@@ -1,72 +1,103 @@
-import { getFormEdits } from '../../../src/domain/entities/FieldForm';
+import { acceptingPrompts } from '../../../dev/standIns/acceptingPrompts';
+import { cleanUpFilesToken } from '../../../src/application/maintenanceTokens';
+import { restoreBackupToken } from '../../../src/features/backup/application/backupTokens';
+import { formHistoryToken } from '../../../src/features/delivery/application/FormHistoryUseCase';
+import { sendFormsToken } from '../../../src/features/delivery/application/SendFormsUseCase';
+import { deleteFormToken } from '../../../src/features/forms/application/DeleteFormUseCase';
+import { moveFormToken } from '../../../src/features/forms/application/MoveFormUseCase';
+import { startFormToken } from '../../../src/features/forms/application/StartFormUseCase';
+import { voidFormToken } from '../../../src/features/forms/application/VoidFormUseCase';
+import { addPhotoToken } from '../../../src/features/photos/application/AddPhotoUseCase';
+import { signFormToken } from '../../../src/features/signatures/application/SignFormUseCase';
 import { inspectBackup } from '../../backupActions';
 import { injectWriteFault } from '../../standIns/faultInjector';
 import { jpegBytes } from '../../standIns/scenePainter';
 
-function holdEdits({ services }, form, data) {
-  services('forms').drafts.hold(form.id, {
-    ...getFormEdits(form),
-    data: { ...form.data, ...data },
-  });
-}
+const ink = {
+  width: 900,
+  height: 300,
+  images: [],
+  labels: [],
+  paths: [{ d: 'M0 0L90 30', stroke: '#000000' }],
+};
 
-async function flushDrafts({ services }) {
-  const { drafts } = services('forms');
-  await drafts.flush();
-  if (drafts.failure() !== undefined) {
-    throw new Error(drafts.failure());
-  }
+/** A change is acknowledged once "Could not save" is not showing. */
+async function runAndSave(app, step) {
+  await app.attempt(step);
+  await app.attempt(() => app.sessions.saveChanges());
 }
 
 /**
  * User operations, split into the same steps as in the screens. `app.attempt(step)` stands for one
- * failure dialog or banner, whose Retry repeats only that step.
+ * failure dialog or banner, whose Retry repeats only that step. `app.prompts` answers questions.
  */
 export const operations = {
   createForm: (app, type, projectId) =>
-    app.attempt(() => app.services('forms').start.execute({ type, projectId })),
+    app.attempt(() => app.services(startFormToken).execute({ type, projectId })),
 
-  async editForm(app, formId, data) {
-    holdEdits(app, await app.formStore.get(formId), data);
-    await app.attempt(() => flushDrafts(app));
-  },
+  changeForm: (app, formId, command) =>
+    runAndSave(app, () =>
+      app.sessions.runInSession(formId, session => session.requestChange(command, app.prompts)),
+    ),
 
-  signForm: (app, formId, signerName) => app.attempt(() => app.actions.sign(formId, signerName)),
+  editForm: (app, formId, changes) =>
+    runAndSave(app, () =>
+      app.sessions.runInSession(formId, session => session.requestEdit(changes, app.prompts)),
+    ),
+
+  signForm: (app, formId, signerName) =>
+    runAndSave(app, () =>
+      app.services(signFormToken).execute({ formId, signerName, ink }, app.prompts),
+    ),
 
   async addPhoto(app, formId) {
-    const form = await app.formStore.get(formId);
-    let { photos } = form.data;
-    const photoList = {
-      getPhotos: () => photos,
-      async appendPhoto(photo) {
-        photos = [...photos, photo];
-        holdEdits(app, form, { photos });
-      },
-    };
     app.phone.nextPick = [jpegBytes(1600, 1200)];
     const { paths } = await app.attempt(() => app.photoSource.fromCamera());
-    await app.attempt(() => app.services('addPhoto').execute(paths[0], photoList));
-    await app.attempt(() => flushDrafts(app));
+    await runAndSave(app, () => app.services(addPhotoToken).execute(formId, paths[0], app.prompts));
   },
 
-  async sendForm(app, formId) {
-    const { deliver } = app.services('delivery');
-    const parcel = await app.attempt(() => deliver.pack(formId));
-    await deliver.compose(parcel);
-    await app.attempt(() => deliver.recordSent(parcel));
+  sendForm: (app, formId) =>
+    runAndSave(app, () => app.services(sendFormsToken).emailForms([formId], app.prompts)),
+
+  /** Resolves once the composer is open. The composer never returns, as when the app is killed. */
+  async openComposer(app, formId) {
+    const { mail } = app.phone.ports;
+    const { compose } = mail;
+    try {
+      await new Promise((resolve, reject) => {
+        mail.compose = draft => new Promise(() => compose(draft).then(resolve, reject));
+        operations.sendForm(app, formId).then(resolve, reject);
+      });
+    } finally {
+      mail.compose = compose;
+    }
   },
+
+  shareForm: (app, formId) =>
+    runAndSave(app, () => app.services(sendFormsToken).shareForms([formId], app.prompts)),
+
+  resolveCopy: (app, formId, copy, state) =>
+    runAndSave(app, () => app.services(formHistoryToken).resolveCopy(formId, copy, state)),
+
+  restoreVersion: (app, formId, versionId) =>
+    runAndSave(app, () =>
+      app.services(formHistoryToken).restoreVersion(formId, versionId, app.prompts),
+    ),
+
+  voidForm: (app, formId, isVoid) =>
+    runAndSave(app, () => app.services(voidFormToken).execute(formId, isVoid)),
 
   moveForm: (app, formId, projectId) =>
-    app.attempt(() => app.services('forms').move.execute(formId, projectId)),
+    runAndSave(app, () => app.services(moveFormToken).execute(formId, projectId)),
 
-  deleteForm: (app, formId) => app.attempt(() => app.services('forms').remove.execute(formId)),
+  deleteForm: (app, formId) => app.attempt(() => app.services(deleteFormToken).execute(formId)),
 
   async restoreBackup(app, zipBytes) {
     const staged = await app.attempt(() => inspectBackup(app.phone, app.services, zipBytes));
-    await app.attempt(() => app.services('backup').restore.execute(staged));
+    await app.attempt(() => app.services(restoreBackupToken).execute(staged));
   },
 
-  cleanUpFiles: app => app.attempt(() => app.services('cleanUpFiles').execute()),
+  cleanUpFiles: app => app.attempt(() => app.services(cleanUpFilesToken).execute()),
 };
 
 /**
@@ -80,7 +111,7 @@ export async function runOperation(app, operation, { mode, writeIndex } = {}) {
     step().catch(error => (mode === 'retry' && fault.failedWrite ? step() : Promise.reject(error)));
   let isAcknowledged = true;
   try {
-    await operation({ ...app, attempt });
+    await operation({ prompts: acceptingPrompts, ...app, attempt });
   } catch (error) {
     if (!fault.failedWrite || mode === 'retry') {
       throw error;
@@ -88,7 +119,7 @@ export async function runOperation(app, operation, { mode, writeIndex } = {}) {
     isAcknowledged = false;
   }
   // After 'cancel', this stands for the next autosave. After a power cut it cannot write.
-  await app.services('forms').drafts.flush();
+  await app.sessions.flushChanges();
   fault.remove();
   return { isAcknowledged, failedWrite: fault.failedWrite };
 }

@@ -1,3 +1,4 @@
+import { deleteFormToken } from '../../../src/features/forms/application/DeleteFormUseCase';
 import { createBackup } from '../../backupActions';
 import { jpegBytes } from '../../standIns/scenePainter';
 import { testPhone } from '../../standIns/testPhone';
@@ -8,7 +9,7 @@ import { operations } from './operations';
 async function createUsedPhone() {
   const { phone, services, actions, formStore } = launchApp();
   await phone.files.writeBytes('images/logo.png', jpegBytes(200, 100));
-  await services('settings').company({ name: 'Northline Mechanical', logoUri: 'images/logo.png' });
+  await actions.saveCompany({ name: 'Northline Mechanical', logoUri: 'images/logo.png' });
   const { id: projectId } = await actions.addProject();
   const startForm = async type => (await actions.start(type, {}, projectId)).id;
   const draftId = await startForm('workOrder');
@@ -19,7 +20,7 @@ async function createUsedPhone() {
   await actions.sign(sentId);
   await actions.send(sentId);
   await actions.addPhoto(rfiId);
-  await services('forms').remove.execute(await startForm('workOrder'));
+  await services(deleteFormToken).execute(await startForm('workOrder'));
   return { phone, actions, formStore, projectId, draftId, signedId, sentId, rfiId };
 }
 
@@ -53,13 +54,22 @@ const operationBuilders = {
     await fillIndexTo(used, 250);
     return app => operations.createForm(app, 'workOrder', used.projectId);
   },
-  edit: used => app => operations.editForm(app, used.draftId, { jobDesc: 'Replace belts' }),
+  edit: used => app => operations.editForm(app, used.draftId, { 'data.jobDesc': 'Replace belts' }),
   sign: used => app => operations.signForm(app, used.draftId, 'Omar Haddad'),
   'sign again': used => app => operations.signForm(app, used.signedId, 'Omar Haddad'),
   'add photo': used => app => operations.addPhoto(app, used.rfiId),
   'remove photo': used => app => operations.editForm(app, used.rfiId, { photos: [] }),
   send: used => app => operations.sendForm(app, used.signedId),
-  revise: used => app => operations.editForm(app, used.sentId, { jobDesc: 'Replace belts' }),
+  revise: used => app => operations.editForm(app, used.sentId, { 'data.jobDesc': 'Replace belts' }),
+  void: used => app => operations.voidForm(app, used.sentId, true),
+  'mark as sent': async used => {
+    const { sentCopies } = await used.actions.share(used.signedId);
+    return app => operations.resolveCopy(app, used.signedId, sentCopies[0], 'confirmed');
+  },
+  'restore a version': async used => {
+    const { versions } = await used.actions.edit(used.sentId, { jobDesc: 'Replace belts' });
+    return app => operations.restoreVersion(app, used.sentId, versions[0].id);
+  },
   move: async used => {
     const project = await used.actions.addProject({ name: 'Ridge School' });
     return app => operations.moveForm(app, used.sentId, project.id);

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
+import type { DeliveryState, SentCopy } from '../../../domain/entities/SentCopy';
 import { descendsFrom, mergeVectors } from '../../../domain/entities/VersionVector';
 import type { FormDefinition } from '../../../domain/FormDefinition';
 import { createVersion, type VersionSnapshot } from '../../../domain/services/formVersions';
@@ -16,6 +17,24 @@ const unionById = <Item extends { id: string }>(preferred: Item[], others: Item[
   ...preferred,
   ...others.filter(({ id }) => !preferred.some(item => item.id === id)),
 ];
+
+const statePrecedence: Record<DeliveryState, number> = { pending: 0, withdrawn: 1, confirmed: 2 };
+
+/** A copy that both sides hold keeps the attempts of both, each in its more final state. */
+function mergeCopies(preferred: SentCopy[], others: SentCopy[]): SentCopy[] {
+  return unionById(preferred, others).map(copy => {
+    const otherAttempts = others.find(({ id }) => id === copy.id)?.attempts ?? [];
+    const attempts = unionById(copy.attempts, otherAttempts).map(attempt => {
+      const other = otherAttempts.find(({ id }) => id === attempt.id) ?? attempt;
+      return statePrecedence[other.state] > statePrecedence[attempt.state] ? other : attempt;
+    });
+    return { ...copy, attempts };
+  });
+}
+
+/** A migrated record has no version vector, so only its revision shows that it came first. */
+const isEarlierMigratedState = (incoming: FieldForm, local: FieldForm): boolean =>
+  Object.keys(incoming.versionVector).length === 0 && incoming.revision < local.revision;
 
 /** A signed or sent side is current before a draft, and then the later edit. */
 function isIncomingCurrent(local: FieldForm, incoming: FieldForm): boolean {
@@ -38,7 +57,8 @@ export function mergeForm(
     return { form: incoming };
   }
   const incomingId = createVersion(incoming, definition, 'merged').entry.id;
-  const isSuperseded = local.versions.some(({ id }) => id === incomingId);
+  const isSuperseded =
+    local.versions.some(({ id }) => id === incomingId) || isEarlierMigratedState(incoming, local);
   const [current, other] =
     !isSuperseded && isIncomingCurrent(local, incoming) ? [incoming, local] : [local, incoming];
   const version = createVersion(other, definition, 'merged');
@@ -49,7 +69,8 @@ export function mergeForm(
   const form: FieldForm = {
     ...current,
     versionVector: mergeVectors(local.versionVector, incoming.versionVector),
-    sentCopies: unionById(current.sentCopies, other.sentCopies),
+    voidedOn: current.voidedOn ?? other.voidedOn,
+    sentCopies: mergeCopies(current.sentCopies, other.sentCopies),
     versions: unionById(
       unionById(current.versions, other.versions),
       superseded ? [superseded.entry] : [],

@@ -13,7 +13,7 @@ interface Format1Form {
   revision: number;
   copyTo: string[];
   signatures: { role: string }[];
-  data: { photos?: unknown[] };
+  data: { photos?: unknown[]; answer?: string };
   frozen: { letterhead: { name: string } } | null;
   sentAt: string | null;
   sharedAt: string | null;
@@ -37,11 +37,13 @@ const supersededDigest = 'superseded';
 /** Only the copy that made the form Sent is known to print it as it is. */
 function migrateCopy({ sentAt, sentTo, ...copy }: Format1Copy, form: Format1Form): object {
   const isCurrent = form.status === 'sent' && copy.revision === form.revision;
+  // An RFI's answer may have been entered before or after its last copy.
+  const printsNoTracking = sentAt === form.sentAt && !form.data.answer;
   return {
     ...copy,
     attachments: [],
     revisionDigest: isCurrent ? null : supersededDigest,
-    trackingDigest: sentAt === form.sentAt ? '' : supersededDigest,
+    trackingDigest: printsNoTracking ? '' : supersededDigest,
     attempts: [
       { id: copy.id, channel: 'email', state: 'confirmed', time: sentAt, recipients: sentTo },
     ],
@@ -62,7 +64,8 @@ function migrateShare({ status, sharedAt, revision }: Format1Form): object[] {
       pdfUri: null,
       pages: 0,
       attachments: [],
-      revisionDigest: null,
+      // A draft's details are not frozen, so what it printed when shared is unknown.
+      revisionDigest: status === 'draft' ? supersededDigest : null,
       trackingDigest: '',
       attempts,
     },

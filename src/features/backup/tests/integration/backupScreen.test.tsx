@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../../../../../test/renderApp';
+import { backupStatusToken } from '../../application/backupTokens';
 import { createDevice } from '../support/testDevice';
 
 let device;
@@ -51,7 +52,7 @@ test('a cancelled save is not recorded as a backup', async () => {
   await tap('Save backup');
   await waitFor(() => expect(save).toHaveBeenCalled());
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
-  expect((await device.services('backup').status.getStatus()).lastBackupAt).toBeNull();
+  expect((await device.services(backupStatusToken).getStatus()).lastBackupAt).toBeNull();
 });
 
 test('on Android, a shared backup is recorded only once the user confirms it', async () => {
@@ -62,7 +63,7 @@ test('on Android, a shared backup is recorded only once the user confirms it', a
   };
   await tap('Share backup');
   await screen.findByText('Did you share the backup?');
-  expect((await device.services('backup').status.getStatus()).lastBackupAt).toBeNull();
+  expect((await device.services(backupStatusToken).getStatus()).lastBackupAt).toBeNull();
 
   await tap('Yes');
 

@@ -1,3 +1,4 @@
+import { backupStatusToken } from '../../application/backupTokens';
 import { cloneDevice, createDevice } from '../support/testDevice';
 
 let device;
@@ -9,9 +10,9 @@ beforeEach(async () => {
   device.advanceDays(1);
 });
 
-const getStatus = (target = device) => target.services('backup').status.getStatus();
+const getStatus = (target = device) => target.services(backupStatusToken).getStatus();
 const recordBackup = () =>
-  device.services('backup').status.recordBackup(device.phone.time.toISOString());
+  device.services(backupStatusToken).recordBackup(device.phone.time.toISOString());
 
 test.each([
   [20, false],

@@ -1,3 +1,6 @@
+import { formHistoryToken } from '../../../delivery/application/FormHistoryUseCase';
+import { deleteFormToken } from '../../../forms/application/DeleteFormUseCase';
+import { voidFormToken } from '../../../forms/application/VoidFormUseCase';
 import { cloneDevice, createDevice } from '../support/testDevice';
 
 let local;
@@ -14,11 +17,11 @@ const mergeRemoteBackup = async () => local.restoreBackup(await remote.createBac
 const getLocalForm = () => local.formStore.get(formId);
 
 async function readVersions(device) {
-  const { otherVersions } = await device.formStore.get(formId);
+  const { versions } = await device.formStore.get(formId);
   const texts = await Promise.all(
-    otherVersions.map(({ recordUri }) => device.phone.files.readText(recordUri)),
+    versions.map(({ recordUri }) => device.phone.files.readText(recordUri)),
   );
-  return texts.map(text => JSON.parse(text).form);
+  return texts.map(text => JSON.parse(text).value);
 }
 
 async function createConflict(olderDevice, newerDevice) {
@@ -26,6 +29,7 @@ async function createConflict(olderDevice, newerDevice) {
   await olderDevice.sign(formId, 'Omar Haddad');
   newerDevice.advanceDays(1);
   await newerDevice.edit(formId, { jobDesc: 'Newer' });
+  await newerDevice.sign(formId, 'Dana Whitfield');
 }
 
 describe.each([
@@ -40,7 +44,10 @@ describe.each([
   });
 
   test('the newer edit is current', async () => {
-    expect(await getLocalForm()).toMatchObject({ data: { jobDesc: 'Newer' }, signatures: [] });
+    expect(await getLocalForm()).toMatchObject({
+      data: { jobDesc: 'Newer' },
+      signatures: [{ signerName: 'Dana Whitfield' }],
+    });
   });
 
   test('the older edit is kept with its signature', async () => {
@@ -86,7 +93,7 @@ test('the local edit wins a tie in edit time', async () => {
 });
 
 test('a form that the backup lacks is not deleted', async () => {
-  await remote.services('forms').remove.execute(formId);
+  await remote.services(deleteFormToken).execute(formId);
   await mergeRemoteBackup();
   expect((await getLocalForm()).data.jobDesc).toBe('Original');
 });
@@ -106,18 +113,84 @@ test('sent copies from both sides are kept', async () => {
 });
 
 test.each([
-  ['takes the next revision if its content differs', 'Changed', 1],
-  ['keeps its revision if its content is the same', 'Original', 0],
-])('an unsent form that the other side sent %s', async (_name, jobDesc, expectedRevision) => {
-  await remote.sign(formId);
+  ['content', 'Changed'],
+  ['signature', 'Original'],
+])(
+  'a form that the other side sent takes the next revision if its %s differs',
+  async (_name, jobDesc) => {
+    await remote.sign(formId);
+    await remote.send(formId);
+    local.advanceDays(1);
+    await local.edit(formId, { jobDesc });
+    await local.sign(formId);
+
+    await mergeRemoteBackup();
+
+    expect((await getLocalForm()).revision).toBe(1);
+  },
+);
+
+test('a form that the other side sent keeps its revision if it prints the same', async () => {
+  await local.sign(formId);
+  remote = await cloneDevice(local);
   await remote.send(formId);
   local.advanceDays(1);
-  await local.edit(formId, { jobDesc });
-  await local.sign(formId);
+  await local.share(formId);
 
   await mergeRemoteBackup();
 
-  expect((await getLocalForm()).revision).toBe(expectedRevision);
+  expect((await getLocalForm()).revision).toBe(0);
+});
+
+test('a signed form is current before a newer draft', async () => {
+  await local.sign(formId);
+  remote.advanceDays(1);
+  await remote.edit(formId, { jobDesc: 'Newer' });
+
+  await mergeRemoteBackup();
+
+  expect((await getLocalForm()).status).toBe('signed');
+  expect(await readVersions(local)).toMatchObject([{ data: { jobDesc: 'Newer' } }]);
+});
+
+describe('a copy that both sides hold', () => {
+  let copy;
+
+  beforeEach(async () => {
+    await local.sign(formId);
+    [copy] = (await local.share(formId)).sentCopies;
+    remote = await cloneDevice(local);
+    local.advanceDays(1);
+    await local.share(formId);
+  });
+
+  const listAttempts = async () => (await getLocalForm()).sentCopies[0].attempts;
+
+  test('keeps the attempts of both', async () => {
+    await remote.send(formId);
+    await mergeRemoteBackup();
+    expect((await listAttempts()).map(({ channel }) => channel)).toEqual([
+      'share',
+      'share',
+      'email',
+    ]);
+  });
+
+  test('stays confirmed if one side marked it as sent', async () => {
+    await remote.services(formHistoryToken).resolveCopy(formId, copy, 'confirmed');
+    await mergeRemoteBackup();
+    expect((await listAttempts()).map(({ state }) => state)).toEqual(['confirmed', 'pending']);
+  });
+});
+
+test('a form that the older side voided stays void', async () => {
+  await remote.services(voidFormToken).execute(formId, true);
+  local.advanceDays(1);
+  await local.share(formId);
+
+  await mergeRemoteBackup();
+
+  expect((await getLocalForm()).voidedOn).not.toBeNull();
 });
 
 test('a later edit keeps a signature image that a superseded version shares', async () => {

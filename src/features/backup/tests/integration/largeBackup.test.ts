@@ -5,7 +5,7 @@ const formCount = 1000;
 
 async function seedForms({ start, addPhoto, formStore, phone }) {
   const template = await addPhoto((await start('rfi', { subject: 'Duct clash' })).id);
-  const [templatePhoto] = template.data.photos;
+  const [templatePhoto] = template.photos;
   await phone.files.remove(templatePhoto.uri);
   const forms = [];
   for (let sequence = 1; sequence <= formCount; sequence++) {
@@ -22,7 +22,7 @@ async function seedForms({ start, addPhoto, formStore, phone }) {
       id: sequence === 1 ? template.id : `rfi-${sequence}`,
       number: `RFI-${sequence}`,
       sequence,
-      data: { ...template.data, photos },
+      photos,
     });
   }
   await formStore.put(forms);

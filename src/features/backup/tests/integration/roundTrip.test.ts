@@ -1,4 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { formatVersion } from '../../../../domain/formatVersion';
+import { deleteFormToken } from '../../../forms/application/DeleteFormUseCase';
+import { createBackupToken } from '../../application/backupTokens';
 import { cloneDevice, createDevice } from '../support/testDevice';
 import { findEntryPath, mapEntries } from '../support/zipEditing';
 
@@ -32,7 +35,7 @@ test('a deleted last number is not reissued after a restore', async () => {
   for (let sequence = 2; sequence <= 7; sequence++) {
     lastForm = await source.start('workOrder');
   }
-  await source.services('forms').remove.execute(lastForm.id);
+  await source.services(deleteFormToken).execute(lastForm.id);
 
   const target = await cloneDevice(source);
 
@@ -42,13 +45,13 @@ test('a deleted last number is not reissued after a restore', async () => {
 test('a form is stored as indented JSON, named for its number', async () => {
   const entries = unzipSync(await source.createBackup());
   expect(strFromU8(entries[`forms/WO-0001_${form.id}.json`])).toBe(
-    `${JSON.stringify(form, null, 2)}\n`,
+    `${JSON.stringify({ version: formatVersion, value: form }, null, 2)}\n`,
   );
 });
 
 test('entry names are portable ASCII for any number prefix', async () => {
   const device = createDevice();
-  await device.services('settings').company({ prefixes: { workOrder: '../É:*' } });
+  await device.saveCompany({ prefixes: { workOrder: '../É:*' } });
   const { id } = await device.start('workOrder');
   expect(findEntryPath(await device.createBackup(), 'forms/')).toBe(`forms/0001_${id}.json`);
 });
@@ -73,7 +76,7 @@ test('an incomplete zip is not saved', async () => {
 
 test('backup progress rises monotonically to 1', async () => {
   const fractions = [];
-  await source.services('backup').create.execute('save', fraction => fractions.push(fraction));
+  await source.services(createBackupToken).execute('save', fraction => fractions.push(fraction));
   expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
   expect(fractions.at(-1)).toBe(1);
 });

@@ -18,16 +18,16 @@ test('the local company is kept', async () => {
 });
 
 test('a missing company is added without resetting a local setting', async () => {
-  await local.services('settings').company({ paper: 'a4' });
+  await local.saveCompany({ paper: 'a4' });
   const company = await remote.setCompany('Remote Ltd.');
   await mergeRemoteBackup();
   expect(await local.companyStore.get()).toEqual({ ...company, paper: 'a4' });
 });
 
 test('tax settings from the two sides are never mixed', async () => {
-  await local.services('settings').company({ defaultTaxPct: 13 });
+  await local.saveCompany({ defaultTaxPct: 13 });
   const secondTax = { name: 'PST', pct: 7, onLabour: false, taxId: '' };
-  await remote.services('settings').company({ name: 'Remote Ltd.', defaultTaxPct: 5, secondTax });
+  await remote.saveCompany({ name: 'Remote Ltd.', defaultTaxPct: 5, secondTax });
   await mergeRemoteBackup();
   expect(await local.companyStore.get()).toMatchObject({ defaultTaxPct: 13, secondTax: null });
 });

@@ -1,3 +1,4 @@
+import { coreToken } from '../../../../../dev/coreToken';
 import { createBackup, inspectBackup, restoreBackup } from '../../../../../test/backupActions';
 import { formActions } from '../../../../../test/formActions';
 import { jpegBytes } from '../../../../../test/standIns/scenePainter';
@@ -6,7 +7,7 @@ import { testPhone } from '../../../../../test/standIns/testPhone';
 /** A launched test phone with its stores, form actions and backup actions. */
 export function createDevice(phone = testPhone()) {
   const services = phone.launch();
-  const { formStore, projectStore, companyStore, newId } = services('core');
+  const { formStore, projectStore, companyStore, newId } = services(coreToken);
   const readRecords = async store =>
     Promise.all((await store.allRows()).map(({ id }) => store.get(id)));
   const device = {
@@ -25,7 +26,7 @@ export function createDevice(phone = testPhone()) {
     async setCompany(name) {
       const logoUri = `images/${newId()}.png`;
       await phone.files.writeBytes(logoUri, jpegBytes(200, 100, name));
-      return services('settings').company({ name, logoUri, logoAspect: 2 });
+      return device.saveCompany({ name, logoUri, logoAspect: 2 });
     },
     async createSentForm(jobDesc = 'Replace belts') {
       const { id } = await device.start('workOrder', { jobDesc });

@@ -11,10 +11,13 @@ export function replaceEntry(zip, prefix, transform) {
   return zipSync(replacement ? { ...otherEntries, [path]: replacement } : otherEntries);
 }
 
-export const patchJsonEntry = (zip, prefix, patch) =>
-  replaceEntry(zip, prefix, bytes =>
-    strToU8(JSON.stringify({ ...JSON.parse(strFromU8(bytes)), ...patch })),
-  );
+export const patchJsonEntry = (zip, prefix, valuePatch, envelopePatch = {}) =>
+  replaceEntry(zip, prefix, bytes => {
+    const { version, value } = JSON.parse(strFromU8(bytes));
+    return strToU8(
+      JSON.stringify({ version, value: { ...value, ...valuePatch }, ...envelopePatch }),
+    );
+  });
 
 export const mapEntries = (zip, transform) =>
   Object.fromEntries(Object.entries(unzipSync(zip)).map(([path, bytes]) => transform(path, bytes)));

@@ -1,4 +1,5 @@
 import { testPhone } from '../../../../../test/standIns/testPhone';
+import { crashLogToken } from '../../application/CrashLog';
 
 const context = { environment: 'Triplicate 1.0.0 on android 35', isFatal: true };
 
@@ -6,7 +7,7 @@ let phone, crashLog;
 
 beforeEach(() => {
   phone = testPhone();
-  crashLog = phone.launch()('crashLog');
+  crashLog = phone.launch()(crashLogToken);
 });
 
 test('the last five reports survive a restart, newest first', async () => {
@@ -14,7 +15,7 @@ test('the last five reports survive a restart, newest first', async () => {
     await crashLog.recordCrash(Object.assign(new Error('failure'), { name }), context);
   }
 
-  const reports = await phone.launch()('crashLog').listReports();
+  const reports = await phone.launch()(crashLogToken).listReports();
 
   expect(reports.map(report => report.errorName)).toEqual(['E6', 'E5', 'E4', 'E3', 'E2']);
 });

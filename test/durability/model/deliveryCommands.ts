@@ -1,0 +1,80 @@
+import { listCopies } from '../../../src/domain/services/revisions';
+import { operations } from '../support/operations';
+import { createFormCommand, getUnsentStatus, isAnyForm } from './modelState';
+import { describeRevision } from './printout';
+
+const canEmail = ({ type, state }) => type !== 'workOrder' || state.signerNames.length > 0;
+const hasPendingCopy = ({ record }) => listCopies(record, 'pending').length > 0;
+
+/** The effect of answering "Who gets this e-mail?" with `contactIds`, if the app asks. */
+function predictRecipients({ state, printout }, contacts, contactIds) {
+  if (state.toId || contacts.length === 0) {
+    return {};
+  }
+  if (printout.to || contactIds.length === 0) {
+    return { copyTo: contactIds };
+  }
+  return { toId: contactIds[0], copyTo: contactIds.slice(1), status: getUnsentStatus(state) };
+}
+
+/** `mailResult` is the composer's, or 'killed' if it never returns. */
+const createEmailCommand = mailResult =>
+  createFormCommand(canEmail, (form, { pick }, { projects }) => {
+    const contacts = projects[form.state.projectId].contacts.filter(({ email }) => email);
+    const contactIds = contacts.filter(() => pick([true, false])).map(({ id }) => id);
+    const chooseRecipients = async () => ({ contactIds, isStanding: false });
+    const intermediate = predictRecipients(form, contacts, contactIds);
+    const sendForm = mailResult === 'killed' ? operations.openComposer : operations.sendForm;
+    return {
+      operation(app) {
+        app.phone.mailResult = mailResult;
+        return sendForm({ ...app, prompts: { ...app.prompts, chooseRecipients } }, form.id);
+      },
+      intermediate,
+      change: mailResult === 'sent' ? { ...intermediate, status: 'sent' } : intermediate,
+      deliveryResult: mailResult,
+    };
+  });
+
+export const deliveryCommands = {
+  send: createEmailCommand('sent'),
+  cancelInComposer: createEmailCommand('cancelled'),
+  killInComposer: createEmailCommand('killed'),
+
+  share: createFormCommand(isAnyForm, ({ id }) => ({
+    operation: app => operations.shareForm(app, id),
+    change: {},
+    deliveryResult: 'shared',
+  })),
+
+  markAsSent: createFormCommand(
+    hasPendingCopy,
+    ({ id, record, printout, deliveries }, { pick }) => {
+      const copy = pick(listCopies(record, 'pending'));
+      const delivery = deliveries.find(({ path }) => path === copy.pdfUri);
+      const isCurrent =
+        describeRevision(delivery.printout) === describeRevision(printout) &&
+        listCopies(record, 'pending', 'confirmed').every(
+          ({ revision }) => revision <= copy.revision,
+        );
+      return {
+        operation: app => operations.resolveCopy(app, id, copy, 'confirmed'),
+        change: isCurrent ? { status: 'sent' } : {},
+        alternative: { status: 'sent' },
+      };
+    },
+  ),
+
+  markAsNotSent: createFormCommand(hasPendingCopy, (form, { pick }) => {
+    const copy = pick(listCopies(form.record, 'pending'));
+    return {
+      operation(app) {
+        form.deliveries = form.deliveries.map(delivery =>
+          delivery.path === copy.pdfUri ? { ...delivery, isWithdrawn: true } : delivery,
+        );
+        return operations.resolveCopy(app, form.id, copy, 'withdrawn');
+      },
+      change: {},
+    };
+  }),
+};

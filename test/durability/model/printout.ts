@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import { buildHeading } from '../../../src/domain/services/presentation';
+import {
+  buildContentBlocks,
+  buildSignatureBlock,
+} from '../../../src/features/documents/domain/formBlocks';
+
+/**
+ * Every value that the model enters is a unique word, such as `Text12`, and every image has a unique
+ * path. A printout lists those in `text`, so printouts compare without the app's digests.
+ */
+function parsePrintout(text) {
+  const findAll = pattern => [...new Set(text.match(pattern))].sort();
+  return {
+    content: findAll(/(Text|Project|Job)\d+|images\/id-\d+\.jpg/g).join(),
+    to: findAll(/Contact\d+/g).join(),
+    letterhead: findAll(/Company\d+/g).join(),
+    signaturePaths: findAll(/images\/id-\d+\.png/g),
+    tracking: findAll(/Answer\d+|VOID/g).join(),
+  };
+}
+
+/** All that two PDFs of one revision must have in common. */
+export const describeRevision = ({ content, to, letterhead, signaturePaths }) =>
+  [content, to, letterhead, ...signaturePaths].join(' ');
+
+/** What the app shows of `opened`, to a signer and on its pages. */
+export function readFormPrintout(opened) {
+  const heading = buildHeading(opened);
+  return parsePrintout(
+    JSON.stringify([heading, buildContentBlocks(opened, heading), buildSignatureBlock(opened)]),
+  );
+}
+
+/** Reads a PDF from its bytes: each page image of the painter stand-in holds its scene's SHA-1. */
+export function createPdfReader(phone) {
+  const scenesByHash = new Map();
+  return bytes => {
+    for (const scene of phone.painted.splice(0)) {
+      const json = JSON.stringify(scene);
+      scenesByHash.set(createHash('sha1').update(json).digest('hex'), json);
+    }
+    const hashes = bytes.toString('latin1').match(/[\da-f]{40}(?=\xff\xd9)/g);
+    return parsePrintout(hashes.map(hash => scenesByHash.get(hash)).join());
+  };
+}
