@@ -1,8 +1,10 @@
 import { coreToken } from '../dev/coreToken';
 import { acceptingPrompts } from '../dev/standIns/acceptingPrompts';
 import { saveSettingsToken } from '../src/features/company/application/SaveSettingsUseCase';
+import { formHistoryToken } from '../src/features/delivery/application/FormHistoryUseCase';
 import { sendFormsToken } from '../src/features/delivery/application/SendFormsUseCase';
 import { startFormToken } from '../src/features/forms/application/StartFormUseCase';
+import { voidFormToken } from '../src/features/forms/application/VoidFormUseCase';
 import { addPhotoToken } from '../src/features/photos/application/AddPhotoUseCase';
 import { saveProjectToken } from '../src/features/projects/application/SaveProjectUseCase';
 import { signFormToken } from '../src/features/signatures/application/SignFormUseCase';
@@ -77,6 +79,28 @@ export function formActions(services) {
 
     async send(formId, prompts = {}) {
       await services(sendFormsToken).emailForms([formId], { ...acceptingPrompts, ...prompts });
+      return readSavedForm(formId);
+    },
+
+    /** Answers the banner about the copy at `copyIndex`, with 'confirmed' or 'withdrawn'. */
+    async resolveCopy(formId, state, copyIndex = -1) {
+      const { sentCopies } = await readSavedForm(formId);
+      await services(formHistoryToken).resolveCopy(formId, sentCopies.at(copyIndex), state);
+      return readSavedForm(formId);
+    },
+
+    async restoreVersion(formId, versionIndex = 0, prompts = acceptingPrompts) {
+      const { versions } = await readSavedForm(formId);
+      await services(formHistoryToken).restoreVersion(
+        formId,
+        versions.at(versionIndex).id,
+        prompts,
+      );
+      return readSavedForm(formId);
+    },
+
+    async setVoid(formId, isVoid = true) {
+      await services(voidFormToken).execute(formId, isVoid);
       return readSavedForm(formId);
     },
 

@@ -21,3 +21,10 @@ export async function renderPdfText(phone, formId) {
   const pages = await renderPdfPages(phone, formId);
   return pages.flatMap(page => page.labels.map(label => label.text)).join(' ');
 }
+
+/** The text of the page that was captured last. */
+export const getLastPageText = phone =>
+  phone.painted
+    .at(-1)
+    .labels.map(label => label.text)
+    .join(' ');

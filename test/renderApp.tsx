@@ -19,7 +19,9 @@ export function renderApp(phone = testPhone()) {
   return {
     phone,
     user,
-    tap: async (name, role = 'button') => user.press(await screen.findByRole(role, { name })),
+    /** Waits until the control is enabled, as a destructive button is only after its guard. */
+    tap: async (name, role = 'button') =>
+      user.press(await screen.findByRole(role, { name, disabled: false })),
     fill: async (label, text) => user.paste(await screen.findByLabelText(label), text),
   };
 }

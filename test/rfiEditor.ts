@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { coreToken } from '../dev/coreToken';
 import { Easel } from '../src/application/Easel';
 import { launchTestApp } from './launchTestApp';
 import { renderApp } from './renderApp';
@@ -17,7 +18,7 @@ export async function createRfi({ data = {}, captions = [] } = {}) {
     actions,
     formId,
     /** Reads through a new launch, so it sees only what is durable. */
-    readForm: () => phone.launch()('core').formStore.get(formId),
+    readForm: () => phone.launch()(coreToken).formStore.get(formId),
     listFiles: async directory => (await phone.files.list(directory)).map(entry => entry.path),
   };
 }

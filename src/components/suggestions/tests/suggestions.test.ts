@@ -1,8 +1,9 @@
 import { createBackup, restoreBackup } from '../../../../test/backupActions';
 import { formActions } from '../../../../test/formActions';
 import { testPhone } from '../../../../test/standIns/testPhone';
-import { suggestionLimits } from '../../../application/SuggestionIndex';
+import { suggestionIndexToken, suggestionLimits } from '../../../application/SuggestionIndex';
 import { matchSuggestions } from '../../../domain/services/matchSuggestions';
+import { deleteFormToken } from '../../../features/forms/application/DeleteFormUseCase';
 
 let phone, services, actions, projectId;
 
@@ -16,7 +17,7 @@ beforeEach(async () => {
 const buildItem = (desc, overrides = {}) => ({ desc, qty: 1, unit: 'ea', rate: 10, ...overrides });
 const addWorkOrder = (...items) => actions.start('workOrder', { items }, projectId);
 const listItems = (openFormId = 'open-form') =>
-  services('suggestions').listSuggestions('item', openFormId);
+  services(suggestionIndexToken).listSuggestions('item', openFormId);
 const findItems = async query => matchSuggestions(await listItems(), query, ['unit', 'rate']);
 const findTexts = async query => (await findItems(query)).map(({ text }) => text);
 
@@ -77,7 +78,7 @@ describe('sources', () => {
   test('a deleted form contributes nothing', async () => {
     const form = await addWorkOrder(buildItem('Filter rack'));
     await listItems();
-    await services('forms').remove.execute(form.id);
+    await services(deleteFormToken).execute(form.id);
     expect(await listItems()).toEqual([]);
   });
 
@@ -107,7 +108,7 @@ describe('cost', () => {
 
   test('creating the index reads no form', async () => {
     await addWorkOrder(buildItem('Filter rack'));
-    expect(await countRecordReads(() => phone.launch()('suggestions'))).toBe(0);
+    expect(await countRecordReads(() => phone.launch()(suggestionIndexToken))).toBe(0);
   });
 
   test('only the newest forms are read', async () => {

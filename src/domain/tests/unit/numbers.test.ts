@@ -1,23 +1,33 @@
 import fc from 'fast-check';
 import numberCases from '../../../../test/cases/numbers.json';
-import { formatFieldValue, readNumber } from '../../services/numbers';
+import { getNumericValue, numericInputSchema } from '../../entities/NumericInput';
+import { formatFieldValue, formatNumericInput, readNumber } from '../../services/numbers';
 import { numberMarks } from '../../services/numberSyntax';
 
-const messagesByError = {
-  negative: 'Cannot be negative',
-  'not a number': 'Not a number',
-  'not over 0': 'Must be over 0',
-  'over 100': 'Cannot be over 100',
-  'over 200': 'Cannot be over 200 in',
-  'over the limit': 'Over the limit of 999,999,999.99',
+const problemsByError = {
+  negative: 'negative',
+  'not a number': 'notNumber',
+  'not over 0': 'notPositive',
+  'over 100': 'overPercentLimit',
+  'over 200': 'overInchLimit',
+  'over the limit': 'overAmountLimit',
+  'several values': 'severalValues',
 };
+
+/** The nearest double, since "1:20" is stored as 80/60 and the case gives 4/3. */
+function parseExpectedValue(text) {
+  if (text === null) {
+    return null;
+  }
+  const [numerator, denominator = 1] = text.split('/').map(Number);
+  return numerator / denominator;
+}
 
 test.each(numberCases.filter(({ error }) => !error))(
   'parses $typed in a $field field ($locale) as $value',
   ({ typed, field, locale, value }) => {
-    expect(readNumber(typed, field, { marks: numberMarks(locale) })).toEqual({
-      value: value === null ? null : Number(value),
-    });
+    const reading = readNumber(typed, field, { marks: numberMarks(locale) });
+    expect(getNumericValue(reading.value)).toBe(parseExpectedValue(value));
   },
 );
 
@@ -25,7 +35,7 @@ test.each(numberCases.filter(({ error }) => error))(
   'rejects $typed in a $field field ($locale) as $error',
   ({ typed, field, locale, error }) => {
     expect(readNumber(typed, field, { marks: numberMarks(locale) })).toEqual({
-      problem: messagesByError[error],
+      problem: problemsByError[error],
     });
   },
 );
@@ -56,7 +66,7 @@ test.each([
   ['11/2', 'hours'],
 ])('rejects the ambiguous fraction %s in a %s field', (typed, kind) => {
   expect(readNumber(typed, kind)).toEqual({
-    problem: 'Enter one number, or a fraction like 1 1/2',
+    problem: 'ambiguousFraction',
   });
 });
 
@@ -69,5 +79,48 @@ test.each([
 });
 
 test('does not parse an amount in cents as whole units', () => {
-  expect(readNumber('50¢', 'amount')).toEqual({ problem: 'Not a number' });
+  expect(readNumber('50¢', 'amount')).toEqual({ problem: 'notNumber' });
+});
+
+describe.each(numberCases.filter(({ shown }) => shown))(
+  '$typed in a $field field',
+  ({ typed, field, locale, shown }) => {
+    const marks = numberMarks(locale);
+    const { value } = readNumber(typed, field, { marks });
+
+    test(`is shown as ${shown}`, () => {
+      expect(formatFieldValue(value, field, marks)).toBe(shown);
+    });
+
+    test(`is printed as ${shown}`, () => {
+      expect(formatNumericInput(value)).toBe(shown);
+    });
+  },
+);
+
+describe('any accepted fraction or duration', () => {
+  const readings = fc
+    .tuple(
+      fc.constantFrom('quantity', 'hours', 'reading'),
+      fc.constantFrom('', '-', '2 ', '-2 '),
+      fc.nat(70),
+      fc.constantFrom('/', ':'),
+      fc.nat(130),
+    )
+    .map(([kind, ...parts]) => ({ kind, ...readNumber(parts.join(''), kind) }))
+    .filter(({ problem }) => !problem);
+  const assertForAllReadings = assertion =>
+    fc.assert(fc.property(readings, assertion), { seed: 1, numRuns: 1000 });
+
+  test('passes the stored schema', () => {
+    assertForAllReadings(({ value }) => {
+      expect(numericInputSchema.parse(value)).toEqual(value);
+    });
+  });
+
+  test('is shown as text that parses to the same value', () => {
+    assertForAllReadings(({ kind, value }) => {
+      expect(readNumber(formatFieldValue(value, kind), kind)).toEqual({ value });
+    });
+  });
 });

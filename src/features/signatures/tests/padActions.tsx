@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { coreToken } from '../../../../dev/coreToken';
 import { startCrewForm } from '../../../../test/crewActions';
 import { launchTestApp } from '../../../../test/launchTestApp';
 import { completeSceneLayout, renderApp } from '../../../../test/renderApp';
@@ -51,7 +52,7 @@ export async function openEditor(createForm) {
   }
   return {
     ...app,
-    readForm: () => phone.launch()('core').formStore.get(form.id),
+    readForm: () => phone.launch()(coreToken).formStore.get(form.id),
     async signPad(buttonName = 'Done') {
       const signerName = screen.getByLabelText('Signer name').props.value;
       await drawStroke();
@@ -62,7 +63,8 @@ export async function openEditor(createForm) {
   };
 }
 
-export const openCrewEditor = options => openEditor(actions => startCrewForm(actions, options));
+export const openCrewEditor = options =>
+  openEditor(actions => startCrewForm(actions, { data: { topic: 'Hot work' }, ...options }));
 
 export async function openCrewPad(options) {
   const app = await openCrewEditor(options);

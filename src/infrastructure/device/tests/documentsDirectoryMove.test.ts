@@ -1,8 +1,9 @@
 import { posix } from 'node:path';
-import { parseFileUri } from '../../../../test/nativeModules/MemoryFileSystem';
-import { describeOnBothPlatforms, device } from '../../../../test/standIns/nativeModules';
+import { coreToken } from '../../../../dev/coreToken';
 import { SampleClock } from '../../../../dev/samples/SampleClock';
 import { seedSampleData } from '../../../../dev/samples/seedSampleData';
+import { parseFileUri } from '../../../../test/nativeModules/MemoryFileSystem';
+import { describeOnBothPlatforms, device } from '../../../../test/standIns/nativeModules';
 import { testPhone } from '../../../../test/standIns/testPhone';
 
 /** Loads a new adapter instance, since react-native-fs reads its directories once per launch. */
@@ -15,6 +16,8 @@ function launchWithDeviceFiles(phone) {
       writeBytes: (path, bytes) => files.writeBase64(path, bytes.toString('base64')),
     };
   });
+  // The test phone's own composer reads its in-memory files.
+  phone.ports.mail.compose = async () => 'sent';
   return phone.launch();
 }
 
@@ -39,11 +42,11 @@ describeOnBothPlatforms(() => {
     const movedDirectory = '/updated container/Documents';
     moveDocumentsDirectory(movedDirectory);
 
-    const { companyStore, formStore, files } = launchWithDeviceFiles(phone)('core');
+    const { companyStore, formStore, files } = launchWithDeviceFiles(phone)(coreToken);
 
     const imagePaths = [
       (await companyStore.get()).logoUri,
-      (await findForm(formStore, 'rfi')).data.photos[0].uri,
+      (await findForm(formStore, 'rfi')).photos[0].uri,
       (await findForm(formStore, 'workOrder')).signatures[0].imageUri,
     ];
     for (const path of imagePaths) {

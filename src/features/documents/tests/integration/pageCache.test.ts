@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { launchTestApp } from '../../../../../test/launchTestApp';
 import { jpegBytes } from '../../../../../test/standIns/scenePainter';
+import { CancelledError } from '../../../../domain/errors';
+import { saveSettingsToken } from '../../../company/application/SaveSettingsUseCase';
+import { previewFormToken } from '../../../delivery/application/PreviewFormUseCase';
+import { deleteFormToken } from '../../../forms/application/DeleteFormUseCase';
+import { saveProjectToken } from '../../../projects/application/SaveProjectUseCase';
 
 const createItems = (count = 70) =>
   Array.from({ length: count }, (_, index) => ({
@@ -17,7 +22,7 @@ async function createThreePageForm() {
 }
 
 async function buildPdfBytes({ phone, services }, formId) {
-  const { pdf } = await services('delivery').deliver.pack(formId);
+  const { pdf } = await services(previewFormToken).execute(formId);
   return Buffer.from(await phone.files.readBytes(pdf.uri));
 }
 
@@ -68,15 +73,16 @@ const mutations = {
   resizeList: ({ actions, form }, value) => actions.edit(form.id, { items: createItems(value) }),
   editHeader: ({ actions, form }, value) => actions.edit(form.id, {}, { from: `Author ${value}` }),
   signForm: ({ actions, form }, value) => actions.sign(form.id, `Signer ${value % 2}`),
-  renameCompany: ({ services }, value) => services('settings').company({ name: `Firm ${value}` }),
+  renameCompany: ({ services }, value) =>
+    services(saveSettingsToken).saveCompany({ name: `Firm ${value}` }),
   changePaper: ({ services }, value) =>
-    services('settings').company({ paper: value % 2 ? 'a4' : 'letter' }),
+    services(saveSettingsToken).saveCompany({ paper: value % 2 ? 'a4' : 'letter' }),
   renameProject: ({ services, form }, value) =>
-    services('projects').save.change(form.projectId, { name: `Site ${value}` }),
+    services(saveProjectToken).change(form.projectId, { name: `Site ${value}` }),
   async replaceLogo({ phone, core, services }, value) {
     const logoUri = `images/${core.newId()}.png`;
     await phone.files.writeBytes(logoUri, jpegBytes(100, 100, String(value)));
-    await services('settings').company({ logoUri });
+    await services(saveSettingsToken).saveCompany({ logoUri });
   },
 };
 
@@ -94,4 +100,22 @@ test('after any sequence of changes, a cached build equals an uncached build', a
     }),
     { seed: 4, numRuns: 20 },
   );
+});
+
+test('a build that is aborted captures no further page', async () => {
+  const { phone, services, form } = await createThreePageForm();
+  const controller = new AbortController();
+  const build = services(previewFormToken).execute(form.id, {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+  await expect(build).rejects.toThrow(CancelledError);
+  expect(phone.painted).toHaveLength(1);
+});
+
+test('deleting a form removes its cached PDF and page images', async () => {
+  const app = await createThreePageForm();
+  await buildPdfBytes(app, app.form.id);
+  await app.services(deleteFormToken).execute(app.form.id);
+  expect([...app.phone.stored.keys()]).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { coreToken } from '../../../../../dev/coreToken';
 import { formActions } from '../../../../../test/formActions';
 import { renderApp } from '../../../../../test/renderApp';
 import { testPhone } from '../../../../../test/standIns/testPhone';
@@ -18,7 +19,7 @@ async function openFittings(fittings = [], { isSent = false } = {}) {
   const app = renderApp(phone);
   await app.tap(/ORD-0001/);
   await app.tap('HVAC', 'tab');
-  const readForm = () => phone.launch()('core').formStore.get(form.id);
+  const readForm = () => phone.launch()(coreToken).formStore.get(form.id);
   const expectStoredFittings = expected =>
     waitFor(async () => expect((await readForm()).data.fittings).toEqual(expected));
   return { ...app, readForm, expectStoredFittings };

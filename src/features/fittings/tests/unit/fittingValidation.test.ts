@@ -1,5 +1,5 @@
 import { createFitting, fittingSchema, fittingTypes } from '../../domain/Fitting';
-import { findFittingProblems, getMissingLengthNotice } from '../../domain/fittingValidation';
+import { findFittingProblems, listMissingLengths } from '../../domain/fittingValidation';
 
 const createSizedFitting = (type, fields = {}) =>
   createFitting(type, { widthIn: 24, heightIn: 12, ...fields });
@@ -54,27 +54,33 @@ test.each([
   expect(findFittingProblems([createSizedFitting(type, fields)])).toEqual([]);
 });
 
-describe('the send notice', () => {
+describe('the review', () => {
   const completeFitting = createSizedFitting('endCap', { lengthIn: 1 });
 
-  test('is absent when no drawing has a "?"', () => {
+  test('is empty when no drawing has a "?"', () => {
     const fittings = [
       completeFitting,
       createSizedFitting('rectangularElbow'),
       createFitting('tee'),
     ];
-    expect(getMissingLengthNotice(fittings)).toBeUndefined();
+    expect(listMissingLengths(fittings)).toEqual([]);
   });
 
   test('names one fitting without a length', () => {
-    expect(getMissingLengthNotice([completeFitting, createSizedFitting('endCap')])).toBe(
-      'Fitting 2 is missing a length. The shop will see a “?” on the drawing.',
-    );
+    expect(listMissingLengths([completeFitting, createSizedFitting('endCap')])).toEqual([
+      {
+        path: 'fittings.1.lengthIn',
+        message: 'Fitting 2 is missing a length. The shop will see a “?” on the drawing.',
+      },
+    ]);
   });
 
   test('counts a missing branch length or throat leg', () => {
     const tee = createSizedFitting('tee', { lengthIn: 36 });
     const elbow = createSizedFitting('rectangularElbow', { throat: 'square', inletLegIn: 6 });
-    expect(getMissingLengthNotice([tee, completeFitting, elbow])).toContain('Fittings 1 and 3 are');
+    expect(listMissingLengths([tee, completeFitting, elbow])).toMatchObject([
+      { message: expect.stringContaining('Fitting 1') },
+      { message: expect.stringContaining('Fitting 3') },
+    ]);
   });
 });

@@ -20,13 +20,15 @@ test('"Edit anyway" saves the change as a draft with no signature', async () => 
   await app.tap('Edit anyway');
 
   await waitFor(() => expect(screen.getByTestId('form-status')).toHaveTextContent('Draft'));
-  expect(await readStoredForm()).toMatchObject({
-    signatures: [],
-    data: { labour: [{ hours: 8 }] },
-  });
+  await waitFor(async () =>
+    expect(await readStoredForm()).toMatchObject({
+      signatures: [],
+      data: { labour: [{ hours: 8 }] },
+    }),
+  );
 });
 
-test('"Cancel" reverts the field and leaves the record unchanged', async () => {
+test('"Cancel" leaves the field and the record unchanged', async () => {
   await app.tap('Cancel');
 
   await waitFor(() => expect(screen.getByLabelText('Labour 1 hours')).toHaveDisplayValue('3'));

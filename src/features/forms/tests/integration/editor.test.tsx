@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { coreToken } from '../../../../../dev/coreToken';
 import { renderApp } from '../../../../../test/renderApp';
 
 test('a new work order is made on a new project and autosaved', async () => {
@@ -10,7 +11,7 @@ test('a new work order is made on a new project and autosaved', async () => {
 
   await waitFor(
     async () =>
-      expect(await phone.launch()('core').formStore.allRows()).toMatchObject([
+      expect(await phone.launch()(coreToken).formStore.allRows()).toMatchObject([
         { number: 'WO-0001', title: 'Replace fan motor' },
       ]),
     { timeout: 10_000 },

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { launchApp } from '../../../../../test/durability/support/launchApp';
 import {
   allowAllWrites,
   failAllWrites,
 } from '../../../../../test/durability/support/storageFaults';
+import { launchTestApp } from '../../../../../test/launchTestApp';
 import { renderApp } from '../../../../../test/renderApp';
 
 const waitOptions = { timeout: 10_000 };
@@ -12,9 +12,9 @@ const waitOptions = { timeout: 10_000 };
 let phone, tap, fill, readStoredDescription;
 
 beforeEach(async () => {
-  const app = launchApp();
+  const app = launchTestApp();
   const { id } = await app.actions.start('workOrder');
-  readStoredDescription = async () => (await app.formStore.get(id)).data.jobDesc;
+  readStoredDescription = async () => (await app.core.formStore.get(id)).data.jobDesc;
   AppState.addEventListener.mockClear();
   ({ phone, tap, fill } = renderApp(app.phone));
   await tap(/WO-0001/);

@@ -1,17 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { launchTestApp, renderPdfText } from '../../../../../test/launchTestApp';
 import { renderApp } from '../../../../../test/renderApp';
+import { saveProjectToken } from '../../../projects/application/SaveProjectUseCase';
+import { moveFormToken } from '../../application/MoveFormUseCase';
 
 let phone, services, actions, project, form;
 
 beforeEach(async () => {
   ({ phone, services, actions } = launchTestApp());
   project = await actions.addProject();
-  const { id } = await actions.start('workOrder', {}, project.id);
+  const { id } = await actions.start('workOrder', { jobDesc: 'Service' }, project.id);
   form = await actions.edit(id, {}, { to: project.contacts[0] });
 });
 
-const saveContacts = contacts => services('projects').save.change(project.id, { contacts });
+const saveContacts = contacts => services(saveProjectToken).change(project.id, { contacts });
 const renameContact = name => saveContacts([{ ...project.contacts[0], name }]);
 
 test('a draft prints the current name of its To', async () => {
@@ -39,7 +41,7 @@ test('the signature pad starts with the current name of the To', async () => {
   expect(await screen.findByLabelText('Signer name')).toHaveDisplayValue('Dana Whitford');
 });
 
-describe('a form that was signed with no To', () => {
+describe('a form that was signed with no To, and then given one', () => {
   const selectTo = index => actions.edit(form.id, {}, { to: project.contacts[index] });
 
   beforeEach(async () => {
@@ -48,15 +50,12 @@ describe('a form that was signed with no To', () => {
     await selectTo(0);
   });
 
-  test('prints a corrected To', async () => {
-    await selectTo(1);
-    expect(await renderPdfText(phone, form.id)).toContain('Omar Haddad');
+  test('prints that To with the signature', async () => {
+    expect(await renderPdfText(phone, form.id)).toMatch(/Dana Whitfield.*Lee Park/);
   });
 
-  test('freezes its To when it is sent', async () => {
-    await actions.send(form.id);
-    await selectTo(1);
-    expect(await renderPdfText(phone, form.id)).toContain('Dana Whitfield');
+  test('treats a different To as a change of content', async () => {
+    expect(await selectTo(1)).toMatchObject({ status: 'draft', signatures: [] });
   });
 });
 
@@ -64,7 +63,7 @@ describe('a signed form that was moved to another project', () => {
   beforeEach(async () => {
     await actions.sign(form.id, 'Lee Park');
     const destination = await actions.addProject({ name: 'Mill Road', contacts: [] });
-    await services('forms').move.execute(form.id, destination.id);
+    await services(moveFormToken).execute(form.id, destination.id);
   });
 
   test('still prints the To that was signed', async () => {

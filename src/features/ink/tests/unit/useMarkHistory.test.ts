@@ -5,43 +5,54 @@ import { useMarkHistory } from '../../hooks/useMarkHistory';
 const firstMark = { kind: 'pen', colour: 'black', points: '1,1' };
 const secondMark = { kind: 'pen', colour: 'red', points: '2,2' };
 
+let isChangeAccepted;
+
+beforeEach(() => {
+  isChangeAccepted = true;
+});
+
 function renderHistory(initialMarks) {
   return renderHook(() => {
     const [marks, setMarks] = useState(initialMarks);
-    return { ...useMarkHistory(marks, setMarks), setMarks };
+    return useMarkHistory(marks, async nextMarks => {
+      if (isChangeAccepted) {
+        setMarks(nextMarks);
+      }
+      return isChangeAccepted;
+    });
   }).result;
 }
 
-test('undo reverts one change at a time', () => {
+test('undo reverts one change at a time', async () => {
   const history = renderHistory([]);
-  act(() => history.current.commitMarks([firstMark]));
-  act(() => history.current.commitMarks([firstMark, secondMark]));
+  await act(() => history.current.commitMarks([firstMark]));
+  await act(() => history.current.commitMarks([firstMark, secondMark]));
 
-  act(() => history.current.undoChange());
+  await act(() => history.current.undoChange());
   expect(history.current.marks).toEqual([firstMark]);
-  act(() => history.current.undoChange());
+  await act(() => history.current.undoChange());
   expect(history.current).toMatchObject({ marks: [], canUndo: false });
 });
 
-test('a commit that changes nothing adds no undo step', () => {
+test('a commit that changes nothing adds no undo step', async () => {
   const history = renderHistory([firstMark]);
-  act(() => history.current.commitMarks([{ ...firstMark }]));
+  await act(() => history.current.commitMarks([{ ...firstMark }]));
   expect(history.current.canUndo).toBe(false);
 });
 
-test('a change that the caller reverts leaves no undo step', () => {
+test('a change that the caller declines leaves no undo step', async () => {
   const history = renderHistory([firstMark]);
-  act(() => history.current.commitMarks([firstMark, secondMark]));
-  act(() => history.current.setMarks([{ ...firstMark }]));
+  isChangeAccepted = false;
+  await act(() => history.current.commitMarks([firstMark, secondMark]));
   expect(history.current.canUndo).toBe(false);
 });
 
-test('an undo that the caller reverts can be repeated', () => {
+test('an undo that the caller declines can be repeated', async () => {
   const history = renderHistory([firstMark]);
-  act(() => history.current.commitMarks([]));
-  act(() => history.current.undoChange());
-  act(() => history.current.setMarks([]));
-
-  act(() => history.current.undoChange());
+  await act(() => history.current.commitMarks([]));
+  isChangeAccepted = false;
+  await act(() => history.current.undoChange());
+  isChangeAccepted = true;
+  await act(() => history.current.undoChange());
   expect(history.current.marks).toEqual([firstMark]);
 });

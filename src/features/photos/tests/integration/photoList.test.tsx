@@ -16,30 +16,26 @@ async function dragOnCanvas(start, end) {
 
 test('moving a photo keeps its caption with its file', async () => {
   const { phone, readForm } = await createRfi({ captions });
-  const [north, south, east] = (await readForm()).data.photos;
+  const [north, south, east] = (await readForm()).photos;
   const { tap, fill } = await openRfiEditor(phone);
   await tap('Move photo 3 up');
   await tap('Move photo 1 down');
   await fill('Photo 1 caption', 'East wall');
 
   await waitFor(async () =>
-    expect((await readForm()).data.photos).toEqual([
-      { ...east, caption: 'East wall' },
-      north,
-      south,
-    ]),
+    expect((await readForm()).photos).toEqual([{ ...east, caption: 'East wall' }, north, south]),
   );
 });
 
 test('removing a photo deletes its entry and its file, and no other', async () => {
   const { phone, readForm, listFiles } = await createRfi({ captions });
-  const [north, , east] = (await readForm()).data.photos;
+  const [north, , east] = (await readForm()).photos;
   const { tap } = await openRfiEditor(phone);
   await tap('Remove photo 2');
   await tap('Remove');
 
   await waitFor(async () => expect(await listFiles('images')).toEqual([north.uri, east.uri]));
-  expect((await readForm()).data.photos).toEqual([north, east]);
+  expect((await readForm()).photos).toEqual([north, east]);
 });
 
 test('the viewer steps to the next photo', async () => {
@@ -54,7 +50,7 @@ test('the viewer steps to the next photo', async () => {
 test('a photo loads after the documents directory moves', async () => {
   const { phone, actions, formId } = await createRfi();
   phone.files.uriOf = async path => `file:///old-container/${path}`;
-  const [photo] = (await actions.addPhoto(formId)).data.photos;
+  const [photo] = (await actions.addPhoto(formId)).photos;
 
   phone.files.uriOf = async path => `file:///new-container/${path}`;
   await openRfiEditor(phone);
@@ -73,7 +69,7 @@ test('a photo whose file is gone is shown as missing', async () => {
 
 test('an arrow is stored in photo pixels, beside the unchanged original', async () => {
   const { phone, readForm } = await createRfi({ captions });
-  const [north, south, east] = (await readForm()).data.photos;
+  const [north, south, east] = (await readForm()).photos;
   const { tap } = await openRfiEditor(phone);
   await tap('Mark up photo 2');
   await dragOnCanvas({ x: 10, y: 20 }, { x: 200, y: 150 });
@@ -81,7 +77,7 @@ test('an arrow is stored in photo pixels, beside the unchanged original', async 
 
   const arrow = { kind: 'arrow', colour: 'red', start: { x: 40, y: 80 }, end: { x: 800, y: 600 } };
   await waitFor(async () =>
-    expect((await readForm()).data.photos).toEqual([north, { ...south, marks: [arrow] }, east]),
+    expect((await readForm()).photos).toEqual([north, { ...south, marks: [arrow] }, east]),
   );
 });
 
@@ -96,7 +92,7 @@ test('marks move with their photo', async () => {
   await tap('Done');
 
   await waitFor(async () =>
-    expect((await readForm()).data.photos).toMatchObject([
+    expect((await readForm()).photos).toMatchObject([
       { caption: 'South', marks: [] },
       { caption: 'North', marks: [{ kind: 'arrow' }] },
     ]),
@@ -114,4 +110,13 @@ test('declining to edit a sent RFI reverts the mark', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Clear' })).toBeDisabled());
   await tap('Done');
   expect(await readForm()).toEqual(sentForm);
+});
+
+test('clearing a photo’s markup asks first', async () => {
+  const { phone } = await createRfi({ captions: ['North'] });
+  const { tap } = await openRfiEditor(phone);
+  await tap('Mark up photo 1');
+  await dragOnCanvas({ x: 10, y: 20 }, { x: 200, y: 150 });
+  await tap('Clear');
+  expect(await screen.findByText('Clear the drawing?')).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
+import { coreToken } from '../../../../../dev/coreToken';
 import { createRfi } from '../../../../../test/rfiEditor';
 import { jpegBytes } from '../../../../../test/standIns/scenePainter';
+import { deleteFormToken } from '../../../forms/application/DeleteFormUseCase';
 
 test.each([
   { source: [4000, 3000], expected: { width: 1600, height: 1200 } },
@@ -9,12 +11,12 @@ test.each([
 ])('a $source image is stored at $expected', async ({ source, expected }) => {
   const { actions, formId } = await createRfi();
   const form = await actions.addPhoto(formId, '', jpegBytes(...source));
-  expect(form.data.photos).toMatchObject([expected]);
+  expect(form.photos).toMatchObject([expected]);
 });
 
 test('a photo is encoded as JPEG at quality 0.7', async () => {
   const { services, actions, formId } = await createRfi();
-  const paint = jest.spyOn(services('core').easel, 'paint');
+  const paint = jest.spyOn(services(coreToken).easel, 'paint');
   await actions.addPhoto(formId);
   expect(paint).toHaveBeenCalledWith(expect.anything(), 1600, { format: 'jpg', quality: 0.7 });
 });
@@ -32,7 +34,7 @@ test('no file keeps the picked image’s metadata', async () => {
 test('an eleventh photo is neither listed nor stored', async () => {
   const { actions, formId, listFiles } = await createRfi({ captions: Array(10).fill('') });
   const form = await actions.addPhoto(formId);
-  expect(form.data.photos).toHaveLength(10);
+  expect(form.photos).toHaveLength(10);
   expect(await listFiles('images')).toHaveLength(10);
 });
 
@@ -51,7 +53,7 @@ test('a crash at any write leaves no record that refers to a missing file', asyn
     isAcknowledged = result.status === 'fulfilled';
     phone.beforeWrite = () => {};
 
-    const referencedPaths = (await readForm()).data.photos.map(photo => photo.uri);
+    const referencedPaths = (await readForm()).photos.map(photo => photo.uri);
     expect(referencedPaths).toHaveLength(isAcknowledged ? 1 : 0);
     expect(await listFiles('images')).toEqual(expect.arrayContaining(referencedPaths));
   }
@@ -60,6 +62,6 @@ test('a crash at any write leaves no record that refers to a missing file', asyn
 
 test('deleting a form deletes its photo files', async () => {
   const { services, formId, listFiles } = await createRfi({ captions: ['North', 'South'] });
-  await services('forms').remove.execute(formId);
+  await services(deleteFormToken).execute(formId);
   expect(await listFiles('images')).toEqual([]);
 });

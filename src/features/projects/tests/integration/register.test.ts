@@ -1,5 +1,6 @@
 import { formActions } from '../../../../../test/formActions';
 import { testPhone } from '../../../../../test/standIns/testPhone';
+import { shareRegisterToken } from '../../application/ShareRegisterUseCase';
 
 let phone, services, actions, project;
 
@@ -18,7 +19,7 @@ const parseCsvLine = line =>
 
 /** Shares the register, and parses the shared bytes into one object per row. */
 async function readRegister() {
-  await services('projects').shareRegister.execute(project.id, '.');
+  await services(shareRegisterToken).execute(project.id, '.');
   const text = new TextDecoder().decode(phone.shared[0].bytes);
   const [columns, ...rows] = text.trim().split('\r\n').map(parseCsvLine);
   return rows.map(cells => Object.fromEntries(cells.map((cell, index) => [columns[index], cell])));
@@ -94,4 +95,12 @@ test('still lists a form whose record is corrupt', async () => {
   expect(await readRegister()).toMatchObject([
     { Number: 'WO-0001', Details: 'This form could not be read on the device.' },
   ]);
+});
+
+test('a void invoice is listed with no amounts', async () => {
+  const items = [{ desc: 'Fan', qty: 2, unit: 'ea', rate: 600 }];
+  await actions.setVoid(
+    (await actions.start('workOrder', { kind: 'invoice', items }, project.id)).id,
+  );
+  expect(await readRegister()).toMatchObject([{ Status: 'Void', Subtotal: '', Total: '' }]);
 });

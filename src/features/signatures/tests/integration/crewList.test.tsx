@@ -15,15 +15,18 @@ test('removing the second of three signers keeps the other two signatures', asyn
   const { phone, tap, readForm } = await openCrewEditor({ names, signedCount: 3 });
   const { signatures, data } = await readForm();
   await tap('Remove attendee 2');
-  await screen.findByText('Ben has signed. Their signature will be deleted.');
+  await screen.findByText('Remove the signature of Ben?');
   await tap('Remove');
   await screen.findByText('2 of 2 signed');
+  await waitFor(async () =>
+    expect((await readForm()).versions).toMatchObject([{ signerNames: names }]),
+  );
 
   const form = await readForm();
   expect(form.signatures).toEqual([signatures[0], signatures[2]]);
   expect(form.data.attendees).toEqual([data.attendees[0], data.attendees[2]]);
   expect(screen.getByLabelText('Signature of Cai')).toBeOnTheScreen();
-  expect(signatures.map(({ imageUri }) => phone.stored.has(imageUri))).toEqual([true, false, true]);
+  expect(signatures.map(({ imageUri }) => phone.stored.has(imageUri))).toEqual([true, true, true]);
 });
 
 test('cancelling a removal keeps the signer', async () => {

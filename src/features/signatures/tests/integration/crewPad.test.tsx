@@ -74,10 +74,44 @@ test('Next person lets an unlisted crew sign one after another', async () => {
   expect(await screen.findByLabelText('Signature of Ben')).toBeOnTheScreen();
 });
 
-test('a name corrected on the pad replaces the listed name', async () => {
-  const { fill, signPad, readForm } = await openCrewPad({ names: ['Anna'] });
-  await fill('Signer name', 'Ana Silva');
+test('an unlisted name typed on a listed person’s pad adds a row', async () => {
+  const { fill, signPad, readForm } = await openCrewPad({ names: ['Ana'] });
+  await fill('Signer name', 'Zoe');
   await signPad();
-  await waitForPadToClose();
-  expect(listAttendeeNames(await readForm())).toEqual(['Ana Silva']);
+  await waitForSigner('Ana');
+  expect(listAttendeeNames(await readForm())).toEqual(['Ana', 'Zoe']);
+});
+
+test('the second person’s name typed on the first person’s pad signs the second row', async () => {
+  const { fill, signPad, readForm } = await openCrewPad({ names: ['Ana', 'Ben'] });
+  await fill('Signer name', 'Ben');
+  await signPad();
+  await waitForSigner('Ana');
+  expect(await readForm()).toMatchObject({
+    signatures: [{ id: 'member-1', signerName: 'Ben' }],
+    data: { attendees: [{ name: 'Ana' }, { name: 'Ben' }] },
+  });
+});
+
+test('a skipped person who is added again signs their one row', async () => {
+  const { tap, fill, signPad, readForm } = await openCrewPad({ names: ['Ana', 'Ben'] });
+  await tap('Skip');
+  await tap('Add person');
+  await fill('Signer name', 'Ana');
+  await signPad();
+  await waitForSigner('Ben');
+  expect(await readForm()).toMatchObject({
+    signatures: [{ id: 'member-0', signerName: 'Ana' }],
+    data: { attendees: [{ name: 'Ana' }, { name: 'Ben' }] },
+  });
+});
+
+test('the signer menu lets any listed person sign first', async () => {
+  const { tap, signPad, readForm } = await openCrewPad({ names: ['Ana', 'Ben', 'Cai'] });
+  await tap('Choose signer');
+  await tap(/Cai/, 'radio');
+  await waitForSigner('Cai');
+  await signPad();
+  await waitForSigner('Ana');
+  expect((await readForm()).signatures).toMatchObject([{ id: 'member-2', signerName: 'Cai' }]);
 });

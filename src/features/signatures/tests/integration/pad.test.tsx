@@ -67,7 +67,7 @@ test('Done saves the signature and closes the pad without a prompt', async () =>
   await waitForPadToClose();
   expect(await readForm()).toMatchObject({
     status: 'signed',
-    signatures: [{ role: 'Customer', signerName: 'Dana Whitfield' }],
+    signatures: [{ role: 'customer', signerName: 'Dana Whitfield' }],
   });
 });
 
@@ -118,4 +118,46 @@ test('Cancel prompts once before it discards strokes', async () => {
   await tap('Discard');
   await waitForPadToClose();
   expect(screen.getByTestId('form-status')).toHaveTextContent('Draft');
+});
+
+test('a transmittal’s pad names the role that the PDF prints', async () => {
+  const { tap } = await openEditor(actions => actions.start('transmittal', { remarks: 'By hand' }));
+  await tap('Signatures');
+  expect(await screen.findByText('Signing as: Received by')).toBeOnTheScreen();
+});
+
+test('Read shows the form’s lines, with no input for them', async () => {
+  const { tap } = await openWorkOrderPad();
+  await tap('Read');
+  expect(await screen.findByText(/Filter rack/)).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Filter rack')).toBeNull();
+});
+
+describe('signing a form that is already signed', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openEditor(async actions =>
+      actions.sign((await actions.start('workOrder', { jobDesc: 'Service' })).id),
+    );
+    await app.tap('Signatures');
+    await app.fill('Signer name', 'Lee Park');
+    await drawStroke();
+    await app.tap('Done');
+    await completeSceneLayout();
+    await screen.findByText('Replace the signature of Dana Whitfield?');
+  });
+
+  test('changes nothing until the question is answered', async () => {
+    expect((await app.readForm()).signatures).toMatchObject([{ signerName: 'Dana Whitfield' }]);
+  });
+
+  test('keeps the replaced signature in History', async () => {
+    await app.tap('Replace');
+    await screen.findByLabelText('Signature of Lee Park');
+    expect(await app.readForm()).toMatchObject({
+      signatures: [{ signerName: 'Lee Park' }],
+      versions: [{ reason: 'signatureReplaced', signerNames: ['Dana Whitfield'] }],
+    });
+  });
 });

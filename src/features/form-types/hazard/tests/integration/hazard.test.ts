@@ -1,5 +1,6 @@
 import { startCrewForm } from '../../../../../../test/crewActions';
 import { launchTestApp, renderPdfText } from '../../../../../../test/launchTestApp';
+import { copyFormToken } from '../../../../forms/application/CopyFormUseCase';
 
 const createHazards = (...risks) =>
   risks.map(risk => ({ hazard: 'Ladder', risk, control: 'Secure it' }));
@@ -57,7 +58,7 @@ test('Duplicate keeps the assessment and the names, without the time or signatur
     signedCount: 2,
     data: { ...assessment, time: '07:00' },
   });
-  expect(await services('forms').copy.duplicate(source.id)).toMatchObject({
+  expect(await services(copyFormToken).duplicateForm(source.id)).toMatchObject({
     status: 'draft',
     signatures: [],
     data: { ...assessment, time: '', workers: [{ name: 'Ana' }, { name: 'Ben' }] },

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { coreToken } from '../../../../../../dev/coreToken';
 import { formActions } from '../../../../../../test/formActions';
 import { completeSceneLayout, renderApp } from '../../../../../../test/renderApp';
 import { testPhone } from '../../../../../../test/standIns/testPhone';
@@ -18,7 +19,7 @@ async function openOrder(data = {}, prepare = async () => {}) {
   const app = renderApp(phone);
   await app.tap(/ORD-0001/);
   await screen.findByRole('tab', { name: 'Grid Line' });
-  const readForm = () => phone.launch()('core').formStore.get(form.id);
+  const readForm = () => phone.launch()(coreToken).formStore.get(form.id);
   const expectStored = expected =>
     waitFor(async () => expect(await readForm()).toMatchObject(expected));
   return { ...app, readForm, expectStored };
@@ -50,6 +51,17 @@ describe('Quantity/Description', () => {
     expect(await screen.findByLabelText('Item 2 description')).toBeOnTheScreen();
   });
 
+  test('a suggestion keeps a quantity and unit that were already typed', async () => {
+    const app = await openOrder(
+      { lines: [{ qty: 3, unit: 'box', desc: '' }] },
+      (actions, { projectId }) =>
+        actions.start('order', { lines: [{ ...line, unit: 'roll' }] }, projectId),
+    );
+    await app.user.type(screen.getByLabelText('Item 1 description'), 'fle', { skipBlur: true });
+    await app.tap(/^Use Flex duct/);
+    await app.expectStored({ data: { lines: [{ qty: 3, unit: 'box', desc: 'Flex duct' }] } });
+  });
+
   test('a suggested description brings its last unit', async () => {
     const app = await openOrder({}, (actions, { projectId }) =>
       actions.start('order', { lines: [line] }, projectId),
@@ -74,11 +86,22 @@ describe('Grid Line', () => {
     await openSketch(app);
     await drawStroke();
     await app.tap('Clear');
-    expect(screen.getByRole('button', { name: 'Clear' })).toBeDisabled();
+    await app.tap('Clear all');
+    await screen.findByRole('button', { name: 'Clear', disabled: true });
 
     await app.tap('HVAC', 'tab');
     await openSketch(app);
     await app.tap('Undo');
+    await app.expectStored({ data: { sketchStrokes: [drawnStroke] } });
+  });
+
+  test('Clear asks first, and Cancel keeps the sketch', async () => {
+    const app = await openOrder();
+    await openSketch(app);
+    await drawStroke();
+    await app.tap('Clear');
+    await screen.findByText('Clear the drawing?');
+    await app.tap('Cancel');
     await app.expectStored({ data: { sketchStrokes: [drawnStroke] } });
   });
 
@@ -156,20 +179,13 @@ describe('sketch thumbnail', () => {
 
     await completeSceneLayout();
     await app.expectStored({ data: { ...withThumbnail.data, lines: [{ qty: 9 }] } });
-    // The reopened editor queued a capture of its own, whose timeout would keep Jest running.
-    await completeSceneLayout();
-    await waitFor(() =>
-      expect(
-        screen.queryAllByTestId('captured-scene', { includeHiddenElements: true }).length,
-      ).toBe(0),
-    );
   });
 });
 
 test.each([
   [
     'Quantity/Description',
-    { lines: [{ ...line, qty: { typed: 'x', problem: 'Not a number', held: 3 } }] },
+    { lines: [{ ...line, qty: { typed: 'x', problem: 'notNumber', held: 3 } }] },
   ],
   ['HVAC', { fittings: [createFitting('transition', { widthIn: 24 })] }],
 ])('Preview opens the %s tab when it has an invalid field', async (name, data) => {

@@ -46,9 +46,9 @@ test('the e-mail summary counts items and fittings without the blank ones', () =
   ]);
 });
 
-test('a fitting without a length raises the send notice', () => {
+test('a fitting without a length is listed in the review', () => {
   const data = createOrder({ fittings: [{ ...endCap, lengthIn: null }] });
-  expect(orderDefinition.sendNotice(data)).toContain('Fitting 1');
+  expect(orderDefinition.listReviewItems(data)).toMatchObject([{ path: 'fittings.0.lengthIn' }]);
 });
 
 test('Duplicate drops only the thumbnail file and the needed-by date', () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { coreToken } from '../../../../../../dev/coreToken';
 import { createRfi, openRfiEditor } from '../../../../../../test/rfiEditor';
 import { dayOf } from '../../../../../domain/services/calendar';
 
@@ -31,12 +32,12 @@ test('recording the answer keeps the status, revision and signature', async () =
   });
 });
 
-test('an answered RFI’s list row is no longer awaiting', async () => {
+test('an answered RFI’s list row is marked as answered', async () => {
   const { phone, saveAnswer } = await openSentRfi();
-  const readRow = async () => (await phone.launch()('core').formStore.allRows())[0];
-  expect((await readRow()).awaiting).toEqual({ by: '2027-03-05' });
+  const readRow = async () => (await phone.launch()(coreToken).formStore.allRows())[0];
+  expect((await readRow()).followUp).toEqual({ isAnswered: false, neededBy: '2027-03-05' });
   await saveAnswer('Flatten it.');
-  expect((await readRow()).awaiting).toBeUndefined();
+  expect((await readRow()).followUp.isAnswered).toBe(true);
 });
 
 test('the answer’s date defaults to today', async () => {
@@ -55,4 +56,22 @@ test('clearing the answer clears its default date', async () => {
   const { saveAnswer } = await openSentRfi();
   await saveAnswer('x');
   expect((await saveAnswer('')).data.answeredOn).toBeNull();
+});
+
+test('a sent, overdue RFI is still overdue after an edit', async () => {
+  const { fill, tap } = await openSentRfi();
+  await fill('Subject', 'Duct clash at C4');
+  await tap('Edit anyway');
+  await waitFor(() => expect(screen.getByTestId('form-status')).toHaveTextContent('Draft'));
+  expect(screen.getByText('Overdue')).toBeOnTheScreen();
+});
+
+test('deleting an answer that was stored earlier reopens the RFI', async () => {
+  const { phone, actions, formId } = await createRfi({ data: { subject: 'Duct clash' } });
+  await actions.send(formId);
+  await actions.edit(formId, { answer: 'Flatten it.', answeredOn: '2027-03-08' });
+  const { fill } = await openRfiEditor(phone);
+  await screen.findByText('Answered');
+  await fill('Answer', '');
+  expect(await screen.findByText('Open')).toBeOnTheScreen();
 });

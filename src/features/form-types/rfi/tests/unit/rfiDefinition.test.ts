@@ -1,6 +1,8 @@
+import { coreToken } from '../../../../../../dev/coreToken';
 import { renderPdfPages, renderPdfText } from '../../../../../../test/launchTestApp';
 import { createRfi } from '../../../../../../test/rfiEditor';
 import { jpegBytes } from '../../../../../../test/standIns/scenePainter';
+import { copyFormToken } from '../../../../forms/application/CopyFormUseCase';
 import { rfiDefinition } from '../../domain/rfiDefinition';
 
 const createData = overrides => ({ ...rfiDefinition.blank(), ...overrides });
@@ -16,12 +18,17 @@ test('the list title falls back to the question', () => {
 });
 
 test.each([
-  [{}, { by: null }],
-  [{ neededBy: '2027-03-12', answer: ' \n' }, { by: '2027-03-12' }],
-  [{ neededBy: '2027-03-12', answer: 'Yes' }, undefined],
-  [{ neededBy: '2027-03-12', answeredOn: '2027-03-11' }, undefined],
-])('with %j, awaiting is %j', (overrides, expected) => {
-  expect(rfiDefinition.awaiting(createData(overrides))).toEqual(expected);
+  [{}, { isAnswered: false, neededBy: null }],
+  [
+    { neededBy: '2027-03-12', answer: ' \n' },
+    { isAnswered: false, neededBy: '2027-03-12' },
+  ],
+  [{ answer: 'Yes' }, { isAnswered: true }],
+  [{ answeredOn: '2027-03-11' }, { isAnswered: true }],
+])('with %j, a sent RFI’s follow-up is %j', async (data, expected) => {
+  const { services, actions, formId } = await createRfi({ data });
+  await actions.send(formId);
+  expect(await services(coreToken).formStore.allRows()).toMatchObject([{ followUp: expected }]);
 });
 
 test('Duplicate keeps the request and drops the photos, the deadline and the answer', async () => {
@@ -35,7 +42,10 @@ test('Duplicate keeps the request and drops the photos, the deadline and the ans
     data: { ...request, neededBy: '2027-03-12', answer: 'Yes', answeredOn: '2027-03-11' },
     captions: ['North'],
   });
-  expect((await services('forms').copy.duplicate(formId)).data).toEqual(createData(request));
+  expect(await services(copyFormToken).duplicateForm(formId)).toMatchObject({
+    data: createData(request),
+    photos: [],
+  });
 });
 
 test('the PDF prints the answer and its date', async () => {

@@ -1,5 +1,6 @@
 import { startCrewForm } from '../../../../../../test/crewActions';
 import { launchTestApp, renderPdfText } from '../../../../../../test/launchTestApp';
+import { copyFormToken } from '../../../../forms/application/CopyFormUseCase';
 
 test('the list row shows the topic, and Signed from the first signature', async () => {
   const { core, actions } = launchTestApp();
@@ -9,7 +10,12 @@ test('the list row shows the topic, and Signed from the first signature', async 
     data: { topic: 'Hot work' },
   });
   expect(await core.formStore.allRows()).toMatchObject([
-    { number: 'TB-0001', title: 'Hot work', status: 'signed', progress: '1 of 3 signed' },
+    {
+      number: 'TB-0001',
+      title: 'Hot work',
+      status: 'signed',
+      progress: { signedCount: 1, slotCount: 3 },
+    },
   ]);
 });
 
@@ -32,7 +38,7 @@ test('Duplicate keeps the talk and the names, without the time, concerns or sign
     signedCount: 1,
     data: { ...talk, time: '07:00', concerns: 'No fire blanket' },
   });
-  expect(await services('forms').copy.duplicate(source.id)).toMatchObject({
+  expect(await services(copyFormToken).duplicateForm(source.id)).toMatchObject({
     status: 'draft',
     signatures: [],
     data: { ...talk, time: '', concerns: '', attendees: [{ name: 'Ana' }] },

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import cases from '../../../../../../test/cases/totals.json';
 import { blankCompany } from '../../../../../domain/entities/Company';
+import { readNumber } from '../../../../../domain/services/numbers';
 import { computeTotals } from '../../domain/totals';
 import { workOrderDefinition } from '../../domain/workOrderDefinition';
 
@@ -30,6 +31,19 @@ test.each(cases)(
     }).toEqual({ rounding, subtotal, taxes, total });
   },
 );
+
+test.each([
+  ['0:35', 97.5, '56.88'],
+  ['0:50', 85.05, '70.88'],
+])('minutes are exact: %s h at %d comes to %s', (typed, rate, expectedTotal) => {
+  const order = buildOrder({ labour: [buildLabour(readNumber(typed, 'hours').value, rate)] });
+  expect(computeTotals(order).total.toFixed(2)).toBe(expectedTotal);
+});
+
+test('thirds are exact: 1/3 at 100.005 comes to 33.34', () => {
+  const order = buildOrder({ items: [buildItem(readNumber('1/3', 'quantity').value, 100.005)] });
+  expect(computeTotals(order).total.toFixed(2)).toBe('33.34');
+});
 
 test('a discount over the subtotal is left out of the total', () => {
   const order = buildOrder({ items: [buildItem(1, 10)], discount: 10.01 });
