@@ -159,7 +159,6 @@ describe('size', () => {
   test('a single value over 1 MB is refused and the previous value is preserved', async () => {
     const store = launchApp().openValue({
       key: 'notes',
-      noun: 'note',
       schema: z.string(),
       blank: '',
     });

@@ -66,8 +66,8 @@ test('yesterday’s hazard assessment is repeated, signed by 4 and in the compos
 
   expect(await getTapCount()).toBe(9);
   expect(to).toBe('dana@client.example');
-  expect(pdf.text).toMatch(/HA-0002.*10 Mar 2027.*Hang duct on level 3.*4 of 4 signed/);
-  expect(pdf.text).not.toContain('9 Mar 2027');
+  expect(pdf.text).toMatch(/HA-0002.*Mar 10, 2027.*Hang duct on level 3.*4 of 4 signed/);
+  expect(pdf.text).not.toContain('Mar 9, 2027');
 });
 
 test('a signature keeps its size when the phone is rotated before Done', async ({ app, page }) => {

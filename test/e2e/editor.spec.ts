@@ -14,7 +14,7 @@ test('a form created at 23:30 on 31 December in Vancouver keeps its date through
     await app.openForm('WO-0001');
   }
 
-  await expect(app.control('Date')).toHaveText('31 Dec 2024');
+  await expect(app.control('Date')).toHaveText('Dec 31, 2024');
 });
 
 test.describe('with an invalid quantity', () => {

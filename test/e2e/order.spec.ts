@@ -68,9 +68,9 @@ test('an order with all three parts reaches the composer with every value in its
 
   const { subject, body, pdf } = await app.mail();
   expect(subject).toBe('Order Form ORD-0001 – Harbour View');
-  expect(body).toContain('Items: 2\nFittings: 1\nSketch: Included\nNeeded by: 17 Apr 2031');
+  expect(body).toContain('Items: 2\nFittings: 1\nSketch: Included\nNeeded by: Apr 17, 2031');
   for (const expectedText of [
-    '17 Apr 2031',
+    'Apr 17, 2031',
     'Pick up',
     'PO-7731',
     'Call the gate first',

@@ -98,10 +98,12 @@ test('an RFI reaches the composer with every entered value in its PDF', async ({
     subject: 'RFI RFI-0001 – Harbour View',
     fileName: 'RFI-0001.pdf',
   });
-  expect(body).toContain('Subject: Supply duct clashes with beam\nResponse needed by: 14 Mar 2031');
+  expect(body).toContain(
+    'Subject: Supply duct clashes with beam\nResponse needed by: Mar 14, 2031',
+  );
   for (const expectedText of [
     ...Object.values({ ...requestFields, ...optionalFields }),
-    '14 Mar 2031',
+    'Mar 14, 2031',
     'Photo 1 Looking north',
     'Photo 2 Looking south',
   ]) {

@@ -4,6 +4,7 @@ import { BottomSheet, DialogHost } from '../../src/components';
 import { FocusContext, FocusRequests } from '../../src/components/inputs/focusRequests';
 import { useFieldFocus } from '../../src/components/inputs/useFieldFocus';
 import { LabelSheet } from '../../src/features/ink/components/LabelSheet';
+import { TestLocaleProvider } from '../standIns/TestLocaleProvider';
 
 function WidthInput() {
   return <TextInput {...useFieldFocus('width')} />;
@@ -21,6 +22,14 @@ function buildSheetWithFocusRequest({ isOpen = true } = {}) {
   );
 }
 
+function SheetProviders({ children }) {
+  return (
+    <TestLocaleProvider>
+      <DialogHost>{children}</DialogHost>
+    </TestLocaleProvider>
+  );
+}
+
 const emitShowEvent = () => fireEvent(screen.UNSAFE_getAllByType(Modal)[0], 'show');
 const { focus } = TextInput.prototype;
 
@@ -35,7 +44,7 @@ describe.each([
   ['a sheet with a pending focus request', buildSheetWithFocusRequest],
 ])('%s', (_name, buildSheet) => {
   beforeEach(() => {
-    render(buildSheet(), { wrapper: DialogHost });
+    render(buildSheet(), { wrapper: SheetProviders });
   });
 
   test('does not focus its input before the modal is shown', () => {
@@ -51,7 +60,7 @@ describe.each([
 });
 
 test('a reopened sheet waits until it is shown again', () => {
-  render(buildSheetWithFocusRequest(), { wrapper: DialogHost });
+  render(buildSheetWithFocusRequest(), { wrapper: SheetProviders });
   emitShowEvent();
   screen.rerender(buildSheetWithFocusRequest({ isOpen: false }));
   focus.mockClear();

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { DialogHost, DialogOutlet, useAskUser } from '../../src/components';
 import { openEditor, waitForPadToClose } from '../../src/features/signatures/tests/padActions';
+import { TestLocaleProvider } from '../standIns/TestLocaleProvider';
 
 describe('a question asked while a sheet is closing', () => {
   function AskButton() {
@@ -17,7 +18,7 @@ describe('a question asked while a sheet is closing', () => {
   );
 
   beforeEach(() => {
-    render(buildTree({ hasClosingSheet: true }));
+    render(buildTree({ hasClosingSheet: true }), { wrapper: TestLocaleProvider });
     fireEvent.press(screen.getByText('Ask'));
   });
 

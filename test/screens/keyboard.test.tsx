@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Text } from 'react-native';
 import { ActionBar, TextBox } from '../../src/components';
+import { TestLocaleProvider } from '../standIns/TestLocaleProvider';
 
 const emitKeyboardEvent = (eventName, remainingHeight = 0) =>
   act(() =>
@@ -41,7 +42,9 @@ describe('the footer', () => {
 describe('a soft-wrapped input', () => {
   test('replaces pasted line breaks with a space', async () => {
     const onChangeText = jest.fn();
-    render(<TextBox wraps label="Subject" value="" onChangeText={onChangeText} />);
+    render(<TextBox wraps label="Subject" value="" onChangeText={onChangeText} />, {
+      wrapper: TestLocaleProvider,
+    });
 
     await userEvent.paste(screen.getByLabelText('Subject'), 'Duct\r\nclash');
 
@@ -60,6 +63,7 @@ describe('a soft-wrapped input', () => {
         onChangeText={jest.fn()}
         blurOnSubmit={blurOnSubmit}
       />,
+      { wrapper: TestLocaleProvider },
     );
 
     expect(screen.getByLabelText('Subject')).toHaveProp('submitBehavior', expected);

@@ -13,6 +13,9 @@ export function createTestLocale(languageTag = 'en-CA', language?: Language) {
   return createLocale(language ?? selectLanguage(preferences), resolveRegionFormat(preferences));
 }
 
+/** That of a new test phone. */
+export const testLocale = createTestLocale();
+
 /** A `LocalePreferenceSource` that starts in Canadian English. */
 export function createMemoryLocalePreferences() {
   const listeners = new Set<() => void>();

@@ -11,7 +11,7 @@ test('the system calendar sets the date', async ({ app }) => {
     await app.tap('Done');
   }
 
-  expect(app.getScreenText()).toMatch(/22 Apr|Apr\.? 22/);
+  expect(app.getScreenText()).toMatch(/Apr 22|22 a[bv]r/);
 });
 
 test('a negative quantity shows an inline error', async ({ app }) => {

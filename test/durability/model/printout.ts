@@ -4,6 +4,7 @@ import {
   buildContentBlocks,
   buildSignatureBlock,
 } from '../../../src/features/documents/domain/formBlocks';
+import { testLocale } from '../../standIns/testLocale';
 
 /**
  * Every value that the model enters is a unique word, such as `Text12`, and every image has a unique
@@ -26,9 +27,13 @@ export const describeRevision = ({ content, to, letterhead, signaturePaths }) =>
 
 /** What the app shows of `opened`, to a signer and on its pages. */
 export function readFormPrintout(opened) {
-  const heading = buildHeading(opened);
+  const heading = buildHeading(opened, testLocale);
   return parsePrintout(
-    JSON.stringify([heading, buildContentBlocks(opened, heading), buildSignatureBlock(opened)]),
+    JSON.stringify([
+      heading,
+      buildContentBlocks(opened, heading),
+      buildSignatureBlock(opened, testLocale),
+    ]),
   );
 }
 

@@ -1,4 +1,7 @@
-import { emailAddressSchema } from '../../services/emailAddress';
+import { testLocale } from '../../../../test/standIns/testLocale';
+import { createEmailAddressSchema } from '../../services/emailAddress';
+
+const emailAddressSchema = createEmailAddressSchema(testLocale);
 
 test.each([
   ' dana@client.example ',

@@ -1,8 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { testLocale } from '../../../../test/standIns/testLocale';
 import { androidDayPicker, iosDayPicker } from '../dayPickers';
 
-const props = { label: 'Date', day: '2027-03-14', onPick: jest.fn(), onDismiss: jest.fn() };
+const props = {
+  label: 'Date',
+  day: '2027-03-14',
+  locale: testLocale,
+  onPick: jest.fn(),
+  onDismiss: jest.fn(),
+};
 const localNoon = new Date(2027, 2, 14, 12);
 const lateEvening = new Date(2027, 11, 31, 23, 30);
 

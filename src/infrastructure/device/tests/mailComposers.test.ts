@@ -6,6 +6,7 @@ import {
   nativeModules,
   simulatePlatform,
 } from '../../../../test/standIns/nativeModules';
+import { testLocale } from '../../../../test/standIns/testLocale';
 import { createDevicePorts } from '../createDevicePorts';
 
 const pdfBytes = Buffer.from('%PDF');
@@ -17,7 +18,7 @@ const draft = {
   attachmentName: 'WO-0007.pdf',
 };
 const composeDraft = (overrides = {}) =>
-  createDevicePorts().mail.compose({ ...draft, ...overrides });
+  createDevicePorts().mail.compose({ ...draft, ...overrides }, testLocale);
 const writePdf = () => createDevicePorts().files.writeText(draft.attachmentUri, '%PDF');
 
 const alert = jest.spyOn(Alert, 'alert');

@@ -37,7 +37,7 @@ test('Settings shows the date of a saved backup', async () => {
   await tap('Save backup');
   await screen.findByText(/^Backed up 1 form/);
   await tap('Back');
-  expect(await screen.findByText(/^Last backup 1\d Mar 2027$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Last backup Mar 1\d, 2027$/)).toBeOnTheScreen();
 });
 
 test('Settings shows the reminder after a month of work without a backup', async () => {

@@ -1,5 +1,5 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { Refusal } from '../../../../domain/errors';
+import { DomainError } from '../../../../domain/errors';
 import { inspectBackupToken, restoreBackupToken } from '../../application/backupTokens';
 import { createDevice } from '../support/testDevice';
 import { mapEntries, patchJsonEntry, replaceEntry } from '../support/zipEditing';
@@ -27,7 +27,7 @@ const addEntry = path => zipSync({ ...unzipSync(zip), [path]: strToU8('text') })
 async function expectRefusalWithoutChanges(operation, expectedMessage) {
   const storageBefore = snapshotStorage();
   const error = await operation().catch(reason => reason);
-  expect(error).toBeInstanceOf(Refusal);
+  expect(error).toBeInstanceOf(DomainError);
   expect(error.message).toMatch(expectedMessage);
   expect(snapshotStorage()).toEqual(storageBefore);
 }

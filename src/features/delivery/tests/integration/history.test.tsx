@@ -66,7 +66,7 @@ describe('a form edited after sending', () => {
     await selectMenuItem('History');
     const [newest, oldest] = await screen.findAllByRole('button', { name: /^WO-0001/ });
     expect(newest).toHaveTextContent(/^WO-0001 Rev 1/);
-    expect(oldest).toHaveTextContent(/Mar 2027, \d\d:\d\d UTC\S+\sTo dana@client\.example$/);
+    expect(oldest).toHaveTextContent(/2027, \d+:\d\d [ap]\.m\. UTC\S+\sTo dana@client\.example$/);
   });
 
   test('shares the exact PDF that was first sent', async () => {

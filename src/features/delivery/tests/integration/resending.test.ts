@@ -55,7 +55,7 @@ describe.each([
 
   test('is stamped "As of" its date', async () => {
     await actions.send(formId);
-    expect(getLastPageText(phone)).toContain('As of 15 Mar 2027');
+    expect(getLastPageText(phone)).toContain('As of Mar 15, 2027');
   });
 });
 
@@ -65,7 +65,7 @@ test('undoing a Void that went out makes a newly dated copy', async () => {
   await actions.setVoid(formId, false);
   phone.time = new Date(2027, 2, 16, 9);
   await actions.send(formId);
-  expect(getLastPageText(phone)).toContain('As of 16 Mar 2027');
+  expect(getLastPageText(phone)).toContain('As of Mar 16, 2027');
 });
 
 test('choosing a To after sending with none sends Rev 1', async () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { testLocale } from '../../../../../test/standIns/testLocale';
 import { labelLeading } from '../../../../domain/Drawing';
 import { blankCompany, letterheadOf } from '../../../../domain/entities/Company';
 import { textWidth } from '../../../../domain/services/textWidth';
@@ -10,9 +11,10 @@ const tolerance = 0.02;
 
 function createHeading(text = 'Northline') {
   return {
+    locale: testLocale,
     name: 'Work Order',
     number: 'WO-0001',
-    date: '10 Mar 2027',
+    date: 'Mar 10, 2027',
     letterhead: letterheadOf({ ...blankCompany, name: text, addressLines: [text], footer: text }),
     project: { name: text, jobNumber: '', siteAddress: '' },
     to: null,

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import samples from '../../../../../test/cases/scripts.json';
+import { testLocale } from '../../../../../test/standIns/testLocale';
 import { DrawingView } from '../../../../components/DrawingView';
 import { textWidth } from '../../../../domain/services/textWidth';
 import { PagePen } from '../../domain/PagePen';
@@ -25,7 +26,8 @@ test('a right-to-left paragraph is right-aligned', () => {
 test('a right-to-left checklist label stays beside its checkbox', () => {
   const [hebrewX, englishX] = ['קסדה', 'Hard hat'].map(
     label =>
-      drawRows(checklistStrips({ title: '', items: [{ label, ticked: true }] }, width)).labels[0].x,
+      drawRows(checklistStrips({ title: '', items: [{ label, ticked: true }] }, width, testLocale))
+        .labels[0].x,
   );
   expect(hebrewX).toBe(englishX);
 });

@@ -1,8 +1,9 @@
+import { testLocale } from '../../../../../test/standIns/testLocale';
 import { drawFitting } from '../../domain/drawing/drawFitting';
 import { createFitting } from '../../domain/Fitting';
 
 const drawType = (type, fields = {}) =>
-  drawFitting(createFitting(type, { widthIn: 24, heightIn: 12, ...fields }));
+  drawFitting(createFitting(type, { widthIn: 24, heightIn: 12, ...fields }), testLocale);
 const drawTransition = (fields = {}) =>
   drawType('transition', { outWidthIn: 12, outHeightIn: 12, ...fields });
 

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import { testLocale } from '../../../../../test/standIns/testLocale';
 import { labelLeading } from '../../../../domain/Drawing';
-import { inchText } from '../../../../domain/services/numbers';
 import { textWidth } from '../../../../domain/services/textWidth';
 import { compactFrame, drawFitting, standardFrame } from '../../domain/drawing/drawFitting';
 import { fittingTypes } from '../../domain/Fitting';
 import { listDimensionFields } from '../../domain/fittingFields';
+import { formatInches } from '../../domain/inches';
 import { createValidFittingArbitrary } from '../fittingArbitraries';
 
 const sampleOptions = { seed: 2412, numRuns: 150 };
@@ -43,7 +44,9 @@ function listUnlabelledDimensions({ drawing, fitting }) {
   const printedNumbers = listPrintedNumbers(drawing);
   return listDimensionFields(fitting)
     .filter(({ key }) => fitting[key] !== null)
-    .map(({ key }) => (key === 'angleDeg' ? `${fitting[key]}°` : inchText(fitting[key])))
+    .map(({ key }) =>
+      key === 'angleDeg' ? `${fitting[key]}°` : formatInches(fitting[key], testLocale),
+    )
     .filter(text => !printedNumbers.includes(text));
 }
 
@@ -53,7 +56,7 @@ describe.each(fittingTypes)('any valid %s', type => {
     samples = fc.sample(createValidFittingArbitrary(type), sampleOptions).flatMap(fitting =>
       [standardFrame, compactFrame].map(frame => ({
         fitting,
-        drawing: drawFitting(fitting, { frame }),
+        drawing: drawFitting(fitting, testLocale, { frame }),
       })),
     );
   });

@@ -1,3 +1,4 @@
+import { testPrintContext } from '../../../../../test/standIns/testPrintContext';
 import { createFitting } from '../../domain/Fitting';
 import { buildFittingBlocks } from '../../domain/fittingBlocks';
 
@@ -5,11 +6,11 @@ const blankMaterials = { material: '', liner: '' };
 
 function buildFigure(type, fields = {}, materials = blankMaterials) {
   const fitting = createFitting(type, { widthIn: 24, heightIn: 12, ...fields });
-  return buildFittingBlocks([fitting], materials)[0].figures[0];
+  return buildFittingBlocks([fitting], materials, testPrintContext)[0].figures[0];
 }
 
 test('the block states the drawing conventions', () => {
-  expect(buildFittingBlocks([], blankMaterials)[0].note).toBe(
+  expect(buildFittingBlocks([], blankMaterials, testPrintContext)[0].note).toBe(
     'Inches. Outside metal size. First number is the side shown. Left and right looking downstream. Not to scale.',
   );
 });
@@ -20,7 +21,7 @@ test('the heading has the number, type, tag and quantity', () => {
 
 test('a blank fitting is not printed, and the others keep their list numbers', () => {
   const fittings = [createFitting('tee'), createFitting('roundElbow', { widthIn: 8 })];
-  const [{ figures }] = buildFittingBlocks(fittings, blankMaterials);
+  const [{ figures }] = buildFittingBlocks(fittings, blankMaterials, testPrintContext);
   expect(figures.map(({ heading }) => heading)).toEqual(['2. Round elbow · Qty 1']);
 });
 

@@ -69,7 +69,7 @@ test('an invoice cites the kind, number and revision of its source', async () =>
   await actions.edit(quote.id, { discount: 10 });
   expect((await copy.createFollowOn(quote.id)).data).toMatchObject({
     kind: 'invoice',
-    source: 'Quote WO-0001 Rev 1',
+    source: { kind: 'quote', number: 'WO-0001 Rev 1' },
   });
 });
 

@@ -30,12 +30,12 @@ const getTexts = pattern => screen.getAllByText(pattern).map(text => text.props.
 
 test('groups forms by their date, latest first', () => {
   expect(getTexts(/^[A-Z]+-\d{4}$| 2027$/)).toEqual([
-    'Today, 10 Mar 2027',
+    'Today, Mar 10, 2027',
     'RFI-0003',
     'WO-0001',
-    'Yesterday, 9 Mar 2027',
+    'Yesterday, Mar 9, 2027',
     'WO-0002',
-    'Mon, 1 Mar 2027',
+    'Mon, Mar 1, 2027',
     'RFI-0002',
     'RFI-0001',
   ]);

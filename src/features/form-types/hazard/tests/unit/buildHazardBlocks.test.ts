@@ -1,8 +1,9 @@
+import { testPrintContext } from '../../../../../../test/standIns/testPrintContext';
 import { buildHazardBlocks } from '../../domain/buildHazardBlocks';
 import { hazardDefinition } from '../../domain/hazardDefinition';
 
 function listTickedPpe(data) {
-  const blocks = buildHazardBlocks({ ...hazardDefinition.blank(), ...data });
+  const blocks = buildHazardBlocks({ ...hazardDefinition.blank(), ...data }, testPrintContext);
   const { items } = blocks.find(({ kind }) => kind === 'checklist');
   return items.filter(({ ticked }) => ticked).map(({ label }) => label);
 }
@@ -12,9 +13,7 @@ test('no PPE is ticked on a new form', () => {
 });
 
 test('the checklist ticks the selected PPE and the free-text PPE', () => {
-  expect(listTickedPpe({ ppe: ['Hi-vis', 'Hard hat'], otherPpe: ' Knee pads ' })).toEqual([
-    'Hard hat',
-    'Hi-vis',
-    'Knee pads',
-  ]);
+  expect(
+    listTickedPpe({ ppe: [{ key: 'ppe.hiVis' }, { key: 'ppe.hardHat' }], otherPpe: ' Knee pads ' }),
+  ).toEqual(['Hard hat', 'Hi-vis', 'Knee pads']);
 });

@@ -1,3 +1,6 @@
+import { testLocale } from '../../../../../../test/standIns/testLocale';
+import { testPrintContext } from '../../../../../../test/standIns/testPrintContext';
+import { formatListTitle } from '../../../../../domain/services/listing';
 import { createFitting } from '../../../../fittings';
 import { orderDefinition } from '../../domain/orderDefinition';
 
@@ -10,7 +13,7 @@ const endCap = createFitting('endCap', { widthIn: 24, heightIn: 12, lengthIn: 1 
 
 const listFilledSections = data =>
   orderDefinition
-    .blocks(data)
+    .blocks(data, testPrintContext)
     .filter(block => (block.rows ?? block.figures ?? block.text ?? []).length > 0)
     .map(block => block.title);
 
@@ -32,7 +35,8 @@ test.each([
   ['End cap 24 × 12', { fittings: [endCap], sketchStrokes: [stroke] }],
   ['Sketch', { sketchStrokes: [stroke] }],
 ])('the list title names the first used part: %s', (expectedTitle, values) => {
-  expect(orderDefinition.listTitle(createOrder(values))).toContain(expectedTitle);
+  const title = orderDefinition.listTitle(createOrder(values));
+  expect(formatListTitle(title, orderDefinition, testLocale)).toContain(expectedTitle);
 });
 
 test('the e-mail summary counts items and fittings without the blank ones', () => {
@@ -40,7 +44,7 @@ test('the e-mail summary counts items and fittings without the blank ones', () =
     lines: [line, blankLine, line],
     fittings: [endCap, createFitting('tee')],
   });
-  expect(orderDefinition.keyDetails(data).filter(fact => fact.value)).toEqual([
+  expect(orderDefinition.keyDetails(data, testPrintContext).filter(fact => fact.value)).toEqual([
     { label: 'Items', value: '2' },
     { label: 'Fittings', value: '1' },
   ]);

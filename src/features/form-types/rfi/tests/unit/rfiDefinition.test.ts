@@ -53,7 +53,7 @@ test('the PDF prints the answer and its date', async () => {
     data: { answer: 'Flatten it.', answeredOn: '2027-03-11' },
   });
   expect(await renderPdfText(phone, formId)).toContain(
-    'Answer received Flatten it. Answered on 11 Mar 2027',
+    'Answer received Flatten it. Answered on Mar 11, 2027',
   );
 });
 

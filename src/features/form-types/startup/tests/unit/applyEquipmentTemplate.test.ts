@@ -1,7 +1,11 @@
+import { testPrintContext } from '../../../../../../test/standIns/testPrintContext';
 import { applyEquipmentTemplate } from '../../domain/applyEquipmentTemplate';
 import { startupDefinition } from '../../domain/startupDefinition';
 
-const createRooftopData = () => applyEquipmentTemplate(startupDefinition.blank(), 'Rooftop unit');
+const { resolveText } = testPrintContext;
+
+const createRooftopData = () =>
+  applyEquipmentTemplate(startupDefinition.blank(), 'rooftop', resolveText);
 
 test('a template fills in labels but no values or results', () => {
   const { readings, checks } = createRooftopData();
@@ -11,17 +15,17 @@ test('a template fills in labels but no values or results', () => {
 });
 
 test('another template replaces unmodified rows', () => {
-  expect(applyEquipmentTemplate(createRooftopData(), 'Boiler or pump')).toEqual(
-    applyEquipmentTemplate(startupDefinition.blank(), 'Boiler or pump'),
+  expect(applyEquipmentTemplate(createRooftopData(), 'boiler', resolveText)).toEqual(
+    applyEquipmentTemplate(startupDefinition.blank(), 'boiler', resolveText),
   );
 });
 
 test('another template retains a reading of zero', () => {
   const data = createRooftopData();
-  const reading = data.readings.find(({ param }) => param === 'Outdoor air');
+  const reading = data.readings.find(({ param }) => param.key === 'reading.outdoorAir');
   reading.value = 0;
 
-  expect(applyEquipmentTemplate(data, 'Boiler or pump').readings).toContainEqual(reading);
+  expect(applyEquipmentTemplate(data, 'boiler', resolveText).readings).toContainEqual(reading);
 });
 
 test('another template retains a row that the user added', () => {
@@ -29,22 +33,22 @@ test('another template retains a row that the user added', () => {
   const check = { label: 'Seismic restraints', result: null };
   data.checks.push(check);
 
-  expect(applyEquipmentTemplate(data, 'Boiler or pump').checks).toContainEqual(check);
+  expect(applyEquipmentTemplate(data, 'boiler', resolveText).checks).toContainEqual(check);
 });
 
 test('an answered check that both templates contain is not duplicated', () => {
   const data = createRooftopData();
   data.checks[0].result = 'fail';
 
-  const { checks } = applyEquipmentTemplate(data, 'Boiler or pump');
+  const { checks } = applyEquipmentTemplate(data, 'boiler', resolveText);
 
-  expect(checks.filter(({ label }) => label === 'No damage')).toEqual([data.checks[0]]);
+  expect(checks.filter(({ label }) => label.key === 'check.noDamage')).toEqual([data.checks[0]]);
 });
 
 test('a template does not overwrite a typed equipment name', () => {
   const data = { ...createRooftopData(), equipment: '10-ton package unit' };
 
-  expect(applyEquipmentTemplate(data, 'Boiler or pump').equipment).toBe('10-ton package unit');
+  expect(applyEquipmentTemplate(data, 'boiler', resolveText).equipment).toBe('10-ton package unit');
 });
 
 test('selecting the current type again changes nothing', () => {
@@ -52,5 +56,5 @@ test('selecting the current type again changes nothing', () => {
   data.readings[3].value = 24;
   data.checks.pop();
 
-  expect(applyEquipmentTemplate(data, 'Rooftop unit')).toEqual(data);
+  expect(applyEquipmentTemplate(data, 'rooftop', resolveText)).toEqual(data);
 });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchTestApp, renderPdfText } from '../../../../../../test/launchTestApp';
 import { renderApp } from '../../../../../../test/renderApp';
-import { readNumber } from '../../../../../domain/services/numbers';
+import { testLocale } from '../../../../../../test/standIns/testLocale';
+import { parseNumber } from '../../../../../domain/services/numbers';
 
 let phone, actions, formId;
 
@@ -76,7 +77,7 @@ test('the discount is checked again when a line changes', async () => {
 
 test('minutes print as typed, beside their exact amount', async () => {
   await actions.edit(formId, {
-    labour: [{ desc: 'Fitter', hours: readNumber('1:20', 'hours').value, rate: 90 }],
+    labour: [{ desc: 'Fitter', hours: parseNumber('1:20', 'hours', testLocale).value, rate: 90 }],
   });
   expect(await renderPdfText(phone, formId)).toContain('Fitter 1:20 $90.00 $120.00');
 });

@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import cases from '../../../../../../test/cases/totals.json';
+import { testLocale } from '../../../../../../test/standIns/testLocale';
+import { testPrintContext } from '../../../../../../test/standIns/testPrintContext';
 import { blankCompany } from '../../../../../domain/entities/Company';
-import { readNumber } from '../../../../../domain/services/numbers';
+import { parseNumber } from '../../../../../domain/services/numbers';
 import { computeTotals } from '../../domain/totals';
 import { workOrderDefinition } from '../../domain/workOrderDefinition';
 
@@ -36,12 +38,16 @@ test.each([
   ['0:35', 97.5, '56.88'],
   ['0:50', 85.05, '70.88'],
 ])('minutes are exact: %s h at %d comes to %s', (typed, rate, expectedTotal) => {
-  const order = buildOrder({ labour: [buildLabour(readNumber(typed, 'hours').value, rate)] });
+  const order = buildOrder({
+    labour: [buildLabour(parseNumber(typed, 'hours', testLocale).value, rate)],
+  });
   expect(computeTotals(order).total.toFixed(2)).toBe(expectedTotal);
 });
 
 test('thirds are exact: 1/3 at 100.005 comes to 33.34', () => {
-  const order = buildOrder({ items: [buildItem(readNumber('1/3', 'quantity').value, 100.005)] });
+  const order = buildOrder({
+    items: [buildItem(parseNumber('1/3', 'quantity', testLocale).value, 100.005)],
+  });
   expect(computeTotals(order).total.toFixed(2)).toBe('33.34');
 });
 
@@ -84,7 +90,6 @@ describe('a tax that does not apply to labour', () => {
 
 describe('with any mix of taxes, labour and discount', () => {
   const runOptions = { seed: 20270108, numRuns: 500 };
-  const printContext = { currency: '$', date: '2027-03-10' };
   const createDecimalArbitrary = (max, scale) =>
     fc.nat(max * 10 ** scale).map(units => units / 10 ** scale);
   const count = fc.option(createDecimalArbitrary(50, 3));
@@ -109,7 +114,7 @@ describe('with any mix of taxes, labour and discount', () => {
 
   /** The PDF's amount column as text: what stands above the subtotal, and from there down. */
   function printAmounts(order) {
-    const blocks = workOrderDefinition.blocks(order, printContext);
+    const blocks = workOrderDefinition.blocks(order, testPrintContext);
     const lineAmounts = blocks
       .filter(({ kind }) => kind === 'table')
       .flatMap(({ rows }) => rows.map(cells => cells.at(-1)));
@@ -142,7 +147,7 @@ describe('with any mix of taxes, labour and discount', () => {
 
   test('the e-mail states the printed total', () => {
     assertForAllOrders(order => {
-      expect(workOrderDefinition.keyDetails(order, printContext)).toContainEqual({
+      expect(workOrderDefinition.keyDetails(order, testPrintContext)).toContainEqual({
         label: 'Total',
         value: printAmounts(order).total,
       });
