@@ -7,6 +7,7 @@ import { ppeVocabulary } from '../../src/features/form-types/hazard/domain/ppeVo
 import { applyEquipmentTemplate } from '../../src/features/form-types/startup/domain/applyEquipmentTemplate';
 import type { StartupData } from '../../src/features/form-types/startup/domain/StartupData';
 import { startupDefinition } from '../../src/features/form-types/startup/domain/startupDefinition';
+import { checkVocabulary } from '../../src/features/form-types/startup/domain/startupVocabularies';
 import type { ToolboxData } from '../../src/features/form-types/toolbox/domain/ToolboxData';
 import type { SampleForm } from './SampleForm';
 
@@ -85,7 +86,7 @@ export const sampleStartup: SampleForm<StartupData> = {
     })),
     checks: furnaceTemplate.checks.map(({ label }) => ({
       label,
-      result: label === 'Clearances' ? 'fail' : 'pass',
+      result: label === checkVocabulary.entries.clearances ? 'fail' : 'pass',
     })),
     deficiencies: 'Shelving is 4 in from the flue. The owner will move it.',
   },

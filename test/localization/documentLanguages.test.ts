@@ -2,6 +2,7 @@ import { coreToken } from '../../dev/coreToken';
 import { acceptingPrompts } from '../../dev/standIns/acceptingPrompts';
 import { getRevisionDigest } from '../../src/domain/services/formParts';
 import { documentLanguageToken } from '../../src/features/delivery/application/DocumentLanguageUseCase';
+import { copyFormToken } from '../../src/features/forms/application/CopyFormUseCase';
 import { shareRegisterToken } from '../../src/features/projects/application/ShareRegisterUseCase';
 import { createBackup, restoreBackup } from '../backupActions';
 import { launchTestApp, renderPdfPages, renderPdfText } from '../launchTestApp';
@@ -107,6 +108,17 @@ describe('changing the language of a sent form', () => {
     );
   });
 });
+
+test.each(['duplicateForm', 'createFollowOn'])(
+  '%s keeps the language of its source',
+  async method => {
+    const { services, actions } = launchTestApp();
+    const { id } = await actions.start('workOrder');
+    await actions.edit(id, {}, { language: 'fr' });
+
+    expect((await services(copyFormToken)[method](id)).language).toBe('fr');
+  },
+);
 
 describe('signed wording', () => {
   test('is stored in every language by the first signature', async () => {

@@ -51,8 +51,8 @@ export function signatureStrips(
         width,
         runs: [
           [name, faces.strong],
-          [joinParts([role, detail]), faces.small],
-          [joinParts([signed?.time, signed?.languageNote], '\n'), { ...faces.small, size: 8 }],
+          [joinParts([role, detail, signed?.languageNote]), faces.small],
+          [signed?.time ?? '', { ...faces.small, size: 8 }],
         ],
       })),
       { padding: 3 },

@@ -27,6 +27,7 @@ export class CopyFormUseCase {
       type: form.type,
       projectId: form.projectId,
       from: form.from,
+      language: form.language,
       data: crewRules && crew ? crewRules.write(data, crew) : data,
     });
   }
@@ -43,6 +44,7 @@ export class CopyFormUseCase {
       type: form.type,
       projectId: form.projectId,
       from: form.from,
+      language: form.language,
       data: followOn.data,
       currency: getPrintedDetails(source).letterhead.currency,
       recipientIds: form.to ? [form.to.id] : undefined,

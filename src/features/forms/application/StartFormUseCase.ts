@@ -1,6 +1,7 @@
 import type { Core } from '../../../application/Core';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
+import type { BaseLanguage } from '../../../domain/locale';
 import { dayOf } from '../../../domain/services/calendar';
 import { prefixOf } from '../../../domain/services/numbering';
 import { assignRecipients } from '../../../domain/services/recipients';
@@ -11,6 +12,7 @@ export interface FormStart {
   projectId: string;
   data?: unknown;
   currency?: string;
+  language?: BaseLanguage | null;
   /** Contact ids, the To first. */
   recipientIds?: string[];
   /** Used only if Settings has no name for the user. */
@@ -49,7 +51,7 @@ export class StartFormUseCase {
       from: company.yourName || (start.from ?? ''),
       currency: start.currency ?? company.currency,
       status: 'draft',
-      language: null,
+      language: start.language ?? null,
       signatures: [],
       signedWording: {},
       data: start.data ?? definition.blank(company),
