@@ -132,7 +132,9 @@ test('Back closes the contact sheet, which reopens with the typed text', async (
 });
 
 test('Back closes the recipient sheet and sends nothing', async () => {
-  const app = await openEditor('workOrder', { jobDesc: 'Service' }, (actions, formId) => actions.sign(formId));
+  const app = await openEditor('workOrder', { jobDesc: 'Service' }, (actions, formId) =>
+    actions.sign(formId),
+  );
   await app.tap('E-mail');
   await app.tap('Not now');
   await screen.findByText('Who gets this e-mail?');

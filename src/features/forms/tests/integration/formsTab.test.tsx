@@ -112,14 +112,18 @@ describe('Overdue', () => {
     expect(screen.queryByText('Overdue')).toBeNull();
   });
 
-  test.each([
-    ['answered', { answer: 'Route it below the beam' }],
-    ['back in Draft', { question: 'Reworded' }],
-  ])('does not show on an RFI that is %s', async (_description, edits) => {
+  test('does not show on an RFI that is answered', async () => {
     phone.time = dayAfterDeadline;
-    await actions.edit(rfi.id, edits);
+    await actions.edit(rfi.id, { answer: 'Route it below the beam' });
     await openFormsTab();
     expect(screen.queryByText('Overdue')).toBeNull();
+  });
+
+  test('still shows on a sent RFI that is back in Draft', async () => {
+    phone.time = dayAfterDeadline;
+    await actions.edit(rfi.id, { question: 'Reworded' });
+    await openFormsTab();
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
   });
 
   test('appears when the app returns to the foreground on a later day', async () => {

@@ -153,6 +153,7 @@ test('E-mail during an import attaches a PDF with the photo', async () => {
   unblockWrites();
   await tap('Not now');
 
+  await tap('Continue');
   await screen.findByText('Sent');
   expect(phone.painted.at(-1).labels.map(label => label.text)).toContain('Photo 1');
 });
