@@ -60,5 +60,6 @@ export const resolveAttempts =
       ),
     }));
     const form = { ...opened.form, sentCopies };
-    return { form: state === 'confirmed' ? markSentIfDelivered({ ...opened, form }) : form };
+    // A withdrawal can make an earlier, confirmed copy the latest one again.
+    return { form: markSentIfDelivered({ ...opened, form }) };
   };

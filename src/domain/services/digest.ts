@@ -18,7 +18,8 @@ export function serializeCanonically(value: unknown): string {
     });
     return members.length > 0 ? `{${members.sort().join()}}` : '';
   }
-  return value || value === 0 ? JSON.stringify(value) : '';
+  const isBlank = typeof value === 'string' ? !value.trim() : !value && value !== 0;
+  return isBlank ? '' : JSON.stringify(value);
 }
 
 /** A hash of `value` that is safe as an id or a file name. Blank gives `''`. */

@@ -1,5 +1,5 @@
 import type { OpenedForm } from '../OpenedForm';
-import { serializeCanonically } from './digest';
+import { computeDigest, serializeCanonically } from './digest';
 import { getContentData } from './formParts';
 import { getOutdatedProjectName } from './printedDetails';
 import { findContacts } from './recipients';
@@ -20,8 +20,16 @@ function isEmptyForm({ form, definition, company }: OpenedForm): boolean {
   return content === blankContent && form.photos.length + form.attachments.length === 0;
 }
 
-function reviewTo({ form: { to }, project }: OpenedForm): ReviewItem[] {
-  const [contact] = findContacts(project, [to?.id]);
+/** Identifies the row of `path`, such as `items.0.qty`, since another row can take its index. */
+function getRowDigest(data: unknown, path: string): string {
+  const [listName = '', index] = path.split('.');
+  return computeDigest((data as Record<string, unknown[]>)[listName]?.[Number(index)]);
+}
+
+function reviewTo(opened: OpenedForm): ReviewItem[] {
+  // A moved form has no To of its own, but may still print one.
+  const to = opened.form.to ?? opened.form.frozen?.to;
+  const [contact] = findContacts(opened.project, [to?.id]);
   if (!to || contact?.email) {
     return [];
   }
@@ -43,7 +51,7 @@ export function listReviewItems(opened: OpenedForm): ReviewItem[] {
   return [
     ...(isEmptyForm(opened) ? [{ id: 'empty', message: 'This form is empty.' }] : []),
     ...(definition.listReviewItems?.(form.data) ?? []).map(({ path, message }) => ({
-      id: path,
+      id: `${path}/${getRowDigest(form.data, path)}`,
       message,
       fieldName: `data.${path}`,
     })),

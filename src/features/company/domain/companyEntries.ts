@@ -5,12 +5,13 @@ import {
   isInvalidInput,
 } from '../../../domain/entities/NumericInput';
 import { emailAddressSchema } from '../../../domain/services/emailAddress';
+import { numberProblemMessages } from '../../../domain/services/numbers';
 import { lineSchema, oneLine } from '../../../domain/services/text';
 
 /** A number field that is not red. Blank counts as 0. */
 export const validNumberSchema = numericInputSchema.transform((figure, context) => {
   if (isInvalidInput(figure)) {
-    context.addIssue({ code: 'custom', message: figure.problem });
+    context.addIssue({ code: 'custom', message: numberProblemMessages[figure.problem] });
   }
   return getNumericValue(figure) ?? 0;
 });

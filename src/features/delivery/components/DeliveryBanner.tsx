@@ -52,9 +52,17 @@ function PendingCopyQuestion({ form, copy }: PendingCopyProps): ReactNode {
   );
 }
 
+/** A confirmed copy that was shared again needs an answer too, unless the form is already Sent. */
+function findUnresolvedCopy(form: FieldForm): SentCopy | undefined {
+  const resharedCopy = listCopies(form, 'confirmed').find(
+    ({ revision, attempts }) => revision === form.revision && attempts.at(-1)?.state === 'pending',
+  );
+  return listCopies(form, 'pending').at(-1) ?? (form.status === 'sent' ? undefined : resharedCopy);
+}
+
 /** Pinned under the header while a copy is pending, or the form has changed since it went out. */
 export function DeliveryBanner({ form }: { form: FieldForm }): ReactNode {
-  const pendingCopy = listCopies(form, 'pending').at(-1);
+  const pendingCopy = findUnresolvedCopy(form);
   const hasUnsentChanges = form.status !== 'sent' && listCopies(form, 'confirmed').length > 0;
   if (useIsKeyboardCrowding() || !(pendingCopy || hasUnsentChanges)) {
     return null;

@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { FocusContext, useFocusRequest, useRowList, type RowKind } from '../../../components';
 import {
   copyFitting,
@@ -52,6 +52,8 @@ export function useFittingList(name: string): FittingListModel {
   const list = useRowList(name, fittingRowKind);
   const focus = useContext(FocusContext);
   const [sheet, setSheet] = useState<SheetContent>();
+  /** True from the tap that appends a fitting until its editor closes. */
+  const isAppending = useRef(false);
 
   const editFitting = (index: number): void => setSheet({ kind: 'editor', index, isNew: false });
 
@@ -65,11 +67,13 @@ export function useFittingList(name: string): FittingListModel {
 
   const appendFitting = async (fitting: Fitting, isNew: boolean): Promise<void> => {
     // The second tap of a double tap can arrive before the editor's modal covers the button.
-    if (sheet?.kind === 'editor') {
+    if (isAppending.current) {
       return;
     }
+    isAppending.current = true;
     const index = list.rows().length;
     if (!(await list.addRows([fitting]))) {
+      isAppending.current = false;
       return;
     }
     if (isNew) {
@@ -85,6 +89,7 @@ export function useFittingList(name: string): FittingListModel {
     showTypeGrid: () => setSheet({ kind: 'typeGrid' }),
     showAllFittings: () => setSheet({ kind: 'allFittings' }),
     closeSheet: () => {
+      isAppending.current = false;
       setSheet(undefined);
       if (sheet?.kind === 'editor' && sheet.isNew) {
         const fitting = list.rows()[sheet.index];

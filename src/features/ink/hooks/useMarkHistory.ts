@@ -14,25 +14,27 @@ const maximumUndoDepth = 100;
 
 /**
  * Adds undo to marks that the caller stores. `requestChange` resolves whether it accepted them. The
- * history lasts as long as the caller is mounted.
+ * history lasts until the caller unmounts or `marks` is replaced from outside, as by a restore.
  */
 export function useMarkHistory(
   marks: InkMark[],
   requestChange: (marks: InkMark[]) => Promise<boolean>,
 ): MarkHistory {
-  const [undoStack, setUndoStack] = useState<InkMark[][]>([]);
+  // Each state of the marks, oldest first. The last is the one that this hook set most recently.
+  const [states, setStates] = useState<InkMark[][]>([]);
+  const undoStack = equal(states.at(-1), marks) ? states.slice(0, -1) : [];
   return {
     marks,
     canUndo: undoStack.length > 0,
     commitMarks: async nextMarks => {
       if (!equal(nextMarks, marks) && (await requestChange(nextMarks))) {
-        setUndoStack(stack => [...stack, marks].slice(-maximumUndoDepth));
+        setStates([...undoStack, marks, nextMarks].slice(-maximumUndoDepth - 1));
       }
     },
     undoChange: async () => {
       const previousMarks = undoStack.at(-1);
       if (previousMarks && (await requestChange(previousMarks))) {
-        setUndoStack(undoStack.slice(0, -1));
+        setStates(undoStack);
       }
     },
   };

@@ -67,7 +67,8 @@ export function TotalsGroup(): ReactElement {
         )}
       </Cells>
       <CurrentRatesOffer />
-      <LiveTotals />
+      {/* `useWatch` runs `compute` again only when the watched value changes. */}
+      <LiveTotals key={currency} />
     </TitledGroup>
   );
 }
