@@ -8,6 +8,7 @@ test('check 10: a Tool Box form with 3 attendees and 2 signatures prints 3 names
 }) => {
   await app.setCompany();
   await app.newForm('Tool Box Meeting');
+  await app.fill({ Topic: 'Ladder safety' });
   await addCrew(app, 'Attendee', ['Ana Silva', 'Ben Okafor', 'Cai Nguyễn']);
   await app.tap('Signatures');
   await signAsCrew(app, ['Ana Silva']);
@@ -27,6 +28,7 @@ test('check 10: a Tool Box form with 3 attendees and 2 signatures prints 3 names
 test('14 people sign in 15 taps: one to open the pad and one each', async ({ app }) => {
   const names = Array.from({ length: 14 }, (_, index) => `Person ${index + 1}`);
   await app.newForm('Tool Box Meeting');
+  await app.fill({ Topic: 'Ladder safety' });
   await addCrew(app, 'Attendee', names);
 
   const getTapCount = await startTapCounter(app.page);
@@ -50,7 +52,12 @@ test('yesterday’s hazard assessment is repeated, signed by 4 and in the compos
   await addCrew(app, 'Worker', names);
   await app.tap('Signatures');
   await signAsCrew(app, names);
+  await app.tap('E-mail');
+  await app.chooseRecipients('Dana Whitfield', 'Use for every Hazard Assessment on this project');
+  await app.mail();
+  await app.tap('Send');
   await app.tap('Back');
+  await expect(app.byId('form-row')).toContainText('Sent');
   await page.clock.setSystemTime('2027-03-10T16:00:00Z');
   await page.reload();
 
@@ -75,6 +82,7 @@ test('a signature keeps its size when the phone is rotated before Done', async (
   const measureInk = async () => pixelsNear(await pictureOf(pad), inkColour);
   await page.setViewportSize({ width: 360, height: 740 });
   await app.newForm('Tool Box Meeting');
+  await app.fill({ Topic: 'Ladder safety' });
   await app.tap('Signatures');
   await app.scribble();
   const portraitInk = await measureInk();

@@ -3,6 +3,7 @@ import { expect, test } from './support/app';
 test('discarding the composer leaves the form unsent', async ({ app }) => {
   await app.setCompany();
   await app.newForm('Transmittal');
+  await app.fill({ Remarks: 'Return one set stamped.' });
   await app.tap('E-mail');
   await app.mail();
 
@@ -34,12 +35,10 @@ test('e-mail asks for recipients when the form has none', async ({ app }) => {
   await app.setCompany();
   await app.addProject();
   await app.newForm('Transmittal');
-  await app.tap('Dana Whitfield', 'checkbox');
+  await app.fill({ Remarks: 'Return one set stamped.' });
 
   await app.tap('E-mail');
-  await expect(app.text('Who gets this e-mail?')).toBeVisible();
-  await app.tap('Dana Whitfield', 'checkbox');
-  await app.tap('Continue');
+  await app.chooseRecipients('Dana Whitfield');
 
   expect((await app.mail()).to).toBe('dana@client.example');
 });

@@ -28,7 +28,7 @@ test.describe('a transparent 2000×100 logo', () => {
     });
     await app.setCompany({}, logo);
     await app.newForm('Work Order');
-    [page] = (await app.sharedPdf()).pages;
+    [page] = (await app.sharedPdf({ acceptReview: true })).pages;
     pageImage = await page.picture();
     logoBounds = pixelsNear(pageImage, [224, 32, 32]);
   });
@@ -48,7 +48,7 @@ test('the PDF metadata has the title and author', async ({ app }) => {
   await app.setCompany({ 'Company name': 'Côté (2019) \\ Fils' });
   await app.newForm('Work Order');
 
-  expect((await app.sharedPdf()).info).toMatchObject({
+  expect((await app.sharedPdf({ acceptReview: true })).info).toMatchObject({
     Title: 'Work Order WO-0001',
     Author: 'Côté (2019) \\ Fils',
   });

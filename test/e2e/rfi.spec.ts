@@ -91,6 +91,7 @@ test('an RFI reaches the composer with every entered value in its PDF', async ({
   await app.upload('From library', [createGreenPhoto(), createGreenPhoto()]);
   await app.fill({ 'Photo 1 caption': 'Looking north', 'Photo 2 caption': 'Looking south' });
   await app.tap('E-mail');
+  await app.chooseRecipients('Dana Whitfield');
 
   const { to, subject, body, fileName, pdf } = await app.mail();
   expect({ to, subject, fileName }).toEqual({
@@ -111,10 +112,15 @@ test('an RFI reaches the composer with every entered value in its PDF', async ({
   expect(await hasCheckMark(pdf.pages[0], 'Schedule impact')).toBe(false);
 });
 
-test('a new RFI on the last project is 3 taps from the composer', async ({ app }) => {
+test('a new RFI to the project’s usual recipient is 3 taps from the composer', async ({ app }) => {
   await app.setCompany();
   await app.addProject();
-  await app.newForm('Work Order');
+  await app.newForm('RFI');
+  await app.fill({ Subject: 'Curb height' });
+  await app.tap('E-mail');
+  await app.chooseRecipients('Dana Whitfield', 'Use for every RFI on this project');
+  await app.mail();
+  await app.tap('Send');
   await app.tap('Back');
   const getTapCount = await startTapCounter(app.page);
 
@@ -124,7 +130,7 @@ test('a new RFI on the last project is 3 taps from the composer', async ({ app }
 
   expect(await app.mail()).toMatchObject({
     to: 'dana@client.example',
-    subject: 'RFI RFI-0001 – Harbour View',
+    subject: 'RFI RFI-0002 – Harbour View',
   });
   expect(await getTapCount()).toBe(3);
 });

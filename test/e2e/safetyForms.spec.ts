@@ -46,8 +46,10 @@ test('a Hazard Assessment goes from New Form to the composer', async ({ app, pag
   await addCrew(app, 'Worker', ['Ana Silva']);
   await app.tap('E-mail');
   await expect(app.text('Signature required')).toBeVisible();
+  await expect(app.control('Hazard 3 has no risk rating.')).toBeVisible();
   await app.tap('Sign now');
   await signAsCrew(app, ['Ana Silva']);
+  await app.chooseRecipients('Dana Whitfield');
 
   const { subject, body, pdf } = await app.mail();
   expect(subject).toBe('Hazard Assessment HA-0001 – Harbour View');
@@ -78,6 +80,7 @@ test('an unsigned Tool Box Meeting goes from New Form to the composer', async ({
   await app.fill(typedValues);
   await app.tap('Add talking point');
   await app.tap('E-mail');
+  await app.chooseRecipients('Dana Whitfield');
 
   const { subject, body, pdf } = await app.mail();
   expect(subject).toBe('Tool Box Meeting TB-0001 – Harbour View');

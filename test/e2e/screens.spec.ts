@@ -1,6 +1,12 @@
 import { tourErrorStates, tourFreshInstall, tourLists, tourSettings } from './screens/appTours';
 import { auditScreen } from './screens/auditScreen';
 import { tourOrderForm, tourOtherEditors, tourWorkOrder } from './screens/editorTours';
+import {
+  tourChangedSettings,
+  tourReadViews,
+  tourRecord,
+  tourRecipients,
+} from './screens/recordTours';
 import { expect, test } from './support/app';
 
 /** Each tour navigates through the app, and calls `inspect(screenName)` on every screen. */
@@ -12,6 +18,10 @@ const tours = {
   'a Work Order': tourWorkOrder,
   'an Order Form': tourOrderForm,
   'the other form types': tourOtherEditors,
+  'a form’s record': tourRecord,
+  'a choice of recipients': tourRecipients,
+  'forms made before a change of Settings': tourChangedSettings,
+  'the pad’s Read view': tourReadViews,
 };
 
 for (const [subject, runTour] of Object.entries(tours)) {

@@ -19,6 +19,7 @@ test('check 2: the letterhead and logo appear in the preview of a new transmitta
     .poll(async () => pixelsNear(await pictureOf(previewPage), logoColour).count)
     .toBeGreaterThan(1000);
   await app.tap('E-mail');
+  await app.tap('Send anyway');
   const { pdf } = await app.mail();
   expect(pdf.text).toContain('Northline Mechanical 1840 Foundry Road Transmittal TR-0001');
   expect(pixelsNear(await pdf.pages[0].picture(), logoColour).count).toBeGreaterThan(13_000);

@@ -30,7 +30,7 @@ test('check 2: the letterhead and logo appear in the preview of a work order', a
     .toBeGreaterThan(1000);
 
   await app.tap('Back');
-  const pdf = await app.sharedPdf();
+  const pdf = await app.sharedPdf({ acceptReview: true });
   expect(pdf.text).toContain('Northline Mechanical 1840 Foundry Road Burnaby, BC 604-555-0142');
   const logo = pixelsNear(await pdf.pages[0].picture(), [224, 32, 32]);
   expect(logo.height / 2).toBeCloseTo(60, -0.5);

@@ -46,9 +46,7 @@ export async function tourFreshInstall(app, inspect) {
   await inspect('single pad');
   await app.sign();
   await waitForHeading(app, 'Add your company?');
-  await app.tap('Not now');
-  await waitForHeading(app, 'Who gets this e-mail?');
-  await inspect('recipient sheet');
+  await inspect('company dialog');
 }
 
 export async function tourErrorStates(app, inspect) {

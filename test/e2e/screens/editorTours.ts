@@ -1,9 +1,6 @@
 import { expect } from '../support/app';
 import { toggleSwitch } from '../support/switches';
-import { closeSheet, openEditor, openView, waitForHeading } from './tourSteps';
-
-const waitForPdfPage = app =>
-  expect(app.page.getByLabel('Page 1', { exact: true }).last()).toBeVisible({ timeout: 120_000 });
+import { closeSheet, openEditor, openView, waitForHeading, waitForPdfPage } from './tourSteps';
 
 export async function tourWorkOrder(app, inspect) {
   await app.loadSampleData();

@@ -2,6 +2,9 @@ import { expect } from '../support/app';
 
 export const waitForHeading = (app, name) => expect(app.control(name, 'heading')).toBeVisible();
 
+export const waitForPdfPage = app =>
+  expect(app.page.getByLabel('Page 1', { exact: true }).last()).toBeVisible({ timeout: 120_000 });
+
 /** Taps `controlName`, and waits for the screen, sheet or dialog titled `heading`. */
 export async function openView(app, controlName, heading = controlName) {
   await app.tap(controlName);

@@ -71,6 +71,22 @@ export class AppDriver {
     await this.tap('Forms', 'tab');
   }
 
+  /** From any tab, and back to Forms. Sets GST 5% and PST 7%, and any other `values`. */
+  async setTwoTaxes(values = {}) {
+    await this.tap('Settings', 'tab');
+    await this.tap('Tax and currency');
+    await this.tap('Add a second tax');
+    await this.fill({
+      'Tax name': 'GST',
+      'Default tax %': '5',
+      'Second tax name': 'PST',
+      'Second tax %': '7',
+      ...values,
+    });
+    await this.tap('Save');
+    await this.tap('Forms', 'tab');
+  }
+
   /** From any tab, and back to Forms. Each contact is `[name, role, e-mail]`. */
   async addProject(values = {}, contacts = [['Dana Whitfield', 'Client', 'dana@client.example']]) {
     await this.tap('Projects', 'tab');
@@ -146,10 +162,25 @@ export class AppDriver {
     return { to, subject, body, fileName: name, pdf: await readPdf(bytes) };
   }
 
+  /** Answers "Who gets this e-mail?" by ticking `checkboxNames` in order. */
+  async chooseRecipients(...checkboxNames) {
+    await expect(this.control('Who gets this e-mail?', 'heading')).toBeVisible();
+    for (const name of checkboxNames) {
+      await this.tap(name, 'checkbox');
+    }
+    await this.tap('Continue');
+  }
+
   /** Shares the form that is open in the editor, and reads its PDF. */
-  async sharedPdf() {
+  async sharedPdf({ acceptReview = false } = {}) {
     await this.tap('More');
-    return readPdf((await this.download(() => this.tap('Share'))).bytes);
+    const { bytes } = await this.download(async () => {
+      await this.tap('Share');
+      if (acceptReview) {
+        await this.tap('Send anyway');
+      }
+    });
+    return readPdf(bytes);
   }
 }
 
