@@ -34,8 +34,8 @@ export interface PickedPhoto extends ImageSize {
 
 /** What the user does in each system dialog. A value applies until it is replaced. */
 export interface UserScript {
-  /** iOS only. Android mails through the share sheet. */
-  mailResult: 'sent' | 'saved' | 'cancelled' | 'failed' | 'not_available';
+  /** iOS only. Android mails through the share sheet. With `left_open` there is no callback. */
+  mailResult: 'sent' | 'saved' | 'cancelled' | 'failed' | 'not_available' | 'left_open';
   shareResult: 'completed' | 'dismissed' | 'failed';
   /** `unavailable` is a device with no camera. */
   cameraPermission: 'granted' | 'denied' | 'blocked' | 'unavailable';

@@ -39,7 +39,12 @@ export function createMailModule(device: FakeDevice) {
 
   return {
     mail(options, callback) {
-      device.schedule(() => callback(...presentComposer(options)), 0);
+      device.schedule(() => {
+        const callbackArguments = presentComposer(options);
+        if (user.mailResult !== 'left_open') {
+          callback(...callbackArguments);
+        }
+      }, 0);
     },
   };
 }

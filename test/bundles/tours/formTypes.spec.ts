@@ -55,6 +55,10 @@ test('every form type is filled in, signed, previewed and e-mailed', async ({ ap
       await fillEmptyInputs(app);
 
       await app.tap('Signatures');
+      await tapIfPresent(app, 'Sign anyway');
+      await app.tap('Read');
+      expect(app.getScreenText()).toContain(sampleText);
+      await app.tap('Back');
       await signPad(app, 'Cai Nguyễn');
       await tapIfPresent(app, 'Stop signing');
 
@@ -63,7 +67,6 @@ test('every form type is filled in, signed, previewed and e-mailed', async ({ ap
       await app.tap('Back');
 
       await app.tap('E-mail', 'button');
-      await tapIfPresent(app, 'Send anyway');
       const { attachments } = await takeSentMail(app);
       const pdf = await readPdf(attachments[0].bytes);
       expect(pdf.text).toContain(sampleText);

@@ -1,5 +1,6 @@
 import storage from '../../fixtures/v1/store.json';
-import { createForm, expandDetails } from './support/steps';
+import { readStorage } from '../host/deviceStorage';
+import { createForm, expandDetails, takeSentMail } from './support/steps';
 import { expect, test } from './support/test';
 
 test('a fresh install shows the empty state', async ({ app }) => {
@@ -39,4 +40,30 @@ test('a long press deletes a draft', async ({ app }) => {
   await app.tap('Delete');
 
   expect(app.getScreenText()).toContain('No forms yet.');
+});
+
+test('files that arrived without their records are kept, with a notice', async ({ launch }) => {
+  const files = { 'images/photo.jpg': Buffer.from('photo').toString('base64') };
+  const app = await launch({ storage: { values: {}, files } });
+  expect(app.getScreenText()).toContain('Your forms did not reach this phone');
+
+  await app.tap('Restore a backup');
+  expect(app.listNames('button')).toContain('Choose a backup');
+  await app.tap('Back');
+  await app.tap('Dismiss');
+
+  expect(app.getScreenText()).not.toContain('Your forms did not reach this phone');
+  expect(readStorage(app.device).files).toMatchObject(files);
+});
+
+test('a form in format 1 has its ticks confirmed before its next e-mail', async ({ launch }) => {
+  const app = await launch({ storage });
+  await app.fill({ 'Search forms': 'HA-0001' });
+  await app.tap(/^HA-0001/);
+  await app.tap('E-mail');
+  expect(app.getScreenText()).toContain('Who gets this e-mail?');
+  await app.tap(/^Omar Haddad/, 'checkbox');
+  await app.tap('Continue');
+
+  expect((await takeSentMail(app)).to).toEqual(['dana@harbourview.example']);
 });

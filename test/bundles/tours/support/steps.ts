@@ -17,10 +17,10 @@ export async function tapIfPresent(app: AppDriver, name: string): Promise<void> 
 }
 
 /** Starts on any tab and ends on Forms. */
-export async function setCompany(app: AppDriver): Promise<void> {
+export async function setCompany(app: AppDriver, name = 'Northline Mechanical'): Promise<void> {
   await app.tap('Settings', 'tab');
   await app.tap('Company');
-  await app.fill({ 'Company name': 'Northline Mechanical' });
+  await app.fill({ 'Company name': name });
   await app.tap('Save');
   await app.tap('Forms', 'tab');
 }
