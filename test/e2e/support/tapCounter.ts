@@ -1,5 +1,5 @@
 /**
- * Starts counting the taps that the page receives, whichever helper sends them. A pen stroke is not
+ * Starts counting the taps that the app receives, whichever helper sends them. A pen stroke is not
  * a tap. Returns a function that resolves the count. A page reload discards the counter.
  */
 export async function startTapCounter(page) {
@@ -11,7 +11,8 @@ export async function startTapCounter(page) {
     addEventListener(
       'pointerup',
       end => {
-        if (Math.hypot(end.x - start.x, end.y - start.y) <= maxTapDistance) {
+        const isInMailStandIn = end.target.closest('dialog') !== null;
+        if (!isInMailStandIn && Math.hypot(end.x - start.x, end.y - start.y) <= maxTapDistance) {
           state.tapCount++;
         }
       },
