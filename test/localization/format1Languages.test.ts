@@ -39,8 +39,8 @@ describe.each([
 
 test.each([
   ['en', /Sharp metal.*Hard hat.*4 of 4 signed.*Sam Okafor/],
-  ['es', /Lámina filosa.*Casco.*Firmas: 4 de 4.*Sam Okafor.*Firmó en inglés/],
-  ['fr', /Métal coupant.*Casque de sécurité.*4 sur 4.*Sam Okafor.*Signé en anglais/],
+  ['es', /Lámina filosa.*Casco.*4\/4 firmas.*Sam Okafor.*Firmó en inglés/],
+  ['fr', /Métal coupant.*Casque de sécurité.*4\/4 signatures.*Sam Okafor.*Signé en anglais/],
 ])('a hazard assessment signed in format 1 prints in %s', async (language, expectedText) => {
   const { phone, actions } = launchTestApp(await createFrozenPhone(1));
   await actions.saveCompany({ language });

@@ -4,17 +4,14 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Cells, NumberField, TitledGroup, Txt, useEditorScope } from '../../../../components';
 import { useLocale } from '../../../../hooks';
-import { listTotalLines } from '../domain/totals';
-import type { WorkOrderData } from '../domain/WorkOrderData';
+import { computeTotals, listTotalLines } from '../domain/totals';
 import { CurrentRatesOffer } from './CurrentRatesOffer';
 
 function LiveTotals(): ReactElement {
   const locale = useLocale();
   const { currency } = useEditorScope();
-  const lines = useWatch({
-    name: 'data',
-    compute: (data: WorkOrderData) => listTotalLines(data, currency, locale),
-  });
+  const totals = useWatch({ name: 'data', compute: computeTotals });
+  const lines = listTotalLines(totals, currency, locale);
   return (
     <View className="gap-2">
       {lines.map(({ id, label, value }) => {
@@ -70,8 +67,7 @@ export function TotalsGroup(): ReactElement {
         )}
       </Cells>
       <CurrentRatesOffer />
-      {/* `useWatch` runs `compute` again only when the watched value changes. */}
-      <LiveTotals key={currency} />
+      <LiveTotals />
     </TitledGroup>
   );
 }

@@ -102,9 +102,12 @@ export interface TotalLine extends Fact {
 }
 
 /** The lines under the tables, in the editor and on the PDF alike. The last is the total. */
-export function listTotalLines(data: WorkOrderData, currency: string, locale: Locale): TotalLine[] {
+export function listTotalLines(
+  { rounding, subtotal, discount, taxes, total }: OrderTotals,
+  currency: string,
+  locale: Locale,
+): TotalLine[] {
   const { t } = locale;
-  const { rounding, subtotal, discount, taxes, total } = computeTotals(data);
   const line = (id: string, label: string, amount: Big): TotalLine => ({
     id,
     label,

@@ -7,7 +7,7 @@ import { daysAfter } from '../../../../domain/services/calendar';
 import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { isBlankRow } from '../../../../domain/services/text';
 import { getNetDays } from './paymentTerms';
-import { formatLineAmount, listTotalLines } from './totals';
+import { computeTotals, formatLineAmount, listTotalLines } from './totals';
 import { kindNames, type WorkOrderData } from './WorkOrderData';
 
 function formatDueDate({ kind, terms }: WorkOrderData, date: string, locale: Locale): string {
@@ -81,6 +81,6 @@ export function buildWorkOrderBlocks(
           ...prices(hours, rate),
         ]),
     },
-    { kind: 'totals', rows: listTotalLines(data, currency, locale) },
+    { kind: 'totals', rows: listTotalLines(computeTotals(data), currency, locale) },
   ];
 }
