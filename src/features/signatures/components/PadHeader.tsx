@@ -83,7 +83,7 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
         </PinnedTextScope>
       </View>
       <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-1">
-        <View className="shrink grow basis-32">
+        <View className="max-w-full grow basis-32">
           <Txt variant="strong">
             {t(msg`Signing as: ${{ role: t(opened.definition.signedBy.roleName) }}`)}
           </Txt>

@@ -110,7 +110,6 @@ function LabourFields({ name, title, rowNumber, removeButton }: RowFieldsProps):
   const hourUnit = resolveText(unitVocabulary.entries.hour);
   return (
     <>
-      {' '}
       <RowLead button={removeButton}>
         <SuggestionField
           category="labour"
