@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './src/app/AppShell';
-import { ScreenLocaleProvider } from './src/app/ScreenLocaleProvider';
 import { ServiceRoot } from './src/app/ServiceRoot';
 import type { AppPorts } from './src/infrastructure/AppPorts';
 import { ThemeScope } from './src/theme';
@@ -13,9 +12,7 @@ export function App({ ports }: { ports: AppPorts }): ReactElement {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeScope>
-            <ScreenLocaleProvider>
-              <AppShell />
-            </ScreenLocaleProvider>
+            <AppShell />
           </ThemeScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>

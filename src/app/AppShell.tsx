@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost, EaselStage } from '../components';
 import { UnsavedBanner } from '../features/forms';
 import { CrashBoundary } from './CrashBoundary';
+import { ScreenLocaleProvider } from './ScreenLocaleProvider';
 import { ScreenStack } from './ScreenStack';
 import { useCrashHandler } from './useCrashHandler';
 import { useMaintenanceTasks } from './useMaintenanceTasks';
@@ -16,15 +17,17 @@ export function AppShell(): ReactElement {
     <>
       <EaselStage />
       <View className="flex-1 bg-background">
-        <UnsavedBanner />
-        {/* Measures again, since the banner takes the top inset while it shows. */}
-        <SafeAreaProvider>
-          <CrashBoundary onCrash={error => handleCrash(error, false)}>
-            <DialogHost>
-              <ScreenStack />
-            </DialogHost>
-          </CrashBoundary>
-        </SafeAreaProvider>
+        <ScreenLocaleProvider>
+          <UnsavedBanner />
+          {/* Measures again, since the banner takes the top inset while it shows. */}
+          <SafeAreaProvider>
+            <CrashBoundary onCrash={error => handleCrash(error, false)}>
+              <DialogHost>
+                <ScreenStack />
+              </DialogHost>
+            </CrashBoundary>
+          </SafeAreaProvider>
+        </ScreenLocaleProvider>
       </View>
     </>
   );

@@ -35,7 +35,7 @@ const recordSizeMessages: Partial<Record<RecordType, Message>> = {
 
 export class RecordSizeError extends DomainError {
   constructor(recordType: RecordType = 'other') {
-    super(recordSizeMessages[recordType] ?? msg`This change would pass the limit of 1 MB.`);
+    super(recordSizeMessages[recordType] ?? msg`A stored value can hold up to 1 MB.`);
   }
 }
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { acceptingPrompts } from '../../dev/standIns/acceptingPrompts';
+import { testLocale } from '../standIns/testLocale';
 import { deliveryCommands } from './model/deliveryCommands';
 import { editCommands } from './model/editCommands';
 import { createPdfReader } from './model/printout';
@@ -106,7 +107,7 @@ async function runPlan(app, plan, fault) {
       return true;
     },
     async confirmReview(_form, items) {
-      warnings.push(...items.map(({ message }) => message));
+      warnings.push(...items.map(({ message }) => testLocale.t(message)));
       return true;
     },
   };

@@ -16,6 +16,10 @@ export function createTestLocale(languageTag = 'en-CA', language?: Language) {
 /** That of a new test phone. */
 export const testLocale = createTestLocale();
 
+/** Replaces the `message` of each field problem or review item with its English. */
+export const translateItems = items =>
+  items.map(item => ({ ...item, message: testLocale.t(item.message) }));
+
 /** A `LocalePreferenceSource` that starts in Canadian English. */
 export function createMemoryLocalePreferences() {
   const listeners = new Set<() => void>();

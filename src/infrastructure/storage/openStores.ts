@@ -4,7 +4,7 @@ import type { Stores } from '../../application/Core';
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
 import { TurnQueue } from '../../application/TurnQueue';
 import { blankCompany } from '../../domain/entities/Company';
-import { projectRowSchema, projectSchema } from '../../domain/entities/JobProject';
+import { blankProject, projectRowSchema, projectSchema } from '../../domain/entities/JobProject';
 import { companyFormat, projectFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
 import { limits } from '../../domain/limits';
@@ -34,7 +34,7 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
           warning: msg`Its forms will open again, but you will need to add its contacts and check its details. If you have a backup, restore that instead.`,
         },
         rebuildItem: row =>
-          projectSchema.parse({ ...row, contacts: [], lastRecipients: {}, standingRecipients: {} }),
+          projectSchema.parse({ ...blankProject(row.id, new Date(row.createdAt)), ...row }),
       },
     }),
     companyStore: new StoredValue(disk, {

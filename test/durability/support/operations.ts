@@ -47,7 +47,7 @@ export const operations = {
 
   signForm: (app, formId, signerName) =>
     runAndSave(app, () =>
-      app.services(signFormToken).execute({ formId, signerName, ink }, app.prompts),
+      app.services(signFormToken).execute({ formId, signerName, language: 'en', ink }, app.prompts),
     ),
 
   async addPhoto(app, formId) {

@@ -1,4 +1,5 @@
 import { launchTestApp } from '../../../../../test/launchTestApp';
+import { translateItems } from '../../../../../test/standIns/testLocale';
 import { moveFormToken } from '../../../forms/application/MoveFormUseCase';
 import { saveProjectToken } from '../../../projects/application/SaveProjectUseCase';
 
@@ -17,7 +18,7 @@ const startForm = async (type, data) => (await actions.start(type, data, project
 async function readReview(formId, { isAccepted = false } = {}) {
   const confirmReview = jest.fn().mockResolvedValue(isAccepted);
   await actions.share(formId, { confirmReview });
-  return confirmReview.mock.calls.flatMap(([, items]) => items);
+  return confirmReview.mock.calls.flatMap(([, items]) => translateItems(items));
 }
 
 test.each(['order', 'workOrder', 'rfi', 'transmittal', 'hazard', 'toolbox', 'startup'])(

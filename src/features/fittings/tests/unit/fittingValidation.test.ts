@@ -1,3 +1,4 @@
+import { translateItems } from '../../../../../test/standIns/testLocale';
 import { createFitting, fittingSchema, fittingTypes } from '../../domain/Fitting';
 import { findFittingProblems, listMissingLengths } from '../../domain/fittingValidation';
 
@@ -37,7 +38,7 @@ test.each([
     'Must be at most 24 to keep the branch on the run',
   ],
 ])('a 24 × 12 %s with %j has an error on %s', (type, fields, key, message) => {
-  expect(findFittingProblems([createSizedFitting(type, fields)])).toEqual([
+  expect(translateItems(findFittingProblems([createSizedFitting(type, fields)]))).toEqual([
     { path: `fittings.0.${key}`, message },
   ]);
 });
@@ -67,7 +68,9 @@ describe('the review', () => {
   });
 
   test('names one fitting without a length', () => {
-    expect(listMissingLengths([completeFitting, createSizedFitting('endCap')])).toEqual([
+    expect(
+      translateItems(listMissingLengths([completeFitting, createSizedFitting('endCap')])),
+    ).toEqual([
       {
         path: 'fittings.1.lengthIn',
         message: 'Fitting 2 is missing a length. The shop will see a “?” on the drawing.',
@@ -78,7 +81,7 @@ describe('the review', () => {
   test('counts a missing branch length or throat leg', () => {
     const tee = createSizedFitting('tee', { lengthIn: 36 });
     const elbow = createSizedFitting('rectangularElbow', { throat: 'square', inletLegIn: 6 });
-    expect(listMissingLengths([tee, completeFitting, elbow])).toMatchObject([
+    expect(translateItems(listMissingLengths([tee, completeFitting, elbow]))).toMatchObject([
       { message: expect.stringContaining('Fitting 1') },
       { message: expect.stringContaining('Fitting 3') },
     ]);
