@@ -3,12 +3,20 @@ import type { Locale } from '../../../domain/locale';
 import { clampNumber } from '../../../domain/services/math';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { joinParts } from '../../../domain/services/text';
+import { textWidth } from '../../../domain/services/textWidth';
 import { faces, inks } from './pageStyle';
-import { rowStrips, titled } from './rowStrips';
+import { rowStrips, titled, type Run } from './rowStrips';
 import { spaced, type Strip } from './Strip';
 import type { BlockOf } from './textBlocks';
 
 const gutter = 10;
+const maxTimeFontSize = 8;
+
+/** A 12-hour time is set up to a point smaller, so that it takes one line of a narrow box. */
+function buildTimeRun(time: string, width: number): Run {
+  const fittingSize = Math.floor((10 * width) / textWidth(time, 1)) / 10;
+  return [time, { ...faces.small, size: Math.min(maxTimeFontSize, fittingSize) }];
+}
 
 /** `subject` says what was signed, over a crew that runs on to another page. */
 export function signatureStrips(
@@ -52,7 +60,7 @@ export function signatureStrips(
         runs: [
           [name, faces.strong],
           [joinParts([role, detail, signed?.languageNote]), faces.small],
-          [signed?.time ?? '', { ...faces.small, size: 8 }],
+          buildTimeRun(signed?.time ?? '', width),
         ],
       })),
       { padding: 3 },
