@@ -119,11 +119,12 @@ describe('Form numbers', () => {
   });
 
   test('a mistyped next number can be lowered until a form takes it', async () => {
-    for (const typed of ['45160', '4516']) {
-      const { fill, leavePage } = await openSettingsPage('Form numbers');
-      await fill('Work Order next number', typed);
-      await leavePage();
-    }
+    await phone
+      .launch()(saveSettingsToken)
+      .saveNumbering({ workOrder: { prefix: 'WO-', next: 45160 } });
+    const { fill, leavePage } = await openSettingsPage('Form numbers');
+    await fill('Work Order next number', '4516');
+    await leavePage();
     expect((await launchActions().start('workOrder')).number).toBe('WO-4516');
   });
 

@@ -99,7 +99,7 @@ describe('says that the To will not get the form', () => {
   async function readEmailReview() {
     const confirmReview = jest.fn().mockResolvedValue(false);
     await actions.send(formId, { confirmReview });
-    return confirmReview.mock.calls.flatMap(([, items]) => items);
+    return confirmReview.mock.calls.flatMap(([, items]) => translateItems(items));
   }
 
   test('if they have no address', async () => {
