@@ -62,7 +62,7 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
         />
       </View>
       <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-1">
-        <View className="shrink grow basis-32">
+        <View className="grow basis-48">
           <Txt variant="strong">{`Signing as: ${opened.definition.signedBy.roleName}`}</Txt>
           {heading.keyDetails.slice(0, maxDetailCount).map(({ label, value }) => (
             <Txt key={label} variant="label">{`${label}: ${shorten(value, maxDetailLength)}`}</Txt>
