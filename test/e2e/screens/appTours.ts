@@ -110,6 +110,10 @@ export async function tourSettings(app, inspect) {
   await inspect('Tax and currency');
   await app.tap('Save');
 
+  await openView(app, 'Language');
+  await inspect('Language');
+  await app.tap('Back');
+
   await app.tap('Crash reports');
   await expect(app.text('No crashes')).toBeVisible();
   await inspect('crash reports, empty');
