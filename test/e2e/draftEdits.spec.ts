@@ -23,7 +23,7 @@ test('rows keep their own values after a removal and an addition', async ({ app 
   await app.fill({ 'Item 2 rate': '30', 'Item 3 description': 'Pulley' });
 
   await expectValues(app, /^Item \d description/, ['Motor', 'Filter', 'Pulley']);
-  await expectValues(app, /^Item \d quantity/, ['2 1/3', '3 1/3', '']);
+  await expectValues(app, /^Item \d quantity/, ['2-1/3', '3-1/3', '']);
   await expect(app.byId('total')).toHaveText('$100.00');
   await expectEditorToBeStored(app);
 });

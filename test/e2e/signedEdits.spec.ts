@@ -33,7 +33,7 @@ test.describe('on a signed work order', () => {
     await app.tap('Add item');
     await answerEditQuestion(app, 'Cancel');
 
-    await expectValues(app, /^Item \d/, ['Belt', '1 1/3', '', '75.00']);
+    await expectValues(app, /^Item \d/, ['Belt', '1-1/3', '', '75.00']);
     await expect(app.byId('form-status')).toHaveText('Signed');
     await expectEditorToBeStored(app);
   });
@@ -57,7 +57,7 @@ test.describe('on a signed work order', () => {
 
     await restoreVersion(app);
 
-    await expectValues(app, /^Item \d/, ['Belt', '1 1/3', '', '75.00']);
+    await expectValues(app, /^Item \d/, ['Belt', '1-1/3', '', '75.00']);
     await expect(app.byId('total')).toHaveText('$100.00');
     await expectEditorToBeStored(app);
   });
@@ -193,19 +193,5 @@ test.describe('on a sent order', () => {
     await expect(app.page.getByRole('button', { name: /^Edit fitting/ })).toHaveCount(1);
     await expect(app.byId('form-status')).toHaveText('Sent');
     await expectEditorToBeStored(app, 'HVAC');
-  });
-
-  test('Undo after a restore cannot bring back strokes of the replaced version', async ({
-    app,
-  }) => {
-    await drawLine(app, 120);
-    await answerEditQuestion(app, 'Edit anyway');
-    await app.tap('Blue', 'radio');
-    await drawLine(app, 180);
-    await expect(getStrokes(app)).toHaveCount(3);
-
-    await restoreVersion(app);
-
-    await expect(app.control('Undo')).toBeDisabled();
   });
 });

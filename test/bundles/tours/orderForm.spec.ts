@@ -1,4 +1,4 @@
-import { createForm, zigzag } from './support/steps';
+import { createForm, signPad, zigzag } from './support/steps';
 import { expect, test } from './support/test';
 
 test('a sketch survives a restart', async ({ app, relaunch }) => {
@@ -36,4 +36,24 @@ test('a long list opens on a screen of its own', async ({ app }) => {
   await app.tap(/^Item 1:/);
 
   expect(app.listNames('textbox')).toContain('Item 1 description');
+});
+
+test('a restore ends the sketch’s undo history', async ({ app }) => {
+  const isUndoDisabled = () => app.getElement('Undo', 'button').props.accessibilityState?.disabled;
+  await createForm(app, 'Order Form');
+  await app.tap('Grid Line', 'tab');
+  await app.draw('Sketch sheet', zigzag);
+  await app.tap('Signatures');
+  await signPad(app);
+  await app.draw('Sketch sheet', zigzag.slice(1));
+  await app.tap('Edit anyway');
+  expect(isUndoDisabled()).toBeFalsy();
+
+  await app.tap('More');
+  await app.tap('History');
+  await app.tap(/^Before an edit/);
+  await app.tap('Restore this version');
+  await app.tap('Restore');
+
+  expect(isUndoDisabled()).toBe(true);
 });
