@@ -16,7 +16,7 @@ const stateSchema = z.object({ lastRunDay: z.string(), candidatePaths: z.array(z
 
 /** Lists the paths that no run deletes. It is a file because it can exceed a value's 1 MB limit. */
 const retainedListPath = 'retained-files.json';
-const retainedListFormat = { noun: 'file list', schema: z.array(z.string()), maxBytes: 50_000_000 };
+const retainedListFormat = { schema: z.array(z.string()), maxBytes: 50_000_000 };
 
 async function canReadAllRecords(store: RecordStore<unknown, { id: string }>): Promise<boolean> {
   let failureCount = 0;
@@ -42,7 +42,6 @@ export class CleanUpFilesUseCase {
   constructor(private readonly deps: Stores & Pick<Core, 'files' | 'now'>) {
     this.stateStore = deps.openValue({
       key: stateKey,
-      noun: 'clean-up list',
       schema: stateSchema,
       blank: { lastRunDay: '', candidatePaths: [] },
       disposable: true,

@@ -1,18 +1,17 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Cells, NumberField, TitledGroup, Txt, useEditorScope } from '../../../../components';
-
-import { totalLines } from '../domain/totals';
-import type { WorkOrderData } from '../domain/WorkOrderData';
+import { useLocale } from '../../../../hooks';
+import { computeTotals, listTotalLines } from '../domain/totals';
 import { CurrentRatesOffer } from './CurrentRatesOffer';
 
 function LiveTotals(): ReactElement {
+  const locale = useLocale();
   const { currency } = useEditorScope();
-  const lines = useWatch({
-    name: 'data',
-    compute: (data: WorkOrderData) => totalLines(data, currency),
-  });
+  const totals = useWatch({ name: 'data', compute: computeTotals });
+  const lines = listTotalLines(totals, currency, locale);
   return (
     <View className="gap-2">
       {lines.map(({ id, label, value }) => {
@@ -36,25 +35,26 @@ function LiveTotals(): ReactElement {
 }
 
 export function TotalsGroup(): ReactElement {
+  const { t } = useLocale();
   const { currency } = useEditorScope();
   const [taxName, secondTaxName]: (string | undefined)[] = useWatch({
     name: ['data.taxName', 'data.secondTax.name'],
   });
   return (
-    <TitledGroup title="Totals">
+    <TitledGroup title={t(msg`Totals`)}>
       <Cells>
         <NumberField
           name="data.discount"
           kind="amount"
           currency={currency}
-          label="Discount"
+          label={t(msg`Discount`)}
           className="grow basis-24"
         />
         <NumberField
           name="data.taxPct"
           kind="percent"
-          label={`${taxName || 'Tax'} %`}
-          spoken="Tax %"
+          label={`${taxName || t(msg`Tax`)} %`}
+          spoken={t(msg`Tax %`)}
           className="grow basis-24"
         />
         {secondTaxName !== undefined && (
@@ -67,8 +67,7 @@ export function TotalsGroup(): ReactElement {
         )}
       </Cells>
       <CurrentRatesOffer />
-      {/* `useWatch` runs `compute` again only when the watched value changes. */}
-      <LiveTotals key={currency} />
+      <LiveTotals />
     </TitledGroup>
   );
 }
