@@ -29,6 +29,8 @@ export interface PrintContext {
 export type FieldKind =
   /** What a signer agrees to. */
   | 'content'
+  /** Printed, and changes with no effect on signatures. The next PDF is a new revision. */
+  | 'addition'
   /** Changes with no effect on signatures, status or revision. The next PDF says "As of". */
   | 'printedTracking'
   /** Likewise, and is not printed. */
@@ -94,6 +96,8 @@ export interface FormDefinition<Data = unknown> {
   blocks(data: Data, context: PrintContext): PdfBlock[];
   /** What Duplicate keeps. It must refer to no file. */
   duplicate(data: Data, company: Company): Data;
+  /** `data` without the additions that lie inside its content fields, such as a row's price. */
+  omitAdditions?(data: Data): Data;
   /** A statement that leads the PDF, in a box, and the e-mail's body. Blank is left out. */
   getNotice?(data: Data, context: PrintContext): string;
   /** The images that go when the form does. */

@@ -18,9 +18,16 @@ export function selectFields(
   );
 }
 
+const omitCrew = (data: unknown, definition: FormDefinition): unknown =>
+  crewRulesOf(definition)?.write(data, []) ?? data;
+
 /** `data` without its additions and tracking. */
 export const getContentData = (data: unknown, definition: FormDefinition): object =>
-  selectFields(crewRulesOf(definition)?.write(data, []) ?? data, definition, 'content');
+  selectFields(
+    omitCrew(definition.omitAdditions?.(data) ?? data, definition),
+    definition,
+    'content',
+  );
 
 /** What a signer agrees to, apart from the To, which may be filled in later. */
 export function getSignedContent(opened: OpenedForm): object {
@@ -39,12 +46,14 @@ export function getSignedContent(opened: OpenedForm): object {
 
 /** The content and the additions: all that one revision prints. */
 export function getRevisionContent(opened: OpenedForm): object {
+  const { form, definition } = opened;
   const details = getPrintedDetails(opened);
   return {
     ...getSignedContent(opened),
+    data: selectFields(omitCrew(form.data, definition), definition, 'content', 'addition'),
     letterhead: details.letterhead,
     to: getPrintedTo(details),
-    signers: slotsOf(opened.form, opened.definition).map(({ slot, signature }) => ({
+    signers: slotsOf(form, definition).map(({ slot, signature }) => ({
       name: slot.name,
       company: slot.detail,
       signature,
