@@ -1,3 +1,4 @@
+import type { FormListFilter } from '../../../domain/FormListFilter';
 import type { FormStatus } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { ProjectListing } from '../../../domain/entities/JobProject';
@@ -11,9 +12,10 @@ export interface FormQuery {
   text: string;
   type: string | null;
   status: FormStatus | null;
+  extraFilter: FormListFilter | null;
 }
 
-export const everyForm: FormQuery = { text: '', type: null, status: null };
+export const everyForm: FormQuery = { text: '', type: null, status: null, extraFilter: null };
 
 /** A row is never changed in place, so each is folded once for a locale. */
 const searchTextCache = new WeakMap<FormRow | ProjectListing, { locale: Locale; text: string }>();

@@ -20,6 +20,8 @@ import { useFormRemoval } from './useFormRemoval';
 
 export interface FormsTabModel {
   matches: Loadable<FormRow[]>;
+  /** `undefined` until every row has been read. */
+  allRows: FormRow[] | undefined;
   subtitle: string;
   hasForms: boolean;
   /** True during a search while the index of older forms is still being rebuilt. */
@@ -43,9 +45,19 @@ export function useFormsTab(): FormsTabModel {
   const both = together({ rows: stored, projects: useProjectDirectory() });
   const { rows, projects } = both.data ?? {};
   const [query, setQuery] = useState(everyForm);
+  const today = useCurrentDay();
   const matches = useMemo(
-    () => rows && projects && matchingForms(rows, projects, query, catalog, locale),
-    [catalog, projects, query, rows, locale],
+    () =>
+      rows &&
+      projects &&
+      matchingForms(
+        query.extraFilter?.selectRows(rows, today) ?? rows,
+        projects,
+        query,
+        catalog,
+        locale,
+      ),
+    [catalog, projects, query, rows, locale, today],
   );
   const stillLooking = !stored.complete && matches?.length === 0;
 
@@ -58,7 +70,8 @@ export function useFormsTab(): FormsTabModel {
     hasForms: Boolean(rows?.length),
     isSearchIncomplete:
       useMemo(() => rows?.some(row => row.isStale), [rows]) === true && query.text !== '',
-    today: useCurrentDay(),
+    today,
+    allRows: stored.complete ? rows : undefined,
     projectNames: useMemo(
       () => new Map(projects?.map(project => [project.id, formatProjectName(project, locale)])),
       [projects, locale],

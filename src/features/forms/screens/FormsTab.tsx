@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import Files from 'lucide-react-native/icons/files';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import {
   BlankSlate,
   PushButton,
@@ -12,14 +12,21 @@ import {
   useIsKeyboardCrowding,
   WhenLoaded,
 } from '../../../components';
+import type { FilterRowProps } from '../../../domain/FormListFilter';
 import { useLocale } from '../../../hooks';
 import { FormFilters } from '../components/FormFilters';
 import { FormTile } from '../components/FormTile';
 import { everyForm } from '../domain/formSearch';
 import { useFormsTab } from '../hooks/useFormsTab';
 
-/** `notice` is another feature's message, shown above the rows. */
-export function FormsTab({ notice }: { notice: ReactElement }): ReactElement {
+interface FormsTabProps {
+  /** Another feature's message, shown above the rows. */
+  notice: ReactElement;
+  /** Another feature's filters, shown above the rows. */
+  FilterRow?: ComponentType<FilterRowProps>;
+}
+
+export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
   const { t } = useLocale();
   const model = useFormsTab();
   const isKeyboardCrowding = useIsKeyboardCrowding();
@@ -65,7 +72,19 @@ export function FormsTab({ notice }: { notice: ReactElement }): ReactElement {
                 onDelete={model.deleteForm}
               />
             )}
-            header={notice}
+            header={
+              <>
+                {notice}
+                {FilterRow && model.allRows && (
+                  <FilterRow
+                    rows={model.allRows}
+                    today={model.today}
+                    activeFilter={model.query.extraFilter}
+                    onChange={extraFilter => model.filter({ extraFilter })}
+                  />
+                )}
+              </>
+            }
             empty={empty}
             scrollResetKey={model.query}
           />

@@ -1,40 +1,32 @@
 import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
-import { temporaryPath } from '../../../application/keptFiles';
 import { createServiceToken } from '../../../application/ServiceToken';
+import { shareCsvToken, type ShareCsvUseCase } from '../../../application/ShareCsvUseCase';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { DomainError } from '../../../domain/errors';
 import { deriveLocale, type Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { dayOf } from '../../../domain/services/calendar';
-import { safeFileName } from '../../../domain/services/numbering';
-import { joinParts } from '../../../domain/services/text';
 import {
   buildRegisterEntry,
+  buildRegisterTable,
   buildUnreadableEntry,
-  encodeRegister,
   type RegisterEntry,
-} from '../domain/register';
+} from '../../../domain/services/register';
+import { joinParts } from '../../../domain/services/text';
 
 /** Shares a project's forms as a CSV file, oldest first, in the language of its PDFs. */
 export class ShareRegisterUseCase {
   constructor(
     private readonly deps: Pick<
       Core,
-      | 'formStore'
-      | 'projectStore'
-      | 'companyStore'
-      | 'catalog'
-      | 'files'
-      | 'shareSheet'
-      | 'now'
-      | 'newId'
-      | 'locales'
+      'formStore' | 'projectStore' | 'companyStore' | 'catalog' | 'now' | 'locales'
     >,
+    private readonly shareCsv: ShareCsvUseCase,
   ) {}
 
   async execute(projectId: string): Promise<void> {
-    const { formStore, projectStore, companyStore, files, shareSheet, now } = this.deps;
+    const { formStore, projectStore, companyStore, now } = this.deps;
     const [project, company, allRows] = await Promise.all([
       projectStore.get(projectId),
       companyStore.get(),
@@ -51,16 +43,11 @@ export class ShareRegisterUseCase {
       entries.push(await this.readEntry(row, { project, company }, today, locale));
     }
 
-    const path = temporaryPath(this.deps, 'csv');
-    await files.writeText(path, encodeRegister(entries, locale));
-    await shareSheet.share({
-      path,
-      name: safeFileName(
-        joinParts([locale.t(msg`Register`), today, project.jobNumber, project.name], ' '),
-        'csv',
-      ),
-      mimeType: 'text/csv',
-    });
+    await this.shareCsv.execute(
+      joinParts([locale.t(msg`Register`), today, project.jobNumber, project.name], ' '),
+      buildRegisterTable(entries, locale),
+      locale,
+    );
   }
 
   private async readEntry(
@@ -84,5 +71,5 @@ export class ShareRegisterUseCase {
 
 export const shareRegisterToken = createServiceToken(
   'shareRegister',
-  core => new ShareRegisterUseCase(core),
+  (core, resolve) => new ShareRegisterUseCase(core, resolve(shareCsvToken)),
 );

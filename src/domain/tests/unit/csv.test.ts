@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { encodeCsv } from '../../domain/csv';
+import { encodeCsv } from '../../services/csv';
 
 const encodeRow = (cells, decimalMark = '.') => encodeCsv([cells], decimalMark).slice(1, -2);
 

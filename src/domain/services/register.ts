@@ -1,15 +1,15 @@
 import { msg } from '@lingui/core/macro';
 import type Big from 'big.js';
-import { statusNames } from '../../../domain/entities/FieldForm';
-import type { FormRow } from '../../../domain/entities/FormRow';
-import type { FormDefinition } from '../../../domain/FormDefinition';
-import { formatFact, type Locale } from '../../../domain/locale';
-import type { OpenedForm } from '../../../domain/OpenedForm';
-import { followUpNames, getFollowUpState } from '../../../domain/services/followUp';
-import { buildFormRow, formatListTitle } from '../../../domain/services/listing';
-import { buildHeading, getKindName } from '../../../domain/services/presentation';
-import { joinParts } from '../../../domain/services/text';
-import { encodeCsv, type CsvCell } from './csv';
+import { statusNames } from '../entities/FieldForm';
+import type { FormRow } from '../entities/FormRow';
+import type { FormDefinition } from '../FormDefinition';
+import { formatFact, type Locale } from '../locale';
+import type { OpenedForm } from '../OpenedForm';
+import { followUpNames, getFollowUpState } from './followUp';
+import { buildFormRow, formatListTitle } from './listing';
+import { buildHeading, getKindName } from './presentation';
+import { joinParts } from './text';
+import type { CsvCell } from './csv';
 
 /** The same for every project, so that registers can be pasted under one another. */
 const columnHeadings = {
@@ -94,9 +94,10 @@ export const buildUnreadableEntry = (
   details: locale.t(msg`This form could not be read on the device.`),
 });
 
-export function encodeRegister(entries: RegisterEntry[], { t, region }: Locale): string {
+/** The row of headings, then a row for each entry. */
+export function buildRegisterTable(entries: RegisterEntry[], { t }: Locale): CsvCell[][] {
   const columns = Object.keys(columnHeadings) as RegisterColumn[];
   const headings = columns.map(column => t(columnHeadings[column]));
   const rows = entries.map(entry => columns.map(column => entry[column] ?? ''));
-  return encodeCsv([headings, ...rows], region.decimalSeparator);
+  return [headings, ...rows];
 }

@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { shorten } from '../../../domain/services/text';
+import { shorten } from './text';
 
 /** A string is always text. Dates and amounts are tagged, so that Excel can sort and sum them. */
 export type CsvCell = string | { isoDate: string } | { amount: Big };
