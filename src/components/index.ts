@@ -9,6 +9,7 @@ export {
   TitledGroup,
 } from './cards';
 export { Pill, PillGroup, TintTag, type Tint } from './chips';
+export { DateRangeChip, DateRangeField, DateRangeInputs } from './dates/DateRangePickers';
 export { DrawingView } from './DrawingView';
 export { EaselStage } from './EaselStage';
 export { EditPage } from './editing/EditPage';
