@@ -15,7 +15,7 @@ const replacementCharacter = '\uFFFD';
 
 export function writeRecordFile(files: FileVault, path: string, value: unknown): Promise<void> {
   // eslint-disable-next-line lingui/no-unlocalized-strings -- A JSON escape sequence.
-const text = serializeRecord(value, 2).replaceAll(replacementCharacter, '\\ufffd');
+  const text = serializeRecord(value, 2).replaceAll(replacementCharacter, '\\ufffd');
   return files.writeText(path, `${text}\n`);
 }
 

@@ -86,5 +86,7 @@ test('an unsigned Tool Box Meeting goes from New Form to the composer', async ({
   expect(subject).toBe('Tool Box Meeting TB-0001 – Harbour View');
   expect(body).toContain('Topic: Hot work');
   Object.values(typedValues).forEach(value => expect(pdf.text).toContain(value));
-  expect(pdf.text).toMatch(/Hot work.*7:15 a\.m\..*Get a permit and post a fire watch\..*Not signed/);
+  expect(pdf.text).toMatch(
+    /Hot work.*7:15 a\.m\..*Get a permit and post a fire watch\..*Not signed/,
+  );
 });

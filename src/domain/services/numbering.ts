@@ -24,7 +24,7 @@ export function safeFileName(stem: string, extension: string): string {
     .replace(/[\\/:*?"<>|%#;\p{Cf}]/gu, '-')
     .replace(/^[-. ]+|[. ]+$/g, '');
   // eslint-disable-next-line lingui/no-unlocalized-strings -- Only for a `stem` with no safe character.
-return `${safe || 'Untitled'}.${extension}`;
+  return `${safe || 'Untitled'}.${extension}`;
 }
 
 export const pdfFileName = (form: Numbered): string => safeFileName(revisedNumber(form), 'pdf');

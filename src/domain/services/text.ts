@@ -13,7 +13,7 @@ const plainLetters: Record<string, string> = {
   œ: 'oe',
   þ: 'th',
   // eslint-disable-next-line lingui/no-unlocalized-strings -- A letter.
-ς: 'σ',
+  ς: 'σ',
   '’': "'",
   '‘': "'",
   '“': '"',

@@ -11,7 +11,8 @@ const minDrawnDeg = 20;
 
 export const getDrawnAngle = ({ angleDeg }: ResolvedFitting): number =>
   Math.max(minDrawnDeg, angleDeg);
-export const formatAngleLabel = ({ angleDeg }: ResolvedFitting, locale: Locale): string => `${formatDecimal(angleDeg, locale)}°`;
+export const formatAngleLabel = ({ angleDeg }: ResolvedFitting, locale: Locale): string =>
+  `${formatDecimal(angleDeg, locale)}°`;
 
 /** The point at `radius` from the origin, `turnDeg` past the inlet face. */
 export const getTurnPoint = (radius: number, turnDeg: number): Vector =>
