@@ -1,4 +1,5 @@
 import type { FileChooser } from '../../src/application/ports/FileChooser';
+import type { FileViewer } from '../../src/application/ports/FileViewer';
 import type { OutgoingFile, ShareSheet } from '../../src/application/ports/ShareSheet';
 import type { ByteVault } from './ByteVault';
 
@@ -37,8 +38,21 @@ export const downloadShare = (files: ByteVault): ShareSheet => ({
 
 export const browserChooser = (files: ByteVault): FileChooser => ({
   save: file => download(files, file).then(() => 'saved'),
+  pickFiles: async ({ allowMultiple }) =>
+    (await chooseFiles('', allowMultiple)).map(file => ({
+      name: file.name,
+      mimeType: file.type || null,
+      bytes: file.size,
+      importFile: () => files.takeIn(file, 'bin'),
+      discard: async () => undefined,
+    })),
   open: async () => {
     const [file] = await chooseFiles('.zip', false);
     return file ? files.takeIn(file, 'zip') : null;
   },
+});
+
+/** A download stands in for the system's viewer. */
+export const createDownloadViewer = (files: ByteVault): FileViewer => ({
+  viewFile: file => download(files, file).then(() => 'opened'),
 });

@@ -28,8 +28,10 @@ export function createDocumentPickerModule(device: FakeDevice) {
       return uri;
     }
     const directory = createUniqueDirectory(mode === 'open' ? '/iCloud' : directories.temporary);
-    fileSystem.writeFile(`${directory}/${name}`, bytes);
-    return formatFileUri(`${directory}/${name}`);
+    // The Files app stores a slash in a name as a colon.
+    const path = `${directory}/${name.replaceAll('/', ':')}`;
+    fileSystem.writeFile(path, bytes);
+    return formatFileUri(path);
   }
 
   /** iOS moves the source, even if it is the user's original. */

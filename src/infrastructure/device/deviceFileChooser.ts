@@ -7,12 +7,14 @@ import {
   pick,
   saveDocuments,
   types,
+  type DocumentPickerResponse,
   type SaveDocumentsOptions,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import type { FileChooser } from '../../application/ports/FileChooser';
+import type { FileChooser, PickedFile } from '../../application/ports/FileChooser';
 import type { OutgoingFile } from '../../application/ports/ShareSheet';
 import { LocalizedError } from '../../domain/errors';
+import { waitForModalDismissal } from '../waitForModalDismissal';
 import { exportNamedCopy, importNativeFile } from './fileTransfer';
 import { getParentDirectory, parseNativeLocation, toFileUri } from './nativePaths';
 
@@ -27,9 +29,10 @@ function isCancellation(error: unknown): boolean {
   return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
 }
 
-async function importPickedZip(uri: string): Promise<string> {
+/** `uri` must come from a pick in `import` mode: on iOS `keepLocalCopy` moves its source. */
+async function importPickedFile(uri: string, fileName: string): Promise<string> {
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'import.zip' }],
+    files: [{ uri, fileName }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
@@ -41,6 +44,22 @@ async function importPickedZip(uri: string): Promise<string> {
   // `keepLocalCopy` creates a directory for each call.
   await unlink(getParentDirectory(parseNativeLocation(copy.localUri)));
   return path;
+}
+
+function toPickedFile({ uri, name, type, size }: DocumentPickerResponse): PickedFile {
+  return {
+    name: name ?? '',
+    mimeType: type,
+    // Some Android providers report an unknown size as -1.
+    bytes: typeof size === 'number' && size >= 0 ? size : null,
+    importFile: () => importPickedFile(uri, 'import.bin'),
+    // iOS has already copied the file into the app. Android's `uri` is the user's own file.
+    discard: async () => {
+      if (Platform.OS === 'ios') {
+        await unlink(parseNativeLocation(uri)).catch(() => undefined);
+      }
+    },
+  };
 }
 
 async function buildSaveOptions(file: OutgoingFile): Promise<SaveDocumentsOptions> {
@@ -57,7 +76,7 @@ export const deviceFileChooser: FileChooser = {
         mode: 'import',
         type: Platform.OS === 'ios' ? types.zip : androidZipMimeTypes,
       });
-      return await importPickedZip(uri);
+      return await importPickedFile(uri, 'import.zip');
     } catch (error) {
       if (isCancellation(error)) {
         return null;
@@ -65,6 +84,25 @@ export const deviceFileChooser: FileChooser = {
       throw error;
     }
   },
+  pickFiles: async ({ allowMultiple }) => {
+    try {
+      const responses = await pick({
+        mode: 'import',
+        allowMultiSelection: allowMultiple,
+        // The default on iOS, `public.item`, includes directories and packages.
+        type: Platform.OS === 'ios' ? 'public.data' : '*/*',
+      });
+      // The caller may show a dialog next, while iOS is still dismissing the picker.
+      await waitForModalDismissal();
+      return responses.map(toPickedFile);
+    } catch (error) {
+      if (isCancellation(error)) {
+        return [];
+      }
+      throw error;
+    }
+  },
+
   save: async file => {
     try {
       const [result] = await saveDocuments(await buildSaveOptions(file));

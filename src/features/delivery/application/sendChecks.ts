@@ -48,10 +48,11 @@ export async function checkRecipients(
   const choiceByType = {
     [form.type]: form.to ? [form.to.id, ...choice.contactIds] : choice.contactIds,
   };
+  const isStanding = choice.isStanding && !opened.definition.isConfidential;
   await projectStore.update(project.id, latest => ({
     ...latest,
     lastRecipients: { ...latest.lastRecipients, ...choiceByType },
-    standingRecipients: { ...latest.standingRecipients, ...(choice.isStanding && choiceByType) },
+    standingRecipients: { ...latest.standingRecipients, ...(isStanding && choiceByType) },
   }));
   return true;
 }

@@ -1,7 +1,8 @@
 import { msg } from '@lingui/core/macro';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BottomSheet, PushButton, TickRow, Txt } from '../../../components';
+import { BottomSheet, Callout, PushButton, TickRow, Txt } from '../../../components';
 import { getPrintedDetails } from '../../../domain/services/printedDetails';
 import { findContacts } from '../../../domain/services/recipients';
 import { joinParts } from '../../../domain/services/text';
@@ -11,7 +12,7 @@ import type { RecipientQuestion } from '../hooks/useSendPrompts';
 /** Lists the project's contacts, last choice first. Only those ticked on the form start ticked. */
 export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactElement {
   const { t } = useLocale();
-  const { form, project, definition } = opened;
+  const { form, project, definition, company } = opened;
   const contacts = findContacts(project, [
     form.to?.id,
     ...(project.lastRecipients[form.type] ?? []),
@@ -42,6 +43,20 @@ export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactEl
         </>
       }
     >
+      {definition.isConfidential && (
+        <Callout
+          icon={Lock}
+          text={
+            company.officeEmail
+              ? t(
+                  msg`This form holds personal details. It goes only to ${{ officeEmail: company.officeEmail }} unless you tick someone.`,
+                )
+              : t(
+                  msg`This form holds personal details, and Settings has no office address. With nobody ticked, you type the address in the e-mail.`,
+                )
+          }
+        />
+      )}
       <Txt variant="small" tone="muted">
         {getPrintedDetails(opened).to
           ? t(msg`Only the people ticked here get ${{ number: form.number }}.`)
@@ -59,13 +74,15 @@ export function RecipientSheet({ opened, onAnswer }: RecipientQuestion): ReactEl
           }
         />
       ))}
-      <View className="border-t border-border pt-2">
-        <TickRow
-          label={t(definition.standingRecipientsLabel)}
-          on={isStanding}
-          onChange={setIsStanding}
-        />
-      </View>
+      {definition.standingRecipientsLabel && (
+        <View className="border-t border-border pt-2">
+          <TickRow
+            label={t(definition.standingRecipientsLabel)}
+            on={isStanding}
+            onChange={setIsStanding}
+          />
+        </View>
+      )}
     </BottomSheet>
   );
 }

@@ -55,6 +55,7 @@ export const rfiDefinition: FormDefinition<RfiData> = {
   purpose: msg`Ask a question, with photos`,
   standingRecipientsLabel: msg`Use for every RFI on this project`,
   defaultPrefix: 'RFI-',
+  maxPhotoCount: 10,
   schema: rfiSchema,
   signedBy: { role: 'requestedBy', roleName: msg`Requested by`, signer: 'from', optional: true },
 
