@@ -8,7 +8,7 @@ import { browserLocalePreferences } from './standIns/browserLocalePreferences';
 import { browserPhotos } from './standIns/browserPhotos';
 import { ByteVault } from './standIns/ByteVault';
 import { domCapture } from './standIns/domCapture';
-import { browserChooser, downloadShare } from './standIns/downloads';
+import { browserChooser, createDownloadViewer, downloadShare } from './standIns/downloads';
 import { indexedShelf } from './standIns/indexedShelf';
 import { pdfJsPages } from './standIns/pdfJsPages';
 import { zipArchiver } from './standIns/zipArchiver';
@@ -48,6 +48,7 @@ export async function browserPorts(): Promise<AppPorts> {
     pdfPageImages,
     archiver: zipArchiver(files),
     fileChooser: browserChooser(files),
+    fileViewer: createDownloadViewer(files),
     fatalErrors: browserFatalErrors,
     localePreferences: browserLocalePreferences,
     dayPicker: browserDayPicker,

@@ -1,10 +1,12 @@
 import type Big from 'big.js';
 import type { z } from 'zod';
+import type { AttachedFile } from './entities/AttachedFile';
 import type { Company } from './entities/Company';
 import type { FormRow, ListTitle } from './entities/FormRow';
 import type { CrewMember, SignatureSlot } from './entities/Signature';
 import type { Locale, Message } from './locale';
 import type { Fact, PdfBlock } from './PdfBlock';
+import type { ProjectForms } from './ProjectForms';
 import type { TextResolver } from './services/builtInText';
 import type { SuggestionSource } from './Suggestion';
 import type { Vocabulary } from './Vocabulary';
@@ -67,8 +69,17 @@ export interface FormDefinition<Data = unknown> {
   name: Message;
   /** One line on its use, for New Form. */
   purpose: Message;
-  /** "Use for every RFI on this project", on the sheet of recipients. */
-  standingRecipientsLabel: Message;
+  /** "Use for every RFI on this project", on the sheet of recipients. A confidential type has none. */
+  standingRecipientsLabel?: Message;
+  /**
+   * Its forms hold personal details. They have no standing recipients, no list or register names a
+   * person on them, and a project's backup or an export leaves them out unless the user ticks them.
+   */
+  isConfidential?: boolean;
+  /** Its forms belong in the safety records. */
+  isSafetyForm?: boolean;
+  /** Replaces `limits.photos`. */
+  maxPhotoCount?: number;
   defaultPrefix: string;
 
   schema: z.ZodType<Data>;
@@ -84,6 +95,17 @@ export interface FormDefinition<Data = unknown> {
   /** For a type whose documents go by several names, such as Invoice and Quote. */
   kinds?: { names: Record<string, Message>; getKind(data: Data): string };
   blank(company: Company): Data;
+  /** Adds to the data of a new or duplicated form from the project's other forms. */
+  prefillData?(data: Data, projectForms: ProjectForms): Promise<Data>;
+  /** Updates what a draft prints of the project's other forms, before it is previewed, signed or sent. */
+  refreshData?(data: Data, projectForms: ProjectForms): Data;
+  /** Changes `data` when the user attaches `file` to the form, and when they remove it. */
+  attachmentRules?: {
+    add(data: Data, file: AttachedFile): Data;
+    remove(data: Data, file: AttachedFile): Data;
+  };
+  /** Files in `data` that go out after the form's own attachments. List them in `files` too. */
+  listAttachments?(data: Data): AttachedFile[];
   /** Whether E-mail waits for at least one signature. */
   needsSignature(data: Data, company: Company): boolean;
   /** Stored in the index, so it holds no translated or formatted text. */

@@ -3,7 +3,9 @@ export const limits = {
   cellCharacters: 2_000,
   notesCharacters: 20_000,
   amount: 999_999_999.99,
-  photos: 10,
+  photos: 30,
+  attachments: 20,
+  attachmentBytes: 100_000_000,
   /** What typing may fill. */
   recordBytes: 1_000_000,
   /** Leaves a full form room for signatures and History, below the 2 MB that Android can read. */

@@ -118,6 +118,9 @@ export class MemoryFileSystem {
   }
 
   private addEntry(path: string, entry: Entry) {
+    if (Buffer.byteLength(basename(path)) > 255) {
+      throw createFileError('ENAMETOOLONG', path);
+    }
     this.getChildNames(dirname(path)).add(basename(path));
     this.entries.set(path, entry);
   }

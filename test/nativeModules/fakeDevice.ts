@@ -112,6 +112,7 @@ export function createFakeDevice({
     /** One for each time that the share sheet opened, Android's mails included. */
     shares: [] as (OutgoingMessage & { intent?: { action: string; type: string } })[],
     savedDocuments: [] as NamedFile[],
+    viewedDocuments: [] as (NamedFile & { permissions: string })[],
     permissionRequests: [] as string[],
     photoPickerLaunches: [] as { source: 'camera' | 'library'; options: object }[],
     captures: [] as (ImageSize & { options: object })[],

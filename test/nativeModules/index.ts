@@ -1,6 +1,7 @@
 import { createAsyncStorageModule } from './asyncStorage';
 import { createDatePickerModules } from './datePicker';
 import { createDocumentPickerModule } from './documentPicker';
+import { createDocumentViewerModule } from './documentViewer';
 import { createFakeDevice, type FakeDeviceOptions } from './fakeDevice';
 import { createFileSystemModule } from './fileSystem';
 import { createImageLoaderModule } from './imageLoader';
@@ -30,6 +31,7 @@ export function createNativeModules(options: FakeDeviceOptions) {
     ReactNativeFs: createFileSystemModule(device),
     RNAsyncStorage: createAsyncStorageModule(device),
     RNDocumentPicker: createDocumentPickerModule(device),
+    RNDocumentViewer: createDocumentViewerModule(device),
     RNGetRandomValues: createRandomValuesModule(),
     RNLocalize: createLocalizeModule(device),
     RNPermissions: createPermissionsModule(device),

@@ -25,6 +25,10 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     nextPick: 'cancelled',
     /** The bytes of the file that the Files dialog gives. */
     nextFile: null,
+    /** What `pickFiles` gives: `{ name, mimeType?, bytes, reportedSize? }`. Null `bytes` cannot be read. */
+    nextFiles: [],
+    viewResult: 'opened',
+    viewedFiles: [],
     /** Set by a mounted app. Call it with an error to simulate an uncaught one. */
     fatalErrorListener: null,
     mailed: [],
@@ -81,9 +85,30 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
     },
     fileChooser: {
       open: async () => phone.nextFile && takeIn(phone.nextFile, 'zip'),
+      pickFiles: async ({ allowMultiple }) =>
+        phone.nextFiles
+          .slice(0, allowMultiple ? undefined : 1)
+          .map(({ name, mimeType = null, bytes, reportedSize = bytes?.length ?? null }) => ({
+            name,
+            mimeType,
+            bytes: reportedSize,
+            importFile: async () => {
+              if (!bytes) {
+                throw new Error('No input stream was found for the source file');
+              }
+              return takeIn(bytes, 'bin');
+            },
+            discard: async () => {},
+          })),
       async save(file) {
         phone.savedFiles.push(await readOutgoingFile(file));
         return 'saved';
+      },
+    },
+    fileViewer: {
+      async viewFile(file) {
+        phone.viewedFiles.push(await readOutgoingFile(file));
+        return phone.viewResult;
       },
     },
     photoSource: {

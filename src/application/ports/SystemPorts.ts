@@ -2,6 +2,7 @@ import type { Archiver } from './Archiver';
 import type { FatalErrorSource } from './FatalErrorSource';
 import type { FileChooser } from './FileChooser';
 import type { FileVault } from './FileVault';
+import type { FileViewer } from './FileViewer';
 import type { KeyValuePort } from './KeyValuePort';
 import type { LocalePreferenceSource } from './LocalePreferenceSource';
 import type { MailComposer } from './MailComposer';
@@ -21,6 +22,7 @@ export interface SystemPorts {
   pdfPageImages: PdfPageImages;
   archiver: Archiver;
   fileChooser: FileChooser;
+  fileViewer: FileViewer;
   fatalErrors: FatalErrorSource;
   localePreferences: LocalePreferenceSource;
   now: () => Date;

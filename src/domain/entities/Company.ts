@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { baseLanguageSchema, formatPercentage, type Locale } from '../locale';
 import { joinParts } from '../services/text';
+import { customChecklistSchema } from './CustomChecklist';
 import { keptPathSchema } from './primitives';
 
 const brandingSchema = z.object({
@@ -56,6 +57,7 @@ export const companySchema = brandingSchema.extend({
   officeEmail: z.string(),
   pricesNeedSignature: z.boolean(),
   crashReports: z.boolean(),
+  checklists: z.array(customChecklistSchema).default([]),
   /** Printed on forms that were signed or sent before any company was set. */
   firstLetterhead: letterheadSchema.nullable(),
 });
@@ -85,6 +87,7 @@ export const blankCompany: Company = {
   officeEmail: '',
   pricesNeedSignature: true,
   crashReports: true,
+  checklists: [],
   firstLetterhead: null,
 };
 

@@ -8,6 +8,7 @@ import { deviceArchiver } from './deviceArchiver';
 import { deviceFatalErrors } from './deviceFatalErrors';
 import { deviceFileChooser } from './deviceFileChooser';
 import { deviceFileVault } from './deviceFileVault';
+import { deviceFileViewer } from './deviceFileViewer';
 import { deviceLocalePreferences } from './deviceLocalePreferences';
 import { devicePdfPageImages } from './devicePdfPageImages';
 import { devicePhotoSource } from './devicePhotoSource';
@@ -27,6 +28,7 @@ export function createDevicePorts(): AppPorts {
     pdfPageImages: devicePdfPageImages,
     archiver: deviceArchiver,
     fileChooser: deviceFileChooser,
+    fileViewer: deviceFileViewer,
     fatalErrors: deviceFatalErrors,
     localePreferences: deviceLocalePreferences,
     dayPicker: isIos ? iosDayPicker : androidDayPicker,

@@ -1,4 +1,5 @@
 import type { Core } from '../../../application/Core';
+import { readProjectForms } from '../../../application/readProjectForms';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { BaseLanguage } from '../../../domain/locale';
@@ -38,6 +39,13 @@ export class StartFormUseCase {
       startingNumber: company.startingNumbers[type] ?? 1,
     };
     const time = now();
+    const initialData = start.data ?? definition.blank(company);
+    const data = definition.prefillData
+      ? await definition.prefillData(
+          initialData,
+          await readProjectForms(this.deps, { projectId, date: dayOf(time) }),
+        )
+      : initialData;
     return formStore.create(series, ({ number, sequence }) => ({
       id: newId(),
       type,
@@ -54,7 +62,7 @@ export class StartFormUseCase {
       language: start.language ?? null,
       signatures: [],
       signedWording: {},
-      data: start.data ?? definition.blank(company),
+      data,
       photos: [],
       attachments: [],
       frozen: null,

@@ -33,6 +33,7 @@ export const hazardDefinition: FormDefinition<HazardData> = {
   name: msg`Hazard Assessment`,
   purpose: msg`Risks and controls before a task`,
   standingRecipientsLabel: msg`Use for every Hazard Assessment on this project`,
+  isSafetyForm: true,
   defaultPrefix: 'HA-',
   schema: hazardSchema,
   vocabularies: [hazardVocabulary, controlVocabulary, ppeVocabulary],

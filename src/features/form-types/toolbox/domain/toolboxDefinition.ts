@@ -27,6 +27,7 @@ export const toolboxDefinition: FormDefinition<ToolboxData> = {
   name: msg`Tool Box Meeting`,
   purpose: msg`A safety talk and who attended`,
   standingRecipientsLabel: msg`Use for every Tool Box Meeting on this project`,
+  isSafetyForm: true,
   defaultPrefix: 'TB-',
   schema: toolboxSchema,
   vocabularies: [hazardVocabulary, controlVocabulary],
