@@ -78,7 +78,7 @@ test('an order with all three parts reaches the composer with every value in its
     '2.5 gal Duct sealer',
     'Pan 31 1/4"',
     'Transition',
-    '23 5/8 × 14 to 16 × 10, length 19',
+    '23-5/8 × 14 to 16 × 10, length 19',
     'Material: Stainless',
     'Liner: 1 in',
   ]) {

@@ -8,6 +8,7 @@ import {
   type NumericInput,
 } from '../../domain/entities/NumericInput';
 import { formatNumericInput } from '../../domain/services/formatNumericInput';
+import { isLengthUnit } from '../../domain/services/lengthUnits';
 import { numberProblemMessages, parseNumber, type NumberKind } from '../../domain/services/numbers';
 import { useLocale } from '../../hooks';
 import { TextBox } from './TextBox';
@@ -15,12 +16,12 @@ import type { TextFieldProps } from './TextField';
 import { useBoundField } from './useBoundField';
 import { useFieldFocus } from './useFieldFocus';
 
-/** iOS's number pads have no minus, slash or Next key. Android's has no slash, colon or quote. */
+/** iOS's number pads have no minus, slash or Next key. Android's has no slash, colon, quote or letter. */
 function keypadFor(kind: NumberKind): KeyboardTypeOptions | undefined {
-  const needsSlash = kind === 'inches' || kind === 'quantity' || kind === 'hours';
+  const needsSymbols = isLengthUnit(kind) || kind === 'quantity' || kind === 'hours';
   return Platform.select<KeyboardTypeOptions>({
     ios: 'numbers-and-punctuation',
-    android: needsSlash ? 'visible-password' : 'numeric',
+    android: needsSymbols ? 'visible-password' : 'numeric',
   });
 }
 

@@ -22,6 +22,7 @@ const numberProblemSchema = z.enum([
   'overPercentLimit',
   'tooManyDecimals',
   'overInchLimit',
+  'overMillimetreLimit',
   'angleOutOfRange',
   'overAmountLimit',
 ]);

@@ -1,5 +1,6 @@
 import { getExactValue, isRatio, type NumericInput, type Ratio } from '../entities/NumericInput';
 import { formatDecimal, type Locale } from '../locale';
+import { toMillimetres } from './lengthUnits';
 import type { NumberKind } from './numbers';
 
 /** "1:20", "1/3" or "2-1/3", whose hyphen keeps it from being read as 21/3. */
@@ -12,12 +13,11 @@ function formatRatio({ numerator, denominator, notation }: Ratio): string {
     : `${sign}${whole > 0 ? `${whole}-` : ''}${remainder}/${denominator}`;
 }
 
-/** "23 5/8", or `undefined` unless `inches` ends in exact sixteenths. */
+/** "23-5/8", or `undefined` unless `inches` ends in exact thirty-seconds. */
 function formatInchFraction(inches: number): string | undefined {
-  const whole = Math.floor(inches);
-  const denominator = [1, 2, 4, 8, 16].find(candidate => Number.isInteger(inches * candidate));
+  const denominator = [1, 2, 4, 8, 16, 32].find(candidate => Number.isInteger(inches * candidate));
   return denominator && denominator > 1
-    ? `${whole || ''} ${(inches - whole) * denominator}/${denominator}`.trim()
+    ? formatRatio({ numerator: inches * denominator, denominator, notation: 'fraction' })
     : undefined;
 }
 
@@ -29,6 +29,9 @@ export function formatNumericInput(input: NumericInput, locale: Locale, kind?: N
   }
   if (isRatio(value)) {
     return formatRatio(value);
+  }
+  if (kind === 'millimetres') {
+    return formatDecimal(toMillimetres(value), locale, { useGrouping: false });
   }
   const fraction = kind === 'inches' ? formatInchFraction(value) : undefined;
   const minimumFractionDigits = kind === 'amount' ? 2 : 0;

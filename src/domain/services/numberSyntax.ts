@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Ratio } from '../entities/NumericInput';
+import { toInches, type LengthUnit } from './lengthUnits';
 
 /** Unicode encodes each script's digits in order, with 0 at offset 6 in the Indic blocks. */
 function toAsciiDigit(digit: string): string {
@@ -82,11 +83,39 @@ export function toBig(value: Big | Ratio): Big {
 }
 
 /** `2'`, `2' 6` or `2'-6 1/2`, in inches. */
-export function readFeet(text: string): Big | undefined {
+function readFeet(text: string): Big | undefined {
   const [, feetText = '', inchText = ''] =
     /^(.+?) ?(?:'|ft\.?|feet|foot|pieds?|pies?|pi) ?-? ?(.*)$/i.exec(text) ?? [];
   const [feet, inches] = [feetText, inchText || '0'].map(
     part => readFraction(part) ?? readDecimal(part, ''),
   );
   return feet && inches && toBig(feet).times(12).plus(toBig(inches));
+}
+
+const inchSuffix = / ?("|(in(ch(es)?)?|po(uces?)?|pulg(adas?)?|plg)\.?)$/i;
+
+const metricSuffixes = [
+  { suffix: / ?(mm|mill?[ií]m[eè]t(re|er|ro)s?)\.?$/i, millimetres: 1 },
+  { suffix: / ?(cm|cent[ií]m[eè]t(re|er|ro)s?)\.?$/i, millimetres: 10 },
+  { suffix: / ?(m|m[eè]t(re|er|ro)s?)\.?$/i, millimetres: 1000 },
+];
+
+/** In inches. A number with no unit is in `fieldUnit`. Only millimetres group thousands. */
+export function readLength(
+  text: string,
+  fieldUnit: LengthUnit,
+  groupMark: string,
+): Big | Ratio | undefined {
+  const { suffix = inchSuffix, millimetres } =
+    metricSuffixes.find(metric => metric.suffix.test(text)) ?? {};
+  const digits = text.replace(suffix, '');
+  const isMetric =
+    millimetres !== undefined ||
+    (fieldUnit === 'millimetres' && digits === text && !readFeet(text));
+  if (!isMetric) {
+    return readFeet(digits) ?? readFraction(digits) ?? readDecimal(digits, '');
+  }
+  const factor = millimetres ?? 1;
+  const value = readFraction(digits) ?? readDecimal(digits, factor === 1 ? groupMark : '');
+  return value && toInches(toBig(value).times(factor), fieldUnit);
 }

@@ -3,19 +3,22 @@ import Big from 'big.js';
 import type { ExactValue, NumberProblem, Ratio } from '../entities/NumericInput';
 import { limits } from '../limits';
 import { formatDecimal, type Locale, type Message } from '../locale';
+import { toMillimetres, type LengthUnit } from './lengthUnits';
 import {
   hasAmbiguousFraction,
   hasSeveralValues,
   plainNumberText,
   readDecimal,
   readDuration,
-  readFeet,
   readFraction,
+  readLength,
   toBig,
 } from './numberSyntax';
 
 export type NumberKind =
-  'amount' | 'percent' | 'quantity' | 'count' | 'hours' | 'inches' | 'degrees' | 'reading';
+  'amount' | 'percent' | 'quantity' | 'count' | 'hours' | LengthUnit | 'degrees' | 'reading';
+
+const maxInches = 200;
 
 interface KindRules {
   /** A unit that people type along with the number. */
@@ -24,7 +27,7 @@ interface KindRules {
   small?: boolean;
   signed?: boolean;
   /** A notation of the kind's own, tried first. */
-  notation?: (text: string) => Big | Ratio | undefined;
+  notation?: (text: string, groupMark: string) => Big | Ratio | undefined;
   /** Keeps a value with no exact decimal form as a ratio. Other kinds round it to six decimals. */
   keepsRatio?: boolean;
   problem?: (value: Big) => NumberProblem | false;
@@ -40,6 +43,8 @@ export const numberProblemMessages: Record<NumberProblem, Message> = {
   overPercentLimit: msg`Cannot be over 100`,
   tooManyDecimals: msg`Use at most three decimals`,
   overInchLimit: msg`Cannot be over 200 in`,
+  overMillimetreLimit: locale =>
+    msg`Cannot be over ${{ limit: formatDecimal(toMillimetres(maxInches), locale) }} mm`,
   angleOutOfRange: msg`Must be from 1 to 180°`,
   overAmountLimit: locale =>
     msg`Over the limit of ${{ limit: formatDecimal(limits.amount, locale) }}`,
@@ -64,10 +69,12 @@ const kinds: Record<NumberKind, KindRules> = {
       value.gt(100) ? 'overPercentLimit' : !value.round(3).eq(value) && 'tooManyDecimals',
   },
   inches: {
-    unit: /("|(in(ch(es)?)?|po(uces?)?|pulg(adas?)?|plg)\.?)$/i,
-    small: true,
-    notation: readFeet,
-    problem: value => (value.gt(200) ? 'overInchLimit' : value.eq(0) && 'notPositive'),
+    notation: (text, groupMark) => readLength(text, 'inches', groupMark),
+    problem: value => (value.gt(maxInches) ? 'overInchLimit' : value.eq(0) && 'notPositive'),
+  },
+  millimetres: {
+    notation: (text, groupMark) => readLength(text, 'millimetres', groupMark),
+    problem: value => (value.gt(maxInches) ? 'overMillimetreLimit' : value.eq(0) && 'notPositive'),
   },
   degrees: {
     unit: /(°|o|deg(rees?|r[eé]s?)?\.?|grados?)$/i,
@@ -80,7 +87,7 @@ export type NumberReading = { value: ExactValue } | { problem: NumberProblem };
 
 /**
  * The one parser behind every number field. Six decimals below the limit fit a double exactly.
- * `currency` is the form's symbol, which may be letters such as "kr".
+ * `currency` is the form's symbol, which may be letters such as "kr". A length's value is in inches.
  */
 export function parseNumber(
   typed: string,
@@ -102,7 +109,7 @@ export function parseNumber(
     return { problem: 'severalValues' };
   }
   const parsed =
-    notation?.(text) ??
+    notation?.(text, region.groupingSeparator) ??
     readFraction(text) ??
     readDecimal(text, small ? '' : region.groupingSeparator);
   if (!parsed) {

@@ -29,7 +29,7 @@ test('a size typed as a fraction is drawn as that fraction', async () => {
   const app = await openFittings([endCap]);
   await app.tap('Edit fitting 1');
   await app.fill('Width', '23-5/8"');
-  expect(within(screen.getByTestId('fitting-diagram')).getByText('23 5/8')).toBeOnTheScreen();
+  expect(within(screen.getByTestId('fitting-diagram')).getByText('23-5/8')).toBeOnTheScreen();
 });
 
 test('a size out of range shows its error and no diagram', async () => {

@@ -11,7 +11,7 @@ const listTexts = drawing => drawing.labels.map(({ text }) => text);
 
 const listStepsFromTop = drawing =>
   drawing.labels
-    .filter(({ text }) => /^[\d./ ]+(\(flat\))?$/.test(text))
+    .filter(({ text }) => /^[\d./ -]+(\(flat\))?$/.test(text))
     .sort((a, b) => a.y - b.y)
     .map(({ text }) => text);
 
@@ -68,7 +68,7 @@ describe('a transition', () => {
   });
 
   test.each([
-    [23.625, '5 13/16'],
+    [23.625, '5-13/16'],
     [24.1, '6.05'],
   ])('of width %d steps exactly %s', (widthIn, expected) => {
     expect(listStepsFromTop(drawTransition({ widthIn }))).toEqual([expected, expected]);
@@ -116,7 +116,7 @@ test('a tee numbers its ends, with a default branch of the run size', () => {
 });
 
 test('a tee has its branch at the middle of the run by default', () => {
-  expect(listTexts(drawType('tee', { lengthIn: 37 }))).toContain('18 1/2');
+  expect(listTexts(drawType('tee', { lengthIn: 37 }))).toContain('18-1/2');
 });
 
 test('a round fitting ignores a height left over from its rectangular shape', () => {

@@ -34,11 +34,11 @@ const overlapsBox = (a, b) =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1e-6 &&
   Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 1e-6;
 
-/** Whole numbers as printed, so that "2" does not match inside "24" or "2 1/2". */
+/** Whole numbers as printed, so that "2" does not match inside "24" or "2-1/2". */
 const listPrintedNumbers = ({ labels }) =>
   labels
     .filter(({ text }) => !text.startsWith('End '))
-    .flatMap(({ text }) => text.match(/(\d+ )?\d+\/\d+|[\d.]+°?/g) ?? []);
+    .flatMap(({ text }) => text.match(/(\d+-)?\d+\/\d+|[\d.]+°?/g) ?? []);
 
 function listUnlabelledDimensions({ drawing, fitting }) {
   const printedNumbers = listPrintedNumbers(drawing);
