@@ -13,6 +13,14 @@ export interface RowFieldsProps {
   removeButton: ReactElement;
 }
 
+export interface RowLineProps {
+  /** The row's dotted name, such as `data.readings.0`. */
+  name: string;
+  index: number;
+  /** Opens the sheet that renames or removes a row. */
+  onEdit(index: number): void;
+}
+
 export interface RowMessages {
   /** "Add item". */
   addLabel: Message;

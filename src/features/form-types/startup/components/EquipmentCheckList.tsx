@@ -1,41 +1,30 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
-  ChoiceField,
+  CompactRowList,
   RowLead,
-  RowList,
   TextField,
-  useChoices,
   useRowList,
   type RowFieldsProps,
   type RowKind,
 } from '../../../../components';
 import { joinParts } from '../../../../domain/services/text';
 import { useLocale } from '../../../../hooks';
-import { checkResultLabels, type EquipmentCheck } from '../domain/StartupData';
+import { CheckLine } from '../../checks/CheckLine';
+import { checkResultLabels } from '../../checks/domain/checkResults';
+import { PassTheRestButton } from '../../checks/PassTheRestButton';
+import type { EquipmentCheck } from '../domain/StartupData';
 
-function CheckFields({ name, title, rowNumber, removeButton }: RowFieldsProps): ReactElement {
+function CheckFields({ name, rowNumber, removeButton }: RowFieldsProps): ReactElement {
   const { t } = useLocale();
-  const resultChoices = useChoices(checkResultLabels);
   return (
-    <>
-      <RowLead button={removeButton}>
-        <TextField
-          name={`${name}.label`}
-          label={title}
-          spoken={t(msg`Check ${rowNumber} label`)}
-          placeholder={t(msg`What to check`)}
-        />
-      </RowLead>
-      <ChoiceField
-        name={`${name}.result`}
-        label={t(msg`Check ${rowNumber} result`)}
-        unlabelled
-        clearable
-        choices={resultChoices}
-        alarmValue="fail"
+    <RowLead button={removeButton}>
+      <TextField
+        name={`${name}.label`}
+        label={t(msg`What to check`)}
+        spoken={t(msg`Check ${rowNumber} label`)}
       />
-    </>
+    </RowLead>
   );
 }
 
@@ -55,5 +44,10 @@ const checkRowKind: RowKind<EquipmentCheck> = {
 
 export function EquipmentCheckList(): ReactElement {
   const { t } = useLocale();
-  return <RowList title={t(msg`Checks`)} list={useRowList('data.checks', checkRowKind)} />;
+  const list = useRowList('data.checks', checkRowKind);
+  return (
+    <CompactRowList title={t(msg`Checks`)} list={list} Line={CheckLine}>
+      {list.keys.length > 0 && <PassTheRestButton name={list.name} />}
+    </CompactRowList>
+  );
 }

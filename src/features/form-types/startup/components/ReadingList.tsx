@@ -1,12 +1,9 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import {
-  Cells,
-  NumberField,
+  CompactRowList,
   PickField,
   RowLead,
-  RowList,
   TextField,
   useRowList,
   type RowFieldsProps,
@@ -17,45 +14,26 @@ import { joinParts } from '../../../../domain/services/text';
 import { useLocale } from '../../../../hooks';
 import { readingUnitOptions } from '../domain/readingUnits';
 import type { EquipmentReading } from '../domain/StartupData';
+import { ComputedReadings } from './ComputedReadings';
+import { ReadingLine } from './ReadingLine';
 
-function ReadingFields({ name, title, rowNumber, removeButton }: RowFieldsProps): ReactElement {
+function ReadingFields({ name, rowNumber, removeButton }: RowFieldsProps): ReactElement {
   const { t } = useLocale();
-  const [showRatedInputs, rated] = useWatch({ name: ['data.showRatedInputs', `${name}.rated`] });
   return (
     <>
       <RowLead button={removeButton}>
         <TextField
           name={`${name}.param`}
-          label={title}
+          label={t(msg`Parameter`)}
           spoken={t(msg`Reading ${rowNumber} parameter`)}
-          placeholder={t(msg`Parameter`)}
         />
       </RowLead>
-      <Cells>
-        <NumberField
-          name={`${name}.value`}
-          kind="reading"
-          label={t(msg`Value`)}
-          spoken={t(msg`Reading ${rowNumber} value`)}
-          className="grow basis-20"
-        />
-        <PickField
-          name={`${name}.unit`}
-          options={readingUnitOptions}
-          label={t(msg`Unit`)}
-          spoken={t(msg`Reading ${rowNumber} unit`)}
-          className="grow basis-36"
-        />
-        {(showRatedInputs || rated !== null) && (
-          <NumberField
-            name={`${name}.rated`}
-            kind="reading"
-            label={t(msg`Rated`)}
-            spoken={t(msg`Reading ${rowNumber} rated`)}
-            className="grow basis-20"
-          />
-        )}
-      </Cells>
+      <PickField
+        name={`${name}.unit`}
+        options={readingUnitOptions}
+        label={t(msg`Unit`)}
+        spoken={t(msg`Reading ${rowNumber} unit`)}
+      />
     </>
   );
 }
@@ -67,17 +45,24 @@ const readingRowKind: RowKind<EquipmentReading> = {
     getRemoveLabel: rowNumber => msg`Remove reading ${rowNumber}`,
     getRemoveQuestion: rowNumber => msg`Remove reading ${rowNumber}?`,
   },
-  cells: ['param', 'value', 'unit'],
+  cells: ['param', 'unit'],
   Fields: ReadingFields,
   blank: () => ({ param: '', value: null, unit: '', rated: null }),
-  summary: ({ param, value, unit }, { locale, resolveText }) =>
+  summary: ({ param, value, rated, unit }, { locale, resolveText }) =>
     joinParts([
       resolveText(param),
-      joinParts([formatNumericInput(value, locale), resolveText(unit)], ' '),
+      joinParts([formatNumericInput(value ?? rated, locale), resolveText(unit)], ' '),
     ]),
 };
 
 export function ReadingList(): ReactElement {
   const { t } = useLocale();
-  return <RowList title={t(msg`Readings`)} list={useRowList('data.readings', readingRowKind)} />;
+  return (
+    <CompactRowList
+      title={t(msg`Readings`)}
+      list={useRowList('data.readings', readingRowKind)}
+      Line={ReadingLine}
+      footer={<ComputedReadings />}
+    />
+  );
 }

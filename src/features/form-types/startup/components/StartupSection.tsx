@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import {
   Cells,
   MoreDetails,
+  PickField,
   TextField,
   TickField,
   TitledGroup,
   type EditorSectionProps,
 } from '../../../../components';
 import { useLocale } from '../../../../hooks';
+import { refrigerantOptions } from '../domain/startupVocabularies';
 import { EquipmentCheckList } from './EquipmentCheckList';
 import { EquipmentTypeField } from './EquipmentTypeField';
 import { ReadingList } from './ReadingList';
@@ -23,6 +25,7 @@ const optionalFieldNames = [
   'data.unitTag',
   'data.make',
   'data.location',
+  'data.refrigerant',
   'data.deficiencies',
   'data.showRatedInputs',
 ];
@@ -44,8 +47,17 @@ export function StartupSection({ Page }: EditorSectionProps): ReactElement {
             <TextField name="data.make" label={t(msg`Make`)} className="grow basis-36" />
           </Cells>
           <TextField name="data.location" label={t(msg`Location`)} />
+          <PickField
+            name="data.refrigerant"
+            label={t(msg`Refrigerant`)}
+            options={refrigerantOptions}
+          />
           <TextField name="data.deficiencies" label={t(msg`Deficiencies`)} multiline />
           <TickField name="data.showRatedInputs" label={t(msg`Rated value beside each reading`)} />
+          <TickField
+            name="data.printsComputedReadings"
+            label={t(msg`Print imbalance and temperature split`)}
+          />
         </MoreDetails>
       </TitledGroup>
       <ReadingList />

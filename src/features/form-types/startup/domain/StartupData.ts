@@ -1,9 +1,7 @@
-import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { formTextSchema } from '../../../../domain/entities/FormText';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
-
-export const checkResultLabels = { pass: msg`Pass`, fail: msg`Fail`, na: msg`N/A` } as const;
+import { checkResultSchema } from '../../checks/domain/checkResults';
 
 const readingSchema = z.object({
   param: formTextSchema,
@@ -16,8 +14,7 @@ export type EquipmentReading = z.infer<typeof readingSchema>;
 
 const checkSchema = z.object({
   label: formTextSchema,
-  /** `null` until the technician answers. */
-  result: z.enum(['pass', 'fail', 'na']).nullable(),
+  result: checkResultSchema,
 });
 export type EquipmentCheck = z.infer<typeof checkSchema>;
 
@@ -30,6 +27,9 @@ export const startupSchema = z.object({
   unitTag: z.string(),
   make: z.string(),
   location: z.string(),
+  refrigerant: z.string().default(''),
+  /** False on a report from format 1, which therefore prints what its signer saw. */
+  printsComputedReadings: z.boolean().default(false),
   /** Whether the editor shows empty `rated` inputs. Not printed. */
   showRatedInputs: z.boolean(),
   readings: z.array(readingSchema),

@@ -46,7 +46,9 @@ export const equipmentTemplates: Record<EquipmentType, EquipmentTemplate> = {
       ['liquidPressure', 'psig'],
       ['superheat', 'fahrenheit'],
       ['subcooling', 'fahrenheit'],
-      ['compressorAmps', 'amps'],
+      ['compressorAmpsL1', 'amps'],
+      ['compressorAmpsL2', 'amps'],
+      ['compressorAmpsL3', 'amps'],
       ['externalStatic', 'inchesOfWater'],
       ['fanSpeed', 'rpm'],
     ],
@@ -105,4 +107,33 @@ export const equipmentTemplates: Record<EquipmentType, EquipmentTemplate> = {
     checks: ['filledAndVented', 'reliefValve', 'lowWaterCutOff', 'alignment', 'strainer'],
   }),
   other: addCommonRows({ readings: [], checks: [] }),
+};
+
+export const rooftopOptions = ['gasHeat', 'secondCircuit'] as const;
+export type RooftopOption = (typeof rooftopOptions)[number];
+
+/** The rows that each option adds to a rooftop unit's. */
+export const rooftopOptionTemplates: Record<RooftopOption, EquipmentTemplate> = {
+  gasHeat: {
+    readings: [
+      ['inletGasPressure', 'inchesOfWater'],
+      ['manifoldPressure', 'inchesOfWater'],
+      ['temperatureRise', 'fahrenheit'],
+      ['flueCo', 'ppm'],
+      ['flameSignal', 'microamps'],
+    ],
+    checks: ['leakTest', 'venting', 'combustionAir', 'limits'],
+  },
+  secondCircuit: {
+    readings: [
+      ['circuit2SuctionPressure', 'psig'],
+      ['circuit2LiquidPressure', 'psig'],
+      ['circuit2Superheat', 'fahrenheit'],
+      ['circuit2Subcooling', 'fahrenheit'],
+      ['compressor2AmpsL1', 'amps'],
+      ['compressor2AmpsL2', 'amps'],
+      ['compressor2AmpsL3', 'amps'],
+    ],
+    checks: [],
+  },
 };

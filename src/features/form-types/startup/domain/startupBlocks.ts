@@ -1,46 +1,11 @@
-import { msg, plural } from '@lingui/core/macro';
+import { msg } from '@lingui/core/macro';
 import type { PrintContext } from '../../../../domain/FormDefinition';
-import { formatFact } from '../../../../domain/locale';
-import type { PdfBlock, TableCell } from '../../../../domain/PdfBlock';
+import type { PdfBlock } from '../../../../domain/PdfBlock';
 import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
-import { isBlankRow, joinParts, shorten } from '../../../../domain/services/text';
-import { checkResultLabels, type EquipmentCheck, type StartupData } from './StartupData';
-
-/** The notice is a summary. The checks table prints every label in full. */
-const maxNoticeLength = 300;
-
-/** Returns '' when no check failed. */
-export function formatFailureNotice(
-  checks: EquipmentCheck[],
-  { locale, resolveText }: PrintContext,
-): string {
-  const failedLabels = checks
-    .filter(check => check.result === 'fail')
-    .map(check => resolveText(check.label));
-  const failureCount = failedLabels.length;
-  if (failureCount === 0) {
-    return '';
-  }
-  const label = locale.t(
-    msg`${plural(failureCount, { one: '# failed check', other: '# failed checks' })}`,
-  );
-  const value = joinParts(failedLabels, ', ');
-  return shorten(value ? formatFact({ label, value }, locale) : label, maxNoticeLength);
-}
-
-function buildCheckRow(
-  { label, result }: EquipmentCheck,
-  { locale, resolveText }: PrintContext,
-): TableCell[] {
-  const { t } = locale;
-  if (result === 'fail') {
-    return [
-      { text: resolveText(label), bold: true },
-      { text: t(msg`FAIL`), bold: true },
-    ];
-  }
-  return [resolveText(label), t(result ? checkResultLabels[result] : msg`Not checked`)];
-}
+import { isBlankRow } from '../../../../domain/services/text';
+import { buildCheckRow } from '../../checks/domain/checkResults';
+import { computeReadings, formatComputedReadings } from './computedReadings';
+import type { StartupData } from './StartupData';
 
 export function buildStartupBlocks(data: StartupData, context: PrintContext): PdfBlock[] {
   const { locale, resolveText } = context;
@@ -55,6 +20,7 @@ export function buildStartupBlocks(data: StartupData, context: PrintContext): Pd
         { label: t(msg`Make`), value: data.make },
         { label: t(msg`Model`), value: data.model },
         { label: t(msg`Serial`), value: data.serial },
+        { label: t(msg`Refrigerant`), value: data.refrigerant },
       ],
     },
     {
@@ -74,6 +40,12 @@ export function buildStartupBlocks(data: StartupData, context: PrintContext): Pd
           formatNumericInput(value, locale),
           resolveText(unit),
         ]),
+    },
+    {
+      kind: 'facts',
+      facts: data.printsComputedReadings
+        ? formatComputedReadings(computeReadings(data.readings), context)
+        : [],
     },
     {
       kind: 'table',

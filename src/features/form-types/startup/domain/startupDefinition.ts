@@ -1,10 +1,22 @@
 import { msg } from '@lingui/core/macro';
 import type { FormDefinition } from '../../../../domain/FormDefinition';
 import { isBlankCell, joinParts } from '../../../../domain/services/text';
+import { formatFailureNotice } from '../../checks/domain/checkResults';
+import { incrementTag } from './incrementTag';
 import { readingUnitVocabulary } from './readingUnits';
-import { buildStartupBlocks, formatFailureNotice } from './startupBlocks';
+import { buildStartupBlocks } from './startupBlocks';
 import { startupSchema, type StartupData } from './StartupData';
 import { checkVocabulary, equipmentVocabulary, readingVocabulary } from './startupVocabularies';
+
+/** Keeps what identical units share: the equipment, the rows and the rated values. */
+const clearUnitResults = (data: StartupData): StartupData => ({
+  ...data,
+  serial: '',
+  unitTag: '',
+  readings: data.readings.map(reading => ({ ...reading, value: null })),
+  checks: data.checks.map(check => ({ ...check, result: null })),
+  deficiencies: '',
+});
 
 export const startupDefinition: FormDefinition<StartupData> = {
   type: 'startup',
@@ -24,6 +36,8 @@ export const startupDefinition: FormDefinition<StartupData> = {
     unitTag: '',
     make: '',
     location: '',
+    refrigerant: '',
+    printsComputedReadings: true,
     showRatedInputs: false,
     readings: [],
     checks: [],
@@ -38,13 +52,10 @@ export const startupDefinition: FormDefinition<StartupData> = {
   ],
   blocks: buildStartupBlocks,
   getNotice: ({ checks }, context) => formatFailureNotice(checks, context),
-  fieldKinds: { showRatedInputs: 'tracking' },
-  duplicate: data => ({
-    ...data,
-    serial: '',
-    unitTag: '',
-    readings: data.readings.map(reading => ({ ...reading, value: null })),
-    checks: data.checks.map(check => ({ ...check, result: null })),
-    deficiencies: '',
+  fieldKinds: { showRatedInputs: 'tracking', printsComputedReadings: 'printedTracking' },
+  duplicate: clearUnitResults,
+  followOn: data => ({
+    label: msg`Next unit`,
+    data: { ...clearUnitResults(data), unitTag: incrementTag(data.unitTag) },
   }),
 };

@@ -24,6 +24,16 @@ export const readingVocabulary = defineVocabulary('reading', {
   superheat: msg`Superheat`,
   subcooling: msg`Subcooling`,
   compressorAmps: msg`Compressor amps`,
+  compressorAmpsL1: msg`Compressor amps L1`,
+  compressorAmpsL2: msg`Compressor amps L2`,
+  compressorAmpsL3: msg`Compressor amps L3`,
+  circuit2SuctionPressure: msg`Circuit 2 suction pressure`,
+  circuit2LiquidPressure: msg`Circuit 2 liquid pressure`,
+  circuit2Superheat: msg`Circuit 2 superheat`,
+  circuit2Subcooling: msg`Circuit 2 subcooling`,
+  compressor2AmpsL1: msg`Compressor 2 amps L1`,
+  compressor2AmpsL2: msg`Compressor 2 amps L2`,
+  compressor2AmpsL3: msg`Compressor 2 amps L3`,
   externalStatic: msg`External static`,
   fanSpeed: msg`Fan speed`,
   lineLength: msg`Line length`,
@@ -79,3 +89,6 @@ export const checkVocabulary = defineVocabulary('check', {
   alignment: msg`Alignment`,
   strainer: msg`Strainer`,
 });
+
+// eslint-disable-next-line lingui/no-unlocalized-strings -- The same in every language.
+export const refrigerantOptions = ['R-410A', 'R-454B', 'R-32', 'R-22', 'R-407C', 'R-134a', 'R-290'];

@@ -71,3 +71,14 @@ test('a duplicate has the labels but no serial, values, results or deficiencies'
     deficiencies: '',
   });
 });
+
+test('the refrigerant and the computed readings print', async () => {
+  const readings = Object.entries({
+    'Volts L1–L2': 462,
+    'Volts L2–L3': 465,
+    'Volts L1–L3': 460,
+  }).map(([param, value]) => ({ param, value, unit: 'V', rated: null }));
+  await actions.edit(form.id, { readings, refrigerant: 'R-454B' });
+
+  expect(await renderPdfText(phone, form.id)).toMatch(/R-454B.*Voltage imbalance 0\.58%/);
+});
