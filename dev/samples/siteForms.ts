@@ -1,6 +1,5 @@
 import { blankCompany } from '../../src/domain/entities/Company';
 import type { CrewMember } from '../../src/domain/entities/Signature';
-import { createTextResolver } from '../../src/domain/services/builtInText';
 import { controlVocabulary, hazardVocabulary } from '../../src/features/form-types/commonHazards';
 import type { HazardData } from '../../src/features/form-types/hazard/domain/HazardData';
 import { ppeVocabulary } from '../../src/features/form-types/hazard/domain/ppeVocabulary';
@@ -62,11 +61,7 @@ export const sampleHazard: SampleForm<HazardData> = {
   signerNames: crewNames,
 };
 
-const furnaceTemplate = applyEquipmentTemplate(
-  startupDefinition.blank(blankCompany),
-  'furnace',
-  createTextResolver(startupDefinition, 'en'),
-);
+const furnaceTemplate = applyEquipmentTemplate(startupDefinition.blank(blankCompany), 'furnace');
 const furnaceValues = [207, 208, 206, 24.6, 3.1, 7, 3.5, 48, -0.35, 18, 3.2];
 
 export const sampleStartup: SampleForm<StartupData> = {
