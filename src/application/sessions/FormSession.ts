@@ -1,7 +1,7 @@
 import { editFields, type FieldChanges } from '../../domain/commands/editCommands';
 import type { FormChange, FormCommand } from '../../domain/commands/FormCommand';
 import type { FieldForm } from '../../domain/entities/FieldForm';
-import { incrementVector } from '../../domain/entities/VersionVector';
+import { stampForm } from '../../domain/merge/formTree';
 import type { OpenedForm } from '../../domain/OpenedForm';
 import { listOwnedFiles, listRequiredFiles } from '../../domain/services/formFiles';
 import {
@@ -31,7 +31,8 @@ export class FormSession {
   private state: OpenedForm;
   private snapshot: OpenedForm;
   private savedForm: FieldForm;
-  private hasLocalChanges = false;
+  /** The form before the first local change that has no stamp yet, if there is one. */
+  private unstampedBase: FieldForm | undefined;
   private unsavedVersions: VersionSnapshot[] = [];
   /** The files that a stored record of this form may refer to. */
   private ownedPaths = new Set<string>();
@@ -130,12 +131,12 @@ export class FormSession {
   }
 
   prepareSave(time: Date): PendingSave {
-    const { form } = this.state;
-    const stamp = this.hasLocalChanges && {
+    const { form, definition } = this.state;
+    const stamp = this.unstampedBase && {
       updatedAt: time.toISOString(),
-      versionVector: incrementVector(form.versionVector, this.writerId),
+      ...stampForm(this.unstampedBase, form, definition, this.writerId),
     };
-    this.hasLocalChanges = false;
+    this.unstampedBase = undefined;
     this.state = {
       ...this.state,
       form: { ...form, ...stamp, revision: computeRevision(this.state) },
@@ -171,8 +172,10 @@ export class FormSession {
     if (version) {
       this.unsavedVersions = [...this.unsavedVersions, version];
     }
+    if (!isMerged) {
+      this.unstampedBase ??= this.state.form;
+    }
     this.state = { ...this.state, project, form: version ? addVersion(form, version.entry) : form };
-    this.hasLocalChanges ||= !isMerged;
     this.onChange();
   }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DamagedDataError } from '../../domain/errors';
 import { decodeRecord, serializeRecord, type ValueFormat } from '../../domain/format/codec';
+import type { RestoreOrder } from '../../domain/repositories/RecordStore';
 import type { Disk, Entries } from './Disk';
 
 const pageRows = 250;
@@ -12,6 +13,19 @@ export interface IndexRow {
   damaged?: true;
 }
 
+type RowPredicate<Row> = (listed: Row) => boolean;
+
+/**
+ * Whether `listed` belongs before the restored `row`. A time in the future is from a wrong clock,
+ * and must not keep its row above later arrivals.
+ */
+export const precedesRestoredRow = (
+  listed: IndexRow,
+  row: IndexRow,
+  { now, previousId }: RestoreOrder,
+): boolean =>
+  listed.id === previousId || listed.createdAt <= row.createdAt || listed.createdAt > now;
+
 interface Page<Row> {
   number: number;
   /** Oldest first. Absent until it is read. */
@@ -19,7 +33,7 @@ interface Page<Row> {
 }
 
 /**
- * A collection's rows in order of creation, over pages that are read when first needed, newest
+ * A collection's rows in list order, over pages that are read when first needed, newest
  * first. Changes are made in memory, and `takeWrites` gives the keys that they touched.
  */
 export class PagedIndex<Row extends IndexRow> {
@@ -87,21 +101,21 @@ export class PagedIndex<Row extends IndexRow> {
     return (await this.locate(id))?.rows?.find(row => row.id === id);
   }
 
-  /** Adds a row that is known to be new. */
-  async insert(row: Row): Promise<void> {
-    const page = await this.pageFor(row.createdAt);
+  /** Adds a row that is known to be new, after the newest row that `isPredecessor` accepts. */
+  async insert(row: Row, isPredecessor: RowPredicate<Row> = () => true): Promise<void> {
+    const { page, rowIndex } = await this.findPosition(isPredecessor);
     const rows = await this.rowsOf(page);
-    const later = rows.findIndex(({ createdAt }) => createdAt > row.createdAt);
-    rows.splice(later < 0 ? rows.length : later, 0, row);
+    const isAppended = rowIndex === rows.length;
+    rows.splice(rowIndex, 0, row);
     this.pageOf.set(row.id, page);
     this.touched.add(page);
     if (rows.length > pageRows) {
-      this.addPage(this.pages.indexOf(page) + 1, rows.splice(later < 0 ? pageRows : pageRows / 2));
+      this.addPage(this.pages.indexOf(page) + 1, rows.splice(isAppended ? pageRows : pageRows / 2));
     }
   }
 
   /** Adds or replaces a row, and says whether that changed anything. */
-  async set(row: Row): Promise<boolean> {
+  async set(row: Row, isPredecessor?: RowPredicate<Row>): Promise<boolean> {
     const old = await this.find(row.id);
     if (JSON.stringify(old) === JSON.stringify(row)) {
       return false;
@@ -112,7 +126,7 @@ export class PagedIndex<Row extends IndexRow> {
       this.touched.add(page);
     } else {
       await this.delete(row.id);
-      await this.insert(row);
+      await this.insert(row, old ? listed => listed.createdAt <= row.createdAt : isPredecessor);
     }
     return true;
   }
@@ -173,14 +187,16 @@ export class PagedIndex<Row extends IndexRow> {
     return this.pageOf.get(id);
   }
 
-  private async pageFor(createdAt: string): Promise<Page<Row>> {
+  private async findPosition(
+    isPredecessor: RowPredicate<Row>,
+  ): Promise<{ page: Page<Row>; rowIndex: number }> {
     for (const page of [...this.pages].reverse()) {
-      const [oldest] = await this.rowsOf(page);
-      if (oldest && oldest.createdAt <= createdAt) {
-        return page;
+      const rowIndex = (await this.rowsOf(page)).map(isPredecessor).lastIndexOf(true) + 1;
+      if (rowIndex > 0) {
+        return { page, rowIndex };
       }
     }
-    return this.pages[0] ?? this.addPage(0, []);
+    return { page: this.pages[0] ?? this.addPage(0, []), rowIndex: 0 };
   }
 
   private addPage(position: number, rows: Row[]): Page<Row> {

@@ -1,3 +1,4 @@
+import type { DeletionRecord } from '../../domain/entities/DeletionRecord';
 import {
   DamagedDataError,
   MissingRecordError,
@@ -5,13 +6,21 @@ import {
   RepairableDataError,
 } from '../../domain/errors';
 import { exceedsBytes } from '../../domain/limits';
-import type { RecordStore, StoreChange } from '../../domain/repositories/RecordStore';
+import type {
+  LoggedChange,
+  RecordStore,
+  RestoreOrder,
+  StoreChange,
+} from '../../domain/repositories/RecordStore';
+import type { UpdateOptions } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
 import { decodeRecord, serializeRecord } from '../../domain/format/codec';
+import { ChangeLog } from './ChangeLog';
 import { tombstone, type CollectionSpec } from './CollectionSpec';
+import { buildDeletionEntries, readDeletionRecord } from './deletionRecords';
 import type { Disk, Entries } from './Disk';
-import { PagedIndex, type IndexRow } from './PagedIndex';
-import { assertNotNewer, buildQuarantineEntries, isDamagedValue } from './quarantine';
+import { PagedIndex, precedesRestoredRow, type IndexRow } from './PagedIndex';
+import { buildQuarantineEntries, isDamagedValue } from './quarantine';
 import { rebuildRows } from './rebuildRows';
 
 const screenful = 30;
@@ -22,13 +31,16 @@ export class StoredCollection<
   Row extends IndexRow,
 > implements RecordStore<Item, Row> {
   private index: PagedIndex<Row> | undefined;
+  private readonly changeLog: ChangeLog;
   private readonly changes = new Signal<StoreChange<Item>>();
   readonly subscribe = this.changes.subscribe;
 
   constructor(
     protected readonly disk: Disk,
     protected readonly spec: CollectionSpec<Item, Row>,
-  ) {}
+  ) {
+    this.changeLog = new ChangeLog(disk, `changes/${spec.key}`);
+  }
 
   async get(id: string): Promise<Item> {
     try {
@@ -64,26 +76,46 @@ export class StoredCollection<
     return this.inTurn(index => index.newest(Infinity));
   }
 
-  update(id: string, change: (latest: Item) => Item): Promise<Item> {
+  update(
+    id: string,
+    change: (latest: Item) => Item,
+    { isMerged }: UpdateOptions = {},
+  ): Promise<Item> {
     return this.inTurn(async index => {
       const latest = await this.readRecord(id);
       const changed = change(latest);
-      const [saved = latest] = changed === latest ? [] : await this.save(index, [changed]);
+      if (changed === latest) {
+        return latest;
+      }
+      const item = isMerged ? changed : this.spec.stampChange(latest, changed);
+      const [saved = latest] = await this.save(index, [item]);
       return saved;
     });
   }
 
-  async put(items: Item[]): Promise<void> {
-    await this.inTurn(index => this.replaceRecords(index, items));
+  async put(items: Item[], order?: RestoreOrder): Promise<void> {
+    await this.inTurn(index => this.replaceRecords(index, items, {}, order));
   }
 
   remove(id: string): Promise<void> {
     return this.inTurn(async index => {
-      await this.disk.forEachValue([this.keyOf(id)], (_key, text) => assertNotNewer(text));
-      await this.commit(index, { [this.keyOf(id)]: tombstone }, () => index.delete(id));
+      const entries = await buildDeletionEntries(this.disk, this.keyOf(id), this.spec);
+      await this.commit(index, entries, () => index.delete(id));
       this.changes.emit({ saved: [], removed: [id], rowsChanged: true });
       await this.disk.tidy([this.keyOf(id)]);
     });
+  }
+
+  getDeletion(id: string): Promise<DeletionRecord | null> {
+    return readDeletionRecord(this.disk, this.keyOf(id));
+  }
+
+  getChangeCursor(): Promise<number> {
+    return this.disk.queue.run(() => this.changeLog.getCursor());
+  }
+
+  listChanges(cursor: number, maxCount?: number): Promise<LoggedChange[] | null> {
+    return this.disk.queue.run(() => this.changeLog.listChanges(cursor, maxCount));
   }
 
   /** Runs a job in the queue. If the index proves broken, it is rebuilt and the job runs again. */
@@ -114,17 +146,22 @@ export class StoredCollection<
     index: PagedIndex<Row>,
     items: Item[],
     extraEntries: Entries = {},
+    order?: RestoreOrder,
   ): Promise<void> {
     const keys = items.map(item => this.keyOf(item.id));
     const quarantineEntries = await buildQuarantineEntries(this.disk, keys, this.spec);
-    await this.save(index, items, { also: { ...quarantineEntries, ...extraEntries } });
+    await this.save(index, items, { also: { ...quarantineEntries, ...extraEntries }, order });
   }
 
   /** Writes only what will read back. `isNew` spares the search for rows that cannot exist yet. */
   protected async save(
     index: PagedIndex<Row>,
     items: Item[],
-    { also = {}, isNew = false }: { also?: Entries; isNew?: boolean } = {},
+    {
+      also = {},
+      isNew = false,
+      order,
+    }: { also?: Entries; isNew?: boolean; order?: RestoreOrder } = {},
   ): Promise<Item[]> {
     const saved = items.map(item => this.spec.schema.parse(item));
     const records = Object.fromEntries(
@@ -134,15 +171,23 @@ export class StoredCollection<
       throw new RecordSizeError(this.spec.recordType);
     }
     let rowsChanged = isNew;
-    await this.commit(index, { ...records, ...also }, async () => {
+    const changeRows = async (): Promise<void> => {
+      let previousId = order?.previousId;
       for (const row of saved.map(item => this.spec.rowOf(item))) {
+        const rowOrder = order && { ...order, previousId };
         if (isNew) {
           await index.insert(row);
-        } else if (await index.set(row)) {
+        } else if (
+          await index.set(row, rowOrder && (listed => precedesRestoredRow(listed, row, rowOrder)))
+        ) {
           rowsChanged = true;
         }
+        previousId = row.id;
       }
-    });
+    };
+    await this.changeLog.appendChanges(saved.map(this.spec.buildLogEntry), logEntries =>
+      this.commit(index, { ...records, ...also, ...logEntries }, changeRows),
+    );
     this.changes.emit({ saved, removed: [], rowsChanged });
     return saved;
   }

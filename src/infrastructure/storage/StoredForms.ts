@@ -1,24 +1,43 @@
 import { z } from 'zod';
+import type { SystemPorts } from '../../application/ports/SystemPorts';
 import type { FieldForm } from '../../domain/entities/FieldForm';
 import { formRowSchema, type FormRow } from '../../domain/entities/FormRow';
 import { decodeRecord } from '../../domain/format/codec';
 import { getFormFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
 import { limits } from '../../domain/limits';
-import type { Counters, FormStore, NumberSeries } from '../../domain/repositories/FormStore';
+import { stampForm, toFormReplica } from '../../domain/merge/formTree';
+import { listRetiredRevisions } from '../../domain/merge/listRetiredRevisions';
+import type {
+  Counters,
+  FormStore,
+  IssuedNumber,
+  NumberSeries,
+} from '../../domain/repositories/FormStore';
+import type { RestoreOrder } from '../../domain/repositories/RecordStore';
 import { buildFormRow, damagedFormRow } from '../../domain/services/listing';
-import { formNumber } from '../../domain/services/numbering';
+import { getFormCounterKey } from '../../domain/services/numberSeries';
 import { splitIntoChunks } from '../../domain/services/splitIntoChunks';
 import { buildCounterEntries, readCounters } from './counters';
 import type { Disk } from './Disk';
+import { buildNumberEntries, findNextNumber } from './issuedNumbers';
 import { StoredCollection } from './StoredCollection';
+
+const getIssuedNumber = (form: FieldForm): IssuedNumber => ({
+  ...form,
+  series: getFormCounterKey(form),
+});
 
 /** Rows per transaction, so that an autosave never waits long for the rebuild. */
 const rebuildBatchSize = 50;
 
 /** The forms, and the counters that are written with them and never go back. */
 export class StoredForms extends StoredCollection<FieldForm, FormRow> implements FormStore {
-  constructor(disk: Disk, catalog: FormCatalog) {
+  constructor(
+    disk: Disk,
+    catalog: FormCatalog,
+    { now, newId }: Pick<SystemPorts, 'now' | 'newId'>,
+  ) {
     super(disk, {
       ...getFormFormat(catalog),
       key: 'forms',
@@ -26,32 +45,54 @@ export class StoredForms extends StoredCollection<FieldForm, FormRow> implements
       maxStoredBytes: limits.storedFormBytes,
       rowOf: form => buildFormRow(form, catalog.of(form.type)),
       damagedRow: damagedFormRow,
+      buildLogEntry: ({ id, status }) => ({
+        id,
+        issuedAt: status === 'draft' ? undefined : now().toISOString(),
+      }),
+      buildDeletionRecord: form => ({
+        versionVector: toFormReplica(form, catalog.of(form.type)).versionVector,
+        retiredRevisions: listRetiredRevisions(form),
+      }),
+      stampChange: (latest, changed) => ({
+        ...changed,
+        ...stampForm(latest, changed, catalog.of(changed.type), newId()),
+      }),
     });
   }
 
-  create(
-    { type, prefix, startingNumber }: NumberSeries,
-    build: (number: Pick<FieldForm, 'number' | 'sequence'>) => FieldForm,
-  ): Promise<FieldForm> {
+  create(series: NumberSeries, build: (number: IssuedNumber) => FieldForm): Promise<FieldForm> {
     return this.inTurn(async index => {
-      const counters = await readCounters(this.disk, index);
-      const rows = await index.newest(Infinity);
-      const isTaken = (number: string): boolean => rows.some(row => row.number === number);
-      let sequence = Math.max(counters[type] ?? 1, startingNumber);
-      while (isTaken(formNumber(prefix, sequence))) {
-        sequence++;
-      }
-      const form = build({ sequence, number: formNumber(prefix, sequence) });
+      const issuedNumber = await findNextNumber(this.disk, index, series);
+      const form = build(issuedNumber);
       await this.save(index, [form], {
         isNew: true,
-        also: buildCounterEntries(counters, [[type, form.sequence + 1]]),
+        also: await buildNumberEntries(this.disk, index, [issuedNumber]),
       });
       return form;
     });
   }
 
-  async overwrite(forms: FieldForm[]): Promise<void> {
-    await this.inTurn(index => this.save(index, forms));
+  reserveNumber(series: NumberSeries): Promise<IssuedNumber> {
+    return this.inTurn(async index => {
+      const issuedNumber = await findNextNumber(this.disk, index, series);
+      await this.disk.port.setMany(await buildNumberEntries(this.disk, index, [issuedNumber]));
+      return issuedNumber;
+    });
+  }
+
+  overwrite(forms: FieldForm[]): Promise<void> {
+    return this.inTurn(async index => {
+      // A merge can bring a number that another phone gave the form.
+      const newNumbers: IssuedNumber[] = [];
+      for (const form of forms) {
+        if ((await index.find(form.id))?.number !== form.number) {
+          newNumbers.push(getIssuedNumber(form));
+        }
+      }
+      const also =
+        newNumbers.length > 0 ? await buildNumberEntries(this.disk, index, newNumbers) : {};
+      await this.save(index, forms, { also });
+    });
   }
 
   async rebuildStaleRows(): Promise<void> {
@@ -70,13 +111,10 @@ export class StoredForms extends StoredCollection<FieldForm, FormRow> implements
     }
   }
 
-  override put(forms: FieldForm[]): Promise<void> {
+  override put(forms: FieldForm[], order?: RestoreOrder): Promise<void> {
     return this.inTurn(async index => {
-      const counterEntries = buildCounterEntries(
-        await readCounters(this.disk, index),
-        forms.map(form => [form.type, form.sequence + 1]),
-      );
-      await this.replaceRecords(index, forms, counterEntries);
+      const numberEntries = await buildNumberEntries(this.disk, index, forms.map(getIssuedNumber));
+      await this.replaceRecords(index, forms, numberEntries, order);
     });
   }
 

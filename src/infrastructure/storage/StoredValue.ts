@@ -1,6 +1,6 @@
 import { DamagedDataError, RecordSizeError, RepairableDataError } from '../../domain/errors';
 import { exceedsBytes, limits } from '../../domain/limits';
-import type { ValueSpec, ValueStore } from '../../domain/repositories/ValueStore';
+import type { UpdateOptions, ValueSpec, ValueStore } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
 import { decodeRecord, serializeRecord } from '../../domain/format/codec';
 import type { Disk } from './Disk';
@@ -31,14 +31,15 @@ export class StoredValue<Value> implements ValueStore<Value> {
     }
   }
 
-  update(change: (latest: Value) => Value): Promise<Value> {
+  update(change: (latest: Value) => Value, { isMerged }: UpdateOptions = {}): Promise<Value> {
     return this.disk.queue.run(async () => {
       const latest = await this.get();
       const changed = change(latest);
       if (changed === latest) {
         return latest;
       }
-      const value = this.spec.schema.parse(changed);
+      const stamped = isMerged ? undefined : this.spec.stampChange?.(latest, changed);
+      const value = this.spec.schema.parse(stamped ?? changed);
       const text = serializeRecord(value);
       if (exceedsBytes(text, limits.recordBytes)) {
         throw new RecordSizeError(this.spec.recordType);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { FormRow } from '../../domain/entities/FormRow';
 import type { Counters } from '../../domain/repositories/FormStore';
 import { decodeRecord, serializeRecord } from '../../domain/format/codec';
+import { getFormCounterKey } from '../../domain/services/numberSeries';
 import type { Disk, Entries } from './Disk';
 import type { PagedIndex } from './PagedIndex';
 import { isDamagedValue } from './quarantine';
@@ -12,12 +13,12 @@ const countersFormat = { schema: countersSchema };
 /** Nothing else records the numbers of deleted forms, so the counters are stored twice. */
 const counterKeys = ['counters', 'counters/replica'];
 
-type CounterMinimum = [type: string, nextSequence: number];
+type CounterMinimum = [counterKey: string, nextSequence: number];
 
 function applyMinimums(counters: Counters, minimums: CounterMinimum[]): Counters {
   const result = { ...counters };
-  for (const [type, nextSequence] of minimums) {
-    result[type] = Math.max(result[type] ?? 1, nextSequence);
+  for (const [counterKey, nextSequence] of minimums) {
+    result[counterKey] = Math.max(result[counterKey] ?? 1, nextSequence);
   }
   return result;
 }
@@ -39,7 +40,7 @@ export async function readCounters(disk: Disk, index: PagedIndex<FormRow>): Prom
   const numberedRows = (await index.newest(Infinity)).filter(row => row.sequence > 0);
   return applyMinimums(
     {},
-    numberedRows.map(row => [row.type, row.sequence + 1]),
+    numberedRows.map(row => [getFormCounterKey(row), row.sequence + 1]),
   );
 }
 

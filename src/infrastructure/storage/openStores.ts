@@ -2,12 +2,19 @@ import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import type { Stores } from '../../application/Core';
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
+import type { SystemPorts } from '../../application/ports/SystemPorts';
 import { TurnQueue } from '../../application/TurnQueue';
 import { blankCompany } from '../../domain/entities/Company';
 import { blankProject, projectRowSchema, projectSchema } from '../../domain/entities/JobProject';
 import { companyFormat, projectFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
 import { limits } from '../../domain/limits';
+import {
+  companyLayout,
+  projectLayout,
+  stampSettings,
+  toSettingsReplica,
+} from '../../domain/merge/settingsTrees';
 import { damagedProjectRow, projectRowOf } from '../../domain/services/listing';
 import { Disk } from './Disk';
 import { findReferencedFiles } from './findReferencedFiles';
@@ -16,10 +23,14 @@ import { StoredForms } from './StoredForms';
 import { StoredValue } from './StoredValue';
 
 /** Reads nothing until a store is first used. */
-export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores {
+export function openStores(
+  keyValue: KeyValuePort,
+  catalog: FormCatalog,
+  system: Pick<SystemPorts, 'now' | 'newId'>,
+): Stores {
   const disk = new Disk(keyValue);
   return {
-    formStore: new StoredForms(disk, catalog),
+    formStore: new StoredForms(disk, catalog, system),
     projectStore: new StoredCollection(disk, {
       ...projectFormat,
       key: 'projects',
@@ -27,6 +38,12 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
       maxStoredBytes: limits.recordBytes,
       rowOf: projectRowOf,
       damagedRow: damagedProjectRow,
+      buildLogEntry: ({ id }) => ({ id }),
+      buildDeletionRecord: project => ({
+        versionVector: toSettingsReplica(project, projectLayout).versionVector,
+        retiredRevisions: [],
+      }),
+      stampChange: (latest, changed) => stampSettings(latest, changed, projectLayout, system.newId),
       repair: {
         messages: {
           action: msg`Repair project`,
@@ -41,6 +58,7 @@ export function openStores(keyValue: KeyValuePort, catalog: FormCatalog): Stores
       ...companyFormat,
       key: 'company',
       blank: blankCompany,
+      stampChange: (latest, changed) => stampSettings(latest, changed, companyLayout, system.newId),
       repairMessages: {
         action: msg`Repair company profile`,
         question: msg`Repair the company profile?`,

@@ -18,9 +18,19 @@ export function isDamagedValue(text: string, format: ValueFormat<unknown>): bool
   }
 }
 
-/** Throws NewerDataError if `text` is from a newer format version. Damaged text passes. */
-export function assertNotNewer(text: string): void {
-  isDamagedValue(text, { schema: z.unknown() });
+/** Returns `null` if `text` is absent or damaged. Throws NewerDataError if its format version is newer. */
+export function decodeIfValid<Value>(
+  text: string | null,
+  format: ValueFormat<Value>,
+): Value | null {
+  try {
+    return text === null ? null : decodeRecord(text, format);
+  } catch (error) {
+    if (error instanceof DamagedDataError) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /**

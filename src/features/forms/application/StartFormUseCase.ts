@@ -4,7 +4,7 @@ import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { BaseLanguage } from '../../../domain/locale';
 import { dayOf } from '../../../domain/services/calendar';
-import { prefixOf } from '../../../domain/services/numbering';
+import { getNumberSeries } from '../../../domain/services/numberSeries';
 import { assignRecipients } from '../../../domain/services/recipients';
 
 /** Each optional member replaces what a blank form starts with. */
@@ -20,7 +20,7 @@ export interface FormStart {
   from?: string;
 }
 
-/** Makes a Draft with the type's next number and today's date. */
+/** Makes a Draft with the next number of its series and today's date. */
 export class StartFormUseCase {
   constructor(
     private readonly deps: Pick<
@@ -33,11 +33,7 @@ export class StartFormUseCase {
     const { formStore, projectStore, companyStore, catalog, now, newId } = this.deps;
     const definition = catalog.of(type);
     const [company, project] = await Promise.all([companyStore.get(), projectStore.get(projectId)]);
-    const series = {
-      type,
-      prefix: prefixOf(definition, company),
-      startingNumber: company.startingNumbers[type] ?? 1,
-    };
+
     const time = now();
     const initialData = start.data ?? definition.blank(company);
     const data = definition.prefillData
@@ -46,11 +42,12 @@ export class StartFormUseCase {
           await readProjectForms(this.deps, { projectId, date: dayOf(time) }),
         )
       : initialData;
-    return formStore.create(series, ({ number, sequence }) => ({
+    return formStore.create(getNumberSeries(definition, data, company), issuedNumber => ({
       id: newId(),
       type,
-      number,
-      sequence,
+      ...issuedNumber,
+      hasDuplicateNumber: false,
+      acceptedDuplicateNumber: '',
       revision: 0,
       projectId,
       date: dayOf(time),
@@ -71,6 +68,9 @@ export class StartFormUseCase {
       createdAt: time.toISOString(),
       updatedAt: time.toISOString(),
       versionVector: { [newId()]: 1 },
+      changeStamps: {},
+      conflicts: [],
+      retiredRevisions: [],
       sentAt: null,
       sentTo: [],
       sentCopies: [],
