@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { container, instanceCachingFactory } from 'tsyringe';
+import { backupSectionsToken } from '../application/BackupSection';
 import type { Core } from '../application/Core';
 import { Easel } from '../application/Easel';
 import { LocaleService } from '../application/LocaleService';
@@ -12,10 +13,11 @@ import { CapturedPdfBuilder } from '../features/documents';
 import { formTypes } from '../features/form-types';
 import type { AppPorts } from '../infrastructure/AppPorts';
 import { openStores } from '../infrastructure/storage/openStores';
+import { backupSectionTokens } from './backupSections';
 
 function createCore({ keyValue, ...system }: SystemPorts): Core {
   const catalog = new FormCatalog(formTypes.map(({ definition }) => definition));
-  const stores = openStores(keyValue, catalog);
+  const stores = openStores(keyValue, catalog, system);
   const locales = new LocaleService({ ...system, ...stores });
   const base = { ...system, ...stores, catalog, locales, easel: new Easel() };
   return { ...base, sessions: new FormSessions(base), pdfBuilder: new CapturedPdfBuilder(base) };
@@ -40,5 +42,6 @@ export function assembleServices({ dayPicker, ...system }: AppPorts): ServiceRes
 
   registerFactory(dayPickerToken, () => dayPicker);
   registerFactory(formTypesToken, () => formTypes);
+  registerFactory(backupSectionsToken, () => backupSectionTokens.map(resolveService));
   return resolveService;
 }

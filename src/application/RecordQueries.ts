@@ -1,9 +1,11 @@
+import { selectOwnCounters } from '../domain/services/numberSeries';
 import type { Core } from './Core';
 import { createServiceToken } from './ServiceToken';
 
 /** The reads and change events that screens use. Every write goes through a use case. */
 export interface RecordQueries {
   getCompany: Core['companyStore']['get'];
+  /** This phone's own, by series key. */
   getCounters: Core['formStore']['counters'];
   getProject: Core['projectStore']['get'];
   getScreenLanguage: Core['locales']['getScreenLanguage'];
@@ -20,7 +22,8 @@ export const recordQueriesToken = createServiceToken<RecordQueries>(
   'recordQueries',
   ({ companyStore, formStore, projectStore, locales }) => ({
     getCompany: () => companyStore.get(),
-    getCounters: () => formStore.counters(),
+    getCounters: async () =>
+      selectOwnCounters(await formStore.counters(), (await companyStore.get()).initials),
     getProject: id => projectStore.get(id),
     getScreenLanguage: () => locales.getScreenLanguage(),
     listProjectRows: () => projectStore.allRows(),

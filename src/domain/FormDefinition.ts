@@ -62,6 +62,15 @@ export interface FormAmounts {
   total: Big;
 }
 
+/** A run of numbers with its own prefix and counter. */
+export interface SeriesDefinition<Data = unknown> {
+  /** Stored as a key of the company's `prefixes` and of the counters. Letters only. */
+  key: string;
+  name: Message;
+  defaultPrefix: string;
+  includesForm(data: Data): boolean;
+}
+
 /** Everything that is particular to one form type, apart from its editor section. */
 export interface FormDefinition<Data = unknown> {
   /** Stored in each record, so it never changes. */
@@ -94,6 +103,8 @@ export interface FormDefinition<Data = unknown> {
   fieldKinds?: Record<string, FieldKind>;
   /** For a type whose documents go by several names, such as Invoice and Quote. */
   kinds?: { names: Record<string, Message>; getKind(data: Data): string };
+  /** The series that some of its forms take instead of the type's own. */
+  listExtraSeries?(company: Company): SeriesDefinition<Data>[];
   blank(company: Company): Data;
   /** Adds to the data of a new or duplicated form from the project's other forms. */
   prefillData?(data: Data, projectForms: ProjectForms): Promise<Data>;

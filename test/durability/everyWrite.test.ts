@@ -8,6 +8,7 @@ import { createScenario, scenarioNames } from './support/scenarios';
 const omitIntermediateState = form => ({
   ...form,
   versionVector: undefined,
+  changeStamps: undefined,
   acceptedReview: undefined,
   updatedAt: undefined,
   sentCopies: form.sentCopies

@@ -4,6 +4,7 @@ import { baseLanguageSchema, formatPercentage, type Locale } from '../locale';
 import { joinParts } from '../services/text';
 import { customChecklistSchema } from './CustomChecklist';
 import { keptPathSchema } from './primitives';
+import { changeHistoryShape } from './VersionVector';
 
 const brandingSchema = z.object({
   name: z.string(),
@@ -34,7 +35,15 @@ export type Letterhead = z.infer<typeof letterheadSchema>;
 const percentSchema = z.number().min(0).max(100);
 
 export const companySchema = brandingSchema.extend({
+  ...changeHistoryShape,
   yourName: z.string(),
+  /** In each number that this phone issues. Blank on a company's only or first phone. */
+  initials: z
+    .string()
+    .regex(/^[\p{L}\d]*$/u)
+    .default(''),
+  /** Tells apart two phones that chose the same `initials`. */
+  phoneId: z.string().default(''),
   licence: z.string(),
   taxId: z.string(),
   /** Blank prints as "Tax". */
@@ -72,7 +81,11 @@ export const blankCompany: Company = {
   logoUri: null,
   logoAspect: 1,
   currency: '$',
+  versionVector: {},
+  changeStamps: {},
   yourName: '',
+  initials: '',
+  phoneId: '',
   licence: '',
   taxId: '',
   taxName: '',

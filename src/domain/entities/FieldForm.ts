@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { baseLanguageSchema, type Message } from '../locale';
 import { attachedFileSchema } from './AttachedFile';
 import { letterheadSchema } from './Company';
+import { retiredRevisionSchema } from './DeletionRecord';
+import { formConflictSchema } from './FormConflict';
 import { formPhotoSchema } from './FormPhoto';
 import { signedWordingSchema } from './FormText';
 import { formVersionSchema } from './FormVersion';
@@ -10,7 +12,7 @@ import { contactSchema, projectHeadingSchema } from './JobProject';
 import { daySchema, idSchema, instantSchema } from './primitives';
 import { sentCopySchema } from './SentCopy';
 import { signatureSchema } from './Signature';
-import { versionVectorSchema } from './VersionVector';
+import { changeHistoryShape } from './VersionVector';
 
 export const formStatusSchema = z.enum(['draft', 'signed', 'sent']);
 export type FormStatus = z.infer<typeof formStatusSchema>;
@@ -36,6 +38,11 @@ export const formShellSchema = z.object({
   number: z.string(),
   /** The counter's value inside `number`. */
   sequence: z.int().positive(),
+  /** The key of the counter that issued `number`. Blank stands for `type`. */
+  series: z.string().default(''),
+  /** Another form on this phone has `number`, and the user has not accepted that. */
+  hasDuplicateNumber: z.boolean().default(false),
+  acceptedDuplicateNumber: z.string().default(''),
   /** The result of `computeRevision` at the last save. */
   revision: z.int(),
   projectId: idSchema,
@@ -69,7 +76,9 @@ export const formShellSchema = z.object({
   voidedOn: daySchema.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
-  versionVector: versionVectorSchema,
+  ...changeHistoryShape,
+  conflicts: z.array(formConflictSchema).default([]),
+  retiredRevisions: z.array(retiredRevisionSchema).default([]),
   /** `sentAt` and `sentTo` describe the delivery that made the form Sent. */
   sentAt: instantSchema.nullable(),
   sentTo: z.array(z.string()),

@@ -17,6 +17,10 @@ export const formRowSchema = z.object({
   kind: z.string().optional(),
   number: z.string(),
   sequence: z.number(),
+  /** Absent if it equals `type`. */
+  series: z.string().optional(),
+  hasDuplicateNumber: z.literal(true).optional(),
+  hasConflict: z.literal(true).optional(),
   revision: z.number(),
   projectId: z.string(),
   date: z.string(),

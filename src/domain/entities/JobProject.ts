@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { baseLanguageSchema } from '../locale';
 import { idSchema, instantSchema } from './primitives';
+import { changeHistoryShape } from './VersionVector';
 
 export const contactSchema = z.object({
   id: idSchema,
@@ -25,7 +26,10 @@ const filedProjectSchema = projectHeadingSchema.extend({
 });
 
 export const projectSchema = filedProjectSchema.extend({
+  ...changeHistoryShape,
   contacts: z.array(contactSchema),
+  /** Its latest crew when a setup file was made, for a phone that has none of its forms. */
+  crew: z.array(z.object({ name: z.string(), company: z.string() })).default([]),
   /** Of its forms' PDFs and e-mails. `null` follows the company. */
   language: baseLanguageSchema.nullable(),
   /** By form type, the contact ids last chosen. They are offered first, and never preselected. */
@@ -53,7 +57,10 @@ export const blankProject = (id: string, now: Date): JobProject => ({
   name: '',
   jobNumber: '',
   siteAddress: '',
+  versionVector: {},
+  changeStamps: {},
   contacts: [],
+  crew: [],
   language: null,
   lastRecipients: {},
   standingRecipients: {},

@@ -2,12 +2,14 @@ import type { FieldForm } from '../entities/FieldForm';
 import type { FormRow } from '../entities/FormRow';
 import type { RecordStore } from './RecordStore';
 
-/** By form type, the sequence that the next form takes. An absent type starts at 1. */
+/** By counter key, the sequence that the next form takes. An absent key starts at 1. */
 export type Counters = Record<string, number>;
 
-/** The numbers that one form type issues. */
+export type IssuedNumber = Pick<FieldForm, 'number' | 'sequence' | 'series'>;
+
+/** The numbers that one phone issues in one series. */
 export interface NumberSeries {
-  type: string;
+  counterKey: string;
   prefix: string;
   /** The lowest sequence to issue, whatever the counter is. */
   startingNumber: number;
@@ -15,10 +17,9 @@ export interface NumberSeries {
 
 export interface FormStore extends RecordStore<FieldForm, FormRow> {
   /** Takes the next number that no form has, and writes the counter and the new form together. */
-  create(
-    series: NumberSeries,
-    build: (number: Pick<FieldForm, 'number' | 'sequence'>) => FieldForm,
-  ): Promise<FieldForm>;
+  create(series: NumberSeries, build: (number: IssuedNumber) => FieldForm): Promise<FieldForm>;
+  /** Takes the next number that no form has, for an existing form. */
+  reserveNumber(series: NumberSeries): Promise<IssuedNumber>;
   /** Replaces records that the caller has read and alone writes, in one transaction. */
   overwrite(forms: FieldForm[]): Promise<void>;
   /** Rebuilds the rows that a migration marked stale. It resumes where an earlier call stopped. */

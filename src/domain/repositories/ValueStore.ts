@@ -1,10 +1,15 @@
 import type { RepairMessages } from '../errors';
 import type { ValueFormat } from '../format/codec';
 
+export interface UpdateOptions {
+  /** True for the result of a merge, which carries its own change history. */
+  isMerged?: boolean;
+}
+
 /** One value under one key. */
 export interface ValueStore<Value> {
   get(): Promise<Value>;
-  update(change: (latest: Value) => Value): Promise<Value>;
+  update(change: (latest: Value) => Value, options?: UpdateOptions): Promise<Value>;
   subscribe(listener: (value: Value) => void): () => void;
 }
 
@@ -15,6 +20,8 @@ export interface ValueSpec<Value> extends ValueFormat<Value> {
   disposable?: boolean;
   /** If present, the user may reset a damaged value to `blank` after reading its warning. */
   repairMessages?: RepairMessages;
+  /** Records a local change in the value's change history. */
+  stampChange?(latest: Value, changed: Value): Value;
 }
 
 /** Gives a feature a key of its own. */

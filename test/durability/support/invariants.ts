@@ -70,7 +70,7 @@ export async function readVerifiedState(app) {
       JSON.stringify(buildFormRow(form, catalog.of(form.type))),
     );
     assert.ok(
-      state.counters[form.type] > form.sequence,
+      state.counters[form.series || form.type] > form.sequence,
       `The counter would reissue number=${form.number}`,
     );
     await readProject(app, form.projectId);
