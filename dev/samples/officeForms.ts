@@ -46,7 +46,16 @@ export function createSampleRfi(photoUri: string, neededBy: string): SampleForm<
       scheduleImpact: true,
       drawing: 'M-201',
     },
-    photos: [{ uri: photoUri, caption: 'Looking east at C4', width: 1600, height: 1200, marks }],
+    photos: [
+      {
+        uri: photoUri,
+        caption: 'Looking east at C4',
+        width: 1600,
+        height: 1200,
+        marks,
+        timestamp: null,
+      },
+    ],
     isSent: true,
   };
 }

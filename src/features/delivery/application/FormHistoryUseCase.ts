@@ -1,16 +1,19 @@
 import { msg } from '@lingui/core/macro';
+import { assertAttachmentsExist } from '../../../application/assertAttachmentsExist';
 import type { Core } from '../../../application/Core';
 import { readRecordFile } from '../../../application/recordFiles';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { ChangePrompts } from '../../../application/sessions/FormSession';
 import { resolveAttempts } from '../../../domain/commands/deliveryCommands';
 import { restoreVersion } from '../../../domain/commands/restoreVersion';
+import type { AttachedFile } from '../../../domain/entities/AttachedFile';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormVersion } from '../../../domain/entities/FormVersion';
 import type { SentCopy } from '../../../domain/entities/SentCopy';
 import { MissingRecordError, DomainError } from '../../../domain/errors';
 import { getFormFormat } from '../../../domain/format/valueFormats';
 import type { OpenedForm } from '../../../domain/OpenedForm';
+import { listAttachments } from '../../../domain/services/attachments';
 import { pdfFileName } from '../../../domain/services/numbering';
 import { describeCopy, describeVersion, type HistoryEntry } from '../domain/historyEntries';
 
@@ -18,6 +21,7 @@ export interface HistoryPdf {
   entry: HistoryEntry;
   path: string;
   pageCount: number;
+  attachments: AttachedFile[];
 }
 
 function findEntry<Entry extends { id: string }>(entries: Entry[], entryId: string): Entry {
@@ -46,6 +50,7 @@ export class FormHistoryUseCase {
           entry: describeCopy(form, copy, await this.deps.locales.getScreenLocale()),
           path: await this.locateFile(copy.pdfUri),
           pageCount: copy.pages,
+          attachments: copy.attachments,
         }
       : this.renderVersion(opened, findEntry(form.versions, entryId), signal);
   }
@@ -54,6 +59,7 @@ export class FormHistoryUseCase {
   async shareCopy(formId: string, copyId: string): Promise<void> {
     const { form } = await this.deps.sessions.readForm(formId);
     const { pdfUri, revision, attachments } = findEntry(form.sentCopies, copyId);
+    await assertAttachmentsExist(this.deps.files, attachments);
     await this.deps.shareSheet.share(
       {
         path: await this.locateFile(pdfUri),
@@ -104,7 +110,12 @@ export class FormHistoryUseCase {
     });
     const pdf = await this.deps.pdfBuilder.build(form, current.company, { project, signal });
     const entry = describeVersion(version, await this.deps.locales.getScreenLocale());
-    return { entry, path: pdf.uri, pageCount: pdf.pages };
+    return {
+      entry,
+      path: pdf.uri,
+      pageCount: pdf.pages,
+      attachments: listAttachments(form, current.definition),
+    };
   }
 
   private async readVersion({ recordUri }: FormVersion): Promise<FieldForm> {

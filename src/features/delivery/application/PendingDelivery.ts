@@ -1,3 +1,4 @@
+import { assertAttachmentsExist } from '../../../application/assertAttachmentsExist';
 import type { Core } from '../../../application/Core';
 import { keptPath } from '../../../application/keptFiles';
 import type { OutgoingFile } from '../../../application/ports/ShareSheet';
@@ -8,6 +9,7 @@ import {
 } from '../../../domain/commands/deliveryCommands';
 import type { FormCommand } from '../../../domain/commands/FormCommand';
 import type { DeliveryAttempt } from '../../../domain/entities/SentCopy';
+import { listOutgoingAttachments } from '../../../domain/services/attachments';
 import { stampOf } from '../../../domain/services/calendar';
 import { listOutgoingFiles, type PreparedDocument } from './prepareDocument';
 
@@ -59,6 +61,8 @@ export class PendingDelivery {
   private async addCopy(prepared: PreparedDocument): Promise<void> {
     const { form, pdf, plan } = prepared;
     const { storedCopy, revision, revisionDigest, trackingDigest } = plan;
+    const attachments = listOutgoingAttachments(form, prepared.definition);
+    await assertAttachmentsExist(this.deps.files, attachments);
     const pdfUri = storedCopy?.pdfUri ?? keptPath(this.deps, 'sent', 'pdf');
     if (!storedCopy) {
       await this.deps.files.copy(pdf.uri, pdfUri);
@@ -68,7 +72,7 @@ export class PendingDelivery {
       revision,
       pdfUri,
       pages: pdf.pages,
-      attachments: form.attachments,
+      attachments,
       revisionDigest,
       trackingDigest,
       attempts: [],

@@ -1,11 +1,13 @@
 import type { Core } from '../../../application/Core';
 import type { MailResult } from '../../../application/ports/MailComposer';
 import type { OutgoingFile } from '../../../application/ports/ShareSheet';
+import { refreshDraft, type ProjectFormsDeps } from '../../../application/readProjectForms';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import type { DeliveryAttempt } from '../../../domain/entities/SentCopy';
 import { CancelledError } from '../../../domain/errors';
+import { listAttachments } from '../../../domain/services/attachments';
 import { listAddresses } from '../../../domain/services/recipients';
 import { buildMessage } from '../domain/message';
 import { companyPromptToken, type CompanyPrompt } from './CompanyPrompt';
@@ -45,6 +47,7 @@ function groupByRecipients(documents: PreparedDocument[]): MailGroup[] {
 export class SendFormsUseCase {
   constructor(
     private readonly deps: PrepareDeps &
+      ProjectFormsDeps &
       PendingDeliveryDeps &
       Pick<Core, 'projectStore' | 'mail' | 'shareSheet'>,
     private readonly companyPrompt: CompanyPrompt,
@@ -105,7 +108,11 @@ export class SendFormsUseCase {
   ): Promise<boolean> {
     await this.deps.sessions.saveChanges();
     for (const formId of formIds) {
-      if (!(await this.deps.sessions.runInIdleSession(formId, checkForm))) {
+      const isReady = await this.deps.sessions.runInIdleSession(formId, async session => {
+        await refreshDraft(this.deps, session);
+        return checkForm(session);
+      });
+      if (!isReady) {
         return false;
       }
     }
@@ -136,7 +143,13 @@ export class SendFormsUseCase {
 
   private async checkSize(documents: PreparedDocument[], prompts: SendPrompts): Promise<boolean> {
     const bytes = countOutgoingBytes(documents);
-    return bytes <= sizeWarningBytes || prompts.confirmLargeFiles(bytes);
+    const hasAttachments = documents.some(
+      ({ form, definition }) => listAttachments(form, definition).length > 0,
+    );
+    return (
+      bytes <= sizeWarningBytes ||
+      prompts.confirmLargeFiles(bytes, hasAttachments || documents.length > 1)
+    );
   }
 
   private async composeMail({ recipients, documents }: MailGroup): Promise<MailResult> {

@@ -24,7 +24,7 @@ export interface SendPrompts extends FormPrompts {
   chooseCompanyLanguage(suggestedLanguage: BaseLanguage): Promise<BaseLanguage | undefined>;
   chooseFormLanguage(suggestedLanguage: BaseLanguage): Promise<BaseLanguage | undefined>;
   chooseRecipients(opened: OpenedForm): Promise<RecipientChoice | undefined>;
-  confirmLargeFiles(bytes: number): Promise<boolean>;
+  confirmLargeFiles(bytes: number, hasSeveralFiles?: boolean): Promise<boolean>;
   reportNoMailAccount(): Promise<unknown>;
   /** From 0 to 1 while PDFs are being made, and then `undefined`. */
   showProgress(fraction: number | undefined): void;

@@ -3,6 +3,7 @@ import type { BuiltPdf, PdfBuildOptions } from '../../../application/ports/PdfBu
 import type { OutgoingFile } from '../../../application/ports/ShareSheet';
 import type { Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
+import { listAttachments, listOutgoingAttachments } from '../../../domain/services/attachments';
 import { dayOf } from '../../../domain/services/calendar';
 import { pdfFileName } from '../../../domain/services/numbering';
 import { planCopy, type CopyPlan } from '../../../domain/services/revisions';
@@ -47,12 +48,15 @@ export async function prepareDocument(
 }
 
 /** The PDF at `pdfPath`, then the form's attachments. */
-export const listOutgoingFiles = ({ form }: PreparedDocument, pdfPath: string): OutgoingFile[] => [
+export const listOutgoingFiles = (
+  { form, definition }: PreparedDocument,
+  pdfPath: string,
+): OutgoingFile[] => [
   { path: pdfPath, name: pdfFileName(form), mimeType: 'application/pdf' },
-  ...form.attachments,
+  ...listOutgoingAttachments(form, definition),
 ];
 
 export const countOutgoingBytes = (documents: PreparedDocument[]): number =>
   documents
-    .flatMap(({ pdf, form }) => [pdf, ...form.attachments])
+    .flatMap(({ pdf, form, definition }) => [pdf, ...listAttachments(form, definition)])
     .reduce((sum, { bytes }) => sum + bytes, 0);

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { formatFact, type Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
+import { listOutgoingAttachments } from '../../../domain/services/attachments';
 import {
   buildHeading,
   formatReference,
@@ -43,13 +44,24 @@ function buildSummary(heading: FormHeading): string {
 const buildSignOff = ({ from, letterhead }: FormHeading): string =>
   joinParts([from, letterhead.name, letterhead.phone].map(oneLine), '\n');
 
+/** On a confidential form, the sender's name or a file's name could say who was hurt. */
+function buildMailHeading(opened: OpenedForm, locale: Locale): FormHeading {
+  const heading = buildHeading(opened, locale);
+  if (opened.definition.isConfidential) {
+    return { ...heading, from: '' };
+  }
+  const fileNames = listOutgoingAttachments(opened.form, opened.definition).map(({ name }) => name);
+  const filesFact = { label: locale.t(msg`Attached files`), value: fileNames.join(', ') };
+  return { ...heading, keyDetails: [...heading.keyDetails, filesFact] };
+}
+
 /** The e-mail for one or more forms. The body stands on its own, since some apps drop a subject. */
 export function buildMessage(forms: (OpenedForm & { locale: Locale })[]): {
   subject: string;
   body: string;
 } {
   const headings = forms.map(opened => ({
-    ...buildHeading(opened, opened.locale),
+    ...buildMailHeading(opened, opened.locale),
     baseNumber: opened.form.number,
   }));
   const references = headings.map(({ name, baseNumber }) => `${name} ${baseNumber}`).join(', ');

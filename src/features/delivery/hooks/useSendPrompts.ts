@@ -100,13 +100,17 @@ export function useSendPrompts(): SendOverlayState & { prompts: SendPrompts } {
       new Promise<RecipientChoice | undefined>(onAnswer =>
         setRecipientQuestion({ opened, onAnswer }),
       ).finally(() => setRecipientQuestion(undefined)),
-    confirmLargeFiles: bytes => {
+    confirmLargeFiles: (bytes, hasSeveralFiles) => {
       const megabytes = formatDecimal(new Big(bytes).div(bytesPerMegabyte).round(1), locale, {
         minimumFractionDigits: 1,
       });
       return ask({
-        title: t(msg`This PDF is large`),
-        message: t(msg`It is ${megabytes} MB, and many mail servers refuse anything over 20 MB.`),
+        title: hasSeveralFiles ? t(msg`These files are large`) : t(msg`This PDF is large`),
+        message: hasSeveralFiles
+          ? t(
+              msg`Together they are ${megabytes} MB, and many mail servers refuse anything over 20 MB.`,
+            )
+          : t(msg`It is ${megabytes} MB, and many mail servers refuse anything over 20 MB.`),
         yes: t(msg`Send anyway`),
       });
     },

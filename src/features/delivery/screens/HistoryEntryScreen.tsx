@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
+import { AttachedFilesButton } from '../../attachments';
 import { PdfViewer } from '../components/PdfViewer';
 import { useHistoryEntry } from '../hooks/useHistoryEntry';
 
@@ -20,6 +21,7 @@ export function HistoryEntryScreen({ route }: RouteProps<'HistoryEntry'>): React
   const { formId, entryId } = route.params;
   const { pdf, isBusy, shareCopy, restoreVersion, goBack } = useHistoryEntry(formId, entryId);
   const kind = pdf.data?.entry.kind;
+  const attachments = pdf.data?.attachments ?? [];
   return (
     <ScreenFrame>
       <DetailHeading title={pdf.data?.entry.title ?? t(msg`History`)} onBack={goBack}>
@@ -30,26 +32,27 @@ export function HistoryEntryScreen({ route }: RouteProps<'HistoryEntry'>): React
       <WhenLoaded source={pdf} errorTitle={t(msg`Could not open the PDF`)}>
         {({ path, pageCount }) => <PdfViewer path={path} pages={pageCount} />}
       </WhenLoaded>
-      {kind === 'confirmed' && (
+      {(attachments.length > 0 || kind === 'confirmed' || kind === 'version') && (
         <ActionBar>
-          <PushButton
-            label={t(msg`Share`)}
-            icon={Share}
-            className="grow"
-            busy={isBusy}
-            onPress={shareCopy}
-          />
-        </ActionBar>
-      )}
-      {kind === 'version' && (
-        <ActionBar>
-          <PushButton
-            label={t(msg`Restore this version`)}
-            icon={RotateCcw}
-            className="grow"
-            busy={isBusy}
-            onPress={restoreVersion}
-          />
+          {attachments.length > 0 && <AttachedFilesButton files={attachments} />}
+          {kind === 'confirmed' && (
+            <PushButton
+              label={t(msg`Share`)}
+              icon={Share}
+              className="grow"
+              busy={isBusy}
+              onPress={shareCopy}
+            />
+          )}
+          {kind === 'version' && (
+            <PushButton
+              label={t(msg`Restore this version`)}
+              icon={RotateCcw}
+              className="grow"
+              busy={isBusy}
+              onPress={restoreVersion}
+            />
+          )}
         </ActionBar>
       )}
     </ScreenFrame>

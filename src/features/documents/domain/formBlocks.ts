@@ -17,6 +17,7 @@ import {
   slotsOf,
 } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
+import { buildAttachmentBlock } from '../../attachments/domain';
 import { buildPhotoBlock } from '../../photos/domain';
 
 /** All that stands between the project block and the signatures, on the PDF and for a signer. */
@@ -26,6 +27,7 @@ export const buildContentBlocks = (
 ): PdfBlock[] => [
   ...notices.map(text => ({ kind: 'notice', text }) as const),
   ...opened.definition.blocks(opened.form.data, getPrintContext(opened, locale)),
+  buildAttachmentBlock(locale.t(msg`Attached files`), opened.form.attachments, locale),
   buildPhotoBlock(opened.form.photos, locale),
 ];
 

@@ -13,7 +13,13 @@ import { rowStrips } from './rowStrips';
 import { signatureStrips } from './signatureBlock';
 import { heightOf, leadingInto, spaced, type Strip } from './Strip';
 import { omitEmptyOptionalColumns, tableStrips, totalsStrips } from './tableBlocks';
-import { checklistStrips, factStrips, noticeStrips, paragraphStrips } from './textBlocks';
+import {
+  buildResponseBoxStrips,
+  checklistStrips,
+  factStrips,
+  noticeStrips,
+  paragraphStrips,
+} from './textBlocks';
 
 /** Longer footer text prints once, at the end. */
 const footerLines = 4;
@@ -33,6 +39,8 @@ function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip
       return totalsStrips(block, body.width);
     case 'checklist':
       return checklistStrips(block, body.width, locale);
+    case 'responseBox':
+      return buildResponseBoxStrips(block, body.width, locale);
     case 'figures':
       return figureStrips(block, body, locale);
     case 'signatures':

@@ -76,6 +76,36 @@ export const noticeStrips = ({ text }: BlockOf<'notice'>, width: number): Strip[
     },
   });
 
+const responseHeight = 72;
+const responseLabelHeight = 32;
+
+export function buildResponseBoxStrips(
+  { title, labels }: BlockOf<'responseBox'>,
+  width: number,
+  locale: Locale,
+): Strip[] {
+  const response: Strip = {
+    height: responseHeight,
+    keepWithNext: true,
+    draw: pen => ruleBoxes(pen, { height: responseHeight, first: true, last: false }, width, 1),
+  };
+  const labelledBoxes: Strip = {
+    height: responseLabelHeight,
+    draw: pen => {
+      ruleBoxes(
+        pen,
+        { height: responseLabelHeight, first: true, last: true },
+        width,
+        labels.length,
+      );
+      labels.forEach((label, index) =>
+        pen.text(label, (index * width) / labels.length + cellPadding, 3, faces.caption),
+      );
+    },
+  };
+  return titled(title, width, [response, labelledBoxes], locale);
+}
+
 const tickBox = { d: 'M0.5 0.5h9v9h-9z', stroke: inks.muted, width: 0.7 };
 const tickMark = { d: 'M2.3 5.2l2 2.2l3.6-5', stroke: inks.text, width: 1.5, round: true };
 

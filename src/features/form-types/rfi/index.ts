@@ -7,4 +7,5 @@ export const rfiType: FormTypeModule = {
   definition: rfiDefinition,
   icon: MessageCircleQuestionMark,
   Section: RfiSection,
+  isEvidenceExpanded: true,
 };

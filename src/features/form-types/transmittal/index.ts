@@ -7,4 +7,5 @@ export const transmittalType: FormTypeModule = {
   definition: transmittalDefinition,
   icon: Send,
   Section: TransmittalSection,
+  isEvidenceExpanded: true,
 };

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { ScrollBody } from '../../../components';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { SignatureSummary } from '../../signatures';
+import { EvidenceFields } from './EvidenceFields';
 import { HeaderFields } from './HeaderFields';
 import { RecordNotices } from './RecordNotices';
 
@@ -24,6 +25,7 @@ export function EditorPage({ children }: { children: ReactNode }): ReactNode {
           printedTo={state.opened.form.frozen?.to?.name}
         />
         {children}
+        <EvidenceFields type={state.opened.form.type} />
         <SignatureSummary opened={state.opened} onSign={state.startSigning} />
       </ScrollBody>
     )

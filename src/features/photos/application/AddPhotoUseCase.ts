@@ -5,26 +5,34 @@ import { photoLongEdge, photoQuality } from '../../../application/ports/PhotoSou
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { ChangePrompts } from '../../../application/sessions/FormSession';
 import { planChange } from '../../../domain/commands/planChange';
-import { limits } from '../../../domain/limits';
+import { stampOf } from '../../../domain/services/calendar';
+import { getMaxPhotoCount, type PhotoOrigin } from '../domain/FormPhoto';
 
 export type AddPhotoResult = 'added' | 'declined' | 'limitReached';
 
 /** Writes the JPEG before the record, so a crash never leaves a record without its file. */
 export class AddPhotoUseCase {
-  constructor(private readonly deps: ImageDeps & Pick<Core, 'sessions'>) {}
+  constructor(private readonly deps: ImageDeps & Pick<Core, 'sessions' | 'now'>) {}
 
   /** Rejects with a DomainError if `pickedPath` is not a readable image. */
-  execute(formId: string, pickedPath: string, prompts: ChangePrompts): Promise<AddPhotoResult> {
-    const { sessions, files } = this.deps;
+  execute(
+    formId: string,
+    pickedPath: string,
+    prompts: ChangePrompts,
+    origin: PhotoOrigin = 'library',
+  ): Promise<AddPhotoResult> {
+    const { sessions, files, now } = this.deps;
+    const timestamp = { origin, time: stampOf(now()) };
     return sessions.runInSession(formId, async session => {
-      if (session.getState().form.photos.length >= limits.photos) {
+      const { form, definition } = session.getState();
+      if (form.photos.length >= getMaxPhotoCount(definition)) {
         return 'limitReached';
       }
       const { path, width, height } = await keepImage(this.deps, pickedPath, photoLongEdge, {
         format: 'jpg',
         quality: photoQuality,
       });
-      const photo = { uri: path, caption: '', width, height, marks: [] };
+      const photo = { uri: path, caption: '', width, height, marks: [], timestamp };
       const isAdded = await session.requestChange(
         opened => planChange(opened, { ...opened.form, photos: [...opened.form.photos, photo] }),
         prompts,

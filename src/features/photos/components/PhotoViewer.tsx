@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Txt } from '../../../components';
+import { PinnedTextScope, Txt } from '../../../components';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
-import type { FormPhoto } from '../domain/FormPhoto';
+import { useLocale } from '../../../hooks';
+import { formatPhotoTimestamp, type FormPhoto } from '../domain/FormPhoto';
 import { MarkedPhoto } from './MarkedPhoto';
 
 /** Fits a photo and its marks to the available area, above its caption. */
 export function PhotoViewer({ photo, title }: { photo: FormPhoto; title: string }): ReactElement {
+  const timestamp = formatPhotoTimestamp(photo, useLocale());
   const [area, setArea] = useState<Extent>();
   return (
     <>
@@ -15,6 +17,13 @@ export function PhotoViewer({ photo, title }: { photo: FormPhoto; title: string 
           {area && <MarkedPhoto photo={photo} name={title} scale={scaleToFit(photo, area)} />}
         </View>
       </View>
+      {timestamp ? (
+        <PinnedTextScope>
+          <Txt variant="small" tone="muted" className="px-4 pt-3 text-center">
+            {timestamp}
+          </Txt>
+        </PinnedTextScope>
+      ) : null}
       <Txt numberOfLines={3} className="min-h-12 px-4 py-3 text-center">
         {photo.caption}
       </Txt>

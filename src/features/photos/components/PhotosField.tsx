@@ -4,7 +4,6 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TitledGroup, Waiting } from '../../../components';
-import { limits } from '../../../domain/limits';
 import { useLocale } from '../../../hooks';
 import { usePhotoSheet } from '../hooks/usePhotoSheet';
 import { usePhotosField } from '../hooks/usePhotosField';
@@ -22,7 +21,7 @@ export function PhotosField(): ReactElement {
     <TitledGroup
       title={
         photoCount > 0
-          ? t(msg`Photos · ${photoCount} of ${{ maxPhotoCount: limits.photos }}`)
+          ? t(msg`Photos · ${photoCount} of ${{ maxPhotoCount: model.maxPhotoCount }}`)
           : t(msg`Photos`)
       }
       bare

@@ -8,14 +8,13 @@ import {
   useFormPrompts,
   usePickedPaths,
 } from '../../../components';
-import { limits } from '../../../domain/limits';
 import { useLocale, useService } from '../../../hooks';
 import { addPhotoToken } from '../application/AddPhotoUseCase';
-
-type PhotoOrigin = 'camera' | 'library';
+import { getMaxPhotoCount, type PhotoOrigin } from '../domain/FormPhoto';
 
 export interface PhotoImport {
   isImporting: boolean;
+  maxPhotoCount: number;
   importPhotos(origin: PhotoOrigin): Promise<void>;
 }
 
@@ -31,17 +30,16 @@ export function usePhotoImport(): PhotoImport {
   const ask = useAskUser();
   const { attempt } = useAttempt();
   const [isImporting, setIsImporting] = useState(false);
+  const maxPhotoCount = getMaxPhotoCount(session.getState().definition);
 
   const reportLimit = (): Promise<boolean> =>
     ask({
       title: t(msg`No room for more photos`),
-      message: t(
-        msg`A form can hold up to ${{ maxPhotoCount: limits.photos }} photos. Remove one to add another.`,
-      ),
+      message: t(msg`This form can hold up to ${maxPhotoCount} photos. Remove one to add another.`),
     });
 
   const pickImages = async (origin: PhotoOrigin): Promise<string[]> => {
-    const remainingCount = limits.photos - session.getState().form.photos.length;
+    const remainingCount = maxPhotoCount - session.getState().form.photos.length;
     if (remainingCount <= 0) {
       await reportLimit();
       return [];
@@ -53,7 +51,7 @@ export function usePhotoImport(): PhotoImport {
     return getPickedPaths(origin, await pick);
   };
 
-  const addImages = async (paths: string[]): Promise<void> => {
+  const addImages = async (paths: string[], origin: PhotoOrigin): Promise<void> => {
     for (const [index, path] of paths.entries()) {
       const failureTitle =
         paths.length > 1
@@ -61,7 +59,9 @@ export function usePhotoImport(): PhotoImport {
               msg`Could not add photo ${{ photoNumber: index + 1 }} of ${{ photoCount: paths.length }}`,
             )
           : t(msg`Could not add the photo`);
-      const result = await attempt(failureTitle, () => addPhoto.execute(formId, path, prompts));
+      const result = await attempt(failureTitle, () =>
+        addPhoto.execute(formId, path, prompts, origin),
+      );
       if (result === 'limitReached') {
         await reportLimit();
       }
@@ -79,9 +79,9 @@ export function usePhotoImport(): PhotoImport {
     }
     setIsImporting(true);
     // The session is retained, so the import goes on if the editor is closed.
-    await sessions.runInSession(formId, () => session.runTask(() => addImages(paths)));
+    await sessions.runInSession(formId, () => session.runTask(() => addImages(paths, origin)));
     setIsImporting(false);
   };
 
-  return { isImporting, importPhotos };
+  return { isImporting, maxPhotoCount, importPhotos };
 }

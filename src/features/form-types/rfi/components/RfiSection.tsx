@@ -5,17 +5,20 @@ import {
   Cells,
   DateField,
   MoreDetails,
+  NumberField,
   TextField,
   TickField,
   TitledGroup,
+  useEditorScope,
   type EditorSectionProps,
 } from '../../../../components';
 import { useLocale } from '../../../../hooks';
-import { PhotosField } from '../../../photos';
+
 import { RfiAnswerGroup } from './RfiAnswerGroup';
 
 export function RfiSection({ Page }: EditorSectionProps): ReactElement {
   const { t } = useLocale();
+  const { currency } = useEditorScope();
   return (
     <Page>
       <RfiAnswerGroup />
@@ -32,7 +35,15 @@ export function RfiSection({ Page }: EditorSectionProps): ReactElement {
           <TickField name="data.costImpact" label={t(msg`Cost impact`)} />
           <TickField name="data.scheduleImpact" label={t(msg`Schedule impact`)} />
         </View>
-        <MoreDetails names={['data.drawing', 'data.specSection', 'data.location']}>
+        <MoreDetails
+          names={[
+            'data.drawing',
+            'data.specSection',
+            'data.location',
+            'data.estimatedCost',
+            'data.estimatedDays',
+          ]}
+        >
           <Cells>
             <TextField
               name="data.drawing"
@@ -49,9 +60,24 @@ export function RfiSection({ Page }: EditorSectionProps): ReactElement {
             />
           </Cells>
           <TextField name="data.location" label={t(msg`Location`)} />
+          <Cells>
+            <NumberField
+              name="data.estimatedCost"
+              kind="amount"
+              currency={currency}
+              label={t(msg`Estimated cost`)}
+              className="grow basis-28"
+            />
+            <NumberField
+              name="data.estimatedDays"
+              kind="quantity"
+              label={t(msg`Estimated days`)}
+              className="grow basis-28"
+            />
+          </Cells>
+          <TickField name="data.hasResponseBox" label={t(msg`Print a box for the response`)} />
         </MoreDetails>
       </TitledGroup>
-      <PhotosField />
     </Page>
   );
 }

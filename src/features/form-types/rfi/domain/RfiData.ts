@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { daySchema } from '../../../../domain/entities/primitives';
+import { attachedFileSchema } from '../../../../domain/entities/AttachedFile';
+import { numericInputSchema } from '../../../../domain/entities/NumericInput';
+import { daySchema, keptPathSchema } from '../../../../domain/entities/primitives';
 
 export const rfiSchema = z.object({
   subject: z.string(),
@@ -12,13 +14,26 @@ export const rfiSchema = z.object({
   drawing: z.string(),
   specSection: z.string(),
   location: z.string(),
+  estimatedCost: numericInputSchema.default(null),
+  estimatedDays: numericInputSchema.default(null),
+  /** Whether the PDF has a box to write in while there is no answer. Format 1 printed none. */
+  hasResponseBox: z.boolean().default(false),
   answer: z.string(),
   answeredOn: daySchema.nullable(),
+  answeredBy: z.string().default(''),
+  /** `id` repeats `path`, so that a merge unites two phones' files. */
+  answerAttachments: z.array(attachedFileSchema.extend({ id: keptPathSchema })).default([]),
 });
 export type RfiData = z.infer<typeof rfiSchema>;
 
-/** A date alone counts, since the answer may have arrived as a drawing or by phone. */
+/** A date alone counts, since the answer may have arrived by phone. */
 export const isAnswered = ({
   answer,
   answeredOn,
-}: Pick<RfiData, 'answer' | 'answeredOn'>): boolean => answer.trim() !== '' || answeredOn !== null;
+  answeredBy,
+  answerAttachments,
+}: RfiData): boolean =>
+  answer.trim() !== '' ||
+  answeredOn !== null ||
+  answeredBy.trim() !== '' ||
+  answerAttachments.length > 0;

@@ -3,38 +3,39 @@ import { clockToken } from '../../../../application/sharedTokens';
 import { useBoundField, useEditorScope, useFieldWriter } from '../../../../components';
 import { dayOf } from '../../../../domain/services/calendar';
 import { useOpenedForm, useService } from '../../../../hooks';
-import { isAnswered } from '../domain/RfiData';
+import type { AttachmentList } from '../../../attachments/domain';
+import { createAnswerAttachmentList, planAnswerChange } from '../domain/answerChanges';
+import { isAnswered, type RfiData } from '../domain/RfiData';
 
 interface RfiAnswerModel {
   /** False until the RFI has been sent or shared, so that a new form shows only the question. */
   isVisible: boolean;
   answer: string;
-  changeAnswer(text: string): void;
+  answeredBy: string;
+  attachmentList: AttachmentList;
+  changeText(name: 'answer' | 'answeredBy', text: string): void;
 }
 
 export function useRfiAnswer(): RfiAnswerModel {
   const now = useService(clockToken);
-  const { form } = useOpenedForm(useEditorScope().session);
+  const { session } = useEditorScope();
+  const { form } = useOpenedForm(session);
   const writeFields = useFieldWriter();
-  const answer = useBoundField<string>('data.answer');
-  const answeredOn = useBoundField<string | null>('data.answeredOn');
-  const wasDelivered = form.sentCopies.length > 0;
-  const hasAnswer = isAnswered({ answer: answer.value, answeredOn: answeredOn.value });
 
   // Never reset, so that the fields do not unmount when the user clears the answer.
   const [isVisible, setIsVisible] = useState(false);
-  if (!isVisible && (wasDelivered || hasAnswer)) {
+  if (!isVisible && (form.sentCopies.length > 0 || isAnswered(form.data as RfiData))) {
     setIsVisible(true);
   }
 
   return {
     isVisible,
-    answer: answer.value,
-    changeAnswer: text => {
-      // An answer is dated today unless it has a date, and deleting it deletes its date.
-      const wasBlank = answer.value.trim() === '';
-      const date = answeredOn.value ?? (wasBlank ? dayOf(now()) : null);
-      writeFields({ 'data.answer': text, 'data.answeredOn': text.trim() ? date : null });
-    },
+    answer: useBoundField<string>('data.answer').value,
+    answeredBy: useBoundField<string>('data.answeredBy').value,
+    attachmentList: createAnswerAttachmentList(now),
+    changeText: (name, text) =>
+      writeFields(
+        planAnswerChange(session.getState().form.data as RfiData, name, text, dayOf(now())),
+      ),
   };
 }

@@ -2,6 +2,8 @@ import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   ChoiceField,
+  DateField,
+  MoreDetails,
   TextField,
   TicksField,
   TitledGroup,
@@ -23,6 +25,13 @@ export function TransmittalSection({ Page }: EditorSectionProps): ReactElement {
         <TicksField name="data.purposes" label={t(msg`Purpose`)} choices={purposeChoices} />
         <ChoiceField name="data.via" label={t(msg`Sent via`)} choices={deliveryChoices} />
         <TextField name="data.remarks" label={t(msg`Remarks`)} multiline />
+        <MoreDetails names={['data.returnBy']}>
+          <DateField
+            name="data.returnBy"
+            label={t(msg`Return by`)}
+            clearLabel={t(msg`Clear return by`)}
+          />
+        </MoreDetails>
       </TitledGroup>
     </Page>
   );

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
+import { daySchema } from '../../../../domain/entities/primitives';
 
 export const purposeLabels = {
   approval: msg`For approval`,
@@ -29,5 +30,6 @@ export const transmittalSchema = z.object({
   purposes: z.array(z.string()),
   via: z.enum(['email', 'hand', 'courier']),
   remarks: z.string(),
+  returnBy: daySchema.nullable().default(null),
 });
 export type TransmittalData = z.infer<typeof transmittalSchema>;

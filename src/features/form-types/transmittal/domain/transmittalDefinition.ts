@@ -1,9 +1,10 @@
 import { msg } from '@lingui/core/macro';
 import type { FormDefinition, PrintContext } from '../../../../domain/FormDefinition';
-import type { Locale } from '../../../../domain/locale';
-import type { PdfBlock } from '../../../../domain/PdfBlock';
+import { formatCalendarDate, type Locale } from '../../../../domain/locale';
+import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
 import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { isBlankRow, joinParts } from '../../../../domain/services/text';
+import { attachmentRules } from './attachmentRules';
 import {
   deliveryMethodLabels,
   purposeLabels,
@@ -26,10 +27,16 @@ function formatDocumentNumber({ docNo, revision }: TransmittalItem, { t }: Local
   return docNo.trim() && revision.trim() ? t(msg`${docNo} (revision ${revision})`) : docNo;
 }
 
+const getReturnFact = ({ returnBy }: TransmittalData, locale: Locale): Fact => ({
+  label: locale.t(msg`Return by`),
+  value: returnBy ? formatCalendarDate(returnBy, locale) : '',
+});
+
 function buildBlocks(data: TransmittalData, { locale }: PrintContext): PdfBlock[] {
   const { t } = locale;
   return [
     { kind: 'checklist', title: t(msg`Purpose`), items: listPurposes(data, locale) },
+    { kind: 'facts', facts: [getReturnFact(data, locale)] },
     {
       kind: 'table',
       title: t(msg`Items`),
@@ -62,7 +69,7 @@ export const transmittalDefinition: FormDefinition<TransmittalData> = {
   schema: transmittalSchema,
   signedBy: { role: 'receivedBy', roleName: msg`Received by`, signer: 'to', optional: true },
 
-  blank: () => ({ items: [], purposes: [], via: 'email', remarks: '' }),
+  blank: () => ({ items: [], purposes: [], via: 'email', remarks: '', returnBy: null }),
   needsSignature: () => false,
   listTitle: ({ items }) =>
     items.map(item => item.desc.trim() || item.docNo.trim()).find(Boolean) ?? '',
@@ -81,7 +88,9 @@ export const transmittalDefinition: FormDefinition<TransmittalData> = {
         ', ',
       ),
     },
+    getReturnFact(data, locale),
   ],
   blocks: buildBlocks,
-  duplicate: data => data,
+  attachmentRules,
+  duplicate: data => ({ ...data, returnBy: null }),
 };

@@ -62,7 +62,9 @@ test.each([
   ['portrait', 1200, 1600],
   ['widescreen', 1600, 900],
 ])('%s photos print two to a page after the first page', async (_shape, width, height) => {
-  const rfi = await createRfi({ data: { subject: 'Duct clash', question: 'May it drop?' } });
+  const rfi = await createRfi({
+    data: { subject: 'Duct clash', question: 'May it drop?', hasResponseBox: false },
+  });
   for (let index = 0; index < 5; index++) {
     await rfi.actions.addPhoto(rfi.formId, 'Caption', jpegBytes(width, height));
   }

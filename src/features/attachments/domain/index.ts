@@ -1,0 +1,2 @@
+export type { AttachmentList } from './AttachmentList';
+export { buildAttachmentBlock } from './attachmentText';

@@ -1,0 +1,2 @@
+export { AttachedFilesButton } from './components/AttachedFilesButton';
+export { AttachmentsField } from './components/AttachmentsField';
