@@ -4,10 +4,11 @@ const linguiConfigs = require('./eslint.lingui');
 
 /** The features that each feature may import, through their barrels. */
 const featureImports = {
-  forms: ['projects', 'signatures', 'delivery'],
-  'form-types': ['ink', 'fittings', 'photos', 'signatures'],
+  delivery: ['attachments'],
+  forms: ['attachments', 'photos', 'projects', 'signatures', 'delivery'],
+  'form-types': ['ink', 'fittings', 'attachments', 'signatures'],
   signatures: ['ink', 'documents'],
-  documents: ['photos'],
+  documents: ['attachments', 'photos'],
   photos: ['ink'],
 };
 

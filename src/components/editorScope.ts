@@ -5,7 +5,7 @@ import type { TextResolver } from '../domain/services/builtInText';
 import type { GlyphShape } from './Glyph';
 
 export interface EditorSectionProps {
-  /** The scrolling page: the header fields, then its children, then the signatures. */
+  /** The scrolling page: the header fields, its children, photos and files, then the signatures. */
   Page: ComponentType<{ children: ReactNode }>;
 }
 
@@ -14,6 +14,10 @@ export interface FormTypeModule {
   definition: FormDefinition;
   icon: GlyphShape;
   Section: ComponentType<EditorSectionProps>;
+  /** New Form lists it under "More forms". */
+  isSecondary?: boolean;
+  /** The editor shows its photos and attached files without a tap on "More details". */
+  isEvidenceExpanded?: boolean;
 }
 
 /** What the editor shell offers to a type's section. Autosaves leave it unchanged. */

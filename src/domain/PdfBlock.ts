@@ -47,4 +47,6 @@ export type PdfBlock =
   | { kind: 'checklist'; title: string; items: { label: string; ticked: boolean }[] }
   /** `note` is repeated above the figures on each page. Four to a page stand two abreast. */
   | { kind: 'figures'; title: string; note?: string; perPage: 1 | 2 | 4; figures: PrintedFigure[] }
+  /** An empty box to write in, over a row of small boxes with these `labels`. */
+  | { kind: 'responseBox'; title: string; labels: string[] }
   | { kind: 'signatures'; title: string; boxes: SignatureBox[] };

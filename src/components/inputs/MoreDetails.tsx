@@ -12,12 +12,19 @@ import { useFocusRequest } from './focusRequests';
 interface MoreDetailsProps {
   /** The fields inside. It opens when one has a value or receives a focus request. */
   names: readonly string[];
+  /** Replaces "More details". */
+  label?: string;
   spoken?: string;
   children: ReactNode;
 }
 
 /** Folds optional fields away. */
-export function MoreDetails({ names, spoken, children }: MoreDetailsProps): ReactElement {
+export function MoreDetails({
+  names,
+  label,
+  spoken = label,
+  children,
+}: MoreDetailsProps): ReactElement {
   const { t } = useLocale();
   const hasValue = useWatch({
     name: names,
@@ -39,8 +46,8 @@ export function MoreDetails({ names, spoken, children }: MoreDetailsProps): Reac
         onPress={() => setOpen(!open)}
         className={`min-h-12 flex-row items-center gap-1 active:opacity-60 ${open ? '-mb-3' : ''}`}
       >
-        <Txt variant="label" tone="primary">
-          {t(msg`More details`)}
+        <Txt variant="label" tone="primary" className="shrink">
+          {label ?? t(msg`More details`)}
         </Txt>
         <Glyph icon={open ? ChevronUp : ChevronDown} size={16} colour="primary" />
       </Pressable>

@@ -93,7 +93,7 @@ export type FieldForm<Data = unknown> = Omit<z.infer<typeof formShellSchema>, 'd
 /** The fields that the editor shows. */
 export type FormEdits<Data = unknown> = Pick<
   FieldForm<Data>,
-  'date' | 'to' | 'from' | 'copyTo' | 'photos' | 'data'
+  'date' | 'to' | 'from' | 'copyTo' | 'photos' | 'attachments' | 'data'
 >;
 
 export const getFormEdits = <Data>({
@@ -102,5 +102,6 @@ export const getFormEdits = <Data>({
   from,
   copyTo,
   photos,
+  attachments,
   data,
-}: FormEdits<Data>): FormEdits<Data> => ({ date, to, from, copyTo, photos, data });
+}: FormEdits<Data>): FormEdits<Data> => ({ date, to, from, copyTo, photos, attachments, data });

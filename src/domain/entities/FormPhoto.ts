@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { inkMarksSchema } from './InkMark';
-import { keptPathSchema } from './primitives';
+import { instantSchema, keptPathSchema } from './primitives';
 
 export const formPhotoSchema = z.object({
   /** An upright JPEG with no metadata, relative to the documents directory. */
@@ -11,5 +11,10 @@ export const formPhotoSchema = z.object({
   height: z.int().positive(),
   /** In the photo's pixel coordinates. Marks are an overlay and never modify the file. */
   marks: inkMarksSchema,
+  /** When it was taken or, from the library, added. `null` on a photo from format 1. */
+  timestamp: z
+    .object({ origin: z.enum(['camera', 'library']), time: instantSchema })
+    .nullable()
+    .default(null),
 });
 export type FormPhoto = z.infer<typeof formPhotoSchema>;

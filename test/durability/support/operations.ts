@@ -1,6 +1,8 @@
 import { acceptingPrompts } from '../../../dev/standIns/acceptingPrompts';
 import { cleanUpFilesToken } from '../../../src/application/maintenanceTokens';
 import { restoreBackupToken } from '../../../src/features/backup/application/backupTokens';
+import { attachFilesToken } from '../../../src/features/attachments/application/AttachFilesUseCase';
+import { formAttachmentList } from '../../../src/features/attachments/domain/AttachmentList';
 import { formHistoryToken } from '../../../src/features/delivery/application/FormHistoryUseCase';
 import { sendFormsToken } from '../../../src/features/delivery/application/SendFormsUseCase';
 import { deleteFormToken } from '../../../src/features/forms/application/DeleteFormUseCase';
@@ -54,6 +56,18 @@ export const operations = {
     app.phone.nextPick = [jpegBytes(1600, 1200)];
     const { paths } = await app.attempt(() => app.photoSource.fromCamera());
     await runAndSave(app, () => app.services(addPhotoToken).execute(formId, paths[0], app.prompts));
+  },
+
+  attachFile(app, formId, file) {
+    app.phone.nextFiles = [file];
+    return runAndSave(app, async () => {
+      const [rejected] = await app
+        .services(attachFilesToken)
+        .attachFiles(formId, formAttachmentList, app.prompts);
+      if (rejected) {
+        throw new Error(`File "${rejected.name}" was rejected with reason=${rejected.reason}`);
+      }
+    });
   },
 
   sendForm: (app, formId) =>

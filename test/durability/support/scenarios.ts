@@ -1,4 +1,5 @@
 import { deleteFormToken } from '../../../src/features/forms/application/DeleteFormUseCase';
+import { createPdfFile } from '../../attachmentActions';
 import { createBackup } from '../../backupActions';
 import { jpegBytes } from '../../standIns/scenePainter';
 import { testPhone } from '../../standIns/testPhone';
@@ -59,6 +60,8 @@ const operationBuilders = {
   'sign again': used => app => operations.signForm(app, used.signedId, 'Omar Haddad'),
   'add photo': used => app => operations.addPhoto(app, used.rfiId),
   'remove photo': used => app => operations.editForm(app, used.rfiId, { photos: [] }),
+  'attach a file': used => app =>
+    operations.attachFile(app, used.signedId, createPdfFile('M-201.pdf')),
   send: used => app => operations.sendForm(app, used.signedId),
   revise: used => app => operations.editForm(app, used.sentId, { 'data.jobDesc': 'Replace belts' }),
   void: used => app => operations.voidForm(app, used.sentId, true),

@@ -3,6 +3,7 @@ import type { Core } from '../../../application/Core';
 import { keepScene, type ImageDeps } from '../../../application/keepImage';
 import { discardFiles } from '../../../application/keptFiles';
 import type { FormPrompts } from '../../../application/ports/FormPrompts';
+import { refreshDraft, type ProjectFormsDeps } from '../../../application/readProjectForms';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
 import type { ChangePrompts } from '../../../application/sessions/FormSession';
@@ -24,15 +25,17 @@ export interface Signing {
 }
 
 export class SignFormUseCase {
-  constructor(private readonly deps: ImageDeps & Pick<Core, 'sessions' | 'now'>) {}
+  constructor(
+    private readonly deps: ImageDeps & ProjectFormsDeps & Pick<Core, 'sessions' | 'now'>,
+  ) {}
 
   /** Saves and reviews the form, and resolves whether the pad may open. */
   async checkForm(formId: string, prompts: FormPrompts): Promise<boolean> {
     await this.deps.sessions.saveChanges();
-    return this.deps.sessions.runInIdleSession(
-      formId,
-      session => checkFields(session, prompts) && checkReview(session, prompts, 'sign'),
-    );
+    return this.deps.sessions.runInIdleSession(formId, async session => {
+      await refreshDraft(this.deps, session);
+      return checkFields(session, prompts) && checkReview(session, prompts, 'sign');
+    });
   }
 
   /**

@@ -91,6 +91,7 @@ function renderLines(block: PdfBlock, { t }: Locale): ReactElement[] {
     case 'figures':
       return block.figures.map((figure, index) => <FigureView key={index} {...figure} />);
     case 'notice':
+    case 'responseBox':
     case 'signatures':
       return [];
   }
