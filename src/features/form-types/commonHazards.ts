@@ -1,5 +1,7 @@
 import { msg } from '@lingui/core/macro';
-import type { BuiltInText } from '../../domain/entities/FormText';
+import { isBuiltInText, type BuiltInText, type FormText } from '../../domain/entities/FormText';
+import type { TextResolver } from '../../domain/services/builtInText';
+import { foldText, oneLine } from '../../domain/services/text';
 import { defineVocabulary } from '../../domain/Vocabulary';
 
 /** The Hazard Assessment's pick-list, which is also the list of Tool Box topics. */
@@ -26,7 +28,7 @@ export const hazardVocabulary = defineVocabulary('hazard', {
   workingAlone: msg`Working alone`,
 });
 
-type HazardName = keyof typeof hazardVocabulary.entries;
+export type HazardName = keyof typeof hazardVocabulary.entries;
 
 /** A suggestion for each hazard, which the user edits. It claims compliance with no standard. */
 export const controlVocabulary = defineVocabulary<HazardName>('control', {
@@ -53,6 +55,7 @@ export const controlVocabulary = defineVocabulary<HazardName>('control', {
 });
 
 export interface CommonHazard {
+  name: HazardName;
   hazard: BuiltInText;
   control: BuiltInText;
 }
@@ -60,6 +63,19 @@ export interface CommonHazard {
 export const commonHazards: readonly CommonHazard[] = (
   Object.keys(hazardVocabulary.entries) as HazardName[]
 ).map(name => ({
+  name,
   hazard: hazardVocabulary.entries[name],
   control: controlVocabulary.entries[name],
 }));
+
+/** The entry that `text` is, or that it spells in the language of `resolveText`. */
+export function findCommonHazard(
+  text: FormText,
+  resolveText: TextResolver,
+): CommonHazard | undefined {
+  if (isBuiltInText(text)) {
+    return commonHazards.find(({ hazard }) => hazard.key === text.key);
+  }
+  const normalizedText = foldText(oneLine(text));
+  return commonHazards.find(({ hazard }) => foldText(resolveText(hazard)) === normalizedText);
+}

@@ -2,16 +2,14 @@ import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
   MoreDetails,
-  PickField,
   TextField,
   TitledGroup,
   type EditorSectionProps,
 } from '../../../../components';
 import { useLocale } from '../../../../hooks';
 import { createCrewRowKind, CrewList } from '../../../signatures';
-import { hazardVocabulary } from '../../commonHazards';
 import { TimeOfDayField } from '../../TimeOfDayField';
-import { TalkingPointButton } from './TalkingPointButton';
+import { TalkFields } from './TalkFields';
 
 const attendeeRowKind = createCrewRowKind({
   messages: {
@@ -32,16 +30,7 @@ export function ToolboxSection({ Page }: EditorSectionProps): ReactElement {
   return (
     <Page>
       <TitledGroup title={t(msg`Meeting`)}>
-        <PickField
-          name="data.topic"
-          label={t(msg`Topic`)}
-          options={hazardVocabulary.options}
-          placeholder={t(msg`Type or pick a topic`)}
-          autoCapitalize="sentences"
-          autoCorrect
-        />
-        <TextField name="data.notes" label={t(msg`Discussion notes`)} multiline />
-        <TalkingPointButton />
+        <TalkFields />
         <TextField name="data.actions" label={t(msg`Actions`)} multiline />
         <MoreDetails names={['data.time', 'data.ledBy', 'data.concerns']}>
           <TimeOfDayField name="data.time" />

@@ -3,6 +3,7 @@ import type { FormDefinition, PrintContext } from '../../../../domain/FormDefini
 import type { PdfBlock } from '../../../../domain/PdfBlock';
 import { listCrewSuggestions } from '../../../../domain/services/signing';
 import { controlVocabulary, hazardVocabulary } from '../../commonHazards';
+import { talkVocabulary } from './talks';
 import { toolboxSchema, type ToolboxData } from './ToolboxData';
 
 function buildToolboxBlocks(data: ToolboxData, { locale, resolveText }: PrintContext): PdfBlock[] {
@@ -30,7 +31,7 @@ export const toolboxDefinition: FormDefinition<ToolboxData> = {
   isSafetyForm: true,
   defaultPrefix: 'TB-',
   schema: toolboxSchema,
-  vocabularies: [hazardVocabulary, controlVocabulary],
+  vocabularies: [hazardVocabulary, controlVocabulary, talkVocabulary],
   signedBy: {
     role: 'attendee',
     roleName: msg`Attendee`,
@@ -55,8 +56,8 @@ export const toolboxDefinition: FormDefinition<ToolboxData> = {
     { label: locale.t(msg`Led by`), value: ledBy },
   ],
   blocks: buildToolboxBlocks,
-  // `time` and `concerns` record what happened at one meeting, so a copy starts without them.
-  duplicate: data => ({ ...data, time: '', concerns: '' }),
+  // These fields record what happened at one meeting, so a copy starts without them.
+  duplicate: data => ({ ...data, time: '', concerns: '', actions: '' }),
   suggestions: [
     { category: 'crew', listSuggestions: ({ attendees }) => listCrewSuggestions(attendees) },
   ],

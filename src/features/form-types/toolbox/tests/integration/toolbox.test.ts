@@ -25,22 +25,21 @@ test('empty optional fields are not printed', async () => {
   expect(await renderPdfText(phone, form.id)).not.toMatch(/Time|Led by|concerns/);
 });
 
-test('Duplicate keeps the talk and the names, without the time, concerns or signatures', async () => {
+test('Duplicate keeps the talk and the names, without the time, concerns, actions or signatures', async () => {
   const { services, actions } = launchTestApp();
   const talk = {
     topic: 'Hot work',
     notes: 'Permits',
-    actions: 'Check extinguishers',
     ledBy: 'Sam',
   };
   const source = await startCrewForm(actions, {
     names: ['Ana'],
     signedCount: 1,
-    data: { ...talk, time: '07:00', concerns: 'No fire blanket' },
+    data: { ...talk, time: '07:00', concerns: 'No fire blanket', actions: 'Check extinguishers' },
   });
   expect(await services(copyFormToken).duplicateForm(source.id)).toMatchObject({
     status: 'draft',
     signatures: [],
-    data: { ...talk, time: '', concerns: '', attendees: [{ name: 'Ana' }] },
+    data: { ...talk, time: '', concerns: '', actions: '', attendees: [{ name: 'Ana' }] },
   });
 });
