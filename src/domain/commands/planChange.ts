@@ -4,8 +4,9 @@ import type { Signature } from '../entities/Signature';
 import type { OpenedForm } from '../OpenedForm';
 import { getRevisionContent, getSignedContent } from '../services/formParts';
 import { getPrintedDetails, getPrintedTo } from '../services/printedDetails';
-import { slotsOf } from '../services/signing';
-import type { FormChange } from './FormCommand';
+import { findSection } from '../services/signedSections';
+import { listValidSignatures } from '../services/signing';
+import type { ChangeLoss, FormChange } from './FormCommand';
 
 /** This state of the form has not gone out, so it is Signed, or Draft with its details thawed. */
 export function setSignatures(form: FieldForm, signatures: Signature[]): FieldForm {
@@ -29,14 +30,27 @@ function hasSameContent(before: OpenedForm, after: OpenedForm): boolean {
   );
 }
 
-function planAddition({ form, definition }: OpenedForm, proposed: FieldForm): FormChange {
-  const kept = slotsOf(proposed, definition).flatMap(({ signature }) => signature ?? []);
-  const lost = form.signatures.filter(signature => !kept.includes(signature));
-  const reason = kept.length < form.signatures.length ? 'signatureRemoved' : 'signatureReplaced';
-  return {
-    form: setSignatures(proposed, kept),
-    loss: lost.length > 0 ? { reason, signatures: lost } : undefined,
-  };
+function describeLoss(
+  { form, definition }: OpenedForm,
+  changed: FieldForm,
+  signatures: Signature[],
+): ChangeLoss {
+  const [previousSection, section] = [form, changed].map(({ data }) =>
+    findSection(data, definition, signatures[0]?.sectionId),
+  );
+  if (section && !equal(section.content, previousSection?.content)) {
+    return { reason: 'edited', signatures, sectionTitle: section.title };
+  }
+  const isRemoval = changed.signatures.length < form.signatures.length;
+  return { reason: isRemoval ? 'signatureRemoved' : 'signatureReplaced', signatures };
+}
+
+function planAddition(before: OpenedForm, proposed: FieldForm): FormChange {
+  const { data, signatures } = before.form;
+  const kept = listValidSignatures({ ...proposed, data }, proposed, before.definition);
+  const lost = signatures.filter(signature => !kept.includes(signature));
+  const form = setSignatures(proposed, kept);
+  return { form, loss: lost.length > 0 ? describeLoss(before, form, lost) : undefined };
 }
 
 /** Classifies `proposed` as content, an addition or tracking, and applies that kind's status rule. */

@@ -3,7 +3,7 @@ import type { OpenedForm } from '../OpenedForm';
 import { computeDigest } from './digest';
 import { getDocumentLanguage } from './documentLanguage';
 import { getPrintedDetails, getPrintedTo } from './printedDetails';
-import { crewRulesOf, slotsOf } from './signing';
+import { crewRulesOf, listAllSlots } from './signing';
 
 /** The top-level fields of `data` whose kind is one of `kinds`. */
 export function selectFields(
@@ -53,7 +53,7 @@ export function getRevisionContent(opened: OpenedForm): object {
     data: selectFields(omitCrew(form.data, definition), definition, 'content', 'addition'),
     letterhead: details.letterhead,
     to: getPrintedTo(details),
-    signers: slotsOf(form, definition).map(({ slot, signature }) => ({
+    signers: listAllSlots(form, definition).map(({ slot, signature }) => ({
       name: slot.name,
       company: slot.detail,
       signature,

@@ -1,27 +1,57 @@
 import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
 import { keepScene, type ImageDeps } from '../../../application/keepImage';
-import { discardFiles } from '../../../application/keptFiles';
+import { discardFiles, keptPath } from '../../../application/keptFiles';
 import type { FormPrompts } from '../../../application/ports/FormPrompts';
 import { refreshDraft, type ProjectFormsDeps } from '../../../application/readProjectForms';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
-import type { ChangePrompts } from '../../../application/sessions/FormSession';
-import { addSignature } from '../../../domain/commands/addSignature';
+import type { ChangePrompts, FormSession } from '../../../application/sessions/FormSession';
+import { addSignatures } from '../../../domain/commands/addSignatures';
+import type { FormCommand } from '../../../domain/commands/FormCommand';
+import type { Signature } from '../../../domain/entities/Signature';
 import { DomainError } from '../../../domain/errors';
 import type { BaseLanguage } from '../../../domain/locale';
 import type { Scene } from '../../../domain/Scene';
 import { stampOf } from '../../../domain/services/calendar';
 import { oneLine } from '../../../domain/services/text';
 
-export interface Signing {
+/** The main part of a form, or one of its sections. */
+export interface SigningTarget {
   formId: string;
-  /** The crew row that the pad shows. It is signed only if it is `signerName`'s or has no name. */
+  sectionId?: string;
+  /** The crew row that the pad shows. It is signed only if it is the signer's or has no name. */
   signatureId?: string;
+}
+
+export interface SignerInput {
   signerName: string;
   /** That of the pad. */
   language: BaseLanguage;
   ink: Scene;
+}
+
+type InkedTarget = SigningTarget & Pick<Signature, 'imageUri'>;
+
+interface PlannedSigning {
+  session: FormSession;
+  command: FormCommand;
+}
+
+const confirmedPrompts: ChangePrompts = { confirmLoss: async () => true };
+
+/** Asks every question first, so that all the forms are signed or none is. */
+async function applyTogether(signings: PlannedSigning[], prompts: ChangePrompts): Promise<boolean> {
+  for (const { session, command } of signings) {
+    const { loss } = command(session.getState());
+    if (loss && !(await prompts.confirmLoss(session.getState().form, loss))) {
+      return false;
+    }
+  }
+  await Promise.all(
+    signings.map(({ session, command }) => session.requestChange(command, confirmedPrompts)),
+  );
+  return true;
 }
 
 export class SignFormUseCase {
@@ -38,32 +68,72 @@ export class SignFormUseCase {
     });
   }
 
+  /** `signTargets` for one target. */
+  execute(signing: SigningTarget & SignerInput, prompts: ChangePrompts): Promise<boolean> {
+    return this.signTargets([signing], signing, prompts);
+  }
+
   /**
-   * Writes the ink as a PNG, then the record that refers to it. Resolves false if the user declines
-   * to replace a signature. If the record cannot be saved, the signature stays in the session.
+   * Writes a PNG for each target, then all their records in one transaction. Resolves false if the
+   * user declines to replace a signature. If the save fails, the signatures stay in the sessions.
    */
-  async execute(
-    { formId, signatureId, signerName, language, ink }: Signing,
+  async signTargets(
+    targets: SigningTarget[],
+    input: SignerInput,
     prompts: ChangePrompts,
   ): Promise<boolean> {
-    const { sessions, files, newId, now } = this.deps;
-    const name = oneLine(signerName);
-    if (!name || ink.paths.length === 0) {
+    const { sessions, files } = this.deps;
+    if (!oneLine(input.signerName) || input.ink.paths.length === 0) {
       throw new DomainError(msg`A signature needs a name and some ink.`);
     }
-    return sessions.runInSession(formId, async session => {
-      const signature = {
-        id: newId(),
-        role: session.getState().definition.signedBy.role,
-        signerName: name,
-        signedAt: stampOf(now()),
-        language,
-        imageUri: await keepScene(this.deps, ink, ink.width, { format: 'png' }),
-      };
-      const isSigned = await session.requestChange(addSignature(signature, signatureId), prompts);
-      await (isSigned ? sessions.flushChanges() : discardFiles(files, [signature.imageUri]));
+    const releaseCallbacks = targets.map(({ formId }) => sessions.retainSession(formId));
+    try {
+      const inkedTargets = await this.writeImages(targets, input.ink);
+      const isSigned = await applyTogether(await this.planSignings(inkedTargets, input), prompts);
+      const imagePaths = inkedTargets.map(({ imageUri }) => imageUri);
+      await (isSigned ? sessions.flushChanges() : discardFiles(files, imagePaths));
       return isSigned;
-    });
+    } finally {
+      releaseCallbacks.forEach(releaseSession => releaseSession());
+    }
+  }
+
+  /** Each target gets a file of its own, since a form's files are deleted with it. */
+  private async writeImages(targets: SigningTarget[], ink: Scene): Promise<InkedTarget[]> {
+    const capturedPath = await keepScene(this.deps, ink, ink.width, { format: 'png' });
+    const inkedTargets = targets.map((target, index) => ({
+      ...target,
+      imageUri: index === 0 ? capturedPath : keptPath(this.deps, 'images', 'png'),
+    }));
+    for (const { imageUri } of inkedTargets.slice(1)) {
+      await this.deps.files.copy(capturedPath, imageUri);
+    }
+    return inkedTargets;
+  }
+
+  private planSignings(
+    targets: InkedTarget[],
+    { signerName, language }: SignerInput,
+  ): Promise<PlannedSigning[]> {
+    const { sessions, newId, now } = this.deps;
+    const signedAt = stampOf(now());
+    const formIds = [...new Set(targets.map(({ formId }) => formId))];
+    return Promise.all(
+      formIds.map(async formId => {
+        const session = await sessions.openSession(formId);
+        const formTargets = targets.filter(target => target.formId === formId);
+        const signatures = formTargets.map(({ imageUri, sectionId }): Signature => ({
+          id: newId(),
+          role: session.getState().definition.signedBy.role,
+          signerName: oneLine(signerName),
+          signedAt,
+          language,
+          imageUri,
+          ...(sectionId && { sectionId }),
+        }));
+        return { session, command: addSignatures(signatures, formTargets[0]?.signatureId) };
+      }),
+    );
   }
 }
 

@@ -1,8 +1,8 @@
 import type { Core } from '../../../application/Core';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import type { FormRow } from '../../../domain/entities/FormRow';
 import type { CrewMember } from '../../../domain/entities/Signature';
+import { sortByIssueOrder } from '../../../domain/services/formOrder';
 import { crewRulesOf } from '../../../domain/services/signing';
 
 /** Bounds the records read while passing over forms whose crew is empty. */
@@ -13,7 +13,7 @@ export interface PreviousCrew {
   members: CrewMember[];
 }
 
-/** Finds the crew of the newest other form that has the same type and project and lists anyone. */
+/** Finds the crew of the last other form that has the same type and project and lists anyone. */
 export async function findPreviousCrew(
   { formStore, catalog }: Pick<Core, 'formStore' | 'catalog'>,
   { id, type, projectId }: Pick<FieldForm, 'id' | 'type' | 'projectId'>,
@@ -23,22 +23,17 @@ export async function findPreviousCrew(
     throw new Error(`Expected a form type with crew rules, got type="${type}"`);
   }
 
-  const searchRows = async (rows: FormRow[]): Promise<PreviousCrew | null> => {
-    const candidates = rows
-      .filter(row => row.type === type && row.projectId === projectId)
-      .filter(row => row.id !== id && !row.damaged)
-      .slice(0, maxCandidateCount);
-    for (const candidate of candidates) {
-      const form = await formStore.get(candidate.id);
-      const members = crewRules.read(form.data).filter(({ name }) => name.trim());
-      if (members.length > 0) {
-        return { formNumber: form.number, members };
-      }
+  const rows = (await formStore.allRows())
+    .filter(row => row.type === type && row.projectId === projectId)
+    .filter(row => row.id !== id && !row.damaged);
+  for (const candidate of sortByIssueOrder(rows).slice(0, maxCandidateCount)) {
+    const form = await formStore.get(candidate.id);
+    const members = crewRules.read(form.data).filter(({ name }) => name.trim());
+    if (members.length > 0) {
+      return { formNumber: form.number, members };
     }
-    return null;
-  };
-
-  return (await searchRows(await formStore.recentRows())) ?? searchRows(await formStore.allRows());
+  }
+  return null;
 }
 
 export const findPreviousCrewToken = createServiceToken(

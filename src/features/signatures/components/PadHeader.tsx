@@ -1,8 +1,7 @@
 import { msg } from '@lingui/core/macro';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import {
   GlyphButton,
@@ -12,22 +11,39 @@ import {
   TextBox,
   Txt,
 } from '../../../components';
-import { formatFact } from '../../../domain/locale';
-import { formatSigningProgress, getSigningProgress } from '../../../domain/services/signing';
+import type { Locale } from '../../../domain/locale';
 import { joinParts, shorten } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
 import { unlistedSigner } from '../domain/signers';
+import type { PadPart } from '../hooks/usePadParts';
 import type { SigningPadModel } from '../hooks/useSigningPad';
-import { ReadSheet } from './ReadSheet';
+import { PadSubject } from './PadSubject';
 import { SignerMenu } from './SignerMenu';
 
-const maxDetailCount = 2;
-const maxDetailLength = 140;
+const maxNameLength = 140;
+const maxProjectNameLength = 22;
 
 const styles = StyleSheet.create({
   portrait: { flexGrow: 0 },
   landscape: { flexGrow: 0, width: '36%' },
 });
+
+function buildTitles(
+  [part, ...otherParts]: PadPart[],
+  { t }: Locale,
+): { title?: string; subtitle: string } {
+  const { name, number, date, project } = part?.heading ?? {};
+  if (otherParts.length > 0) {
+    return {
+      title: t(msg`Sign once for these`),
+      subtitle: joinParts([project && shorten(project.name, maxProjectNameLength), date]),
+    };
+  }
+  return {
+    title: part?.partTitle ?? name,
+    subtitle: joinParts([part?.partTitle && name, number, date]),
+  };
+}
 
 interface PadHeaderProps {
   model: SigningPadModel;
@@ -38,8 +54,8 @@ interface PadHeaderProps {
 export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { opened, heading, nextMember } = model;
-  const [isReading, setIsReading] = useState(false);
+  const { parts, nextMember } = model;
+  const { title, subtitle } = buildTitles(parts, locale);
   const scrollView = useRef<ScrollView>(null);
   const nameInput = useRef<TextInput>(null);
   const nameOffset = useRef(0);
@@ -60,10 +76,10 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
         <View className="flex-1">
           <PinnedTextScope>
             <Txt role="heading" variant="title">
-              {heading.name}
+              {title}
             </Txt>
             <Txt variant="small" tone="muted">
-              {joinParts([heading.number, heading.date])}
+              {subtitle}
             </Txt>
           </PinnedTextScope>
         </View>
@@ -82,30 +98,7 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
           />
         </PinnedTextScope>
       </View>
-      <View className="flex-row flex-wrap items-center gap-2 pb-2 pt-1">
-        <View className="grow basis-48">
-          <Txt variant="strong">
-            {t(msg`Signing as: ${{ role: t(opened.definition.signedBy.roleName) }}`)}
-          </Txt>
-          {heading.keyDetails.slice(0, maxDetailCount).map(({ label, value }) => (
-            <Txt key={label} variant="label">
-              {formatFact({ label, value: shorten(value, maxDetailLength) }, locale)}
-            </Txt>
-          ))}
-        </View>
-        <PushButton
-          label={t(msg`Read`)}
-          icon={BookOpenText}
-          look="tinted"
-          onPress={() => setIsReading(true)}
-        />
-      </View>
-      <ReadSheet
-        opened={opened}
-        heading={heading}
-        open={isReading}
-        onClose={() => setIsReading(false)}
-      />
+      <PadSubject parts={parts} selectPart={model.selectPart} />
       <View onLayout={({ nativeEvent }) => (nameOffset.current = nativeEvent.layout.y)}>
         <TextBox
           ref={nameInput}
@@ -125,9 +118,9 @@ export function PadHeader({ model, isLandscape }: PadHeaderProps): ReactElement 
           <Txt variant="small" tone="muted" className="grow basis-28 py-1">
             {joinParts(
               [
-                formatSigningProgress(getSigningProgress(opened.form, opened.definition), locale),
+                parts[0]?.progress,
                 nextMember?.name &&
-                  t(msg`Next: ${{ name: shorten(nextMember.name, maxDetailLength) }}`),
+                  t(msg`Next: ${{ name: shorten(nextMember.name, maxNameLength) }}`),
               ],
               '\n',
             )}

@@ -1,17 +1,16 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FullSheet, ScrollBody } from '../../../components';
-import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { PdfBlock } from '../../../domain/PdfBlock';
-import { formatReference, type FormHeading } from '../../../domain/services/presentation';
+import {
+  formatReference,
+  getPrintContext,
+  type FormHeading,
+} from '../../../domain/services/presentation';
 import { joinParts } from '../../../domain/services/text';
 import { buildContentBlocks } from '../../documents/domain';
+import type { PartView } from '../domain/signerParts';
 import { ReadBlock } from './ReadBlock';
-
-interface ReadContentProps {
-  opened: OpenedForm;
-  heading: FormHeading;
-}
 
 const buildPartiesBlock = ({
   locale,
@@ -33,10 +32,29 @@ const buildPartiesBlock = ({
   ],
 });
 
-function ReadContent({ opened, heading }: ReadContentProps): ReactElement {
+/** Names the part to sign. A section comes first, and the main part follows it for reference. */
+function buildLeadingBlocks({ mainPart, heading, section, partTitle }: PartView): PdfBlock[] {
+  const { t } = heading.locale;
+  const { sections } = mainPart.definition;
+  if (!sections || !partTitle) {
+    return [];
+  }
+  const partNotice: PdfBlock = { kind: 'notice', text: t(msg`Part to sign: ${partTitle}`) };
+  return section
+    ? [
+        partNotice,
+        ...section.buildBlocks(getPrintContext(mainPart, heading.locale)),
+        { kind: 'notice', text: t(msg`For reference: ${{ partTitle: t(sections.mainTitle) }}`) },
+      ]
+    : [partNotice];
+}
+
+function ReadContent({ part }: { part: PartView }): ReactElement {
+  const { mainPart, heading } = part;
   const blocks: PdfBlock[] = [
+    ...buildLeadingBlocks(part),
     buildPartiesBlock(heading),
-    ...buildContentBlocks(opened, heading),
+    ...buildContentBlocks(mainPart, heading),
     { kind: 'text', title: '', text: heading.letterhead.footer },
   ];
   return (
@@ -48,15 +66,17 @@ function ReadContent({ opened, heading }: ReadContentProps): ReactElement {
   );
 }
 
-/** All that the PDF prints above the signatures, read-only and at the phone's text size. */
-export function ReadSheet({
-  open,
-  onClose,
-  ...content
-}: ReadContentProps & { open: boolean; onClose(): void }): ReactElement {
+interface ReadSheetProps {
+  part: PartView;
+  open: boolean;
+  onClose(): void;
+}
+
+/** All that a signature on `part` stands under, read-only and at the phone's text size. */
+export function ReadSheet({ part, open, onClose }: ReadSheetProps): ReactElement {
   return (
-    <FullSheet open={open} title={formatReference(content.heading)} onClose={onClose}>
-      <ReadContent {...content} />
+    <FullSheet open={open} title={formatReference(part.heading)} onClose={onClose}>
+      <ReadContent part={part} />
     </FullSheet>
   );
 }

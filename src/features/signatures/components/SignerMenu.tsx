@@ -1,27 +1,22 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { OptionMenu } from '../../../components';
-import { slotsOf } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
 import { waitForModalDismissal } from '../../../infrastructure/waitForModalDismissal';
+import { listPeople } from '../domain/signers';
 import type { SigningPadModel } from '../hooks/useSigningPad';
 
 /** Picks any listed member of a crew, at the end of the name input. */
 export function SignerMenu({ model }: { model: SigningPadModel }): ReactNode {
   const { t } = useLocale();
-  const { form, definition } = model.opened;
-  const choices = slotsOf(form, definition).flatMap(({ slot, signature }) =>
-    slot.signatureId && slot.name
-      ? [
-          {
-            value: slot.signatureId,
-            label: slot.name,
-            detail: joinParts([slot.detail, signature && t(msg`Signed`)]),
-          },
-        ]
-      : [],
-  );
+  const choices = listPeople(model.forms)
+    .filter(({ name }) => name)
+    .map(({ signatureId, name, company, isWaiting }) => ({
+      value: signatureId,
+      label: name,
+      detail: joinParts([company, !isWaiting && t(msg`Signed`)]),
+    }));
   return (
     choices.length > 0 && (
       <OptionMenu

@@ -1,9 +1,10 @@
 import { msg } from '@lingui/core/macro';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import { DialogOutlet, PinnedTextScope, PushButton, Waiting } from '../../../components';
 import { LocaleContext, useLocale } from '../../../hooks';
+import type { PadSessions } from '../hooks/padSessions';
 import { useCurrentSigner, type CurrentSigner } from '../hooks/useCurrentSigner';
 import { useSigningPad, type SigningPadModel } from '../hooks/useSigningPad';
 import { PadHeader } from './PadHeader';
@@ -46,13 +47,13 @@ function PadActions({ model }: { model: SigningPadModel }): ReactElement {
 }
 
 interface PadLayoutProps {
-  session: FormSession;
+  sessions: PadSessions;
   current: CurrentSigner;
 }
 
 /** Both orientations render the same tree, so a rotation remounts nothing. */
-function PadLayout({ session, current }: PadLayoutProps): ReactElement {
-  const model = useSigningPad(session, current);
+function PadLayout({ sessions, current }: PadLayoutProps): ReactElement {
+  const model = useSigningPad(sessions, current);
   const [isLandscape, setIsLandscape] = useState(false);
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     setIsLandscape(
@@ -79,17 +80,27 @@ function PadLayout({ session, current }: PadLayoutProps): ReactElement {
 
 interface SigningPadProps {
   session: FormSession;
+  /** Another crew form, which each signature goes on too. */
+  secondSession?: FormSession;
   /** The crew member who signs first, in place of the first unsigned one. */
   firstSignatureId: string | undefined;
 }
 
 /** The pad, with Read and its dialogs, in the language of whoever is signing. */
-export function SigningPad({ session, firstSignatureId }: SigningPadProps): ReactElement {
-  const current = useCurrentSigner(session, firstSignatureId);
+export function SigningPad({
+  session,
+  secondSession,
+  firstSignatureId,
+}: SigningPadProps): ReactElement {
+  const sessions = useMemo<PadSessions>(
+    () => (secondSession ? [session, secondSession] : [session]),
+    [secondSession, session],
+  );
+  const current = useCurrentSigner(sessions, firstSignatureId);
   return current.signerLocale ? (
     <LocaleContext.Provider value={current.signerLocale}>
       <DialogOutlet />
-      <PadLayout session={session} current={current} />
+      <PadLayout sessions={sessions} current={current} />
     </LocaleContext.Provider>
   ) : (
     <Waiting />

@@ -2,7 +2,6 @@ import { msg } from '@lingui/core/macro';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { FormSession } from '../../../application/sessions/FormSession';
 import {
   deriveLocale,
   getBaseLanguage,
@@ -12,6 +11,7 @@ import {
 import { useLocale, useService } from '../../../hooks';
 import { findSignerLanguage, signerLanguageStoreToken } from '../application/SignerLanguageStore';
 import { getFirstSigner, type Signer } from '../domain/signers';
+import { readPadForms, type PadSessions } from './padSessions';
 
 const queryKey = ['signerLanguages'];
 
@@ -37,7 +37,7 @@ const createSignerState = (signer: Signer): SignerState => ({ signer, initialNam
 
 /** Who is signing, in the language that they chose now or last time, or else the screens'. */
 export function useCurrentSigner(
-  session: FormSession,
+  sessions: PadSessions,
   firstSignatureId: string | undefined,
 ): CurrentSigner {
   const screenLocale = useLocale();
@@ -48,7 +48,7 @@ export function useCurrentSigner(
     queryFn: () => languageStore.listLanguages(),
   });
   const [state, setState] = useState(() =>
-    createSignerState(getFirstSigner(session.getState(), firstSignatureId)),
+    createSignerState(getFirstSigner(readPadForms(sessions), firstSignatureId)),
   );
 
   const getLanguage = ({ signer, initialName, chosenLanguage }: SignerState): BaseLanguage =>

@@ -1,17 +1,14 @@
 import { msg } from '@lingui/core/macro';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import type { FormSession } from '../../../application/sessions/FormSession';
 import { formSessionsToken } from '../../../application/sharedTokens';
 import { useAttempt, useFormPrompts } from '../../../components';
 import type { CrewMember } from '../../../domain/entities/Signature';
 import { getBaseLanguage, type BaseLanguage } from '../../../domain/locale';
-import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { Extent } from '../../../domain/Scene';
-import { buildHeading, type FormHeading } from '../../../domain/services/presentation';
 import { crewRulesOf } from '../../../domain/services/signing';
 import { oneLine } from '../../../domain/services/text';
-import { useLocale, useOpenedForm, useService } from '../../../hooks';
+import { useLocale, useService } from '../../../hooks';
 import { strokePath, type InkStroke } from '../../ink';
 import { signFormToken } from '../application/SignFormUseCase';
 import {
@@ -21,13 +18,13 @@ import {
   signatureScene,
   type PadInk,
 } from '../domain/signatureInk';
-import { listWaitingMembers, unlistedSigner, type Signer } from '../domain/signers';
+import { findPerson, listWaitingPeople, unlistedSigner, type Signer } from '../domain/signers';
+import { readPadForms, type PadSessions } from './padSessions';
 import type { CurrentSigner } from './useCurrentSigner';
 import { useDiscardGuard } from './useDiscardGuard';
+import { usePadParts, type PadParts } from './usePadParts';
 
-export interface SigningPadModel {
-  opened: OpenedForm;
-  heading: FormHeading;
+export interface SigningPadModel extends Omit<PadParts, 'resetSelection'> {
   isCrew: boolean;
   signer: Signer;
   /** Who signs after `signer`. */
@@ -55,12 +52,13 @@ export interface SigningPadModel {
 }
 
 /** Call it under the signer's locale, so that its dialogs are in that language. */
-export function useSigningPad(session: FormSession, current: CurrentSigner): SigningPadModel {
+export function useSigningPad(padSessions: PadSessions, current: CurrentSigner): SigningPadModel {
   const locale = useLocale();
   const { t } = locale;
   const { signer } = current;
   const language = getBaseLanguage(locale.language);
-  const opened = useOpenedForm(session);
+  const { resetSelection, ...padParts } = usePadParts(padSessions, signer);
+  const selectedParts = padParts.parts.filter(({ isSelected }) => isSelected);
   const sessions = useService(formSessionsToken);
   const signForm = useService(signFormToken);
   const prompts = useFormPrompts();
@@ -73,33 +71,38 @@ export function useSigningPad(session: FormSession, current: CurrentSigner): Sig
   const hasName = oneLine(signer.name) !== '';
   const { confirmDiscard, closePad } = useDiscardGuard(hasInk, isSaving);
 
-  const listQueue = (): CrewMember[] =>
-    listWaitingMembers(session.getState(), signer.signatureId, skippedIds);
-  const nextMember = listQueue().find(({ signatureId }) => signatureId !== signer.signatureId);
+  const listQueue = (excludedIds: string[]): CrewMember[] =>
+    listWaitingPeople(readPadForms(padSessions), signer.signatureId, excludedIds);
+  const nextMember = listQueue(skippedIds).find(
+    ({ signatureId }) => signatureId !== signer.signatureId,
+  );
 
   const showSigner = (nextSigner: Signer | undefined): void => {
     Keyboard.dismiss();
     if (nextSigner) {
       current.showSigner(nextSigner);
       setInk(emptyInk);
+      resetSelection();
     } else {
       closePad();
     }
   };
 
-  const saveAndContinue = (getNextSigner: () => Signer | undefined): Promise<void> =>
+  const saveAndContinue = (nextSigner?: Signer): Promise<void> =>
     attempt(t(msg`Could not save`), async () => {
-      const signing = {
-        formId: opened.form.id,
-        signatureId: signer.signatureId,
+      const input = {
         signerName: signer.name,
         language,
         ink: signatureScene(ink.strokes, ink.strokes.map(strokePath)),
       };
-      if (await signForm.execute(signing, prompts)) {
+      if (await signForm.signTargets(selectedParts, input, prompts)) {
         await attemptSave(t(msg`Could not save`), () => sessions.saveChanges());
         await current.rememberLanguage();
-        showSigner(getNextSigner());
+        // Someone who deselected a part is not asked for it again in this round.
+        const signedId = findPerson(readPadForms(padSessions), signer)?.signatureId;
+        const excludedIds = signedId ? [...skippedIds, signedId] : skippedIds;
+        setSkippedIds(excludedIds);
+        showSigner(nextSigner ?? listQueue(excludedIds)[0]);
       }
     });
 
@@ -117,9 +120,8 @@ export function useSigningPad(session: FormSession, current: CurrentSigner): Sig
   };
 
   return {
-    opened,
-    heading: useMemo(() => buildHeading(opened, locale), [opened, locale]),
-    isCrew: crewRulesOf(opened.definition) !== undefined,
+    ...padParts,
+    isCrew: padParts.forms.every(({ definition }) => crewRulesOf(definition)),
     signer,
     nextMember,
     setName: current.setName,
@@ -131,11 +133,11 @@ export function useSigningPad(session: FormSession, current: CurrentSigner): Sig
     addStroke: (stroke, padSize) =>
       setInk(previous => ({ padSize, strokes: [...fitInkToPad(previous, padSize), stroke] })),
     clearInk: () => setInk(emptyInk),
-    canSave: hasInk && hasName,
+    canSave: hasInk && hasName && selectedParts.length > 0,
     canSkip: signer.signatureId !== undefined || nextMember !== undefined,
     isSaving,
-    saveSignature: () => saveAndContinue(() => listQueue()[0]),
-    saveAndAddSigner: () => saveAndContinue(() => unlistedSigner),
+    saveSignature: () => saveAndContinue(),
+    saveAndAddSigner: () => saveAndContinue(unlistedSigner),
     skipSigner,
     selectSigner,
     cancelSigning: () => selectSigner(undefined),

@@ -2,9 +2,15 @@ import { msg } from '@lingui/core/macro';
 import type { CrewMember, Signature } from '../entities/Signature';
 import { DomainError } from '../errors';
 import { limits } from '../limits';
+import type { OpenedForm } from '../OpenedForm';
 import { captureWording } from '../services/builtInText';
 import { freezeDetails } from '../services/printedDetails';
-import { crewRulesOf, normalizeName } from '../services/signing';
+import {
+  crewRulesOf,
+  getMemberSignatureId,
+  listUnsignedMembers,
+  normalizeName,
+} from '../services/signing';
 import type { FormCommand } from './FormCommand';
 import { planChange, setSignatures } from './planChange';
 
@@ -12,27 +18,34 @@ import { planChange, setSignatures } from './planChange';
  * Finds the row that `signerName` signs: the selected one unless it names someone else, and
  * otherwise the signer's own, unsigned if possible.
  */
-function findSignerRow(
-  crew: CrewMember[],
-  signatures: Signature[],
+export function findSignerRow(
+  { form, definition }: OpenedForm,
   signerName: string,
   selectedId: string | undefined,
 ): CrewMember | undefined {
+  const crew = crewRulesOf(definition)?.read(form.data) ?? [];
   const namesakes = crew.filter(({ name }) => normalizeName(name) === normalizeName(signerName));
   const selected = crew.find(({ signatureId }) => signatureId === selectedId);
   if (selected && namesakes.includes(selected)) {
     return selected;
   }
   return (
-    namesakes.find(({ signatureId }) => !signatures.some(({ id }) => id === signatureId)) ??
+    listUnsignedMembers(form, definition).find(member => namesakes.includes(member)) ??
     (selected && !selected.name.trim() ? selected : namesakes[0])
   );
 }
 
-/** Fills the form's one slot, or the signer's row of a crew, which is added if there is none. */
-export const addSignature =
-  (signature: Signature, selectedId?: string): FormCommand =>
+/**
+ * Fills the form's one slot, or the signer's row of a crew, which is added if there is none.
+ * `signatures` are one person's, each for another part of the form.
+ */
+export const addSignatures =
+  (signatures: Signature[], selectedId?: string): FormCommand =>
   opened => {
+    const [signature] = signatures;
+    if (!signature) {
+      return { form: opened.form };
+    }
     const form = {
       ...opened.form,
       frozen: opened.form.frozen ?? freezeDetails(opened, 'signed'),
@@ -43,7 +56,7 @@ export const addSignature =
       return planChange(opened, setSignatures(form, [signature]));
     }
     const crew = crewRules.read(form.data);
-    const row = findSignerRow(crew, form.signatures, signature.signerName, selectedId);
+    const row = findSignerRow(opened, signature.signerName, selectedId);
     if (!row && crew.length >= limits.rows) {
       throw new DomainError(
         msg`A form can list up to ${{ maxRowCount: limits.rows }} people. Carry on in a new form.`,
@@ -51,11 +64,15 @@ export const addSignature =
     }
     const member = { signatureId: signature.id, company: '', ...row, name: signature.signerName };
     const nextCrew = row ? crew.map(other => (other === row ? member : other)) : [...crew, member];
+    const added = signatures.map(each => ({
+      ...each,
+      id: getMemberSignatureId(member, each.sectionId),
+    }));
     return planChange(
       opened,
       setSignatures({ ...form, data: crewRules.write(form.data, nextCrew) }, [
-        ...form.signatures.filter(({ id }) => id !== member.signatureId),
-        { ...signature, id: member.signatureId },
+        ...form.signatures.filter(({ id }) => !added.some(each => each.id === id)),
+        ...added,
       ]),
     );
   };

@@ -1,0 +1,1 @@
+export { listPeople, type ListedPerson } from './signers';
