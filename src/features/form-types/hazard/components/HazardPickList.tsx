@@ -15,8 +15,14 @@ import { useLocale } from '../../../../hooks';
 import { commonHazards, type CommonHazard } from '../../commonHazards';
 import type { HazardRow } from '../domain/HazardData';
 
+interface HazardPickListProps {
+  list: RowListControl<HazardRow>;
+  /** The button's accessible name, if the form has several lists. */
+  spoken?: string;
+}
+
 /** A button that opens the pick-list. Done appends the selection as unrated rows. */
-export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): ReactElement {
+export function HazardPickList({ list, spoken }: HazardPickListProps): ReactElement {
   const { t } = useLocale();
   const { resolveText } = useEditorScope();
   const [isOpen, setIsOpen] = useState(false);
@@ -47,6 +53,7 @@ export function HazardPickList({ list }: { list: RowListControl<HazardRow> }): R
     <>
       <PushButton
         label={t(msg`Pick hazards`)}
+        name={spoken}
         icon={ListChecks}
         look="tinted"
         className="max-w-full grow"

@@ -13,7 +13,18 @@ import { useLocale } from '../../../../hooks';
 import { createCrewRowKind, CrewList } from '../../../signatures';
 import { TimeOfDayField } from '../../TimeOfDayField';
 import { ppeVocabulary } from '../domain/ppeVocabulary';
+import { useAddenda } from '../hooks/useAddenda';
+import { AddendumOffer } from './AddendumOffer';
+import { AddendumSection } from './AddendumSection';
 import { HazardList } from './HazardList';
+
+const optionalFieldNames = [
+  'data.time',
+  'data.permits',
+  'data.musterPoint',
+  'data.emergencyContact',
+  'data.nearestHospital',
+];
 
 const workerRowKind = createCrewRowKind({
   messages: {
@@ -28,16 +39,20 @@ const workerRowKind = createCrewRowKind({
 export function HazardSection({ Page }: EditorSectionProps): ReactElement {
   const { t } = useLocale();
   const { resolveText } = useEditorScope();
+  const { entries, addAddendum, removeAddendum } = useAddenda();
   const ppeChoices = ppeVocabulary.options.map(value => ({ value, label: resolveText(value) }));
   return (
     <Page>
+      <AddendumOffer onAdd={addAddendum} />
       <TitledGroup title={t(msg`Work`)}>
         <TextField name="data.task" label={t(msg`Task`)} multiline limit={limits.cellCharacters} />
         <TextField name="data.location" label={t(msg`Location`)} />
-        <MoreDetails names={['data.time', 'data.musterPoint', 'data.emergencyContact']}>
+        <MoreDetails names={optionalFieldNames}>
           <TimeOfDayField name="data.time" />
+          <TextField name="data.permits" label={t(msg`Permits`)} />
           <TextField name="data.musterPoint" label={t(msg`Muster point`)} />
           <TextField name="data.emergencyContact" label={t(msg`Emergency contact`)} />
+          <TextField name="data.nearestHospital" label={t(msg`Nearest hospital`)} />
         </MoreDetails>
       </TitledGroup>
       <HazardList />
@@ -46,6 +61,14 @@ export function HazardSection({ Page }: EditorSectionProps): ReactElement {
         <TextField name="data.otherPpe" label={t(msg`Other PPE`)} />
       </TitledGroup>
       <CrewList name="data.workers" title={t(msg`Workers`)} rowKind={workerRowKind} />
+      {entries.map(({ key, ...addendum }, index) => (
+        <AddendumSection
+          key={key}
+          {...addendum}
+          index={index}
+          onRemove={() => removeAddendum(index)}
+        />
+      ))}
     </Page>
   );
 }

@@ -1,10 +1,14 @@
 import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { formTextSchema } from '../../../../domain/entities/FormText';
+import { idSchema, instantSchema } from '../../../../domain/entities/primitives';
 import { crewMemberSchema } from '../../../../domain/entities/Signature';
+import { isBlankRow } from '../../../../domain/services/text';
 
 export const riskNames = { low: msg`Low`, medium: msg`Medium`, high: msg`High` } as const;
 export const unratedRiskName = msg`Not rated`;
+
+export const risksDescending = ['high', 'medium', 'low'] as const;
 
 const hazardRowSchema = z.object({
   hazard: formTextSchema,
@@ -13,6 +17,16 @@ const hazardRowSchema = z.object({
   control: formTextSchema,
 });
 export type HazardRow = z.infer<typeof hazardRowSchema>;
+
+const addendumSchema = z.object({
+  id: idSchema,
+  /** Local time with its offset from UTC. */
+  addedAt: instantSchema,
+  hazards: z.array(hazardRowSchema),
+});
+
+/** Hazards found after the assessment was signed. The workers sign each addendum separately. */
+export type Addendum = z.infer<typeof addendumSchema>;
 
 export const hazardSchema = z.object({
   task: z.string(),
@@ -26,5 +40,15 @@ export const hazardSchema = z.object({
   time: z.string(),
   musterPoint: z.string(),
   emergencyContact: z.string(),
+  nearestHospital: z.string().default(''),
+  permits: z.string().default(''),
+  addenda: z.array(addendumSchema).default([]),
 });
 export type HazardData = z.infer<typeof hazardSchema>;
+
+/** The assessment's own rows, then those of its addenda, without blank ones. */
+export const listAllHazards = ({ hazards, addenda }: HazardData): HazardRow[] =>
+  [...hazards, ...addenda.flatMap(addendum => addendum.hazards)].filter(row => !isBlankRow(row));
+
+export const listUnratedIndexes = (hazards: HazardRow[]): number[] =>
+  hazards.flatMap((row, index) => (row.risk === null && !isBlankRow(row) ? index : []));

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { PrintContext } from '../../../../domain/FormDefinition';
 import type { Locale } from '../../../../domain/locale';
-import type { PdfBlock, TableCell } from '../../../../domain/PdfBlock';
+import type { Fact, PdfBlock, TableCell } from '../../../../domain/PdfBlock';
 import { isBlankRow } from '../../../../domain/services/text';
 import { riskNames, unratedRiskName, type HazardData, type HazardRow } from './HazardData';
 import { ppeVocabulary } from './ppeVocabulary';
@@ -28,36 +28,45 @@ function buildPpeChecklist(
   };
 }
 
-export function buildHazardBlocks(data: HazardData, context: PrintContext): PdfBlock[] {
-  const { locale, resolveText } = context;
+export function buildHazardTable(
+  title: string,
+  hazards: HazardRow[],
+  { locale, resolveText }: PrintContext,
+): PdfBlock {
   const { t } = locale;
+  return {
+    kind: 'table',
+    title,
+    columns: [
+      { heading: t(msg`Hazard`), weight: 32 },
+      { heading: t(msg`Risk`), weight: 13 },
+      { heading: t(msg`Control`), weight: 55 },
+    ],
+    rows: hazards
+      .filter(row => !isBlankRow(row))
+      .map(({ hazard, risk, control }) => [
+        resolveText(hazard),
+        buildRiskCell(risk, locale),
+        resolveText(control),
+      ]),
+  };
+}
+
+export const listSiteFacts = (data: HazardData, { t }: Locale): Fact[] => [
+  { label: t(msg`Location`), value: data.location },
+  { label: t(msg`Time`), value: data.time },
+  { label: t(msg`Permits`), value: data.permits },
+  { label: t(msg`Muster point`), value: data.musterPoint },
+  { label: t(msg`Emergency contact`), value: data.emergencyContact },
+  { label: t(msg`Nearest hospital`), value: data.nearestHospital },
+];
+
+export function buildHazardBlocks(data: HazardData, context: PrintContext): PdfBlock[] {
+  const { t } = context.locale;
   return [
     { kind: 'text', title: t(msg`Task`), text: data.task },
-    {
-      kind: 'facts',
-      facts: [
-        { label: t(msg`Location`), value: data.location },
-        { label: t(msg`Time`), value: data.time },
-        { label: t(msg`Muster point`), value: data.musterPoint },
-        { label: t(msg`Emergency contact`), value: data.emergencyContact },
-      ],
-    },
-    {
-      kind: 'table',
-      title: t(msg`Hazards and controls`),
-      columns: [
-        { heading: t(msg`Hazard`), weight: 32 },
-        { heading: t(msg`Risk`), weight: 13 },
-        { heading: t(msg`Control`), weight: 55 },
-      ],
-      rows: data.hazards
-        .filter(row => !isBlankRow(row))
-        .map(({ hazard, risk, control }) => [
-          resolveText(hazard),
-          buildRiskCell(risk, locale),
-          resolveText(control),
-        ]),
-    },
+    { kind: 'facts', facts: listSiteFacts(data, context.locale) },
+    buildHazardTable(t(msg`Hazards and controls`), data.hazards, context),
     buildPpeChecklist(data, context),
   ];
 }

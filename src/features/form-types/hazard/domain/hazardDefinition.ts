@@ -2,23 +2,32 @@ import { msg } from '@lingui/core/macro';
 import type { FormDefinition } from '../../../../domain/FormDefinition';
 import type { Locale } from '../../../../domain/locale';
 import { listCrewSuggestions } from '../../../../domain/services/signing';
-import { isBlankRow } from '../../../../domain/services/text';
 import { controlVocabulary, hazardVocabulary } from '../../commonHazards';
+import {
+  addendumRules,
+  formatAddendumNotice,
+  formatHazardNames,
+  getAddendumTitle,
+  reviewAddenda,
+} from './addenda';
+import { assessmentType } from './assessmentRows';
 import { buildHazardBlocks } from './buildHazardBlocks';
 import {
   hazardSchema,
+  listAllHazards,
+  listUnratedIndexes,
   riskNames,
+  risksDescending,
   unratedRiskName,
   type HazardData,
   type HazardRow,
 } from './HazardData';
 import { ppeVocabulary } from './ppeVocabulary';
-
-const risksDescending = ['high', 'medium', 'low'] as const;
+import { hasOnlyEmergencyDetails, prefillEmergencyDetails } from './prefillEmergencyDetails';
 
 /** Includes the count of unrated rows, since any of them may exceed the highest rating. */
 function describeHighestRisk(hazards: HazardRow[], { t }: Locale): string {
-  const risks = hazards.filter(row => !isBlankRow(row)).map(({ risk }) => risk);
+  const risks = hazards.map(({ risk }) => risk);
   const highestRisk = risksDescending.find(risk => risks.includes(risk));
   if (!highestRisk) {
     return t(unratedRiskName);
@@ -29,7 +38,7 @@ function describeHighestRisk(hazards: HazardRow[], { t }: Locale): string {
 }
 
 export const hazardDefinition: FormDefinition<HazardData> = {
-  type: 'hazard',
+  type: assessmentType,
   name: msg`Hazard Assessment`,
   purpose: msg`Risks and controls before a task`,
   standingRecipientsLabel: msg`Use for every Hazard Assessment on this project`,
@@ -44,6 +53,8 @@ export const hazardDefinition: FormDefinition<HazardData> = {
     read: ({ workers }) => workers,
     write: (data, workers) => ({ ...data, workers }),
   },
+  fieldKinds: { addenda: 'addition' },
+  sections: addendumRules,
 
   blank: () => ({
     task: '',
@@ -55,27 +66,39 @@ export const hazardDefinition: FormDefinition<HazardData> = {
     time: '',
     musterPoint: '',
     emergencyContact: '',
+    nearestHospital: '',
+    permits: '',
+    addenda: [],
   }),
+  prefillData: prefillEmergencyDetails,
   needsSignature: () => true,
   listTitle: ({ task }) => task,
-  keyDetails: ({ task, hazards, location }, { locale }) => [
-    { label: locale.t(msg`Task`), value: task },
-    { label: locale.t(msg`Highest risk`), value: describeHighestRisk(hazards, locale) },
-    { label: locale.t(msg`Location`), value: location },
-  ],
+  keyDetails: (data, context) => {
+    const { locale } = context;
+    const { t } = locale;
+    return [
+      { label: t(msg`Task`), value: data.task },
+      { label: t(msg`Highest risk`), value: describeHighestRisk(listAllHazards(data), locale) },
+      { label: t(msg`Location`), value: data.location },
+      ...data.addenda.map((addendum, index) => ({
+        label: t(getAddendumTitle(index + 1)),
+        value: formatHazardNames(addendum, context),
+      })),
+    ];
+  },
   blocks: buildHazardBlocks,
-  listReviewItems: ({ hazards }) =>
-    hazards.flatMap((row, index) =>
-      row.risk === null && !isBlankRow(row)
-        ? [
-            {
-              path: `hazards.${index}.risk`,
-              message: msg`Hazard ${{ rowNumber: index + 1 }} has no risk rating.`,
-            },
-          ]
-        : [],
-    ),
-  duplicate: data => ({ ...data, time: '' }),
+  getNotice: formatAddendumNotice,
+  listReviewItems: data => [
+    ...(hasOnlyEmergencyDetails(data)
+      ? [{ path: 'task', message: msg`This assessment has no task and no hazards.` }]
+      : []),
+    ...listUnratedIndexes(data.hazards).map(index => ({
+      path: `hazards.${index}.risk`,
+      message: msg`Hazard ${{ rowNumber: index + 1 }} has no risk rating.`,
+    })),
+    ...reviewAddenda(data),
+  ],
+  duplicate: data => ({ ...data, time: '', hazards: listAllHazards(data), addenda: [] }),
   suggestions: [
     { category: 'crew', listSuggestions: ({ workers }) => listCrewSuggestions(workers) },
   ],

@@ -1,0 +1,12 @@
+import type { FormRow } from '../../../../domain/entities/FormRow';
+import { sortByIssueOrder } from '../../../../domain/services/formOrder';
+
+export const assessmentType = 'hazard';
+
+/** The assessments among `rows` that are neither void nor damaged, last first. */
+export const listAssessments = (rows: FormRow[]): FormRow[] =>
+  sortByIssueOrder(rows.filter(row => row.type === assessmentType && !row.isVoid && !row.damaged));
+
+/** Passes over drafts with no task, which were opened and abandoned. */
+export const findLastAssessment = (rows: FormRow[]): FormRow | undefined =>
+  listAssessments(rows).find(({ status, title }) => status !== 'draft' || title !== '');
