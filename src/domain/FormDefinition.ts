@@ -8,6 +8,7 @@ import type { Locale, Message } from './locale';
 import type { Fact, PdfBlock } from './PdfBlock';
 import type { ProjectForms } from './ProjectForms';
 import type { TextResolver } from './services/builtInText';
+import type { SectionRules } from './SignedSection';
 import type { SuggestionSource } from './Suggestion';
 import type { Vocabulary } from './Vocabulary';
 
@@ -94,6 +95,8 @@ export interface FormDefinition<Data = unknown> {
   schema: z.ZodType<Data>;
   /** Either one signer or a crew. */
   signedBy: SignatureSlot | CrewRules<Data>;
+  /** Parts that the crew signs separately. */
+  sections?: SectionRules<Data>;
   /** Every vocabulary whose built-in text its data can hold. */
   vocabularies?: Vocabulary[];
   /** What its forms offer to a `SuggestionField` in other forms. */

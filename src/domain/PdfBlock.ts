@@ -49,4 +49,5 @@ export type PdfBlock =
   | { kind: 'figures'; title: string; note?: string; perPage: 1 | 2 | 4; figures: PrintedFigure[] }
   /** An empty box to write in, over a row of small boxes with these `labels`. */
   | { kind: 'responseBox'; title: string; labels: string[] }
-  | { kind: 'signatures'; title: string; boxes: SignatureBox[] };
+  /** `keyDetails` say what was signed, over signatures that run on to another page. */
+  | { kind: 'signatures'; title: string; keyDetails?: Fact[]; boxes: SignatureBox[] };

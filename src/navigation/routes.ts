@@ -12,8 +12,11 @@ export type StackRoutes = {
   NewForm: { projectId?: string };
   /** Each new `focusRequest` object moves to the field with that dotted name. */
   FormEditor: { formId: string; focusRequest?: { fieldName?: string } };
-  /** `signatureId` starts on that crew member, not on the first who has yet to sign. */
-  Sign: { formId: string; signatureId?: string };
+  /**
+   * `signatureId` starts on that crew member, not on the first who has yet to sign. With
+   * `secondFormId`, each person signs both crew forms at once.
+   */
+  Sign: { formId: string; signatureId?: string; secondFormId?: string };
   Preview: { formId: string };
   History: { formId: string };
   /** `entryId` is that of a sent copy or of another version. */

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import { useMemo, useReducer, type ComponentProps, type ReactElement } from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -122,6 +122,7 @@ export function OptionMenu<Value extends string>({
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   // The library writes an index into each item.
   const data = useMemo(
     () =>
@@ -141,8 +142,12 @@ export function OptionMenu<Value extends string>({
       labelField="selectionText"
       itemAccessibilityLabelField="accessibleName"
       valueField="value"
-      value={data.find(choice => choice.value === value) ?? null}
-      onChange={(choice: Choice<Value>) => onChange(choice.value)}
+      // The library shows a tapped choice, even a declined one, until `value` is a new object.
+      value={{ value }}
+      onChange={(choice: Choice<Value>) => {
+        onChange(choice.value);
+        renderAgain();
+      }}
       onFocus={Keyboard.dismiss}
       placeholder={placeholder}
       autoScroll={false}

@@ -5,6 +5,7 @@ import type { ChangeLoss } from '../../domain/commands/FormCommand';
 import type { FieldForm } from '../../domain/entities/FieldForm';
 import type { Locale } from '../../domain/locale';
 import type { ReviewItem } from '../../domain/services/review';
+import { listSignerNames } from '../../domain/services/signing';
 import { joinParts, shorten } from '../../domain/services/text';
 import { useLocale } from '../../hooks';
 import { waitForModalDismissal } from '../../infrastructure/waitForModalDismissal';
@@ -15,14 +16,24 @@ const maxNameListLength = 200;
 
 function buildLossQuestion(
   { status }: FieldForm,
-  { reason, signatures }: ChangeLoss,
+  { reason, signatures, sectionTitle }: ChangeLoss,
   { t }: Locale,
 ): Question {
-  const names = shorten(
-    signatures.map(({ signerName }) => signerName).join(', '),
-    maxNameListLength,
-  );
+  const names = shorten(listSignerNames(signatures).join(', '), maxNameListLength);
   const historyNote = t(msg`The form as it is now stays in History.`);
+  if (sectionTitle) {
+    return {
+      title: t(msg`${{ sectionTitle: t(sectionTitle) }} has been signed`),
+      message: joinParts(
+        [
+          t(msg`Editing it clears its own signatures. The form’s other signatures stay.`),
+          historyNote,
+        ],
+        ' ',
+      ),
+      yes: t(msg`Edit anyway`),
+    };
+  }
   switch (reason) {
     case 'edited':
       return {

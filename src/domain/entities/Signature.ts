@@ -12,6 +12,8 @@ export const signatureSchema = z.object({
   signedAt: instantSchema,
   /** That of the pad when it was signed. */
   language: baseLanguageSchema,
+  /** The `SignedSection` that it signs. Absent for the form's main part. */
+  sectionId: idSchema.optional(),
 });
 export type Signature = z.infer<typeof signatureSchema>;
 

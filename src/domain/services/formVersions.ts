@@ -3,6 +3,7 @@ import type { FormVersion } from '../entities/FormVersion';
 import type { FormDefinition } from '../FormDefinition';
 import { computeDigest } from './digest';
 import { listOwnedFiles, listSharedFiles } from './formFiles';
+import { listSignerNames } from './signing';
 
 export interface VersionSnapshot {
   entry: FormVersion;
@@ -35,7 +36,7 @@ export function createVersion(
       id,
       reason,
       updatedAt: form.updatedAt,
-      signerNames: signatures.map(({ signerName }) => signerName),
+      signerNames: listSignerNames(signatures),
       recordUri: `versions/${id}.json`,
       files: listOwnedFiles(record, definition),
       sharedFiles: listSharedFiles(record),

@@ -8,6 +8,7 @@ import type { OpenedForm } from '../OpenedForm';
 import { followUpNames, getFollowUpState } from './followUp';
 import { buildFormRow, formatListTitle } from './listing';
 import { buildHeading, getKindName } from './presentation';
+import { listSignerNames } from './signing';
 import { joinParts } from './text';
 import type { CsvCell } from './csv';
 
@@ -70,7 +71,7 @@ export function buildRegisterEntry(
     title: formatListTitle(definition.listTitle(form.data), definition, locale, form.signedWording),
     to: heading.to?.name,
     from: heading.from,
-    signedBy: form.signatures.map(({ signerName }) => signerName).join(', '),
+    signedBy: listSignerNames(form.signatures).join(', '),
     sentOn: form.sentAt ? { isoDate: form.sentAt.slice(0, 10) } : '',
     sentTo: form.sentTo.join(', '),
     followUp: row.followUp && locale.t(followUpNames[getFollowUpState(row.followUp, today)]),

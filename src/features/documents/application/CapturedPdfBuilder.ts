@@ -10,7 +10,7 @@ import { formatCalendarDate } from '../../../domain/locale';
 import type { Scene } from '../../../domain/Scene';
 import { buildHeading, formatReference } from '../../../domain/services/presentation';
 import { oneLine } from '../../../domain/services/text';
-import { buildContentBlocks, buildSignatureBlock } from '../domain/formBlocks';
+import { buildFormBlocks } from '../domain/formBlocks';
 import { layOutPages } from '../domain/layOutPages';
 import { papers } from '../domain/pageStyle';
 import { writePdf, type CapturedPage, type PdfDetails } from './writePdf';
@@ -47,7 +47,7 @@ export class CapturedPdfBuilder implements PdfBuilder {
       const heading = { ...buildHeading(opened, locale), asOf };
       const scenes = layOutPages(
         heading,
-        [...buildContentBlocks(opened, heading), buildSignatureBlock(opened, locale)],
+        buildFormBlocks(opened, heading),
         papers[getPaperSize(company, locale)],
       );
 

@@ -11,9 +11,14 @@ import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { PdfBlock, SignatureBox } from '../../../domain/PdfBlock';
 import { getPrintContext, type FormHeading } from '../../../domain/services/presentation';
 import {
+  getPartTitle,
+  listPartDetails,
+  listSections,
+} from '../../../domain/services/signedSections';
+import {
   crewRulesOf,
   formatSigningProgress,
-  getSigningProgress,
+  getPartProgress,
   slotsOf,
 } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
@@ -49,9 +54,15 @@ function describeSignature(
   };
 }
 
-export function buildSignatureBlock({ form, definition }: OpenedForm, locale: Locale): PdfBlock {
+export function buildSignatureBlock(
+  opened: OpenedForm,
+  locale: Locale,
+  sectionId?: string,
+): PdfBlock {
+  const { form, definition } = opened;
   const { t } = locale;
-  const boxes = slotsOf(form, definition)
+  const partTitle = getPartTitle(opened, sectionId);
+  const boxes = slotsOf(form, definition, sectionId)
     .filter(({ slot, signature }) => signature || !slot.optional)
     .map(({ slot, signature }) => ({
       role: t(slot.roleName),
@@ -60,8 +71,20 @@ export function buildSignatureBlock({ form, definition }: OpenedForm, locale: Lo
       signed: signature ? describeSignature(signature, locale) : null,
     }));
   const title = joinParts([
+    partTitle && t(partTitle),
     t(crewRulesOf(definition)?.title ?? msg`Signature`),
-    formatSigningProgress(getSigningProgress(form, definition), locale),
+    formatSigningProgress(getPartProgress(form, definition, sectionId), locale),
   ]);
-  return { kind: 'signatures', title, boxes };
+  const keyDetails = listPartDetails(opened, sectionId, getPrintContext(opened, locale));
+  return { kind: 'signatures', title, keyDetails, boxes };
 }
+
+/** The main part, then each section, each directly above its own signatures. */
+export const buildFormBlocks = (opened: OpenedForm, heading: FormHeading): PdfBlock[] => [
+  ...buildContentBlocks(opened, heading),
+  buildSignatureBlock(opened, heading.locale),
+  ...listSections(opened.form.data, opened.definition).flatMap(section => [
+    ...section.buildBlocks(getPrintContext(opened, heading.locale)),
+    buildSignatureBlock(opened, heading.locale, section.id),
+  ]),
+];

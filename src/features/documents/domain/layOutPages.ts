@@ -49,7 +49,7 @@ function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip
         body.width,
         joinParts([
           locale.t(msg`Signatures for ${{ reference: formatReference(heading) }} of ${date}`),
-          ...keyDetails
+          ...(block.keyDetails ?? keyDetails)
             .slice(0, 2)
             .map(({ label, value }) => formatFact({ label, value: shorten(value, 120) }, locale)),
         ]),
