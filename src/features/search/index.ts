@@ -1,0 +1,2 @@
+export { rankMatches, type SearchResults } from './domain/SearchResults';
+export { useFormSearch } from './hooks/useFormSearch';
