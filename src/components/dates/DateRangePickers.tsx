@@ -97,7 +97,10 @@ export function DateRangeField(props: DateRangePickerProps): ReactElement {
 /** For a row of filters. Render `DateRangeInputs` near it. */
 export function DateRangeChip(props: DateRangePickerProps): ReactElement {
   const { t } = useLocale();
-  return (
-    <SelectChip name={t(msg`Dates`)} title={t(msg`Filter by date`)} {...useDateOptions(props)} />
-  );
+  const options = useDateOptions(props);
+// A chip with a blank value shows as off.
+const getChipValue = (value: string | null): string => (value === 'anyDate' ? '' : (value ?? ''));
+return <SelectChip name={t(msg`Dates`)} title={t(msg`Filter by date`)}
+  choices={options.choices.map(choice => ({ ...choice, value: getChipValue(choice.value) }))}
+  value={getChipValue(options.value)} onChange={value => options.onChange(value || 'anyDate')} />;
 }

@@ -1,10 +1,12 @@
 import { msg } from '@lingui/core/macro';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   formTypesToken,
-  GlyphTile,
+  Glyph, GlyphTile,
   PressableCard,
   TintTag,
   Txt,
@@ -28,8 +30,10 @@ interface FormTileProps {
   projectName?: string;
   /** For a list that is already grouped by day. */
   hideDate?: boolean;
-  onOpen(formId: string): void;
-  onDelete(formId: string): void;
+  /** `undefined` unless the list is in selection mode. */
+isSelected: boolean | undefined;
+onOpen(formId: string): void;
+onToggle(formId: string): void;
 }
 
 export const FormTile = memo(function FormTileView({
@@ -37,8 +41,7 @@ export const FormTile = memo(function FormTileView({
   today,
   projectName,
   hideDate,
-  onOpen,
-  onDelete,
+  isSelected, onOpen, onToggle,
 }: FormTileProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
@@ -47,18 +50,25 @@ export const FormTile = memo(function FormTileView({
   const name = getKindName(definition, row.kind, locale);
   const title = formatListTitle(row.title, definition, locale);
   const isSingleColumn = useIsSingleColumn();
-  const detailLines = [
+  const isSelecting = isSelected !== undefined;
+const detailLines = [
     joinParts([!hideDate && row.date && formatCalendarDate(row.date, locale), title && name]),
     joinParts([projectName, formatSigningProgress(row.progress, locale)]),
   ];
   return (
     <PressableCard
       testID="form-row"
-      onPress={() => onOpen(row.id)}
-      onLongPress={() => onDelete(row.id)}
-      className="flex-row items-center gap-3"
-    >
-      {!isSingleColumn && (
+      role={isSelecting ? 'checkbox' : 'button'}
+aria-checked={isSelected}
+onPress={() => (isSelecting ? onToggle(row.id) : onOpen(row.id))}
+onLongPress={() => onToggle(row.id)}
+className="flex-row items-center gap-3">
+{isSelecting && (
+<View className={isSingleColumn ? '' : 'w-11 items-center'}>
+<Glyph icon={isSelected ? SquareCheckBig : Square} size={24} colour={isSelected ? 'primary' : 'input'} />
+</View>
+)}
+{!isSelecting && !isSingleColumn && (
         <GlyphTile icon={icon && !row.damaged ? icon : TriangleAlert} alarm={row.damaged} />
       )}
       <View className="flex-1 gap-0.5">

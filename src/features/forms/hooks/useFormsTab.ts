@@ -5,18 +5,12 @@ import type { Choice } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { formatProjectName } from '../../../domain/services/listing';
 import { formatFormCount } from '../../../domain/services/recordCounts';
-import {
-  together,
-  useFormRows,
-  useLocale,
-  useProjectDirectory,
-  useService,
-  type Loadable,
-} from '../../../hooks';
+import { together, useFormRows, useLocale, useProjectDirectory, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
-import { everyForm, matchingForms, type FormQuery } from '../domain/formSearch';
+import { rankMatches, useBacklogIndexing, useFormSearch } from '../../search';
+import { filterRows, noFilters, type FormFilterState } from '../domain/formFilters';
 import { useCurrentDay } from './useCurrentDay';
-import { useFormRemoval } from './useFormRemoval';
+import { useFormSelection, type FormSelection } from './useFormSelection';
 
 export interface FormsTabModel {
   matches: Loadable<FormRow[]>;
@@ -28,12 +22,18 @@ export interface FormsTabModel {
   isSearchIncomplete: boolean;
   today: string;
   projectNames: Map<string, string>;
-  query: FormQuery;
+  searchText: string;
+  filters: FormFilterState;
+  /** Changes with the search text and with each filter. */
+  queryKey: unknown;
   types: Choice[];
-  filter(change: Partial<FormQuery>): void;
+  selection: FormSelection;
+  setSearchText(text: string): void;
+  changeFilters(change: Partial<FormFilterState>): void;
+  showAllForms(): void;
   startForm(): void;
   openForm(formId: string): void;
-  deleteForm(formId: string): void;
+  openExport(): void;
 }
 
 export function useFormsTab(): FormsTabModel {
@@ -41,42 +41,44 @@ export function useFormsTab(): FormsTabModel {
   const { t } = locale;
   const stack = useStack();
   const catalog = useService(catalogToken);
-  const stored = useFormRows();
-  const both = together({ rows: stored, projects: useProjectDirectory() });
-  const { rows, projects } = both.data ?? {};
-  const [query, setQuery] = useState(everyForm);
   const today = useCurrentDay();
+  const stored = useFormRows();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState(noFilters);
+  const search = useFormSearch(searchText);
+  const sources = together({
+    rows: stored,
+    projects: useProjectDirectory(),
+    // The list stays as it is until the first results arrive.
+    results: { ...search, data: search.error ? undefined : (search.data ?? null) },
+  });
+  const { rows, projects, results } = sources.data ?? {};
+  useBacklogIndexing(stored.data);
+
   const matches = useMemo(
-    () =>
-      rows &&
-      projects &&
-      matchingForms(
-        query.extraFilter?.selectRows(rows, today) ?? rows,
-        projects,
-        query,
-        catalog,
-        locale,
-      ),
-    [catalog, projects, query, rows, locale, today],
+    () => rows && filterRows(results ? rankMatches(rows, results) : rows, filters, today),
+    [filters, results, rows, today],
   );
-  const stillLooking = !stored.complete && matches?.length === 0;
+  const mayFindMore = !stored.complete || results?.state === 'searching';
+  const showAllForms = (): void => {
+    setSearchText('');
+    setFilters(noFilters);
+  };
 
   return {
-    matches: { ...both, data: stillLooking ? undefined : matches },
-    subtitle:
-      stored.complete && rows?.length
-        ? formatFormCount(rows.length, locale)
-        : t(msg`Fill in, sign and send`),
-    hasForms: Boolean(rows?.length),
-    isSearchIncomplete:
-      useMemo(() => rows?.some(row => row.isStale), [rows]) === true && query.text !== '',
-    today,
+    matches: { ...sources, data: mayFindMore && matches?.length === 0 ? undefined : matches },
     allRows: stored.complete ? rows : undefined,
+    subtitle: stored.complete && rows?.length ? formatFormCount(rows.length, locale) : t(msg`Fill in, sign and send`),
+    hasForms: Boolean(stored.data?.length),
+    isSearchIncomplete: results?.state === 'indexing',
+    today,
     projectNames: useMemo(
       () => new Map(projects?.map(project => [project.id, formatProjectName(project, locale)])),
       [projects, locale],
     ),
-    query,
+    searchText,
+    filters,
+    queryKey: useMemo(() => [searchText, filters], [searchText, filters]),
     types: useMemo(
       () => [
         { value: '', label: t(msg`All types`) },
@@ -84,13 +86,16 @@ export function useFormsTab(): FormsTabModel {
       ],
       [catalog, t],
     ),
-    filter: useCallback(change => setQuery(current => ({ ...current, ...change })), []),
+    selection: useFormSelection(stored.data, matches),
+    setSearchText,
+    changeFilters: useCallback(change => setFilters(current => ({ ...current, ...change })), []),
+    showAllForms,
     startForm: () => {
       // The new form must show in the list on the way back.
-      setQuery(everyForm);
+      showAllForms();
       stack.navigate('NewForm', {});
     },
     openForm: useCallback(formId => stack.navigate('FormEditor', { formId }), [stack]),
-    deleteForm: useFormRemoval(),
+    openExport: () => stack.navigate('ExportRecords', {}),
   };
 }

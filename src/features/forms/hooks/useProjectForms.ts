@@ -20,7 +20,7 @@ import {
   type FormSubset,
 } from '../domain/projectOverview';
 import { useCurrentDay } from './useCurrentDay';
-import { useFormRemoval } from './useFormRemoval';
+import { useFormSelection, type FormSelection } from './useFormSelection';
 
 export interface ProjectFormsModel {
   page: Loadable<{ project: JobProject; subsets: Record<FormSubset, FormRow[]> }>;
@@ -29,11 +29,12 @@ export interface ProjectFormsModel {
   subset: FormSubset;
   today: string;
   isSharing: boolean;
+selection: FormSelection;
   selectSubset(subset: FormSubset): void;
   shareRegister(): void;
   startForm(): void;
   openForm(formId: string): void;
-  deleteForm(formId: string): void;
+  openExport(): void;
   goBack(): void;
 }
 
@@ -55,6 +56,7 @@ export function useProjectForms(projectId: string): ProjectFormsModel {
     subset,
     today: useCurrentDay(),
     isSharing: busy,
+selection: useFormSelection(subsets?.all, subsets?.[subset]),
     selectSubset,
     shareRegister: () =>
       attempt(t(msg`Could not share the register`), () => shareRegister.execute(projectId)),
@@ -64,7 +66,7 @@ export function useProjectForms(projectId: string): ProjectFormsModel {
       stack.navigate('NewForm', { projectId });
     },
     openForm: useCallback(formId => stack.navigate('FormEditor', { formId }), [stack]),
-    deleteForm: useFormRemoval(),
+    openExport: () => stack.navigate('ExportRecords', { projectId }),
     goBack: stack.goBack,
   };
 }

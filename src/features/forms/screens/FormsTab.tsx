@@ -2,21 +2,14 @@ import { msg } from '@lingui/core/macro';
 import Files from 'lucide-react-native/icons/files';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentType, ReactElement } from 'react';
-import {
-  BlankSlate,
-  PushButton,
-  ScreenFrame,
-  TabHeading,
-  TileList,
-  Txt,
-  useIsKeyboardCrowding,
-  WhenLoaded,
-} from '../../../components';
+import { View } from 'react-native';
+import { BlankSlate, DateRangeInputs, PushButton, ScreenFrame, SearchBox, TabHeading, TileList, Txt, useIsKeyboardCrowding, useIsSingleColumn, WhenLoaded } from '../../../components';
 import type { FilterRowProps } from '../../../domain/FormListFilter';
 import { useLocale } from '../../../hooks';
 import { FormFilters } from '../components/FormFilters';
 import { FormTile } from '../components/FormTile';
-import { everyForm } from '../domain/formSearch';
+import { ListMenu } from '../components/ListMenu';
+import { SelectionFooter, SelectionHeading } from '../components/SelectionBars';
 import { useFormsTab } from '../hooks/useFormsTab';
 
 interface FormsTabProps {
@@ -29,29 +22,45 @@ interface FormsTabProps {
 export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
   const { t } = useLocale();
   const model = useFormsTab();
+  const { filters, selection } = model;
   const isKeyboardCrowding = useIsKeyboardCrowding();
+  const isSingleColumn = useIsSingleColumn();
+
+  const heading = selection.selectedIds ? (
+    <SelectionHeading selection={selection} className="min-h-[84px]" />
+  ) : (
+    <TabHeading title={t(msg`Forms`)} subtitle={model.subtitle} add={{ name: t(msg`New form`), onPress: model.startForm }} />
+  );
+  const listHeader = (
+    <>
+      <DateRangeInputs value={filters.dates} onChange={dates => model.changeFilters({ dates })} />
+      {notice}
+      {FilterRow && model.allRows && (
+        <FilterRow rows={model.allRows} today={model.today} activeFilter={filters.extraFilter} onChange={extraFilter => model.changeFilters({ extraFilter })} />
+      )}
+    </>
+  );
   const empty = model.hasForms ? (
     <BlankSlate icon={SearchX} text={t(msg`No forms match.`)}>
-      <PushButton
-        label={t(msg`Show all forms`)}
-        look="tinted"
-        onPress={() => model.filter(everyForm)}
-      />
+      <PushButton label={t(msg`Show all forms`)} look="tinted" onPress={model.showAllForms} />
     </BlankSlate>
   ) : (
     <BlankSlate icon={Files} text={t(msg`No forms yet. Tap + to create your first form.`)} />
   );
+
   return (
     <ScreenFrame tab>
-      {!isKeyboardCrowding && (
-        <TabHeading
-          title={t(msg`Forms`)}
-          subtitle={model.subtitle}
-          add={{ name: t(msg`New form`), onPress: model.startForm }}
-        />
-      )}
+      {!isKeyboardCrowding && heading}
       {model.hasForms && (
-        <FormFilters query={model.query} types={model.types} onChange={model.filter} />
+        <View className="w-full max-w-3xl gap-2 self-center pb-1">
+          <View className={`flex-row items-center gap-1 pl-4 ${selection.selectedIds ? 'pr-4' : 'pr-1'}`}>
+            <View className="flex-1">
+              <SearchBox label={t(msg`Search forms`)} placeholder={isSingleColumn ? t(msg`Search`) : t(msg`Search any word or number`)} value={model.searchText} onChangeText={model.setSearchText} />
+            </View>
+            {!selection.selectedIds && <ListMenu selection={selection} openExport={model.openExport} />}
+          </View>
+          <FormFilters filters={filters} types={model.types} onChange={model.changeFilters} />
+        </View>
       )}
       {model.isSearchIncomplete && (
         <Txt aria-live="polite" variant="small" tone="muted" className="px-6 py-1">
@@ -64,32 +73,15 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
             items={rows}
             keyOf={row => row.id}
             render={row => (
-              <FormTile
-                row={row}
-                today={model.today}
-                projectName={model.projectNames.get(row.projectId)}
-                onOpen={model.openForm}
-                onDelete={model.deleteForm}
-              />
+              <FormTile row={row} today={model.today} projectName={model.projectNames.get(row.projectId)} isSelected={selection.selectedIds?.has(row.id)} onOpen={model.openForm} onToggle={selection.toggleForm} />
             )}
-            header={
-              <>
-                {notice}
-                {FilterRow && model.allRows && (
-                  <FilterRow
-                    rows={model.allRows}
-                    today={model.today}
-                    activeFilter={model.query.extraFilter}
-                    onChange={extraFilter => model.filter({ extraFilter })}
-                  />
-                )}
-              </>
-            }
+            header={listHeader}
             empty={empty}
-            scrollResetKey={model.query}
+            scrollResetKey={model.queryKey}
           />
         )}
       </WhenLoaded>
+      {selection.selectedIds && <SelectionFooter selection={selection} />}
     </ScreenFrame>
   );
 }

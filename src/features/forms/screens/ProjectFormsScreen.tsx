@@ -19,7 +19,9 @@ import type { RouteProps } from '../../../navigation';
 import { ProjectMenu } from '../../projects';
 import { DayHeading } from '../components/DayHeading';
 import { FormTile } from '../components/FormTile';
+import { buildListChoices } from '../components/ListMenu';
 import { ProjectSummaryPanel } from '../components/ProjectSummaryPanel';
+import { SelectionFooter, SelectionHeading } from '../components/SelectionBars';
 import type { FormSubset } from '../domain/projectOverview';
 import { useProjectForms } from '../hooks/useProjectForms';
 
@@ -33,14 +35,15 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
   const locale = useLocale();
   const { t } = locale;
   const model = useProjectForms(route.params.projectId);
-  const loadedProject = model.page.data?.project;
+  const { selection } = model;
+const hasForms = Boolean(model.page.data?.subsets.all.length);
+const loadedProject = model.page.data?.project;
   return (
     <ScreenFrame>
-      <DetailHeading
+      {selection.selectedIds ? <SelectionHeading selection={selection} className="border-b border-border py-1.5" /> : <DetailHeading
         title={loadedProject ? formatProjectName(loadedProject, locale) : t(msg`Project`)}
         onBack={model.goBack}
-        trailing={loadedProject && <ProjectMenu project={loadedProject} />}
-      />
+        trailing={loadedProject && <ProjectMenu project={loadedProject} leadingChoices={hasForms ? buildListChoices(model, locale) : []} />} />}
       <WhenLoaded source={model.page} errorTitle={t(msg`Could not open this project`)}>
         {({ project, subsets }) => (
           <>
@@ -56,8 +59,7 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
                     row={item}
                     today={model.today}
                     hideDate
-                    onOpen={model.openForm}
-                    onDelete={model.deleteForm}
+                    isSelected={selection.selectedIds?.has(item.id)} onOpen={model.openForm} onToggle={selection.toggleForm}
                   />
                 )
               }
@@ -72,12 +74,12 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
               empty={
                 <BlankSlate
                   icon={Files}
-                  text={t(emptyMessages[subsets.all.length > 0 ? model.subset : 'all'])}
+                  text={t(emptyMessages[hasForms ? model.subset : 'all'])}
                 />
               }
             />
-            <ActionBar>
-              {subsets.all.length > 0 && (
+            {!selection.selectedIds && <ActionBar>
+              {hasForms && (
                 <PushButton
                   stacked
                   label={t(msg`Share register`)}
@@ -89,16 +91,17 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
                 />
               )}
               <PushButton
-                stacked={subsets.all.length > 0}
+                stacked={hasForms}
                 label={t(msg`New form`)}
                 icon={Plus}
                 className="grow-[2]"
                 onPress={model.startForm}
               />
-            </ActionBar>
+            </ActionBar>}
           </>
         )}
       </WhenLoaded>
+{selection.selectedIds && <SelectionFooter selection={selection} />}
     </ScreenFrame>
   );
 }

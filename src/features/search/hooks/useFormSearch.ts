@@ -42,14 +42,13 @@ export function useFormSearch(text: string): Loadable<SearchResults> {
     return () => controller.abort();
   }, [isActive, locale, runCount, searchForms, text]);
 
-  const isIndexing = outcome.data?.state === 'indexing';
   useEffect(() => {
-    if (isIndexing) {
+if (outcome.data?.state === 'indexing') {
       // The store announces the end of the pass, which repeats the search. If the pass fails, the
       // notice stays and the next launch resumes it.
       rebuildIndex.execute().catch(() => undefined);
     }
-  }, [isIndexing, rebuildIndex]);
+  }, [outcome, rebuildIndex]);
 
   return { ...outcome, refetch };
 }

@@ -45,19 +45,19 @@ export class FormIndexer {
       const { blocks, listRows } = this.deps;
       const rowsByBlock = groupRowsByBlock(await listRows());
       const manifest = await blocks.readManifest();
-      const pendingIds = listIds(rowsByBlock.get(undefined));
+      const damagedBlocks = blocks.takeDamagedBlocks();
+const pendingIds = listIds(rowsByBlock.get(undefined));
       const outdatedBlocks = [...new Set([...Object.keys(manifest).map(Number), ...rowsByBlock.keys()])]
         .filter(isStoredBlock)
         .filter(block => {
           const rows = rowsByBlock.get(block) ?? [];
-          return blocks.damagedBlocks.has(block) || manifest[block]?.entryCount !== rows.length || rows.some(row => row.isStale);
+          return damagedBlocks.includes(block) || manifest[block]?.entryCount !== rows.length || rows.some(row => row.isStale);
         });
       const hasWork = pendingIds.length + outdatedBlocks.length > 0;
 
       for (const block of outdatedBlocks) {
         pendingIds.push(...(await this.rewriteBlock(block, listIds(rowsByBlock.get(block)), manifest)));
-        blocks.damagedBlocks.delete(block);
-      }
+        }
       for (let block = 1; pendingIds.length > 0; block++) {
         const batchIds = pendingIds.splice(0, countFreeEntries(manifest[block]));
         if (batchIds.length > 0) {

@@ -48,10 +48,16 @@ function splitTermsByInitial(entries: SearchEntry[]): string[][] {
 
 /** The values of the search index. All are derived, so a damaged one reads as absent. */
 export class SearchBlocks implements FormSearchIndex {
-  /** Blocks that a search found incomplete. The next indexing pass rewrites them. */
-  readonly damagedBlocks = new Set<number>();
+  private readonly damagedBlocks = new Set<number>();
 
-  constructor(private readonly disk: Disk) {}
+/** `onDamage` is called once a search has found something for `takeDamagedBlocks` to return. */
+constructor(private readonly disk: Disk, private readonly onDamage: () => void) {}
+
+takeDamagedBlocks(): number[] {
+  const blocks = [...this.damagedBlocks];
+  this.damagedBlocks.clear();
+  return blocks;
+}
 
   async findCandidateBlocks(blocks: number[], condition: SearchCondition): Promise<number[]> {
     const initials = [...new Set(condition.flat().map(getInitial))];
@@ -60,7 +66,7 @@ export class SearchBlocks implements FormSearchIndex {
     return blocks.filter((block, index) => {
       const terms = keysByBlock[index]?.map(key => termLists.get(key)?.[block]) ?? [];
       if (terms.includes(undefined)) {
-        this.damagedBlocks.add(block);
+        this.reportDamage(block);
         return true;
       }
       return matchesCondition(terms.join(''), condition);
@@ -79,7 +85,7 @@ export class SearchBlocks implements FormSearchIndex {
         if (entry) {
           entries.set(id, entry);
         } else {
-          this.damagedBlocks.add(block);
+          this.reportDamage(block);
         }
       }
     }
@@ -113,7 +119,15 @@ export class SearchBlocks implements FormSearchIndex {
     return writes;
   }
 
-  private async readValues<Value>(keys: string[], schema: z.ZodType<Value>): Promise<Map<string, Value>> {
+  private reportDamage(block: number): void {
+  const isFirstReport = this.damagedBlocks.size === 0;
+  this.damagedBlocks.add(block);
+  if (isFirstReport) {
+    this.onDamage();
+  }
+}
+
+private async readValues<Value>(keys: string[], schema: z.ZodType<Value>): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
     await this.disk.forEachValue(keys, (key, text) => {
       try {

@@ -1,0 +1,2 @@
+export { useExportForms } from './hooks/useExportForms';
+export { ExportRecordsScreen } from './screens/ExportRecordsScreen';
