@@ -80,7 +80,7 @@ export class ExportFormsUseCase {
     try {
       for (const batch of splitIntoChunks(recordBatchSize, documents)) {
         throwIfCancelled(prompts);
-        deliveries.push(await PendingDelivery.store(this.deps, batch, { channel: 'share', recipients: [] }, 'exported'));
+        deliveries.push(await PendingDelivery.store(this.deps, batch, { channel: 'export', recipients: [] }, 'enclosed'));
       }
       throwIfCancelled(prompts);
       isShared = (await this.deps.shareSheet.share(zip)) === 'shared';

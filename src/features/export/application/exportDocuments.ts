@@ -30,6 +30,6 @@ export async function prepareExportDocuments(deps: PrepareDeps, opened: OpenedFo
   return { current, sentPdfPath: path && (await deps.files.exists(path)) ? path : undefined };
 }
 
-/** A confirmed or exported copy already holds its revision for good, so it needs no further record. */
+/** A confirmed or enclosed copy already holds its revision for good, so it needs no further record. */
 export const needsExportRecord = ({ plan }: PreparedDocument): boolean =>
-  !plan.storedCopy?.attempts.some(({ state }) => state === 'confirmed' || state === 'exported');
+  !plan.storedCopy?.attempts.some(({ state }) => state === 'confirmed' || state === 'enclosed');

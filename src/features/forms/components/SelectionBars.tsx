@@ -58,7 +58,7 @@ export function SelectionFooter({ selection }: { selection: FormSelection }): Re
       <ActionBar>
         <PushButton {...button} label={t(msg`Export`)} icon={FileArchive} look="tinted" onPress={actions.exportForms} />
         <PushButton {...button} label={t(msg`Share`)} icon={Share} look="tinted" onPress={actions.shareForms} />
-        <PushButton {...button} label={t(msg({ message: 'E-mail', context: 'EMAILCTX' }))} icon={Mail} onPress={actions.emailForms} />
+        <PushButton {...button} label={t(msg({ message: 'E-mail', context: 'action' }))} icon={Mail} onPress={actions.emailForms} />
       </ActionBar>
       <DeliveryOverlays sender={{ recipientQuestion: actions.recipientQuestion, progress: undefined }} />
       {actions.progress !== undefined && (
