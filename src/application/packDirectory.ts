@@ -11,7 +11,9 @@ export async function packDirectory(
 ): Promise<void> {
   await archiver.pack(directory, zipPath, onProgress);
   const expectedCount = (await files.list(directory)).length;
-  const fileCount = (await archiver.listEntries(zipPath)).filter(entry => !entry.isDirectory).length;
+  const fileCount = (await archiver.listEntries(zipPath)).filter(
+    entry => !entry.isDirectory,
+  ).length;
   if (fileCount < expectedCount) {
     throw new LocalizedError(msg`The zip holds only ${fileCount} of ${expectedCount} files.`);
   }

@@ -98,9 +98,15 @@ export function DateRangeField(props: DateRangePickerProps): ReactElement {
 export function DateRangeChip(props: DateRangePickerProps): ReactElement {
   const { t } = useLocale();
   const options = useDateOptions(props);
-// A chip with a blank value shows as off.
-const getChipValue = (value: string | null): string => (value === 'anyDate' ? '' : (value ?? ''));
-return <SelectChip name={t(msg`Dates`)} title={t(msg`Filter by date`)}
-  choices={options.choices.map(choice => ({ ...choice, value: getChipValue(choice.value) }))}
-  value={getChipValue(options.value)} onChange={value => options.onChange(value || 'anyDate')} />;
+  // A chip with a blank value shows as off.
+  const getChipValue = (value: string | null): string => (value === 'anyDate' ? '' : (value ?? ''));
+  return (
+    <SelectChip
+      name={t(msg`Dates`)}
+      title={t(msg`Filter by date`)}
+      choices={options.choices.map(choice => ({ ...choice, value: getChipValue(choice.value) }))}
+      value={getChipValue(options.value)}
+      onChange={value => options.onChange(value || 'anyDate')}
+    />
+  );
 }

@@ -4,7 +4,15 @@ import type { FormRow, TitlePart } from '../entities/FormRow';
 import { isBuiltInText, type FormText } from '../entities/FormText';
 import type { FormDefinition } from '../FormDefinition';
 import { baseLanguages, deriveLocale, sourceLocale } from '../locale';
-import { buildNumberTerm, buildTagTerm, extractTerms, serializeTerms, splitIntoTokens } from './searchTerms';
+import { buildFormRow } from '../services/listing';
+import { listFormTexts } from './listFormTexts';
+import {
+  buildNumberTerm,
+  buildTagTerm,
+  extractTerms,
+  serializeTerms,
+  splitIntoTokens,
+} from './searchTerms';
 
 /** A form's serialized search terms. They depend on no setting, and on nothing but the form. */
 export const searchEntrySchema = z.object({
@@ -15,8 +23,6 @@ export const searchEntrySchema = z.object({
 });
 export type SearchEntry = z.infer<typeof searchEntrySchema>;
 
-type EntrySource = Pick<FormRow, 'id' | 'type' | 'kind' | 'number' | 'projectId' | 'title'>;
-
 const listTextTerms = (text: FormText): string[] =>
   typeof text === 'string' ? extractTerms(text) : [buildTagTerm('text', text.key)];
 
@@ -25,7 +31,9 @@ function listTitleTerms(part: TitlePart, definition: FormDefinition): string[] {
     return listTextTerms(part);
   }
   return baseLanguages.flatMap(language =>
-    extractTerms(definition.formatTitleData?.(part.data, deriveLocale(sourceLocale, language)) ?? ''),
+    extractTerms(
+      definition.formatTitleData?.(part.data, deriveLocale(sourceLocale, language)) ?? '',
+    ),
   );
 }
 
@@ -38,7 +46,7 @@ function listNumberTerms(number: string): string[] {
 
 /** Without `bodyTexts`, the entry finds a form by its number, title, type and project only. */
 export function buildRowSearchEntry(
-  { id, type, kind = '', number, projectId, title }: EntrySource,
+  { id, type, kind = '', number, projectId, title }: FormRow,
   definition: FormDefinition,
   bodyTexts: FormText[] = [],
 ): SearchEntry {
@@ -58,8 +66,7 @@ export function buildRowSearchEntry(
 
 export function buildSearchEntry(form: FieldForm, definition: FormDefinition): SearchEntry {
   const { data, from, to, frozen, signatures, attachments, photos } = form;
-  const source = { ...form, kind: definition.kinds?.getKind(data), title: definition.listTitle(data) };
-  return buildRowSearchEntry(source, definition, [
+  return buildRowSearchEntry(buildFormRow(form, definition), definition, [
     from,
     ...[to, frozen?.to, frozen?.project].flatMap(named => named?.name ?? []),
     ...signatures.map(({ signerName }) => signerName),

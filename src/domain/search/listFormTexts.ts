@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { isBuiltInText, type FormText } from '../entities/FormText';
 
+const hasFormat = ({ def }: z.ZodString): boolean =>
+  (def.checks ?? []).some(check => check instanceof z.core.$ZodCheckStringFormat);
+
 /**
  * The typed and built-in text in `value`, at any depth. Typed text is a string that `schema`
  * declares with no format, which leaves out enums, ids, dates, file paths and pen strokes.
@@ -13,7 +16,7 @@ export function listFormTexts(value: unknown, schema: z.core.$ZodType): FormText
     return [value];
   }
   if (schema instanceof z.ZodString) {
-    return typeof value === 'string' && !schema.format ? [value] : [];
+    return typeof value === 'string' && !hasFormat(schema) ? [value] : [];
   }
   if (schema instanceof z.ZodObject) {
     return Object.entries(schema.shape).flatMap(([key, memberSchema]) =>

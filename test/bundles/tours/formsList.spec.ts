@@ -32,11 +32,12 @@ test('the type filter hides other types', async ({ launch }) => {
   expect(rowNames).toEqual([expect.stringMatching(/^TR-0001/)]);
 });
 
-test('a long press deletes a draft', async ({ app }) => {
+test('a draft is deleted after a long press', async ({ app }) => {
   await createForm(app, 'RFI');
   await app.fill({ Subject: 'Duct clash' });
   await app.tap('Back');
   await app.longPress(/^RFI-0001/);
+  await app.tap('Delete form');
   await app.tap('Delete');
 
   expect(app.getScreenText()).toContain('No forms yet.');

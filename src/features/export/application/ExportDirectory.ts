@@ -6,9 +6,19 @@ import type { Locale } from '../../../domain/locale';
 import { dayOf } from '../../../domain/services/calendar';
 import { encodeCsv } from '../../../domain/services/csv';
 import { revisedNumber } from '../../../domain/services/numbering';
-import { buildRegisterEntry, buildRegisterTable, buildUnreadableEntry, type RegisterEntry } from '../../../domain/services/register';
+import {
+  buildRegisterEntry,
+  buildRegisterTable,
+  buildUnreadableEntry,
+  type RegisterEntry,
+} from '../../../domain/services/register';
 import { joinParts } from '../../../domain/services/text';
-import { listOutgoingFiles, type PrepareDeps, type PreparedDocument, type PrepareOptions } from '../../delivery/application';
+import {
+  listOutgoingFiles,
+  type PrepareDeps,
+  type PreparedDocument,
+  type PrepareOptions,
+} from '../../delivery/application';
 import { FileNameAllocator } from '../domain/FileNameAllocator';
 import { needsExportRecord, prepareExportDocuments, type ExportDocuments } from './exportDocuments';
 import type { ExportProblem } from './ExportPrompts';
@@ -44,7 +54,11 @@ export class ExportDirectory {
   async addForm(row: FormRow, options: PrepareOptions): Promise<void> {
     let documents: ExportDocuments;
     try {
-      documents = await prepareExportDocuments(this.deps, await this.deps.sessions.readForm(row.id), options);
+      documents = await prepareExportDocuments(
+        this.deps,
+        await this.deps.sessions.readForm(row.id),
+        options,
+      );
     } catch (error) {
       if (error instanceof CancelledError) {
         throw error;
@@ -65,13 +79,21 @@ export class ExportDirectory {
       ...indexLines.map(({ fileNames: [pdfName = '', ...otherNames], errors }) => [
         pdfName,
         joinParts(otherNames),
-        joinParts(errors.map(error => describeError(error, locale)), ' '),
+        joinParts(
+          errors.map(error => describeError(error, locale)),
+          ' ',
+        ),
       ]),
     ];
-    const table = buildRegisterTable(indexLines.map(({ entry }) => entry), locale)
-      .map((cells, index) => [...cells, ...(extraCells[index] ?? [])]);
+    const table = buildRegisterTable(
+      indexLines.map(({ entry }) => entry),
+      locale,
+    ).map((cells, index) => [...cells, ...(extraCells[index] ?? [])]);
     const name = this.names.allocateName(t(msg`Index`), 'csv');
-    await this.deps.files.writeText(`${this.path}/${name}`, encodeCsv(table, region.decimalSeparator));
+    await this.deps.files.writeText(
+      `${this.path}/${name}`,
+      encodeCsv(table, region.decimalSeparator),
+    );
   }
 
   private addIndexLine(row: FormRow, line: IndexLine): void {
@@ -82,7 +104,11 @@ export class ExportDirectory {
   private async copyDocuments({ current, sentPdfPath }: ExportDocuments): Promise<IndexLine> {
     const { files, now } = this.deps;
     const { form, project, pdf } = current;
-    const line: IndexLine = { entry: buildRegisterEntry(current, dayOf(now()), this.locale), fileNames: [], errors: [] };
+    const line: IndexLine = {
+      entry: buildRegisterEntry(current, dayOf(now()), this.locale),
+      fileNames: [],
+      errors: [],
+    };
     const copyFile = async (sourcePath: string, name: string): Promise<string> => {
       await files.copy(sourcePath, `${this.path}/${name}`);
       line.fileNames.push(name);
@@ -90,7 +116,10 @@ export class ExportDirectory {
     };
     const prefix = `${form.date} ${revisedNumber(form)}`;
 
-    const uri = await copyFile(pdf.uri, this.names.allocateName(`${prefix} ${project.name}`, 'pdf'));
+    const uri = await copyFile(
+      pdf.uri,
+      this.names.allocateName(`${prefix} ${project.name}`, 'pdf'),
+    );
     if (needsExportRecord(current)) {
       this.unrecordedDocuments.push({ ...current, pdf: { ...pdf, uri } });
     }

@@ -32,7 +32,8 @@ function throwIfCancelled({ signal }: ExportPrompts): void {
 /** Shares forms as one zip of PDFs and attachments, with a CSV index. */
 export class ExportFormsUseCase {
   constructor(
-    private readonly deps: ExportDirectoryDeps & Pick<Core, 'companyStore' | 'projectStore' | 'archiver' | 'shareSheet' | 'newId'>,
+    private readonly deps: ExportDirectoryDeps &
+      Pick<Core, 'companyStore' | 'projectStore' | 'archiver' | 'shareSheet' | 'newId'>,
   ) {}
 
   /** Resolves whether the zip was shared. */
@@ -56,14 +57,22 @@ export class ExportFormsUseCase {
       await packDirectory(this.deps, directoryPath, zipPath, fraction =>
         prompts.showProgress(stagingFraction + fraction * (1 - stagingFraction)),
       );
-      const zip = { path: zipPath, name: await this.buildZipName(rows, locale), mimeType: 'application/zip' };
+      const zip = {
+        path: zipPath,
+        name: await this.buildZipName(rows, locale),
+        mimeType: 'application/zip',
+      };
       return await this.shareZip(zip, directory.unrecordedDocuments, prompts);
     } finally {
       await discardFiles(this.deps.files, [directoryPath, zipPath]);
     }
   }
 
-  private async stageForms(directory: ExportDirectory, rows: FormRow[], prompts: ExportPrompts): Promise<void> {
+  private async stageForms(
+    directory: ExportDirectory,
+    rows: FormRow[],
+    prompts: ExportPrompts,
+  ): Promise<void> {
     for (const [index, row] of rows.entries()) {
       const onProgress = (fraction: number): void =>
         prompts.showProgress(((index + fraction) / rows.length) * stagingFraction);
@@ -74,13 +83,24 @@ export class ExportFormsUseCase {
   }
 
   /** Puts `documents` in History first, and takes them out again if the zip certainly did not leave. */
-  private async shareZip(zip: OutgoingFile, documents: PreparedDocument[], prompts: ExportPrompts): Promise<boolean> {
+  private async shareZip(
+    zip: OutgoingFile,
+    documents: PreparedDocument[],
+    prompts: ExportPrompts,
+  ): Promise<boolean> {
     const deliveries: PendingDelivery[] = [];
     let isShared = false;
     try {
       for (const batch of splitIntoChunks(recordBatchSize, documents)) {
         throwIfCancelled(prompts);
-        deliveries.push(await PendingDelivery.store(this.deps, batch, { channel: 'export', recipients: [] }, 'enclosed'));
+        deliveries.push(
+          await PendingDelivery.store(
+            this.deps,
+            batch,
+            { channel: 'export', recipients: [] },
+            'enclosed',
+          ),
+        );
       }
       throwIfCancelled(prompts);
       isShared = (await this.deps.shareSheet.share(zip)) === 'shared';
@@ -107,4 +127,7 @@ export class ExportFormsUseCase {
   }
 }
 
-export const exportFormsToken = createServiceToken('exportForms', core => new ExportFormsUseCase(core));
+export const exportFormsToken = createServiceToken(
+  'exportForms',
+  core => new ExportFormsUseCase(core),
+);

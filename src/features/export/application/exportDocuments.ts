@@ -4,7 +4,12 @@ import type { OpenedForm } from '../../../domain/OpenedForm';
 import { listFieldProblems } from '../../../domain/services/problems';
 import { listCopies } from '../../../domain/services/revisions';
 import { unknownDefinition } from '../../../domain/unknownDefinition';
-import { prepareDocument, type PrepareDeps, type PreparedDocument, type PrepareOptions } from '../../delivery/application';
+import {
+  prepareDocument,
+  type PrepareDeps,
+  type PreparedDocument,
+  type PrepareOptions,
+} from '../../delivery/application';
 
 export interface ExportDocuments {
   /** The form as it is now: its stored copy, if that prints the same. */
@@ -14,7 +19,11 @@ export interface ExportDocuments {
 }
 
 /** Rejects with a DomainError for a form that cannot be printed. */
-export async function prepareExportDocuments(deps: PrepareDeps, opened: OpenedForm, options: PrepareOptions): Promise<ExportDocuments> {
+export async function prepareExportDocuments(
+  deps: PrepareDeps,
+  opened: OpenedForm,
+  options: PrepareOptions,
+): Promise<ExportDocuments> {
   const { form, definition } = opened;
   if (definition === unknownDefinition) {
     throw new NewerDataError();

@@ -27,30 +27,72 @@ function TickList({ choices, values, onChange }: TickListProps): ReactElement | 
   return (
     <View className="gap-1">
       {choices.map(({ value, label, detail }) => (
-        <TickRow key={value} label={label} hint={detail} on={values.includes(value)}
-          onChange={isTicked => onChange(isTicked ? [...values, value] : values.filter(other => other !== value))} />
+        <TickRow
+          key={value}
+          label={label}
+          hint={detail}
+          on={values.includes(value)}
+          onChange={isTicked =>
+            onChange(isTicked ? [...values, value] : values.filter(other => other !== value))
+          }
+        />
       ))}
     </View>
   );
 }
 
-export function TypeScopeGroup({ scope, options: { definitions }, onChange }: ScopeGroupProps): ReactElement {
+export function TypeScopeGroup({
+  scope,
+  options: { definitions },
+  onChange,
+}: ScopeGroupProps): ReactElement {
   const { t } = useLocale();
   const { types } = scope;
   const tickedTypes = Array.isArray(types) ? types : undefined;
-  const typeChoices = definitions.filter(({ isConfidential }) => !isConfidential).map(({ type, name }) => ({ value: type, label: t(name) }));
+  const typeChoices = definitions
+    .filter(({ isConfidential }) => !isConfidential)
+    .map(({ type, name }) => ({ value: type, label: t(name) }));
   const confidentialChoices = definitions
     .filter(({ isConfidential }) => isConfidential)
-    .map(({ type, name }) => ({ value: type, label: t(name), detail: t(msg`Holds personal details, so it is left out unless you tick it.`) }));
+    .map(({ type, name }) => ({
+      value: type,
+      label: t(name),
+      detail: t(msg`Holds personal details, so it is left out unless you tick it.`),
+    }));
   return (
     <TitledGroup title={t(msg`Types`)}>
       <PillGroup role="radiogroup" name={t(msg`Types`)}>
-        <Pill {...radio} label={t(msg`All types`)} on={types === 'all'} onPress={() => onChange({ types: 'all' })} />
-        <Pill {...radio} label={t(msg`Safety`)} on={types === 'safety'} onPress={() => onChange({ types: 'safety' })} />
-        <Pill {...radio} label={t(msg`Choose types`)} on={tickedTypes !== undefined} onPress={() => onChange({ types: tickedTypes ?? [] })} />
+        <Pill
+          {...radio}
+          label={t(msg`All types`)}
+          on={types === 'all'}
+          onPress={() => onChange({ types: 'all' })}
+        />
+        <Pill
+          {...radio}
+          label={t(msg`Safety`)}
+          on={types === 'safety'}
+          onPress={() => onChange({ types: 'safety' })}
+        />
+        <Pill
+          {...radio}
+          label={t(msg`Choose types`)}
+          on={tickedTypes !== undefined}
+          onPress={() => onChange({ types: tickedTypes ?? [] })}
+        />
       </PillGroup>
-      {tickedTypes && <TickList choices={typeChoices} values={tickedTypes} onChange={values => onChange({ types: values })} />}
-      <TickList choices={confidentialChoices} values={scope.confidentialTypes} onChange={confidentialTypes => onChange({ confidentialTypes })} />
+      {tickedTypes && (
+        <TickList
+          choices={typeChoices}
+          values={tickedTypes}
+          onChange={values => onChange({ types: values })}
+        />
+      )}
+      <TickList
+        choices={confidentialChoices}
+        values={scope.confidentialTypes}
+        onChange={confidentialTypes => onChange({ confidentialTypes })}
+      />
     </TitledGroup>
   );
 }
@@ -61,10 +103,26 @@ export function ProjectScopeGroup({ scope, options, onChange }: ScopeGroupProps)
   return (
     <TitledGroup title={t(msg`Projects`)}>
       <PillGroup role="radiogroup" name={t(msg`Projects`)}>
-        <Pill {...radio} label={t(msg`All projects`)} on={!tickedIds} onPress={() => onChange({ projectIds: 'all' })} />
-        <Pill {...radio} label={t(msg`Choose projects`)} on={tickedIds !== undefined} onPress={() => onChange({ projectIds: tickedIds ?? [] })} />
+        <Pill
+          {...radio}
+          label={t(msg`All projects`)}
+          on={!tickedIds}
+          onPress={() => onChange({ projectIds: 'all' })}
+        />
+        <Pill
+          {...radio}
+          label={t(msg`Choose projects`)}
+          on={tickedIds !== undefined}
+          onPress={() => onChange({ projectIds: tickedIds ?? [] })}
+        />
       </PillGroup>
-      {tickedIds && <TickList choices={options.projects} values={tickedIds} onChange={projectIds => onChange({ projectIds })} />}
+      {tickedIds && (
+        <TickList
+          choices={options.projects}
+          values={tickedIds}
+          onChange={projectIds => onChange({ projectIds })}
+        />
+      )}
     </TitledGroup>
   );
 }

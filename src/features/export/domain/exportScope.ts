@@ -1,6 +1,10 @@
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { FormCatalog } from '../../../domain/FormCatalog';
-import { isInDateRange, resolveDateRange, type DateSelection } from '../../../domain/services/dateRange';
+import {
+  isInDateRange,
+  resolveDateRange,
+  type DateSelection,
+} from '../../../domain/services/dateRange';
 
 /** Which forms an export holds. */
 export interface ExportScope {
@@ -20,7 +24,11 @@ export const defaultExportScope: ExportScope = {
   confidentialTypes: [],
 };
 
-function includesType(type: string, { types, confidentialTypes }: ExportScope, catalog: FormCatalog): boolean {
+function includesType(
+  type: string,
+  { types, confidentialTypes }: ExportScope,
+  catalog: FormCatalog,
+): boolean {
   const { isConfidential, isSafetyForm } = catalog.of(type);
   if (isConfidential) {
     return confidentialTypes.includes(type);
@@ -29,9 +37,16 @@ function includesType(type: string, { types, confidentialTypes }: ExportScope, c
 }
 
 /** `today` is a local `YYYY-MM-DD` date. */
-export function selectExportRows(rows: FormRow[], scope: ExportScope, catalog: FormCatalog, today: string): FormRow[] {
+export function selectExportRows(
+  rows: FormRow[],
+  scope: ExportScope,
+  catalog: FormCatalog,
+  today: string,
+): FormRow[] {
   const range = resolveDateRange(scope.dates, today);
-  const types = [...new Set(rows.map(({ type }) => type))].filter(type => includesType(type, scope, catalog));
+  const types = [...new Set(rows.map(({ type }) => type))].filter(type =>
+    includesType(type, scope, catalog),
+  );
   return rows.filter(
     row =>
       isInDateRange(row.date, range) &&

@@ -22,7 +22,12 @@ export function useExportForms(): (rows: FormRow[], task: TaskContext) => Promis
       message: [
         ...problems
           .slice(0, maxListedProblemCount)
-          .map(({ row, error }) => formatFact({ label: row.number || t(msg`Form`), value: describeError(error, locale) }, locale)),
+          .map(({ row, error }) =>
+            formatFact(
+              { label: row.number || t(msg`Form`), value: describeError(error, locale) },
+              locale,
+            ),
+          ),
         t(msg`The index in the zip lists everything that is left out.`),
       ].join('\n\n'),
       yes: t(msg`Export the rest`),

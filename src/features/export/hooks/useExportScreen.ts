@@ -6,7 +6,14 @@ import type { FormRow } from '../../../domain/entities/FormRow';
 import type { FormDefinition } from '../../../domain/FormDefinition';
 import { dayOf } from '../../../domain/services/calendar';
 import { formatProjectName } from '../../../domain/services/listing';
-import { together, useFormRows, useLocale, useProjectDirectory, useService, type Loadable } from '../../../hooks';
+import {
+  together,
+  useFormRows,
+  useLocale,
+  useProjectDirectory,
+  useService,
+  type Loadable,
+} from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { defaultExportScope, selectExportRows, type ExportScope } from '../domain/exportScope';
 import { useExportForms } from './useExportForms';
@@ -39,7 +46,10 @@ export function useExportScreen(projectId: string | undefined): ExportScreenMode
   const exportForms = useExportForms();
   const { attempt } = useAttempt();
   const { progress, runTask, cancelTask } = useCancellableTask();
-  const [scope, setScope] = useState<ExportScope>({ ...defaultExportScope, projectIds: projectId ? [projectId] : 'all' });
+  const [scope, setScope] = useState<ExportScope>({
+    ...defaultExportScope,
+    projectIds: projectId ? [projectId] : 'all',
+  });
   const stored = useFormRows();
   const sources = together({
     allRows: { ...stored, data: stored.complete ? stored.data : undefined },
@@ -51,7 +61,12 @@ export function useExportScreen(projectId: string | undefined): ExportScreenMode
     if (!allRows || !projects) {
       return undefined;
     }
-    const rowsOfAnyProject = selectExportRows(allRows, { ...scope, projectIds: 'all' }, catalog, today);
+    const rowsOfAnyProject = selectExportRows(
+      allRows,
+      { ...scope, projectIds: 'all' },
+      catalog,
+      today,
+    );
     const offeredProjectIds = new Set([
       ...rowsOfAnyProject.map(row => row.projectId),
       ...(scope.projectIds === 'all' ? [] : scope.projectIds),
@@ -61,7 +76,11 @@ export function useExportScreen(projectId: string | undefined): ExportScreenMode
       definitions: catalog.all.filter(({ type }) => allRows.some(row => row.type === type)),
       projects: projects
         .filter(({ id }) => offeredProjectIds.has(id))
-        .map(project => ({ value: project.id, label: formatProjectName(project, locale), detail: project.jobNumber })),
+        .map(project => ({
+          value: project.id,
+          label: formatProjectName(project, locale),
+          detail: project.jobNumber,
+        })),
     };
   }, [allRows, catalog, locale, projects, scope, today]);
 
@@ -70,7 +89,8 @@ export function useExportScreen(projectId: string | undefined): ExportScreenMode
     scope,
     progress,
     changeScope: change => setScope(current => ({ ...current, ...change })),
-    exportRows: rows => attempt(locale.t(msg`Could not export`), () => runTask(task => exportForms(rows, task))),
+    exportRows: rows =>
+      attempt(locale.t(msg`Could not export`), () => runTask(task => exportForms(rows, task))),
     cancelExport: cancelTask,
     goBack: stack.goBack,
   };

@@ -1,7 +1,20 @@
 import { msg } from '@lingui/core/macro';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactElement } from 'react';
-import { ActionBar, DateRangeField, DetailHeading, Panel, ProgressOverlay, PushButton, ScreenFrame, ScrollBody, TickRow, TitledGroup, Txt, WhenLoaded } from '../../../components';
+import {
+  ActionBar,
+  DateRangeField,
+  DetailHeading,
+  Panel,
+  ProgressOverlay,
+  PushButton,
+  ScreenFrame,
+  ScrollBody,
+  TickRow,
+  TitledGroup,
+  Txt,
+  WhenLoaded,
+} from '../../../components';
 import type { DatePreset } from '../../../domain/services/dateRange';
 import { formatFormCount } from '../../../domain/services/recordCounts';
 import { useLocale } from '../../../hooks';
@@ -24,17 +37,25 @@ export function ExportRecordsScreen({ route }: RouteProps<'ExportRecords'>): Rea
           <>
             <ScrollBody>
               <Txt variant="small" tone="muted" className="px-1">
-                {t(msg`You get one zip with a PDF of each form, its attachments, and an index for Excel.`)}
+                {t(
+                  msg`You get one zip with a PDF of each form, its attachments, and an index for Excel.`,
+                )}
               </Txt>
               <TitledGroup title={t(msg`Dates`)}>
-                <DateRangeField presets={datePresets} value={scope.dates} onChange={dates => changeScope({ dates })} />
+                <DateRangeField
+                  presets={datePresets}
+                  value={scope.dates}
+                  onChange={dates => changeScope({ dates })}
+                />
               </TitledGroup>
               <TypeScopeGroup scope={scope} options={options} onChange={changeScope} />
               <ProjectScopeGroup scope={scope} options={options} onChange={changeScope} />
               <Panel>
                 <TickRow
                   label={t(msg`Include drafts`)}
-                  hint={t(msg`A form that you change after exporting it takes its next revision number.`)}
+                  hint={t(
+                    msg`A form that you change after exporting it takes its next revision number.`,
+                  )}
                   on={scope.includesDrafts}
                   onChange={includesDrafts => changeScope({ includesDrafts })}
                 />
@@ -42,7 +63,11 @@ export function ExportRecordsScreen({ route }: RouteProps<'ExportRecords'>): Rea
             </ScrollBody>
             <ActionBar>
               <PushButton
-                label={rows.length > 0 ? t(msg`Export ${{ formCount: formatFormCount(rows.length, locale) }}`) : t(msg`No forms to export`)}
+                label={
+                  rows.length > 0
+                    ? t(msg`Export ${{ formCount: formatFormCount(rows.length, locale) }}`)
+                    : t(msg`No forms to export`)
+                }
                 icon={FileArchive}
                 className="grow"
                 disabled={rows.length === 0}
@@ -53,7 +78,11 @@ export function ExportRecordsScreen({ route }: RouteProps<'ExportRecords'>): Rea
         )}
       </WhenLoaded>
       {model.progress !== undefined && (
-        <ProgressOverlay label={t(msg`Making the PDFs…`)} done={model.progress} onCancel={model.cancelExport} />
+        <ProgressOverlay
+          label={t(msg`Making the PDFs…`)}
+          done={model.progress}
+          onCancel={model.cancelExport}
+        />
       )}
     </ScreenFrame>
   );

@@ -15,16 +15,37 @@ interface FormFiltersProps {
 }
 
 /** One row of chips, which scrolls sideways where it does not fit. */
-export const FormFilters = memo(function FormFiltersView({ filters, types, onChange }: FormFiltersProps): ReactElement {
+export const FormFilters = memo(function FormFiltersView({
+  filters,
+  types,
+  onChange,
+}: FormFiltersProps): ReactElement {
   const { t } = useLocale();
   const statuses = useChoices(statusNames);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <View role="group" aria-label={t(msg`Filters`)} className="flex-row gap-2 px-4">
-        <SelectChip name={t(msg`Form type`)} title={t(msg`Filter by type`)} choices={types} value={filters.type ?? ''} onChange={type => onChange({ type: type || null })} />
+        <SelectChip
+          name={t(msg`Form type`)}
+          title={t(msg`Filter by type`)}
+          choices={types}
+          value={filters.type ?? ''}
+          onChange={type => onChange({ type: type || null })}
+        />
         <DateRangeChip value={filters.dates} onChange={dates => onChange({ dates })} />
         {statuses.map(({ value, label }) => (
-          <Pill key={value} role="checkbox" label={label} on={filters.status === value} leadingIcon={filters.status === value ? Check : undefined} onPress={() => onChange({ status: filters.status === value ? null : value })} />
+          <Pill
+            key={value}
+            role="checkbox"
+            label={label}
+            on={filters.status === value}
+            leadingIcon={filters.status === value ? Check : undefined}
+            onPress={() => onChange({ status: filters.status === value ? null : value })}
+          />
         ))}
       </View>
     </ScrollView>

@@ -6,7 +6,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   formTypesToken,
-  Glyph, GlyphTile,
+  Glyph,
+  GlyphTile,
   PressableCard,
   TintTag,
   Txt,
@@ -31,9 +32,9 @@ interface FormTileProps {
   /** For a list that is already grouped by day. */
   hideDate?: boolean;
   /** `undefined` unless the list is in selection mode. */
-isSelected: boolean | undefined;
-onOpen(formId: string): void;
-onToggle(formId: string): void;
+  isSelected: boolean | undefined;
+  onOpen(formId: string): void;
+  onToggle(formId: string): void;
 }
 
 export const FormTile = memo(function FormTileView({
@@ -41,7 +42,9 @@ export const FormTile = memo(function FormTileView({
   today,
   projectName,
   hideDate,
-  isSelected, onOpen, onToggle,
+  isSelected,
+  onOpen,
+  onToggle,
 }: FormTileProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
@@ -51,7 +54,7 @@ export const FormTile = memo(function FormTileView({
   const title = formatListTitle(row.title, definition, locale);
   const isSingleColumn = useIsSingleColumn();
   const isSelecting = isSelected !== undefined;
-const detailLines = [
+  const detailLines = [
     joinParts([!hideDate && row.date && formatCalendarDate(row.date, locale), title && name]),
     joinParts([projectName, formatSigningProgress(row.progress, locale)]),
   ];
@@ -59,16 +62,21 @@ const detailLines = [
     <PressableCard
       testID="form-row"
       role={isSelecting ? 'checkbox' : 'button'}
-aria-checked={isSelected}
-onPress={() => (isSelecting ? onToggle(row.id) : onOpen(row.id))}
-onLongPress={() => onToggle(row.id)}
-className="flex-row items-center gap-3">
-{isSelecting && (
-<View className={isSingleColumn ? '' : 'w-11 items-center'}>
-<Glyph icon={isSelected ? SquareCheckBig : Square} size={24} colour={isSelected ? 'primary' : 'input'} />
-</View>
-)}
-{!isSelecting && !isSingleColumn && (
+      aria-checked={isSelected}
+      onPress={() => (isSelecting ? onToggle(row.id) : onOpen(row.id))}
+      onLongPress={() => onToggle(row.id)}
+      className="flex-row items-center gap-3"
+    >
+      {isSelecting && (
+        <View className={isSingleColumn ? '' : 'w-11 items-center'}>
+          <Glyph
+            icon={isSelected ? SquareCheckBig : Square}
+            size={24}
+            colour={isSelected ? 'primary' : 'input'}
+          />
+        </View>
+      )}
+      {!isSelecting && !isSingleColumn && (
         <GlyphTile icon={icon && !row.damaged ? icon : TriangleAlert} alarm={row.damaged} />
       )}
       <View className="flex-1 gap-0.5">

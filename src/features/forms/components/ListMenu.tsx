@@ -14,7 +14,10 @@ interface ListActions {
 }
 
 /** What every list of forms offers in its menu. */
-export const buildListChoices = ({ selection, openExport }: ListActions, { t }: Locale): MenuChoice[] => [
+export const buildListChoices = (
+  { selection, openExport }: ListActions,
+  { t }: Locale,
+): MenuChoice[] => [
   { label: t(msg`Select forms`), icon: ListChecks, run: selection.startSelecting },
   { label: t(msg`Export records`), icon: FileArchive, run: openExport },
 ];
@@ -25,8 +28,17 @@ export function ListMenu(actions: ListActions): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <GlyphButton name={t(msg`Select or export`)} icon={EllipsisVertical} onPress={() => setIsOpen(true)} />
-      <MenuSheet open={isOpen} title={t(msg`Forms`)} choices={buildListChoices(actions, locale)} onClose={() => setIsOpen(false)} />
+      <GlyphButton
+        name={t(msg`Select or export`)}
+        icon={EllipsisVertical}
+        onPress={() => setIsOpen(true)}
+      />
+      <MenuSheet
+        open={isOpen}
+        title={t(msg`Forms`)}
+        choices={buildListChoices(actions, locale)}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

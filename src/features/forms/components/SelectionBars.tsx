@@ -7,7 +7,14 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionBar, GlyphButton, PinnedTextScope, ProgressOverlay, PushButton, Txt } from '../../../components';
+import {
+  ActionBar,
+  GlyphButton,
+  PinnedTextScope,
+  ProgressOverlay,
+  PushButton,
+  Txt,
+} from '../../../components';
 import { formatInteger } from '../../../domain/locale';
 import { useLocale } from '../../../hooks';
 import { DeliveryOverlays } from '../../delivery';
@@ -39,10 +46,17 @@ export function SelectionHeading({ selection, className }: SelectionHeadingProps
       <GlyphButton name={t(msg`Stop selecting`)} icon={X} onPress={selection.stopSelecting} />
       <PinnedTextScope>
         <Txt role="heading" aria-live="polite" variant="title" className="flex-1">
-          {t(msg`${plural(count, { one: `${formattedCount} selected`, other: `${formattedCount} selected` })}`)}
+          {t(
+            msg`${plural(count, { one: `${formattedCount} selected`, other: `${formattedCount} selected` })}`,
+          )}
         </Txt>
       </PinnedTextScope>
-      <GlyphButton name={t(msg`Delete form`)} icon={Trash2} disabled={count !== 1} onPress={deleteSelectedForm} />
+      <GlyphButton
+        name={t(msg`Delete form`)}
+        icon={Trash2}
+        disabled={count !== 1}
+        onPress={deleteSelectedForm}
+      />
       <GlyphButton name={t(msg`Select all`)} icon={ListChecks} onPress={selection.selectListed} />
     </View>
   );
@@ -52,17 +66,44 @@ export function SelectionHeading({ selection, className }: SelectionHeadingProps
 export function SelectionFooter({ selection }: { selection: FormSelection }): ReactElement {
   const { t } = useLocale();
   const actions = useSelectionActions(selection);
-  const button = { stacked: true, className: 'grow', disabled: selection.selectedRows.length === 0 };
+  const button = {
+    stacked: true,
+    className: 'grow',
+    disabled: selection.selectedRows.length === 0,
+  };
   return (
     <>
       <ActionBar>
-        <PushButton {...button} label={t(msg`Export`)} icon={FileArchive} look="tinted" onPress={actions.exportForms} />
-        <PushButton {...button} label={t(msg`Share`)} icon={Share} look="tinted" onPress={actions.shareForms} />
-        <PushButton {...button} label={t(msg({ message: 'E-mail', context: 'action' }))} icon={Mail} onPress={actions.emailForms} />
+        <PushButton
+          {...button}
+          label={t(msg`Export`)}
+          icon={FileArchive}
+          look="tinted"
+          onPress={actions.exportForms}
+        />
+        <PushButton
+          {...button}
+          label={t(msg`Share`)}
+          icon={Share}
+          look="tinted"
+          onPress={actions.shareForms}
+        />
+        <PushButton
+          {...button}
+          label={t(msg({ message: 'E-mail', context: 'action' }))}
+          icon={Mail}
+          onPress={actions.emailForms}
+        />
       </ActionBar>
-      <DeliveryOverlays sender={{ recipientQuestion: actions.recipientQuestion, progress: undefined }} />
+      <DeliveryOverlays
+        sender={{ recipientQuestion: actions.recipientQuestion, progress: undefined }}
+      />
       {actions.progress !== undefined && (
-        <ProgressOverlay label={t(msg`Making the PDFs…`)} done={actions.progress} onCancel={actions.cancelTask} />
+        <ProgressOverlay
+          label={t(msg`Making the PDFs…`)}
+          done={actions.progress}
+          onCancel={actions.cancelTask}
+        />
       )}
     </>
   );

@@ -19,7 +19,10 @@ export interface FormSelection {
 }
 
 /** The selection outlives a change of search or filter, so it may hold forms that are not listed. */
-export function useFormSelection(allRows: FormRow[] | undefined, listedRows: FormRow[] = []): FormSelection {
+export function useFormSelection(
+  allRows: FormRow[] | undefined,
+  listedRows: FormRow[] = [],
+): FormSelection {
   const catalog = useService(catalogToken);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const isSelecting = selectedIds !== undefined;

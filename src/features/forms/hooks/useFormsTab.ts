@@ -5,7 +5,14 @@ import type { Choice } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { formatProjectName } from '../../../domain/services/listing';
 import { formatFormCount } from '../../../domain/services/recordCounts';
-import { together, useFormRows, useLocale, useProjectDirectory, useService, type Loadable } from '../../../hooks';
+import {
+  together,
+  useFormRows,
+  useLocale,
+  useProjectDirectory,
+  useService,
+  type Loadable,
+} from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { rankMatches, useBacklogIndexing, useFormSearch } from '../../search';
 import { filterRows, noFilters, type FormFilterState } from '../domain/formFilters';
@@ -68,7 +75,10 @@ export function useFormsTab(): FormsTabModel {
   return {
     matches: { ...sources, data: mayFindMore && matches?.length === 0 ? undefined : matches },
     allRows: stored.complete ? rows : undefined,
-    subtitle: stored.complete && rows?.length ? formatFormCount(rows.length, locale) : t(msg`Fill in, sign and send`),
+    subtitle:
+      stored.complete && rows?.length
+        ? formatFormCount(rows.length, locale)
+        : t(msg`Fill in, sign and send`),
     hasForms: Boolean(stored.data?.length),
     isSearchIncomplete: results?.state === 'indexing',
     today,

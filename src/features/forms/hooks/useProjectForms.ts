@@ -29,7 +29,7 @@ export interface ProjectFormsModel {
   subset: FormSubset;
   today: string;
   isSharing: boolean;
-selection: FormSelection;
+  selection: FormSelection;
   selectSubset(subset: FormSubset): void;
   shareRegister(): void;
   startForm(): void;
@@ -56,7 +56,7 @@ export function useProjectForms(projectId: string): ProjectFormsModel {
     subset,
     today: useCurrentDay(),
     isSharing: busy,
-selection: useFormSelection(subsets?.all, subsets?.[subset]),
+    selection: useFormSelection(subsets?.all, subsets?.[subset]),
     selectSubset,
     shareRegister: () =>
       attempt(t(msg`Could not share the register`), () => shareRegister.execute(projectId)),

@@ -13,7 +13,10 @@ interface SelectionActions extends SendOverlayState {
 }
 
 /** Each action ends selection mode once every form has been handed over, and otherwise keeps it. */
-export function useSelectionActions({ selectedRows, stopSelecting }: FormSelection): SelectionActions {
+export function useSelectionActions({
+  selectedRows,
+  stopSelecting,
+}: FormSelection): SelectionActions {
   const { t } = useLocale();
   const sendForms = useService(sendFormsToken);
   const exportForms = useExportForms();
@@ -22,7 +25,10 @@ export function useSelectionActions({ selectedRows, stopSelecting }: FormSelecti
   const { progress, runTask, cancelTask } = useCancellableTask();
   const formIds = selectedRows.map(({ id }) => id);
 
-  const runAction = async (failureTitle: string, action: (task: TaskContext) => Promise<boolean>): Promise<void> => {
+  const runAction = async (
+    failureTitle: string,
+    action: (task: TaskContext) => Promise<boolean>,
+  ): Promise<void> => {
     if (await attempt(failureTitle, () => runTask(action))) {
       stopSelecting();
     }
@@ -32,8 +38,14 @@ export function useSelectionActions({ selectedRows, stopSelecting }: FormSelecti
     progress,
     recipientQuestion,
     cancelTask,
-    emailForms: () => runAction(t(msg`Could not send`), task => sendForms.emailForms(formIds, { ...prompts, ...task })),
-    shareForms: () => runAction(t(msg`Could not share`), task => sendForms.shareForms(formIds, { ...prompts, ...task })),
+    emailForms: () =>
+      runAction(t(msg`Could not send`), task =>
+        sendForms.emailForms(formIds, { ...prompts, ...task }),
+      ),
+    shareForms: () =>
+      runAction(t(msg`Could not share`), task =>
+        sendForms.shareForms(formIds, { ...prompts, ...task }),
+      ),
     exportForms: () => runAction(t(msg`Could not export`), task => exportForms(selectedRows, task)),
   };
 }

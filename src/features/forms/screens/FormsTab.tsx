@@ -3,7 +3,19 @@ import Files from 'lucide-react-native/icons/files';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
-import { BlankSlate, DateRangeInputs, PushButton, ScreenFrame, SearchBox, TabHeading, TileList, Txt, useIsKeyboardCrowding, useIsSingleColumn, WhenLoaded } from '../../../components';
+import {
+  BlankSlate,
+  DateRangeInputs,
+  PushButton,
+  ScreenFrame,
+  SearchBox,
+  TabHeading,
+  TileList,
+  Txt,
+  useIsKeyboardCrowding,
+  useIsSingleColumn,
+  WhenLoaded,
+} from '../../../components';
 import type { FilterRowProps } from '../../../domain/FormListFilter';
 import { useLocale } from '../../../hooks';
 import { FormFilters } from '../components/FormFilters';
@@ -29,14 +41,23 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
   const heading = selection.selectedIds ? (
     <SelectionHeading selection={selection} className="min-h-[84px]" />
   ) : (
-    <TabHeading title={t(msg`Forms`)} subtitle={model.subtitle} add={{ name: t(msg`New form`), onPress: model.startForm }} />
+    <TabHeading
+      title={t(msg`Forms`)}
+      subtitle={model.subtitle}
+      add={{ name: t(msg`New form`), onPress: model.startForm }}
+    />
   );
   const listHeader = (
     <>
       <DateRangeInputs value={filters.dates} onChange={dates => model.changeFilters({ dates })} />
       {notice}
       {FilterRow && model.allRows && (
-        <FilterRow rows={model.allRows} today={model.today} activeFilter={filters.extraFilter} onChange={extraFilter => model.changeFilters({ extraFilter })} />
+        <FilterRow
+          rows={model.allRows}
+          today={model.today}
+          activeFilter={filters.extraFilter}
+          onChange={extraFilter => model.changeFilters({ extraFilter })}
+        />
       )}
     </>
   );
@@ -53,11 +74,20 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
       {!isKeyboardCrowding && heading}
       {model.hasForms && (
         <View className="w-full max-w-3xl gap-2 self-center pb-1">
-          <View className={`flex-row items-center gap-1 pl-4 ${selection.selectedIds ? 'pr-4' : 'pr-1'}`}>
+          <View
+            className={`flex-row items-center gap-1 pl-4 ${selection.selectedIds ? 'pr-4' : 'pr-1'}`}
+          >
             <View className="flex-1">
-              <SearchBox label={t(msg`Search forms`)} placeholder={isSingleColumn ? t(msg`Search`) : t(msg`Search any word or number`)} value={model.searchText} onChangeText={model.setSearchText} />
+              <SearchBox
+                label={t(msg`Search forms`)}
+                placeholder={isSingleColumn ? t(msg`Search`) : t(msg`Search any word or number`)}
+                value={model.searchText}
+                onChangeText={model.setSearchText}
+              />
             </View>
-            {!selection.selectedIds && <ListMenu selection={selection} openExport={model.openExport} />}
+            {!selection.selectedIds && (
+              <ListMenu selection={selection} openExport={model.openExport} />
+            )}
           </View>
           <FormFilters filters={filters} types={model.types} onChange={model.changeFilters} />
         </View>
@@ -73,7 +103,14 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
             items={rows}
             keyOf={row => row.id}
             render={row => (
-              <FormTile row={row} today={model.today} projectName={model.projectNames.get(row.projectId)} isSelected={selection.selectedIds?.has(row.id)} onOpen={model.openForm} onToggle={selection.toggleForm} />
+              <FormTile
+                row={row}
+                today={model.today}
+                projectName={model.projectNames.get(row.projectId)}
+                isSelected={selection.selectedIds?.has(row.id)}
+                onOpen={model.openForm}
+                onToggle={selection.toggleForm}
+              />
             )}
             header={listHeader}
             empty={empty}

@@ -36,14 +36,26 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
   const { t } = locale;
   const model = useProjectForms(route.params.projectId);
   const { selection } = model;
-const hasForms = Boolean(model.page.data?.subsets.all.length);
-const loadedProject = model.page.data?.project;
+  const hasForms = Boolean(model.page.data?.subsets.all.length);
+  const loadedProject = model.page.data?.project;
   return (
     <ScreenFrame>
-      {selection.selectedIds ? <SelectionHeading selection={selection} className="border-b border-border py-1.5" /> : <DetailHeading
-        title={loadedProject ? formatProjectName(loadedProject, locale) : t(msg`Project`)}
-        onBack={model.goBack}
-        trailing={loadedProject && <ProjectMenu project={loadedProject} leadingChoices={hasForms ? buildListChoices(model, locale) : []} />} />}
+      {selection.selectedIds ? (
+        <SelectionHeading selection={selection} className="border-b border-border py-1.5" />
+      ) : (
+        <DetailHeading
+          title={loadedProject ? formatProjectName(loadedProject, locale) : t(msg`Project`)}
+          onBack={model.goBack}
+          trailing={
+            loadedProject && (
+              <ProjectMenu
+                project={loadedProject}
+                leadingChoices={hasForms ? buildListChoices(model, locale) : []}
+              />
+            )
+          }
+        />
+      )}
       <WhenLoaded source={model.page} errorTitle={t(msg`Could not open this project`)}>
         {({ project, subsets }) => (
           <>
@@ -59,7 +71,9 @@ const loadedProject = model.page.data?.project;
                     row={item}
                     today={model.today}
                     hideDate
-                    isSelected={selection.selectedIds?.has(item.id)} onOpen={model.openForm} onToggle={selection.toggleForm}
+                    isSelected={selection.selectedIds?.has(item.id)}
+                    onOpen={model.openForm}
+                    onToggle={selection.toggleForm}
                   />
                 )
               }
@@ -72,36 +86,35 @@ const loadedProject = model.page.data?.project;
                 />
               }
               empty={
-                <BlankSlate
-                  icon={Files}
-                  text={t(emptyMessages[hasForms ? model.subset : 'all'])}
-                />
+                <BlankSlate icon={Files} text={t(emptyMessages[hasForms ? model.subset : 'all'])} />
               }
             />
-            {!selection.selectedIds && <ActionBar>
-              {hasForms && (
+            {!selection.selectedIds && (
+              <ActionBar>
+                {hasForms && (
+                  <PushButton
+                    stacked
+                    label={t(msg`Share register`)}
+                    icon={FileSpreadsheet}
+                    look="tinted"
+                    className="grow"
+                    busy={model.isSharing}
+                    onPress={model.shareRegister}
+                  />
+                )}
                 <PushButton
-                  stacked
-                  label={t(msg`Share register`)}
-                  icon={FileSpreadsheet}
-                  look="tinted"
-                  className="grow"
-                  busy={model.isSharing}
-                  onPress={model.shareRegister}
+                  stacked={hasForms}
+                  label={t(msg`New form`)}
+                  icon={Plus}
+                  className="grow-[2]"
+                  onPress={model.startForm}
                 />
-              )}
-              <PushButton
-                stacked={hasForms}
-                label={t(msg`New form`)}
-                icon={Plus}
-                className="grow-[2]"
-                onPress={model.startForm}
-              />
-            </ActionBar>}
+              </ActionBar>
+            )}
           </>
         )}
       </WhenLoaded>
-{selection.selectedIds && <SelectionFooter selection={selection} />}
+      {selection.selectedIds && <SelectionFooter selection={selection} />}
     </ScreenFrame>
   );
 }

@@ -1,7 +1,11 @@
 import type { Core } from '../../../application/Core';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { CancelledError } from '../../../domain/errors';
-import { groupRowsByBlock, isStoredBlock, oversizedFormBlock } from '../../../domain/repositories/FormSearchIndex';
+import {
+  groupRowsByBlock,
+  isStoredBlock,
+  oversizedFormBlock,
+} from '../../../domain/repositories/FormSearchIndex';
 import type { SearchEntry } from '../../../domain/search/SearchEntry';
 import { matchesCondition, type SearchCondition } from '../../../domain/search/searchTerms';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
@@ -13,8 +17,6 @@ export const maxRecordReadCount = 40;
 /** In rows. The first batch is small, so that a screenful of results shows early. */
 const firstBatchSize = 32;
 const batchSize = 500;
-
-
 
 const yieldToEventLoop = (): Promise<void> => new Promise(resolve => setTimeout(resolve, 0));
 
@@ -35,7 +37,10 @@ export class FormScanner {
   }
 
   /** Calls `onMatches` for each batch that has any. Rejects with CancelledError once aborted. */
-  async scanForms(condition: SearchCondition, onMatches: (entries: SearchEntry[]) => void): Promise<void> {
+  async scanForms(
+    condition: SearchCondition,
+    onMatches: (entries: SearchEntry[]) => void,
+  ): Promise<void> {
     const { searchIndex } = this.deps.formStore;
     for (const [index, rows] of (await this.listBatches(condition)).entries()) {
       if (index > 0) {
@@ -48,8 +53,8 @@ export class FormScanner {
       if (this.signal?.aborted) {
         throw new CancelledError();
       }
-      const matches = [...storedEntries.values(), ...otherEntries].filter(({ headingTerms, bodyTerms }) =>
-        matchesCondition(headingTerms + bodyTerms, condition),
+      const matches = [...storedEntries.values(), ...otherEntries].filter(
+        ({ headingTerms, bodyTerms }) => matchesCondition(headingTerms + bodyTerms, condition),
       );
       if (matches.length > 0) {
         onMatches(matches);
@@ -70,7 +75,10 @@ export class FormScanner {
       getRows(oversizedFormBlock),
       unindexedRows.slice(maxRecordReadCount),
     ].flat();
-    return [rows.slice(0, firstBatchSize), ...splitIntoChunks(batchSize, rows.slice(firstBatchSize))];
+    return [
+      rows.slice(0, firstBatchSize),
+      ...splitIntoChunks(batchSize, rows.slice(firstBatchSize)),
+    ];
   }
 
   private buildEntry(row: FormRow): SearchEntry | Promise<SearchEntry> {

@@ -3,8 +3,16 @@ import type { FormRow } from '../../../domain/entities/FormRow';
 import type { ProjectListing } from '../../../domain/entities/JobProject';
 import { DomainError } from '../../../domain/errors';
 import type { Language, Locale } from '../../../domain/locale';
-import { buildRowSearchEntry, buildSearchEntry, type SearchEntry } from '../../../domain/search/SearchEntry';
-import { buildCatalogLabels, buildProjectLabel, type SearchLabel } from '../domain/searchConditions';
+import {
+  buildRowSearchEntry,
+  buildSearchEntry,
+  type SearchEntry,
+} from '../../../domain/search/SearchEntry';
+import {
+  buildCatalogLabels,
+  buildProjectLabel,
+  type SearchLabel,
+} from '../domain/searchConditions';
 
 interface Cache<Key, Value> {
   get(key: Key): Value | undefined;
@@ -33,13 +41,19 @@ export class SearchCache {
 
   listLabels(projects: ProjectListing[], locale: Locale): SearchLabel[] {
     return [
-      ...getOrCreate(this.catalogLabels, locale.language, () => buildCatalogLabels(this.deps.catalog, locale)),
-      ...projects.map(project => getOrCreate(this.projectLabels, project, () => buildProjectLabel(project))),
+      ...getOrCreate(this.catalogLabels, locale.language, () =>
+        buildCatalogLabels(this.deps.catalog, locale),
+      ),
+      ...projects.map(project =>
+        getOrCreate(this.projectLabels, project, () => buildProjectLabel(project)),
+      ),
     ];
   }
 
   getRowEntry(row: FormRow): SearchEntry {
-    return getOrCreate(this.rowEntries, row, () => buildRowSearchEntry(row, this.deps.catalog.of(row.type)));
+    return getOrCreate(this.rowEntries, row, () =>
+      buildRowSearchEntry(row, this.deps.catalog.of(row.type)),
+    );
   }
 
   /** A damaged form gives the entry of its row. A failed read rejects. */

@@ -24,7 +24,11 @@ export class SearchFormsUseCase {
     this.cache = new SearchCache(deps);
   }
 
-  async execute(text: string, locale: Locale, { signal, onFirstResults }: SearchOptions = {}): Promise<SearchResults> {
+  async execute(
+    text: string,
+    locale: Locale,
+    { signal, onFirstResults }: SearchOptions = {},
+  ): Promise<SearchResults> {
     const { formStore, projectStore } = this.deps;
     const [rows, projects] = await Promise.all([formStore.allRows(), projectStore.allRows()]);
     const scanner = new FormScanner(this.deps, this.cache, rows, signal);
@@ -39,7 +43,9 @@ export class SearchFormsUseCase {
 
     const numberCondition = buildNumberCondition(text);
     if (numberCondition) {
-      await scanner.scanForms(numberCondition, entries => addRanks(entries.map(({ formId }) => [formId, exactNumberRank])));
+      await scanner.scanForms(numberCondition, entries =>
+        addRanks(entries.map(({ formId }) => [formId, exactNumberRank])),
+      );
     }
 
     // A form's number is one word. As two, "rfi 2" would find every RFI of job 2614.
@@ -48,10 +54,15 @@ export class SearchFormsUseCase {
     const countMissingWords = (terms: string): number =>
       condition.filter(patterns => !matchesCondition(terms, [patterns])).length;
     await scanner.scanForms(condition, entries =>
-      addRanks(entries.map(({ formId, headingTerms }) => [formId, countMissingWords(headingTerms)])),
+      addRanks(
+        entries.map(({ formId, headingTerms }) => [formId, countMissingWords(headingTerms)]),
+      ),
     );
     return { ranks, state: scanner.isIncomplete ? 'indexing' : 'complete' };
   }
 }
 
-export const searchFormsToken = createServiceToken('searchForms', core => new SearchFormsUseCase(core));
+export const searchFormsToken = createServiceToken(
+  'searchForms',
+  core => new SearchFormsUseCase(core),
+);

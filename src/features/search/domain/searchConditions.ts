@@ -1,7 +1,18 @@
 import type { ProjectListing } from '../../../domain/entities/JobProject';
 import type { FormCatalog } from '../../../domain/FormCatalog';
 import type { Locale } from '../../../domain/locale';
-import { buildExactPattern, buildNumberTerm, buildPrefixPattern, buildTagTerm, extractTerms, joinTokens, matchesCondition, serializeTerms, splitIntoTokens, type SearchCondition } from '../../../domain/search/searchTerms';
+import {
+  buildExactPattern,
+  buildNumberTerm,
+  buildPrefixPattern,
+  buildTagTerm,
+  extractTerms,
+  joinTokens,
+  matchesCondition,
+  serializeTerms,
+  splitIntoTokens,
+  type SearchCondition,
+} from '../../../domain/search/searchTerms';
 
 /** The words that a tag term stands for, such as a project's name. */
 export interface SearchLabel {
@@ -35,7 +46,10 @@ export function buildCatalogLabels({ all }: FormCatalog, { t }: Locale): SearchL
 function buildWordCondition(word: string): SearchCondition {
   const tokens = splitIntoTokens(word);
   const wholePattern = buildPrefixPattern(joinTokens(tokens));
-  const parts = word.split(/[^\p{L}\p{M}]+/u).map(splitIntoTokens).filter(part => part.length > 0);
+  const parts = word
+    .split(/[^\p{L}\p{M}]+/u)
+    .map(splitIntoTokens)
+    .filter(part => part.length > 0);
   return /\p{N}/u.test(word)
     ? [[wholePattern]]
     : parts.map(part => [...new Set([wholePattern, buildPrefixPattern(joinTokens(part))])]);
@@ -48,7 +62,9 @@ export function buildTextCondition(text: string, labels: SearchLabel[]): SearchC
     .flatMap(buildWordCondition)
     .map(patterns => [
       ...patterns,
-      ...labels.filter(({ terms }) => matchesCondition(terms, [patterns])).map(({ tagTerm }) => buildExactPattern(tagTerm)),
+      ...labels
+        .filter(({ terms }) => matchesCondition(terms, [patterns]))
+        .map(({ tagTerm }) => buildExactPattern(tagTerm)),
     ]);
 }
 

@@ -35,7 +35,8 @@ export function useFormSearch(text: string): Loadable<SearchResults> {
     }
     const controller = new AbortController();
     const { signal } = controller;
-    const showResults = (data: SearchResults): unknown => signal.aborted || setOutcome({ data, error: null });
+    const showResults = (data: SearchResults): unknown =>
+      signal.aborted || setOutcome({ data, error: null });
     searchForms
       .execute(text, locale, { signal, onFirstResults: showResults })
       .then(showResults, error => signal.aborted || setOutcome({ data: undefined, error }));
@@ -43,7 +44,7 @@ export function useFormSearch(text: string): Loadable<SearchResults> {
   }, [isActive, locale, runCount, searchForms, text]);
 
   useEffect(() => {
-if (outcome.data?.state === 'indexing') {
+    if (outcome.data?.state === 'indexing') {
       // The store announces the end of the pass, which repeats the search. If the pass fails, the
       // notice stays and the next launch resumes it.
       rebuildIndex.execute().catch(() => undefined);

@@ -3,11 +3,24 @@ import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { FormCatalog } from '../../../domain/FormCatalog';
 import { decodeRecord } from '../../../domain/format/codec';
-import { groupRowsByBlock, isStoredBlock, oversizedFormBlock } from '../../../domain/repositories/FormSearchIndex';
-import { buildRowSearchEntry, buildSearchEntry, type SearchEntry } from '../../../domain/search/SearchEntry';
+import {
+  groupRowsByBlock,
+  isStoredBlock,
+  oversizedFormBlock,
+} from '../../../domain/repositories/FormSearchIndex';
+import {
+  buildRowSearchEntry,
+  buildSearchEntry,
+  type SearchEntry,
+} from '../../../domain/search/SearchEntry';
 import type { CollectionSpec } from '../CollectionSpec';
 import type { Disk, Entries } from '../Disk';
-import { blockLimits, countEntryBytes, type SearchBlocks, type SearchManifest } from './SearchBlocks';
+import {
+  blockLimits,
+  countEntryBytes,
+  type SearchBlocks,
+  type SearchManifest,
+} from './SearchBlocks';
 
 interface FormIndexerDeps {
   disk: Disk;
@@ -16,7 +29,10 @@ interface FormIndexerDeps {
   blocks: SearchBlocks;
   listRows(): Promise<FormRow[]>;
   /** Passes the latest rows of `ids` to `plan`, and writes its result with no write in between. */
-  updateRows(ids: string[], plan: (rows: FormRow[]) => Promise<{ rows: FormRow[]; entries: Entries }>): Promise<void>;
+  updateRows(
+    ids: string[],
+    plan: (rows: FormRow[]) => Promise<{ rows: FormRow[]; entries: Entries }>,
+  ): Promise<void>;
 }
 
 interface IndexedForm {
@@ -46,18 +62,26 @@ export class FormIndexer {
       const rowsByBlock = groupRowsByBlock(await listRows());
       const manifest = await blocks.readManifest();
       const damagedBlocks = blocks.takeDamagedBlocks();
-const pendingIds = listIds(rowsByBlock.get(undefined));
-      const outdatedBlocks = [...new Set([...Object.keys(manifest).map(Number), ...rowsByBlock.keys()])]
+      const pendingIds = listIds(rowsByBlock.get(undefined));
+      const outdatedBlocks = [
+        ...new Set([...Object.keys(manifest).map(Number), ...rowsByBlock.keys()]),
+      ]
         .filter(isStoredBlock)
         .filter(block => {
           const rows = rowsByBlock.get(block) ?? [];
-          return damagedBlocks.includes(block) || manifest[block]?.entryCount !== rows.length || rows.some(row => row.isStale);
+          return (
+            damagedBlocks.includes(block) ||
+            manifest[block]?.entryCount !== rows.length ||
+            rows.some(row => row.isStale)
+          );
         });
       const hasWork = pendingIds.length + outdatedBlocks.length > 0;
 
       for (const block of outdatedBlocks) {
-        pendingIds.push(...(await this.rewriteBlock(block, listIds(rowsByBlock.get(block)), manifest)));
-        }
+        pendingIds.push(
+          ...(await this.rewriteBlock(block, listIds(rowsByBlock.get(block)), manifest)),
+        );
+      }
       for (let block = 1; pendingIds.length > 0; block++) {
         const batchIds = pendingIds.splice(0, countFreeEntries(manifest[block]));
         if (batchIds.length > 0) {
@@ -69,7 +93,11 @@ const pendingIds = listIds(rowsByBlock.get(undefined));
   }
 
   /** Drops the outdated entries of `block` and adds `formIds`. Returns those that did not fit. */
-  private async rewriteBlock(block: number, formIds: string[], manifest: SearchManifest): Promise<string[]> {
+  private async rewriteBlock(
+    block: number,
+    formIds: string[],
+    manifest: SearchManifest,
+  ): Promise<string[]> {
     const { blocks, updateRows } = this.deps;
     const storedEntries = await blocks.readBlock(block);
     const ids = new Set([...storedEntries.map(({ formId }) => formId), ...formIds]);
@@ -82,8 +110,12 @@ const pendingIds = listIds(rowsByBlock.get(undefined));
         ({ id }) => formIds.includes(id) && !keptEntries.some(({ formId }) => formId === id),
       );
       const forms = await this.indexForms(pendingRows, block, countEntryBytes(keptEntries));
-      const addedEntries = forms.filter(({ row }) => row.searchBlock === block).map(({ entry }) => entry);
-      overflowRows = pendingRows.slice(forms.length).map(row => ({ ...row, searchBlock: undefined }));
+      const addedEntries = forms
+        .filter(({ row }) => row.searchBlock === block)
+        .map(({ entry }) => entry);
+      overflowRows = pendingRows
+        .slice(forms.length)
+        .map(row => ({ ...row, searchBlock: undefined }));
       return {
         rows: [...forms.map(({ row }) => row), ...overflowRows],
         entries: await blocks.buildWrites(block, [...keptEntries, ...addedEntries], manifest),
@@ -93,7 +125,11 @@ const pendingIds = listIds(rowsByBlock.get(undefined));
   }
 
   /** Indexes `rows` in order, until the next would not fit in `block`. */
-  private async indexForms(rows: FormRow[], block: number, usedByteCount: number): Promise<IndexedForm[]> {
+  private async indexForms(
+    rows: FormRow[],
+    block: number,
+    usedByteCount: number,
+  ): Promise<IndexedForm[]> {
     const { disk, spec } = this.deps;
     const getRecordKey = ({ id }: FormRow): string => `${spec.recordType}/${id}`;
     const texts = new Map<string, string>();

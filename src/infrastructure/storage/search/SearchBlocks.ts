@@ -2,9 +2,17 @@ import { z } from 'zod';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { decodeRecord, serializeRecord } from '../../../domain/format/codec';
 import { byteLength } from '../../../domain/limits';
-import { groupRowsByBlock, isStoredBlock, type FormSearchIndex } from '../../../domain/repositories/FormSearchIndex';
+import {
+  groupRowsByBlock,
+  isStoredBlock,
+  type FormSearchIndex,
+} from '../../../domain/repositories/FormSearchIndex';
 import { searchEntrySchema, type SearchEntry } from '../../../domain/search/SearchEntry';
-import { matchesCondition, serializeTerms, type SearchCondition } from '../../../domain/search/searchTerms';
+import {
+  matchesCondition,
+  serializeTerms,
+  type SearchCondition,
+} from '../../../domain/search/searchTerms';
 import type { Disk, Entries } from '../Disk';
 
 /** A block is one transaction's work, so it is small enough that an autosave never waits long. */
@@ -35,7 +43,8 @@ const getBlockKey = (block: number): string => `search/block/${block}`;
 const getTermListKey = (block: number, initial: number): string =>
   `search/terms/${Math.floor(block / blocksPerTermList)}/${initial}`;
 
-export const countEntryBytes = (entries: SearchEntry[]): number => byteLength(JSON.stringify(entries));
+export const countEntryBytes = (entries: SearchEntry[]): number =>
+  byteLength(JSON.stringify(entries));
 
 function splitTermsByInitial(entries: SearchEntry[]): string[][] {
   const termsByInitial = Array.from({ length: initialModulus }, (): string[] => []);
@@ -50,18 +59,23 @@ function splitTermsByInitial(entries: SearchEntry[]): string[][] {
 export class SearchBlocks implements FormSearchIndex {
   private readonly damagedBlocks = new Set<number>();
 
-/** `onDamage` is called once a search has found something for `takeDamagedBlocks` to return. */
-constructor(private readonly disk: Disk, private readonly onDamage: () => void) {}
+  /** `onDamage` is called once a search has found something for `takeDamagedBlocks` to return. */
+  constructor(
+    private readonly disk: Disk,
+    private readonly onDamage: () => void,
+  ) {}
 
-takeDamagedBlocks(): number[] {
-  const blocks = [...this.damagedBlocks];
-  this.damagedBlocks.clear();
-  return blocks;
-}
+  takeDamagedBlocks(): number[] {
+    const blocks = [...this.damagedBlocks];
+    this.damagedBlocks.clear();
+    return blocks;
+  }
 
   async findCandidateBlocks(blocks: number[], condition: SearchCondition): Promise<number[]> {
     const initials = [...new Set(condition.flat().map(getInitial))];
-    const keysByBlock = blocks.map(block => initials.map(initial => getTermListKey(block, initial)));
+    const keysByBlock = blocks.map(block =>
+      initials.map(initial => getTermListKey(block, initial)),
+    );
     const termLists = await this.readValues([...new Set(keysByBlock.flat())], termListSchema);
     return blocks.filter((block, index) => {
       const terms = keysByBlock[index]?.map(key => termLists.get(key)?.[block]) ?? [];
@@ -79,7 +93,9 @@ takeDamagedBlocks(): number[] {
     const storedBlocks = await this.readValues(blocks.map(getBlockKey), blockSchema);
     const entries = new Map<string, SearchEntry>();
     for (const block of blocks) {
-      const blockEntries = new Map(storedBlocks.get(getBlockKey(block))?.map(entry => [entry.formId, entry]));
+      const blockEntries = new Map(
+        storedBlocks.get(getBlockKey(block))?.map(entry => [entry.formId, entry]),
+      );
       for (const { id } of rowsByBlock.get(block) ?? []) {
         const entry = blockEntries.get(id);
         if (entry) {
@@ -103,7 +119,11 @@ takeDamagedBlocks(): number[] {
   }
 
   /** The writes that make `entries` the whole of `block`. Updates `manifest` to match them. */
-  async buildWrites(block: number, entries: SearchEntry[], manifest: SearchManifest): Promise<Entries> {
+  async buildWrites(
+    block: number,
+    entries: SearchEntry[],
+    manifest: SearchManifest,
+  ): Promise<Entries> {
     manifest[block] = { entryCount: entries.length, byteCount: countEntryBytes(entries) };
     const writes: Entries = {
       [manifestKey]: serializeRecord(manifest),
@@ -120,14 +140,17 @@ takeDamagedBlocks(): number[] {
   }
 
   private reportDamage(block: number): void {
-  const isFirstReport = this.damagedBlocks.size === 0;
-  this.damagedBlocks.add(block);
-  if (isFirstReport) {
-    this.onDamage();
+    const isFirstReport = this.damagedBlocks.size === 0;
+    this.damagedBlocks.add(block);
+    if (isFirstReport) {
+      this.onDamage();
+    }
   }
-}
 
-private async readValues<Value>(keys: string[], schema: z.ZodType<Value>): Promise<Map<string, Value>> {
+  private async readValues<Value>(
+    keys: string[],
+    schema: z.ZodType<Value>,
+  ): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
     await this.disk.forEachValue(keys, (key, text) => {
       try {

@@ -53,6 +53,15 @@ describe('filters', () => {
     await expectListedNumbers(['WO-0002', 'WO-0001']);
   });
 
+  test('a date preset shows only the forms dated in it', async () => {
+    const { id } = await actions.start('transmittal', {}, rfi.projectId);
+    await actions.edit(id, {}, { date: '2027-02-28' });
+    const { tap } = renderApp(phone);
+    await tap('Dates');
+    await tap('Last month', 'radio');
+    await expectListedNumbers(['TR-0001']);
+  });
+
   test('"Show all forms" clears a combination that matches nothing', async () => {
     const { tap, fill } = await openFormsTab();
     await tap('Sent', 'checkbox');
@@ -73,10 +82,11 @@ test.each([
   await expectListedNumbers(expectedNumbers);
 });
 
-describe('deleting by long press', () => {
+describe('deleting the form that a long press selected', () => {
   async function answerDeletePrompt(answer) {
     const { tap, user } = await openFormsTab();
     await user.longPress(screen.getByText('Service boiler'));
+    await tap('Delete form');
     await tap(answer);
   }
 
