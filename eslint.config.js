@@ -5,7 +5,8 @@ const linguiConfigs = require('./eslint.lingui');
 /** The features that each feature may import, through their barrels. */
 const featureImports = {
   delivery: ['attachments'],
-  forms: ['attachments', 'photos', 'projects', 'signatures', 'delivery'],
+  export: ['delivery'],
+  forms: ['search', 'export', 'attachments', 'photos', 'projects', 'signatures', 'delivery'],
   'form-types': ['ink', 'fittings', 'attachments', 'signatures'],
   signatures: ['ink', 'documents'],
   documents: ['attachments', 'photos'],
@@ -26,9 +27,12 @@ const layers = [
 ];
 
 const element = (type, more) => ({ element: { type, ...more } });
-/** `domain/index.ts` is the React-free barrel, for other features' domain and application code. */
+/** The two inner barrels are React-free, for other features' domain and application code. */
 const matchBarrels = name =>
-  element('feature', { captured: { name }, fileInternalPath: ['index.ts', 'domain/index.ts'] });
+  element('feature', {
+    captured: { name },
+    fileInternalPath: ['index.ts', 'domain/index.ts', 'application/index.ts'],
+  });
 
 const policies = [
   ...layers.map((layer, index) => ({

@@ -12,6 +12,7 @@ import {
 } from '../features/company';
 import { CrashReportsScreen } from '../features/crash-reports';
 import { HistoryEntryScreen, HistoryScreen, PreviewScreen } from '../features/delivery';
+import { ExportRecordsScreen } from '../features/export';
 import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
 import { LanguageScreen } from '../features/language';
 import { ProjectEditorScreen } from '../features/projects';
@@ -49,6 +50,7 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="History" component={HistoryScreen} />
         <Routes.Screen name="HistoryEntry" component={HistoryEntryScreen} />
         <Routes.Screen name="ProjectForms" component={ProjectFormsScreen} />
+        <Routes.Screen name="ExportRecords" component={ExportRecordsScreen} />
         <Routes.Screen name="ProjectEditor" component={ProjectEditorScreen} />
         <Routes.Screen name="CrashReports" component={CrashReportsScreen} />
         <Routes.Screen name="CompanyProfile" component={CompanyProfileScreen} />

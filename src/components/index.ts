@@ -53,6 +53,7 @@ export { DialogHost, DialogOutlet, useAskUser, useShowDialog } from './overlays/
 export { MoreMenu } from './overlays/MoreMenu';
 export { BottomSheet, FullSheet, MenuSheet, type MenuChoice } from './overlays/sheets';
 export { useAttempt } from './overlays/useAttempt';
+export { useCancellableTask, type TaskContext } from './overlays/useCancellableTask';
 export { useDoubleTapGuard } from './overlays/useDoubleTapGuard';
 export { useFormPrompts, useReviewDialog } from './overlays/useFormPrompts';
 export { usePickedPaths } from './overlays/usePickedPaths';

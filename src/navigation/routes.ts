@@ -22,6 +22,8 @@ export type StackRoutes = {
   /** `entryId` is that of a sent copy or of another version. */
   HistoryEntry: { formId: string; entryId: string };
   ProjectForms: { projectId: string };
+  /** With an id, that project starts as the only one ticked. */
+  ExportRecords: { projectId?: string };
   /** Without an id it adds a project. */
   ProjectEditor: { projectId?: string };
   CompanyProfile: undefined;

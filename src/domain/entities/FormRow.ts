@@ -35,6 +35,8 @@ export const formRowSchema = z.object({
   isVoid: z.literal(true).optional(),
   /** Set by a migration, until the row is rebuilt from its record. */
   isStale: z.literal(true).optional(),
+  /** The block of the search index that holds the form as it is now. Every save removes it. */
+  searchBlock: z.int().nonnegative().optional(),
   damaged: z.literal(true).optional(),
 });
 export type FormRow = z.infer<typeof formRowSchema>;

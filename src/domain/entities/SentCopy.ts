@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { attachedFileSchema } from './AttachedFile';
 import { idSchema, instantSchema, keptPathSchema } from './primitives';
 
-const deliveryStateSchema = z.enum(['pending', 'confirmed', 'withdrawn']);
+/** `enclosed`: the PDF left as part of something else. It keeps its revision, and is not "sent". */
+const deliveryStateSchema = z.enum(['pending', 'confirmed', 'withdrawn', 'enclosed']);
 export type DeliveryState = z.infer<typeof deliveryStateSchema>;
 
 /** One time that a copy was handed to the mail composer or the share sheet. */
 const deliveryAttemptSchema = z.object({
   id: idSchema,
-  channel: z.enum(['email', 'share']),
+  channel: z.enum(['email', 'share', 'export']),
   state: deliveryStateSchema,
   time: instantSchema,
   recipients: z.array(z.string()),

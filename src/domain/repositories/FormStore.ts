@@ -1,5 +1,6 @@
 import type { FieldForm } from '../entities/FieldForm';
 import type { FormRow } from '../entities/FormRow';
+import type { FormSearchIndex } from './FormSearchIndex';
 import type { RecordStore } from './RecordStore';
 
 /** By counter key, the sequence that the next form takes. An absent key starts at 1. */
@@ -22,7 +23,8 @@ export interface FormStore extends RecordStore<FieldForm, FormRow> {
   reserveNumber(series: NumberSeries): Promise<IssuedNumber>;
   /** Replaces records that the caller has read and alone writes, in one transaction. */
   overwrite(forms: FieldForm[]): Promise<void>;
-  /** Rebuilds the rows that a migration marked stale. It resumes where an earlier call stopped. */
+  readonly searchIndex: FormSearchIndex;
+  /** Rebuilds the row and search entry of each migrated or changed form. It resumes where it stopped. */
   rebuildStaleRows(): Promise<void>;
   counters(): Promise<Counters>;
   /** Each counter takes the higher of its value and the one given. */

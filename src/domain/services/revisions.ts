@@ -5,7 +5,7 @@ import { getRevisionDigest, getTrackingDigest } from './formParts';
 import { freezeDetails, getPrintedDetails } from './printedDetails';
 
 export const getCopyState = ({ attempts }: SentCopy): DeliveryState =>
-  (['confirmed', 'pending'] as const).find(state =>
+  (['confirmed', 'pending', 'enclosed'] as const).find(state =>
     attempts.some(attempt => attempt.state === state),
   ) ?? 'withdrawn';
 
@@ -15,7 +15,7 @@ export const listCopies = (form: FieldForm, ...states: DeliveryState[]): SentCop
 
 /** The highest revision that went out, if all its copies print the form as it is. Else the next. */
 export function computeRevision(opened: OpenedForm): number {
-  const copies = listCopies(opened.form, 'confirmed', 'pending');
+  const copies = listCopies(opened.form, 'confirmed', 'pending', 'enclosed');
   if (copies.length === 0) {
     return 0;
   }

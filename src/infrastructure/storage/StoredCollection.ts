@@ -192,23 +192,27 @@ export class StoredCollection<
     return saved;
   }
 
-  /** Replaces the rows of `ids` that are still listed. `text` is the stored record, if there is one. */
+  /** Passes the listed rows of `ids` to `plan`, and writes its result with no write in between. */
   protected updateRows(
     ids: string[],
-    buildRow: (row: Row, text: string | null) => Row,
+    plan: (rows: Row[]) => Promise<{ rows: Row[]; entries: Entries }>,
   ): Promise<void> {
     return this.inTurn(async index => {
-      const texts = await this.disk.port.getMany(ids.map(id => this.keyOf(id)));
-      await this.commit(index, {}, async () => {
-        for (const id of ids) {
-          const row = await index.find(id);
-          if (row) {
-            await index.set(buildRow(row, texts[this.keyOf(id)] ?? null));
-          }
+      const listedRows: (Row | undefined)[] = [];
+      for (const id of ids) {
+        listedRows.push(await index.find(id));
+      }
+      const { rows, entries } = await plan(listedRows.filter(row => row !== undefined));
+      await this.commit(index, entries, async () => {
+        for (const row of rows) {
+          await index.set(row);
         }
       });
-      this.changes.emit({ saved: [], removed: [], rowsChanged: true });
     });
+  }
+
+  protected emitRowsChanged(): void {
+    this.changes.emit({ saved: [], removed: [], rowsChanged: true });
   }
 
   private async commit(
@@ -247,7 +251,7 @@ export class StoredCollection<
       const row = await this.findDamagedRow(index, id);
       if (row && !row.damaged) {
         await this.commit(index, {}, () => index.set({ ...row, damaged: true }));
-        this.changes.emit({ saved: [], removed: [], rowsChanged: true });
+        this.emitRowsChanged();
       }
     });
   }

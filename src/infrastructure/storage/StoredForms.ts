@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { SystemPorts } from '../../application/ports/SystemPorts';
 import type { FieldForm } from '../../domain/entities/FieldForm';
 import { formRowSchema, type FormRow } from '../../domain/entities/FormRow';
-import { decodeRecord } from '../../domain/format/codec';
 import { getFormFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
 import { limits } from '../../domain/limits';
@@ -17,10 +16,11 @@ import type {
 import type { RestoreOrder } from '../../domain/repositories/RecordStore';
 import { buildFormRow, damagedFormRow } from '../../domain/services/listing';
 import { getFormCounterKey } from '../../domain/services/numberSeries';
-import { splitIntoChunks } from '../../domain/services/splitIntoChunks';
 import { buildCounterEntries, readCounters } from './counters';
 import type { Disk } from './Disk';
 import { buildNumberEntries, findNextNumber } from './issuedNumbers';
+import { FormIndexer } from './search/FormIndexer';
+import { SearchBlocks } from './search/SearchBlocks';
 import { StoredCollection } from './StoredCollection';
 
 const getIssuedNumber = (form: FieldForm): IssuedNumber => ({
@@ -28,11 +28,14 @@ const getIssuedNumber = (form: FieldForm): IssuedNumber => ({
   series: getFormCounterKey(form),
 });
 
-/** Rows per transaction, so that an autosave never waits long for the rebuild. */
-const rebuildBatchSize = 50;
-
 /** The forms, and the counters that are written with them and never go back. */
 export class StoredForms extends StoredCollection<FieldForm, FormRow> implements FormStore {
+  // A failed repair loses no data, and the next search that meets the damage repeats it.
+  readonly searchIndex = new SearchBlocks(this.disk, () =>
+    this.rebuildStaleRows().catch(() => undefined),
+  );
+  private readonly indexer: FormIndexer;
+
   constructor(
     disk: Disk,
     catalog: FormCatalog,
@@ -57,6 +60,14 @@ export class StoredForms extends StoredCollection<FieldForm, FormRow> implements
         ...changed,
         ...stampForm(latest, changed, catalog.of(changed.type), newId()),
       }),
+    });
+    this.indexer = new FormIndexer({
+      disk,
+      catalog,
+      spec: this.spec,
+      blocks: this.searchIndex,
+      listRows: () => this.allRows(),
+      updateRows: (ids, plan) => this.updateRows(ids, plan),
     });
   }
 
@@ -96,18 +107,8 @@ export class StoredForms extends StoredCollection<FieldForm, FormRow> implements
   }
 
   async rebuildStaleRows(): Promise<void> {
-    const staleRows = (await this.allRows()).filter(row => row.isStale);
-    for (const batch of splitIntoChunks(rebuildBatchSize, staleRows)) {
-      await this.updateRows(
-        batch.map(({ id }) => id),
-        (row, text) => {
-          try {
-            return this.spec.rowOf(decodeRecord(text ?? '', this.spec));
-          } catch {
-            return { ...row, isStale: undefined, damaged: true };
-          }
-        },
-      );
+    if (await this.indexer.runPass()) {
+      this.emitRowsChanged();
     }
   }
 

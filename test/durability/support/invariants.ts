@@ -66,7 +66,7 @@ export async function readVerifiedState(app) {
   );
   for (const [index, form] of forms.entries()) {
     assert.equal(
-      JSON.stringify(rows[index]),
+      JSON.stringify({ ...rows[index], searchBlock: undefined }),
       JSON.stringify(buildFormRow(form, catalog.of(form.type))),
     );
     assert.ok(

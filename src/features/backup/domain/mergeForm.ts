@@ -18,7 +18,12 @@ const unionById = <Item extends { id: string }>(preferred: Item[], others: Item[
   ...others.filter(({ id }) => !preferred.some(item => item.id === id)),
 ];
 
-const statePrecedence: Record<DeliveryState, number> = { pending: 0, withdrawn: 1, confirmed: 2 };
+const statePrecedence: Record<DeliveryState, number> = {
+  pending: 0,
+  withdrawn: 1,
+  enclosed: 2,
+  confirmed: 3,
+};
 
 /** A copy that both sides hold keeps the attempts of both, each in its more final state. */
 function mergeCopies(preferred: SentCopy[], others: SentCopy[]): SentCopy[] {

@@ -31,11 +31,12 @@ export class PendingDelivery {
     deps: PendingDeliveryDeps,
     documents: PreparedDocument[],
     route: Pick<DeliveryAttempt, 'channel' | 'recipients'>,
+    state: 'pending' | 'enclosed' = 'pending',
   ): Promise<PendingDelivery> {
     const delivery = new PendingDelivery(deps, {
       ...route,
       id: deps.newId(),
-      state: 'pending',
+      state,
       time: stampOf(deps.now()),
     });
     try {

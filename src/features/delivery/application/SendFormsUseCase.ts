@@ -54,7 +54,8 @@ export class SendFormsUseCase {
     private readonly documentLanguage: DocumentLanguageUseCase,
   ) {}
 
-  async emailForms(formIds: string[], prompts: SendPrompts): Promise<void> {
+  /** Resolves whether every form was handed over. */
+  async emailForms(formIds: string[], prompts: SendPrompts): Promise<boolean> {
     const isReady = await this.checkForms(
       formIds,
       async session =>
@@ -66,25 +67,28 @@ export class SendFormsUseCase {
         checkRecipients(this.deps, session, prompts),
     );
     if (!isReady) {
-      return;
+      return false;
     }
     for (const group of groupByRecipients(await this.prepareDocuments(formIds, prompts))) {
       if (!(await this.checkSize(group.documents, prompts))) {
-        return;
+        return false;
       }
       const result = await this.composeMail(group);
       if (result === 'cancelled') {
-        return;
+        return false;
       }
       if (result === 'unavailable') {
         await prompts.reportNoMailAccount();
-        await this.openShareSheet(group.documents, { isMailFallback: true });
+        if (!(await this.openShareSheet(group.documents, { isMailFallback: true }))) {
+          return false;
+        }
       }
     }
+    return true;
   }
 
   /** Needs no signature. The copies stay pending until the user says whether they went out. */
-  async shareForms(formIds: string[], prompts: SendPrompts): Promise<void> {
+  async shareForms(formIds: string[], prompts: SendPrompts): Promise<boolean> {
     const isReady = await this.checkForms(
       formIds,
       async session =>
@@ -94,12 +98,13 @@ export class SendFormsUseCase {
         this.documentLanguage.checkLanguage(session, prompts),
     );
     if (!isReady) {
-      return;
+      return false;
     }
     const documents = await this.prepareDocuments(formIds, prompts);
-    if (await this.checkSize(documents, prompts)) {
-      await this.openShareSheet(documents, { isMailFallback: false });
-    }
+    return (
+      (await this.checkSize(documents, prompts)) &&
+      this.openShareSheet(documents, { isMailFallback: false })
+    );
   }
 
   private async checkForms(
@@ -174,14 +179,18 @@ export class SendFormsUseCase {
   private async openShareSheet(
     documents: PreparedDocument[],
     { isMailFallback }: { isMailFallback: boolean },
-  ): Promise<void> {
-    await this.handOver(documents, { channel: 'share', recipients: [] }, (pdf, additionalFiles) =>
-      this.deps.shareSheet.share(pdf, {
-        ...buildMessage(documents),
-        additionalFiles,
-        isMailFallback,
-      }),
+  ): Promise<boolean> {
+    const result = await this.handOver(
+      documents,
+      { channel: 'share', recipients: [] },
+      (pdf, additionalFiles) =>
+        this.deps.shareSheet.share(pdf, {
+          ...buildMessage(documents),
+          additionalFiles,
+          isMailFallback,
+        }),
     );
+    return result === 'shared';
   }
 
   /** Stores the pending copies, opens the system's sheet, and records its result. */

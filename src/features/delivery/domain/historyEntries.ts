@@ -35,7 +35,8 @@ function describeAttempt({ time, channel, recipients }: DeliveryAttempt, locale:
     recipients.length > 0
       ? t(msg`To ${{ recipients: recipients.join(', ') }}`)
       : t(msg`Recipients not recorded`);
-  return `${formatTime(time, locale)}\n${channel === 'share' ? t(msg`Shared`) : mailRoute}`;
+  const routes = { email: mailRoute, share: t(msg`Shared`), export: t(msg`In a records export`) };
+  return `${formatTime(time, locale)}\n${routes[channel]}`;
 }
 
 export function describeCopy({ number }: FieldForm, copy: SentCopy, locale: Locale): HistoryEntry {

@@ -1,4 +1,5 @@
 import { msg } from '@lingui/core/macro';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import History from 'lucide-react-native/icons/history';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -15,6 +16,7 @@ import { useHistory } from '../hooks/useHistory';
 const groups = [
   { kind: 'pending', title: msg`Not confirmed`, icon: MailQuestionMark },
   { kind: 'confirmed', title: msg`Sent`, icon: MailCheck },
+  { kind: 'enclosed', title: msg`Exported or attached`, icon: FileArchive },
   { kind: 'withdrawn', title: msg`Not sent`, icon: MailX },
   { kind: 'version', title: msg`Earlier versions`, icon: FileClock },
 ] as const;
