@@ -1,7 +1,11 @@
 import { buildSearchKey, type IndexedSuggestion } from '../domain/services/matchSuggestions';
 import { splitIntoChunks } from '../domain/services/splitIntoChunks';
 import { oneLine } from '../domain/services/text';
-import type { SuggestionCategory, SuggestionSource } from '../domain/Suggestion';
+import type {
+  PriceSuggestionSource,
+  SuggestionCategory,
+  SuggestionSource,
+} from '../domain/Suggestion';
 import type { Core } from './Core';
 import { createServiceToken } from './ServiceToken';
 
@@ -99,3 +103,6 @@ export const suggestionIndexToken = createServiceToken(
   'suggestionIndex',
   core => new SuggestionIndex(core),
 );
+
+/** The app's wiring provides it, from the price list. */
+export const priceSuggestionsToken = createServiceToken<PriceSuggestionSource>('priceSuggestions');

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import History from 'lucide-react-native/icons/history';
+import Tag from 'lucide-react-native/icons/tag';
 import { useContext, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, Pressable, View } from 'react-native';
@@ -64,11 +65,12 @@ export function SuggestionList({
       onLayout={scrollAboveKeyboard}
       className="gap-1 pt-1.5"
     >
-      {suggestions.map(suggestion => {
-        const detail = formatDetail(suggestion.cells);
+      {suggestions.map((suggestion, index) => {
+        const { cells, priceCode } = suggestion;
+        const detail = joinParts([formatDetail(cells), priceCode]);
         return (
           <Pressable
-            key={suggestion.text}
+            key={`${index}:${suggestion.text}`}
             role="button"
             aria-label={joinParts([t(msg`Use ${{ text: suggestion.text }}`), detail], ', ')}
             onFocus={onFocus}
@@ -79,7 +81,11 @@ export function SuggestionList({
             }}
             className="min-h-12 flex-row items-center gap-2.5 rounded-xl bg-accent px-3 py-1.5 active:opacity-70"
           >
-            <Glyph icon={History} size={16} colour="accent-foreground" />
+            <Glyph
+              icon={priceCode === undefined ? History : Tag}
+              size={16}
+              colour="accent-foreground"
+            />
             <View className="flex-1">
               <Txt variant="strong" tone="onAccent" numberOfLines={3}>
                 {suggestion.text}

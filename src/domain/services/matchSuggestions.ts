@@ -2,7 +2,8 @@ import type { Suggestion } from '../Suggestion';
 import { foldText, oneLine } from './text';
 
 const minQueryLength = 2;
-const maxMatchCount = 3;
+/** From each of the price list and the earlier forms. */
+export const maxMatchCount = 3;
 
 export interface IndexedSuggestion extends Suggestion {
   /** `buildSearchKey(text)`, computed once so that a keystroke only compares strings. */
@@ -13,12 +14,23 @@ export interface IndexedSuggestion extends Suggestion {
 export const buildSearchKey = (text: string): string =>
   ` ${oneLine(foldText(text).replace(/[-,()]/g, ' '))}`;
 
-/** Keeps the non-blank cells that are named in `cellNames`. */
-function selectCells({ text, cells }: Suggestion, cellNames: readonly string[]): Suggestion {
-  const entries = Object.entries(cells).filter(
-    ([name, value]) => cellNames.includes(name) && value !== null && value !== '',
-  );
-  return { text, cells: Object.fromEntries(entries) };
+export const isSearchableQuery = (query: string): boolean =>
+  buildSearchKey(query).trim().length >= minQueryLength;
+
+/** Keeps the non-blank cells that are named in `cellNames`, and drops a match that adds nothing to `query`. */
+export function selectUsefulCells(
+  matches: Suggestion[],
+  query: string,
+  cellNames: readonly string[],
+): Suggestion[] {
+  return matches
+    .map(({ text, cells, priceCode }) => {
+      const entries = Object.entries(cells).filter(
+        ([name, value]) => cellNames.includes(name) && value !== null && value !== '',
+      );
+      return { text, cells: Object.fromEntries(entries), priceCode };
+    })
+    .filter(({ text, cells }) => text !== query.trim() || Object.keys(cells).length > 0);
 }
 
 /**
@@ -31,10 +43,10 @@ export function matchSuggestions(
   cellNames: readonly string[],
   isExcluded?: (text: string) => boolean,
 ): Suggestion[] {
-  const queryKey = buildSearchKey(query);
-  if (queryKey.trim().length < minQueryLength) {
+  if (!isSearchableQuery(query)) {
     return [];
   }
+  const queryKey = buildSearchKey(query);
   const words = queryKey.trim().split(' ');
   const hasAllCells = ({ cells }: Suggestion): boolean => cellNames.every(name => name in cells);
 
@@ -49,11 +61,24 @@ export function matchSuggestions(
   }
 
   const matches = [...matchesByKey.values()].filter(({ text }) => !isExcluded?.(text));
-  return [
+  const rankedMatches = [
     ...matches.filter(({ searchKey }) => searchKey.startsWith(queryKey)),
     ...matches.filter(({ searchKey }) => !searchKey.startsWith(queryKey)),
-  ]
-    .slice(0, maxMatchCount)
-    .map(match => selectCells(match, cellNames))
-    .filter(({ text, cells }) => text !== query.trim() || Object.keys(cells).length > 0);
+  ];
+  return selectUsefulCells(rankedMatches.slice(0, maxMatchCount), query, cellNames);
+}
+
+/**
+ * Puts `priceMatches` first, and drops a form's older price for the same text. One match from the
+ * forms always fits, since a long price list matches almost any query.
+ */
+export function combineSuggestions(
+  priceMatches: Suggestion[],
+  formMatches: Suggestion[],
+): Suggestion[] {
+  const listedKeys = priceMatches.map(({ text }) => buildSearchKey(text));
+  const unlistedMatches = formMatches.filter(
+    ({ text }) => !listedKeys.includes(buildSearchKey(text)),
+  );
+  return [...priceMatches, ...unlistedMatches].slice(0, maxMatchCount + 1);
 }

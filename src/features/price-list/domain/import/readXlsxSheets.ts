@@ -1,0 +1,112 @@
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import { DomainError } from '../../../../domain/errors';
+import { priceLimits } from '../PriceList';
+import { decodeUtf8 } from './decodeUtf8';
+import {
+  fileProblemMessages,
+  isFilledCell,
+  maxSheetRowCount,
+  type Sheet,
+  type SheetCell,
+} from './Sheet';
+
+/** XML takes about four times the bytes of the same cells as CSV. */
+const maxXmlBytes = 4 * priceLimits.fileBytes;
+/** read-excel-file allocates every cell from A1 to the last filled row and column. */
+const maxGridCellCount = 4_000_000;
+
+const rowPattern = /<(?:\w+:)?row\s[^<>]*?\br=["'](\d+)/g;
+const filledCellPattern = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'](?:[^<>]*[^/<>])?>/g;
+
+/** fflate never writes past an entry's declared size, so the declared sizes bound the memory. */
+function extractXmlEntries(bytes: Uint8Array): Unzipped {
+  const isXml = (name: string): boolean => /^xl\/.*\.(xml|rels)$/.test(name);
+  let xmlBytes = 0;
+  unzipSync(bytes, {
+    filter: ({ name, size, originalSize }) => {
+      xmlBytes += isXml(name) ? Math.max(size, originalSize) : 0;
+      return false;
+    },
+  });
+  if (xmlBytes > maxXmlBytes) {
+    throw new DomainError(fileProblemMessages.expandsTooFar);
+  }
+  return unzipSync(bytes, { filter: ({ name }) => isXml(name) });
+}
+
+/** "A" is 1 and "AA" is 27. */
+const parseColumnLetters = (letters: string): number =>
+  [...letters].reduce((columnNumber, letter) => columnNumber * 26 + parseInt(letter, 36) - 9, 0);
+
+/** Measures a worksheet from its cell addresses, without parsing it. Other XML measures 0. */
+function measureGrid(xml: string): { filledRowCount: number; cellCount: number } {
+  const columns = new Set<string>();
+  const rowNumbers = new Set<number>();
+  let lastFilledRowNumber = 0;
+  let lastRowNumber = 0;
+  for (const match of xml.matchAll(filledCellPattern)) {
+    const rowNumber = Number(match[2]);
+    columns.add(match[1]!);
+    rowNumbers.add(rowNumber);
+    lastFilledRowNumber = Math.max(lastFilledRowNumber, rowNumber);
+  }
+  for (const match of xml.matchAll(rowPattern)) {
+    lastRowNumber = Math.max(lastRowNumber, Number(match[1]));
+  }
+  const columnCount = Math.max(0, ...[...columns].map(parseColumnLetters));
+  return {
+    filledRowCount: rowNumbers.size,
+    cellCount: Math.max(lastRowNumber, lastFilledRowNumber * columnCount),
+  };
+}
+
+function assertGridLimits(xmlEntries: Unzipped): void {
+  const grids = Object.values(xmlEntries).map(bytes => measureGrid(decodeUtf8(bytes)));
+  if (grids.some(grid => grid.filledRowCount > maxSheetRowCount)) {
+    throw new DomainError(fileProblemMessages.tooManyRows);
+  }
+  if (grids.reduce((total, grid) => total + grid.cellCount, 0) > maxGridCellCount) {
+    throw new DomainError(fileProblemMessages.expandsTooFar);
+  }
+}
+
+/** A workbook stores a repeated string once, so its cells can hold far more text than its XML. */
+function assertTextLimit({ rows }: Sheet): void {
+  let textLength = 0;
+  rows.forEach(({ cells }) =>
+    cells.forEach(cell => (textLength += typeof cell === 'string' ? cell.length : 0)),
+  );
+  if (textLength > priceLimits.fileBytes) {
+    throw new DomainError(fileProblemMessages.expandsTooFar);
+  }
+}
+
+function convertCell(value: unknown): SheetCell {
+  if (value instanceof Date) {
+    // The library gives a date cell as UTC. `toJSON` is `null` for one that is out of range.
+    return value.toJSON()?.slice(0, 10) ?? '';
+  }
+  return typeof value === 'number' ? value : String(value ?? '');
+}
+
+export async function readXlsxSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    const xmlEntries = extractXmlEntries(bytes);
+    assertGridLimits(xmlEntries);
+    // read-excel-file inflates an entry over 512 kB in a Worker, which React Native lacks.
+    const uncompressedZip = zipSync(xmlEntries, { level: 0 });
+    const sheets = (await readXlsxFile(uncompressedZip.buffer as ArrayBuffer)).map(
+      ({ sheet, data }) => ({
+        name: sheet,
+        rows: data
+          .map((values, index) => ({ rowNumber: index + 1, cells: values.map(convertCell) }))
+          .filter(({ cells }) => cells.some(isFilledCell)),
+      }),
+    );
+    sheets.forEach(assertTextLimit);
+    return sheets;
+  } catch (error) {
+    throw error instanceof DomainError ? error : new DomainError(fileProblemMessages.notWorkbook);
+  }
+}

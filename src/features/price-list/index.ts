@@ -1,0 +1,4 @@
+export { priceListStoreToken } from './application/PriceListStore';
+export { PriceListRow } from './components/PriceListRow';
+export { PriceEditorScreen } from './screens/PriceEditorScreen';
+export { PriceListScreen } from './screens/PriceListScreen';
