@@ -64,7 +64,10 @@ function selectDelimiter(text: string): string {
 
 export function readCsvSheet(fileText: string): Sheet {
   const text = fileText.replace(/\r\n?/g, '\n');
-  const { rows, malformedRowNumber } = parseRows(text, selectDelimiter(text), maxSheetRowCount + 1);
+  const delimiter = selectDelimiter(text);
+  // Papa Parse recognizes an opening quotation mark only directly after the delimiter.
+  const unpaddedText = text.replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"');
+  const { rows, malformedRowNumber } = parseRows(unpaddedText, delimiter, maxSheetRowCount + 1);
   if (malformedRowNumber !== undefined) {
     throw new DomainError(
       msg`Row ${{ rowNumber: malformedRowNumber }} has an unmatched quotation mark. Correct it, or save the file as .xlsx, and try again.`,

@@ -87,15 +87,16 @@ function readPriceRow(
       reason: ({ t }) => msg`Price “${price}”: ${{ problem: t(numberProblemMessages[rate]) }}`,
     };
   }
+  if (totalPattern.test(foldText(texts.code + texts.description))) {
+    return { reason: msg`A total, not a price` };
+  }
   if (!texts.description) {
     return { reason: msg`No description` };
   }
   if (overlongField) {
     return { reason: lengthMessages[overlongField] };
   }
-  if (!texts.code && totalPattern.test(foldText(texts.description))) {
-    return { reason: msg`A total, not a price` };
-  }
+
   return {
     ...texts,
     rate,
