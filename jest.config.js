@@ -1,5 +1,6 @@
 const untranspiled = [
   '(@[^/]+/)?react-native[^/]*',
+  '@exodus/bytes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

@@ -12,6 +12,7 @@ import { SettingsTab } from '../features/company';
 import { CrashReportsRow } from '../features/crash-reports';
 import { FormsTab } from '../features/forms';
 import { LanguageRow } from '../features/language';
+import { PriceListRow } from '../features/price-list';
 import { ProjectsTab } from '../features/projects';
 import { useLocale } from '../hooks';
 import type { TabRoutes } from '../navigation';
@@ -84,6 +85,7 @@ function ComposedSettingsTab(): ReactElement {
         <LanguageRow />
       </TitledGroup>
       <TitledGroup title={t(msg`Your data`)} bare>
+        <PriceListRow />
         <BackupRow />
         <CrashReportsRow />
       </TitledGroup>

@@ -15,6 +15,7 @@ import { HistoryEntryScreen, HistoryScreen, PreviewScreen } from '../features/de
 import { ExportRecordsScreen } from '../features/export';
 import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
 import { LanguageScreen } from '../features/language';
+import { PriceEditorScreen, PriceListScreen } from '../features/price-list';
 import { ProjectEditorScreen } from '../features/projects';
 import { SignScreen } from '../features/signatures';
 import type { StackRoutes } from '../navigation';
@@ -55,6 +56,8 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="CrashReports" component={CrashReportsScreen} />
         <Routes.Screen name="CompanyProfile" component={CompanyProfileScreen} />
         <Routes.Screen name="Pricing" component={PricingScreen} />
+        <Routes.Screen name="PriceList" component={PriceListScreen} />
+        <Routes.Screen name="PriceEditor" component={PriceEditorScreen} />
         <Routes.Screen name="Numbering" component={NumberingScreen} />
         <Routes.Screen name="Sending" component={SendingScreen} />
         <Routes.Screen name="Language" component={LanguageScreen} />

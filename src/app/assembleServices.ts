@@ -7,10 +7,12 @@ import { LocaleService } from '../application/LocaleService';
 import type { SystemPorts } from '../application/ports/SystemPorts';
 import type { ServiceResolver, ServiceToken } from '../application/ServiceToken';
 import { FormSessions } from '../application/sessions/FormSessions';
+import { priceSuggestionsToken } from '../application/SuggestionIndex';
 import { dayPickerToken, formTypesToken } from '../components';
 import { FormCatalog } from '../domain/FormCatalog';
 import { CapturedPdfBuilder } from '../features/documents';
 import { formTypes } from '../features/form-types';
+import { priceListStoreToken } from '../features/price-list';
 import type { AppPorts } from '../infrastructure/AppPorts';
 import { openStores } from '../infrastructure/storage/openStores';
 import { backupSectionTokens } from './backupSections';
@@ -43,5 +45,6 @@ export function assembleServices({ dayPicker, ...system }: AppPorts): ServiceRes
   registerFactory(dayPickerToken, () => dayPicker);
   registerFactory(formTypesToken, () => formTypes);
   registerFactory(backupSectionsToken, () => backupSectionTokens.map(resolveService));
+  registerFactory(priceSuggestionsToken, () => resolveService(priceListStoreToken));
   return resolveService;
 }

@@ -1,5 +1,6 @@
 import type { Company } from '../domain/entities/Company';
 import type { FormCatalog } from '../domain/FormCatalog';
+import type { BatchStore } from '../domain/repositories/BatchStore';
 import type { FormStore } from '../domain/repositories/FormStore';
 import type { ProjectStore } from '../domain/repositories/ProjectStore';
 import type { OpenValue, ValueStore } from '../domain/repositories/ValueStore';
@@ -15,6 +16,7 @@ export interface Stores {
   projectStore: ProjectStore;
   companyStore: ValueStore<Company>;
   openValue: OpenValue;
+  batchStore: BatchStore;
   /** Returns every file path that occurs in a stored value other than `excludedKey`. */
   findReferencedFiles(options: { excludedKey: string }): Promise<Set<string>>;
   /** Serializes the file clean-up with a restore, which may reuse the name of an orphaned file. */

@@ -28,6 +28,9 @@ export type StackRoutes = {
   ProjectEditor: { projectId?: string };
   CompanyProfile: undefined;
   Pricing: undefined;
+  PriceList: undefined;
+  /** Without an id it adds a price, which starts as a labour rate if `isLabour`. */
+  PriceEditor: { priceId?: string; isLabour?: boolean };
   Numbering: undefined;
   Sending: undefined;
   Language: undefined;

@@ -1,6 +1,7 @@
 import { tourErrorStates, tourFreshInstall, tourLists, tourSettings } from './screens/appTours';
 import { auditScreen } from './screens/auditScreen';
 import { tourOrderForm, tourOtherEditors, tourWorkOrder } from './screens/editorTours';
+import { tourPriceList } from './screens/priceListTour';
 import {
   tourChangedSettings,
   tourReadViews,
@@ -14,6 +15,7 @@ const tours = {
   'a fresh install': tourFreshInstall,
   'the form and project lists': tourLists,
   Settings: tourSettings,
+  'the price list': tourPriceList,
   'damaged storage': tourErrorStates,
   'a Work Order': tourWorkOrder,
   'an Order Form': tourOrderForm,

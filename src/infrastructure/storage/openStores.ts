@@ -18,6 +18,7 @@ import {
 import { damagedProjectRow, projectRowOf } from '../../domain/services/listing';
 import { Disk } from './Disk';
 import { findReferencedFiles } from './findReferencedFiles';
+import { StoredBatches } from './StoredBatches';
 import { StoredCollection } from './StoredCollection';
 import { StoredForms } from './StoredForms';
 import { StoredValue } from './StoredValue';
@@ -66,6 +67,7 @@ export function openStores(
       },
     }),
     openValue: spec => new StoredValue(disk, spec),
+    batchStore: new StoredBatches(disk),
     findReferencedFiles: ({ excludedKey }) => findReferencedFiles(disk, excludedKey),
     fileLock: new TurnQueue(),
   };
