@@ -62,7 +62,7 @@ test('an order with all three parts reaches the composer with every value in its
   };
   await app.fill(dimensions);
   await app.tap('Done');
-  await app.tap('More details of material and liner');
+  await app.tap('More details for all fittings');
   await app.fill({ Material: 'Stainless', Liner: '1 in' });
   await app.tap('E-mail');
 

@@ -21,6 +21,8 @@ interface SingleChoiceProps extends LabelProps {
   clearable?: boolean;
   /** The choice that is red while selected. */
   alarmValue?: string;
+  /** Replaces the write to `name`, for a choice that changes other fields with it. */
+  onSelect?(value: string): void;
 }
 
 /** One of a few, in one tap. */
@@ -29,6 +31,7 @@ export function ChoiceField({
   choices,
   clearable,
   alarmValue,
+  onSelect,
   ...labels
 }: SingleChoiceProps): ReactElement {
   const { value: chosen, set, error } = useBoundField<string | null>(name);
@@ -43,7 +46,9 @@ export function ChoiceField({
             on={value === chosen}
             alarm={value === alarmValue}
             className="grow"
-            onPress={() => set(clearable && value === chosen ? null : value)}
+            onPress={() =>
+              onSelect ? onSelect(value) : set(clearable && value === chosen ? null : value)
+            }
           />
         ))}
       </PillGroup>

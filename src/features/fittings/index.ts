@@ -1,2 +1,3 @@
 export { FittingList } from './components/FittingList';
+export { FittingOrderFields } from './components/FittingOrderFields';
 export * from './domain';

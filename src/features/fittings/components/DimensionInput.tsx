@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { NumberField } from '../../../components';
-import { useLocale } from '../../../hooks';
+
 import type { DimensionField } from '../domain/fittingFields';
+import { useSizeLocale } from '../hooks/useSizeLocale';
 
 interface DimensionInputProps {
   /** The react-hook-form path of the dimension. */
@@ -22,7 +23,7 @@ export function DimensionInput({
   isLast,
   onSubmit,
 }: DimensionInputProps): ReactElement {
-  const { t } = useLocale();
+  const { t, lengthUnit } = useSizeLocale();
   const [isPristine, setIsPristine] = useState(isNewFitting);
   if (isPristine && !isBlank) {
     setIsPristine(false);
@@ -30,7 +31,7 @@ export function DimensionInput({
   return (
     <NumberField
       name={name}
-      kind={field.key === 'angleDeg' ? 'degrees' : 'inches'}
+      kind={field.key === 'angleDeg' ? 'degrees' : lengthUnit}
       label={t(field.label)}
       hint={field.hint && t(field.hint)}
       placeholder={field.placeholder && t(field.placeholder)}

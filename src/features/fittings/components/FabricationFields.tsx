@@ -40,12 +40,12 @@ export function FabricationFields({ name, fitting }: FabricationFieldsProps): Re
           className="max-w-full grow basis-48"
         />
       </Cells>
-      {listEndFields(fitting).map(({ key, label }) => (
+      {listEndFields(fitting).map(({ key, label, shape }) => (
         <PickField
           key={key}
           name={`${name}.${key}`}
           label={t(label)}
-          options={endOptions[fitting.shape]}
+          options={endOptions[shape]}
           placeholder={t(msg`Shop standard`)}
         />
       ))}

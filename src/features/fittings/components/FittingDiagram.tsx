@@ -4,18 +4,18 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DrawingView, GlyphTile, PinnedTextScope, Txt } from '../../../components';
 import { scaleToFit, type Extent } from '../../../domain/Scene';
-import { useLocale } from '../../../hooks';
 import { usePalette } from '../../../theme';
 import { compactFrame, drawFitting, standardFrame } from '../domain/drawing/drawFitting';
 import type { Fitting } from '../domain/Fitting';
 import { describeNextStep, summarizeFitting } from '../domain/fittingText';
+import { useSizeLocale } from '../hooks/useSizeLocale';
 
 /** Below this height, in points, the standard frame's labels would be under 9 pt. */
 const compactBelowHeight = 190;
 
 /** The live diagram, scaled to fill its parent. While a field is invalid it shows a prompt instead. */
 export function FittingDiagram({ fitting }: { fitting: Fitting }): ReactElement {
-  const locale = useLocale();
+  const locale = useSizeLocale();
   const { t } = locale;
   const palette = usePalette();
   const [availableExtent, setAvailableExtent] = useState<Extent>(standardFrame);

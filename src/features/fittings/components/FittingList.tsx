@@ -1,9 +1,13 @@
 import { msg } from '@lingui/core/macro';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
+import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import {
+  ActionBar,
   FullSheet,
   GlyphButton,
   PushButton,
@@ -40,6 +44,16 @@ export function FittingList({ name }: FittingListProps): ReactElement {
       onRemove={model.removeFitting}
     />
   );
+  const nextPieceButton = (
+    <PushButton
+      label={t(msg`Next piece`)}
+      icon={ArrowRight}
+      look="tinted"
+      className="grow"
+      onPress={model.showNextPieceGrid}
+    />
+  );
+
   return (
     <TitledGroup title={t(msg`Fittings`)} bare>
       {rowKeys.length === 0 && (
@@ -61,12 +75,24 @@ export function FittingList({ name }: FittingListProps): ReactElement {
       {rowKeys
         .slice(firstInlineIndex)
         .map((rowKey, offset) => renderTile(rowKey, firstInlineIndex + offset))}
-      <PushButton
-        label={t(msg`Add fitting`)}
-        icon={Plus}
-        look="tinted"
-        onPress={model.showTypeGrid}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <PushButton
+          label={t(msg`Add fitting`)}
+          icon={Plus}
+          look="tinted"
+          className="grow"
+          onPress={model.showTypeGrid}
+        />
+        {rowKeys.length > 0 && !sheet && nextPieceButton}
+      </View>
+      {rowKeys.length > 0 && (
+        <PushButton
+          label={t(msg`Share piece list as CSV`)}
+          icon={Sheet}
+          look="link"
+          onPress={model.sharePieceList}
+        />
+      )}
       <FullSheet
         open={sheet !== undefined}
         title={model.sheetTitle}
@@ -82,12 +108,17 @@ export function FittingList({ name }: FittingListProps): ReactElement {
           )
         }
       >
-        {sheet?.kind === 'typeGrid' && <FittingTypeGrid onSelect={model.addFitting} />}
+        {sheet?.kind === 'typeGrid' && (
+          <FittingTypeGrid previousFitting={sheet.previousFitting} onSelect={model.addFitting} />
+        )}
         {sheet?.kind === 'allFittings' && (
           <TileList items={rowKeys} keyOf={rowKey => rowKey} render={renderTile} />
         )}
         {sheet?.kind === 'editor' && (
-          <FittingEditor name={`${name}.${sheet.index}`} isNew={sheet.isNew} />
+          <>
+            <FittingEditor name={`${name}.${sheet.index}`} isNew={sheet.isNew} />
+            <ActionBar>{nextPieceButton}</ActionBar>
+          </>
         )}
       </FullSheet>
     </TitledGroup>

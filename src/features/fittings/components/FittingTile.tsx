@@ -7,13 +7,15 @@ import { Pressable, View } from 'react-native';
 import { Glyph, GlyphButton, TintTag, Txt, useIsSingleColumn } from '../../../components';
 import { useLocale } from '../../../hooks';
 import type { Fitting } from '../domain/Fitting';
+import { findMissingLength } from '../domain/fittingReview';
 import {
   formatFittingQuantity,
   formatFittingTitle,
   formatMainSizes,
   summarizeFitting,
 } from '../domain/fittingText';
-import { findMissingLength, validateFitting } from '../domain/fittingValidation';
+import { validateFitting } from '../domain/fittingValidation';
+import { useSizeLocale } from '../hooks/useSizeLocale';
 import { useWatchedFitting } from '../hooks/useWatchedFitting';
 import { FittingTypeIcon } from './FittingTypeIcon';
 
@@ -41,7 +43,7 @@ export function FittingTile({
   onDuplicate,
   onRemove,
 }: FittingTileProps): ReactNode {
-  const locale = useLocale();
+  const locale = useSizeLocale();
   const { t } = locale;
   const fitting = useWatchedFitting(name);
   const isSingleColumn = useIsSingleColumn();

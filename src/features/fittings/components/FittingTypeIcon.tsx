@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DrawingView } from '../../../components';
-import { useLocale } from '../../../hooks';
 import { usePalette } from '../../../theme';
 import { drawTypeIcon } from '../domain/drawing/drawFitting';
 import type { FittingType } from '../domain/Fitting';
+import { useSizeLocale } from '../hooks/useSizeLocale';
 
 /** A small drawing of a fitting type on a tinted tile. */
 export function FittingTypeIcon({
@@ -14,7 +14,7 @@ export function FittingTypeIcon({
   type: FittingType;
   width: number;
 }): ReactElement {
-  const locale = useLocale();
+  const locale = useSizeLocale();
   const colour = usePalette()['accent-foreground'];
   const drawing = useMemo(() => drawTypeIcon(type, colour, locale), [colour, type, locale]);
   return (

@@ -1,31 +1,42 @@
 import { msg } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { Cells, ChoiceField, TickField, TitledGroup, useChoices } from '../../../components';
-import type { Message } from '../../../domain/locale';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import {
+  Cells,
+  ChoiceField,
+  Pill,
+  PillGroup,
+  TickField,
+  TitledGroup,
+  useChoices,
+} from '../../../components';
 import { useLocale } from '../../../hooks';
-import type { Fitting } from '../domain/Fitting';
-import { resolveFitting } from '../domain/resolveFitting';
+import { hasShapeChoice, type Fitting } from '../domain/Fitting';
+import {
+  listOptionFields,
+  shapeOption,
+  type OptionField,
+  type OptionKey,
+} from '../domain/fittingOptions';
+import { formatLength } from '../domain/lengths';
+import { standardLengths } from '../domain/shopOptions';
 import { useFittingEditor } from '../hooks/useFittingEditor';
+import { useSizeLocale } from '../hooks/useSizeLocale';
 import { DimensionInput } from './DimensionInput';
 
-type OptionLabels<Key extends keyof Fitting> = Record<Fitting[Key] & string, Message>;
+const titles = { inches: msg`Sizes in inches`, millimetres: msg`Sizes in millimetres` };
 
-const shapeLabels: OptionLabels<'shape'> = { rectangular: msg`Rectangular`, round: msg`Round` };
-const throatLabels: OptionLabels<'throat'> = { radius: msg`Radius`, square: msg`Square` };
-const offsetAxisLabels: OptionLabels<'offsetAxis'> = {
-  width: msg`Across the width`,
-  height: msg`Across the height`,
-};
-const horizontalLabels: OptionLabels<'horizontalAlignment'> = {
-  centred: msg`Centred`,
-  left: msg`Flat left`,
-  right: msg`Flat right`,
-};
-const verticalLabels: OptionLabels<'verticalAlignment'> = {
-  centred: msg`Centred`,
-  top: msg`Flat on top`,
-  bottom: msg`Flat on bottom`,
-};
+function OptionInput({ name, option }: { name: string; option: OptionField }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <ChoiceField
+      name={`${name}.${option.key}`}
+      label={t(option.label)}
+      hint={option.hint && t(option.hint)}
+      choices={useChoices(option.choiceLabels)}
+      clearable={option.isOptional}
+    />
+  );
+}
 
 interface SizeFieldsProps {
   /** The react-hook-form path of `fitting`. */
@@ -36,68 +47,67 @@ interface SizeFieldsProps {
 
 /** The dimensions and the options that change the geometry. */
 export function SizeFields({ name, fitting, isNew }: SizeFieldsProps): ReactElement {
-  const { t } = useLocale();
-  const { dimensionFields, focusNextField } = useFittingEditor(name, fitting);
-  const { type, shape, throat, heightIn, outHeightIn } = resolveFitting(fitting);
-  const shapeChoices = useChoices(shapeLabels);
-  const throatChoices = useChoices(throatLabels);
-  const offsetAxisChoices = useChoices(offsetAxisLabels);
-  const horizontalChoices = useChoices(horizontalLabels);
-  const verticalChoices = useChoices(verticalLabels);
-  const hasShapeChoice = type === 'reducer' || type === 'endCap' || type === 'tee';
-  const isTaper = type === 'transition' || type === 'reducer';
-  const isRectangularElbow = type === 'rectangularElbow';
+  const locale = useSizeLocale();
+  const { t } = locale;
+  const { dimensionFields, focusNextField, setShape, setLength } = useFittingEditor(name, fitting);
+  const shapeChoices = useChoices(shapeOption.choiceLabels);
+
+  /** The dimensions that `optionKey` reveals, or the main ones if it is omitted. */
+  const renderDimensions = (optionKey?: OptionKey): ReactNode => {
+    const fields = dimensionFields.filter(field => field.optionKey === optionKey);
+    return (
+      fields.length > 0 && (
+        <Cells>
+          {fields.map(field => (
+            <DimensionInput
+              key={field.key}
+              name={`${name}.${field.key}`}
+              field={field}
+              isBlank={fitting[field.key] === null}
+              isNewFitting={isNew}
+              isLast={field === dimensionFields.at(-1)}
+              onSubmit={() => focusNextField(field.key)}
+            />
+          ))}
+        </Cells>
+      )
+    );
+  };
+
   return (
-    <TitledGroup title={t(msg`Sizes in inches`)}>
-      {hasShapeChoice && (
+    <TitledGroup title={t(titles[locale.lengthUnit])}>
+      {hasShapeChoice(fitting.type) && (
         <ChoiceField
           unlabelled
           name={`${name}.shape`}
-          label={t(msg`Shape`)}
+          label={t(shapeOption.label)}
           choices={shapeChoices}
+          onSelect={setShape}
         />
       )}
-      <Cells>
-        {dimensionFields.map((field, index) => (
-          <DimensionInput
-            key={field.key}
-            name={`${name}.${field.key}`}
-            field={field}
-            isBlank={fitting[field.key] === null}
-            isNewFitting={isNew}
-            isLast={index === dimensionFields.length - 1}
-            onSubmit={() => focusNextField(field.key)}
-          />
-        ))}
-      </Cells>
-      {isRectangularElbow && (
-        <ChoiceField name={`${name}.throat`} label={t(msg`Throat`)} choices={throatChoices} />
+      {renderDimensions()}
+      {fitting.type === 'straightDuct' && (
+        <PillGroup name={t(msg`Standard lengths`)}>
+          {standardLengths.map(({ inches, getLabel }) => (
+            <Pill
+              key={inches}
+              label={t(getLabel(formatLength(inches, locale)))}
+              on={fitting.lengthIn === inches}
+              className="grow"
+              onPress={() => setLength(inches)}
+            />
+          ))}
+        </PillGroup>
       )}
-      {isRectangularElbow && throat === 'square' && (
-        <TickField name={`${name}.hasVanes`} label={t(msg`Turning vanes`)} />
-      )}
-      {type === 'offset' && (
-        <ChoiceField
-          name={`${name}.offsetAxis`}
-          label={t(msg`Direction`)}
-          choices={offsetAxisChoices}
-        />
-      )}
-      {isTaper && shape === 'rectangular' && (
-        <ChoiceField
-          name={`${name}.horizontalAlignment`}
-          label={t(msg`Sides, looking downstream`)}
-          choices={horizontalChoices}
-        />
-      )}
-      {(isTaper || (isRectangularElbow && heightIn !== outHeightIn)) && (
-        <ChoiceField
-          name={`${name}.verticalAlignment`}
-          label={t(msg`Top and bottom`)}
-          hint={isRectangularElbow ? t(msg`The top is the cheek in the drawing.`) : undefined}
-          choices={verticalChoices}
-        />
-      )}
+      {listOptionFields(fitting).map(option => (
+        <Fragment key={option.key}>
+          <OptionInput name={name} option={option} />
+          {renderDimensions(option.key)}
+          {option.key === 'throat' && fitting.throat === 'square' && (
+            <TickField name={`${name}.hasVanes`} label={t(msg`Turning vanes`)} />
+          )}
+        </Fragment>
+      ))}
     </TitledGroup>
   );
 }

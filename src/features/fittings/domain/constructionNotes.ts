@@ -1,10 +1,14 @@
 import { msg } from '@lingui/core/macro';
-import { formatDecimal, formatFact, type Locale, type Message } from '../../../domain/locale';
+import { formatFact, type Message } from '../../../domain/locale';
+import { listAssumptions } from './assumptions';
+import { hasStraightHeel } from './elbowProfile';
 import type { Fitting } from './Fitting';
-import { formatInches } from './inches';
-import { computeSteps, resolveFitting, type Alignment } from './resolveFitting';
+import { seamLabels } from './fittingOptions';
+import { formatLength, formatShift, type SizeLocale } from './lengths';
+import { resolveFitting, type ResolvedFitting } from './resolveFitting';
+import { computeTaper, formatSideShift, type Taper } from './taper';
 
-const alignmentNames: Record<Alignment, Message> = {
+const alignmentNames: Record<Exclude<Taper['alignment'], 'measured'>, Message> = {
   centred: msg`centred`,
   left: msg`flat left`,
   right: msg`flat right`,
@@ -37,126 +41,151 @@ const depthSteps: StepMessages = {
 };
 
 /** "Width: flat left; left side steps in 0, right side 12". */
-function describeSteps(
-  messages: StepMessages,
-  inletSize: number,
-  outletSize: number,
-  alignment: Alignment,
-  locale: Locale,
-): string {
+function describeTaper(messages: StepMessages, taper: Taper, locale: SizeLocale): string {
   const { t } = locale;
+  const { axis, inletSize, outletSize, alignment, shifts } = taper;
   const label = t(messages.name);
+  if (alignment === 'measured') {
+    const first = formatSideShift(shifts[0], axis, locale);
+    const second = formatSideShift(shifts[1], axis, locale);
+    const moves =
+      axis === 'width'
+        ? msg`left side moves ${first}, right side ${second}`
+        : msg`top moves ${first}, bottom ${second}`;
+    return formatFact({ label, value: t(moves) }, locale);
+  }
   if (inletSize === outletSize) {
     return formatFact({ label, value: t(msg`no change`) }, locale);
   }
-  const [first, second] = computeSteps(inletSize, outletSize, alignment);
   const getSteps = outletSize < inletSize ? messages.inward : messages.outward;
-  const steps = getSteps(formatInches(first, locale), formatInches(second, locale));
+  const steps = getSteps(
+    formatLength(Math.abs(shifts[0]), locale),
+    formatLength(Math.abs(shifts[1]), locale),
+  );
   return formatFact({ label, value: `${t(alignmentNames[alignment])}; ${t(steps)}` }, locale);
 }
 
-type OutletSide = 'size' | 'width' | 'height';
-
-/** Names the outlet or branch dimensions that were left blank, if any. */
-function getDefaultedOutletSide({
-  shape,
-  outWidthIn,
-  outHeightIn,
-}: Fitting): OutletSide | undefined {
-  if (outWidthIn === null) {
-    return shape === 'round' || outHeightIn === null ? 'size' : 'width';
-  }
-  return shape === 'rectangular' && outHeightIn === null ? 'height' : undefined;
-}
-
-function describeThroat(fitting: Fitting, locale: Locale): string {
-  const { t } = locale;
-  if (fitting.throat === 'square') {
+function describeSquareThroat(fitting: ResolvedFitting): Message {
+  if (hasStraightHeel(fitting)) {
     return fitting.hasVanes
-      ? t(msg`Square throat and heel, with turning vanes`)
-      : t(msg`Square throat and heel, no turning vanes`);
+      ? msg`Square throat, straight heel, with turning vanes`
+      : msg`Square throat, straight heel, no turning vanes`;
   }
-  const { radiusIn, widthIn, outWidthIn } = resolveFitting(fitting);
-  const throat = formatInches(radiusIn, locale);
-  const inletHeel = formatInches(radiusIn + widthIn, locale);
-  const outletHeel = formatInches(radiusIn + outWidthIn, locale);
-  return widthIn === outWidthIn
-    ? t(msg`Throat radius ${throat}, heel radius ${inletHeel}`)
-    : t(msg`Throat radius ${throat}, heel radius blends from ${inletHeel} to ${outletHeel}`);
+  return fitting.hasVanes
+    ? msg`Square throat and heel, with turning vanes`
+    : msg`Square throat and heel, no turning vanes`;
 }
 
-/** How a valid fitting is built, one line for each fact that its sizes do not state. */
-export function listConstructionNotes(fitting: Fitting, locale: Locale): string[] {
+function describeRadiusThroat(fitting: ResolvedFitting, locale: SizeLocale): Message {
+  const { radiusIn, widthIn, outWidthIn } = fitting;
+  const throat = formatLength(radiusIn, locale);
+  if (hasStraightHeel(fitting)) {
+    return msg`Throat radius ${throat}, straight heel`;
+  }
+  const inletHeel = formatLength(radiusIn + widthIn, locale);
+  const outletHeel = formatLength(radiusIn + outWidthIn, locale);
+  return widthIn === outWidthIn
+    ? msg`Throat radius ${throat}, heel radius ${inletHeel}`
+    : msg`Throat radius ${throat}, heel radius blends from ${inletHeel} to ${outletHeel}`;
+}
+
+const capMessages = {
+  inlet: msg`Inlet end capped`,
+  outlet: msg`Outlet end capped`,
+  both: msg`Both ends capped`,
+};
+
+function listDrainNotes(
+  { drainSide, drainSizeIn, drainOffsetIn }: ResolvedFitting,
+  locale: SizeLocale,
+): string[] {
+  const size = formatLength(drainSizeIn, locale);
+  const distance = formatLength(drainOffsetIn, locale);
+  const messages = {
+    front: msg`Drain Ø ${size} in the front, centre ${distance} from the left corner`,
+    back: msg`Drain Ø ${size} in the back, centre ${distance} from the left corner`,
+    left: msg`Drain Ø ${size} in the left side, centre ${distance} from the front corner`,
+    right: msg`Drain Ø ${size} in the right side, centre ${distance} from the front corner`,
+  };
+  return drainSide
+    ? [messages[drainSide], msg`The front is the lower edge of the plan.`].map(locale.t)
+    : [];
+}
+
+function listConstructionNotes(fitting: ResolvedFitting, locale: SizeLocale): string[] {
   const { t } = locale;
-  const { widthIn, heightIn, outWidthIn, outHeightIn, radiusIn } = resolveFitting(fitting);
-  const { type, shape, horizontalAlignment, verticalAlignment } = fitting;
+  const { type, shape, seam, cappedEnd, offsetDirection } = fitting;
+  const heightTaper = computeTaper(fitting, 'height');
+  const describeLength = (name: Message, inches: number | null): string[] =>
+    inches === null
+      ? []
+      : [formatFact({ label: t(name), value: formatLength(inches, locale) }, locale)];
+
   switch (type) {
     case 'rectangularElbow':
-      return heightIn === outHeightIn
-        ? [describeThroat(fitting, locale)]
-        : [
-            describeThroat(fitting, locale),
-            describeSteps(depthSteps, heightIn, outHeightIn, verticalAlignment, locale),
-          ];
+      return [
+        t(
+          fitting.throat === 'square'
+            ? describeSquareThroat(fitting)
+            : describeRadiusThroat(fitting, locale),
+        ),
+        ...(fitting.heightIn === fitting.outHeightIn
+          ? []
+          : [describeTaper(depthSteps, heightTaper, locale)]),
+      ];
     case 'roundElbow':
       return [
         t(
-          msg`Centreline radius ${{ radius: formatInches(radiusIn, locale) }}, gores to shop standard`,
+          msg`Centreline radius ${{ radius: formatLength(fitting.radiusIn, locale) }}, gores to shop standard`,
         ),
       ];
     case 'transition':
     case 'reducer':
+    case 'squareToRound':
       return shape === 'round'
-        ? [describeSteps(diameterSteps, widthIn, outWidthIn, verticalAlignment, locale)]
+        ? [describeTaper(diameterSteps, heightTaper, locale)]
         : [
-            describeSteps(widthSteps, widthIn, outWidthIn, horizontalAlignment, locale),
-            describeSteps(heightSteps, heightIn, outHeightIn, verticalAlignment, locale),
+            describeTaper(widthSteps, computeTaper(fitting, 'width'), locale),
+            describeTaper(heightSteps, heightTaper, locale),
+            ...describeLength(msg`Collar, within the length`, fitting.collarIn),
           ];
     case 'offset':
+      if (offsetDirection) {
+        const shift = formatShift(fitting.offsetIn, offsetDirection, locale);
+        return [t(msg`Outlet moves ${shift}, same edge to same edge`)];
+      }
       return fitting.offsetAxis === 'width'
         ? [t(msg`Offset across the width, same edge to same edge`)]
         : [t(msg`Offset across the height, same edge to same edge`)];
     case 'endCap':
+    case 'straightDuct':
       return [];
     case 'tee':
       return shape === 'round'
         ? [t(msg`Branch at 90°, centred on the run’s axis`)]
         : [t(msg`Branch at 90°, centred on the run’s height`)];
+    case 'roundPipe':
+      return [
+        formatFact(
+          { label: t(msg`Seam`), value: t(seam ? seamLabels[seam] : msg`shop standard`) },
+          locale,
+        ),
+      ];
+    case 'shoeTap':
+      return [
+        ...describeLength(msg`Lead-in, facing upstream`, fitting.leadIn),
+        ...describeLength(msg`Flange`, fitting.flangeIn),
+      ];
+    case 'plenum':
+      return cappedEnd ? [t(capMessages[cappedEnd])] : [];
+    case 'drainPan':
+      return [...describeLength(msg`Hem`, fitting.hemIn), ...listDrainNotes(fitting, locale)];
   }
 }
 
-const outletAssumptions: Record<OutletSide, Message> = {
-  size: msg`outlet size as inlet`,
-  width: msg`outlet width as inlet`,
-  height: msg`outlet height as inlet`,
-};
-const branchAssumptions: Record<OutletSide, Message> = {
-  size: msg`branch size as run`,
-  width: msg`branch width as run`,
-  height: msg`branch height as run`,
-};
-
-/** One phrase for each blank dimension that `resolveFitting` gave a default. */
-export function listAssumptions(fitting: Fitting, { t }: Locale): string[] {
-  const { type, throat, radiusIn, offsetIn } = fitting;
-  const outletSide = getDefaultedOutletSide(fitting);
-  const assumptions: Message[] = [];
-  if (type === 'rectangularElbow' && outletSide) {
-    assumptions.push(outletAssumptions[outletSide]);
-  }
-  if (type === 'rectangularElbow' && throat === 'radius' && radiusIn === null) {
-    assumptions.push(msg`throat radius = width`);
-  }
-  if (type === 'roundElbow' && radiusIn === null) {
-    assumptions.push(
-      locale => msg`centreline radius = ${{ factor: formatDecimal(1.5, locale) }} × diameter`,
-    );
-  }
-  if (type === 'tee' && outletSide) {
-    assumptions.push(branchAssumptions[outletSide]);
-  }
-  if (type === 'tee' && offsetIn === null) {
-    assumptions.push(msg`branch at middle of run`);
-  }
-  return assumptions.map(t);
+/** How a valid fitting is built: a line for each fact that its main sizes omit, then its defaults. */
+export function describeConstruction(fitting: Fitting, locale: SizeLocale): string[] {
+  const notes = listConstructionNotes(resolveFitting(fitting), locale);
+  const assumptions = listAssumptions(fitting, locale).join('; ');
+  return assumptions ? [...notes, locale.t(msg`Assumed: ${assumptions}`)] : notes;
 }

@@ -79,6 +79,7 @@ export const dimensionMessages = {
   },
   length: {
     label: msg`Length`,
+    blankPrompt: msg`Enter the length to see the drawing.`,
     invalidPrompt: msg`Correct the length to see the drawing.`,
   },
   offset: {
@@ -93,6 +94,53 @@ export const dimensionMessages = {
   inletToBranchCentre: {
     label: msg`Inlet to branch centre`,
     invalidPrompt: msg`Correct the inlet to branch centre to see the drawing.`,
+  },
+  horizontalShift: {
+    label: msg`Distance sideways`,
+    blankPrompt: msg`Enter the distance to see the drawing.`,
+    invalidPrompt: msg`Correct the distance to see the drawing.`,
+  },
+  verticalShift: {
+    label: msg`Distance up or down`,
+    blankPrompt: msg`Enter the distance to see the drawing.`,
+    invalidPrompt: msg`Correct the distance to see the drawing.`,
+  },
+  collar: {
+    label: msg`Collar`,
+    invalidPrompt: msg`Correct the collar to see the drawing.`,
+  },
+  tapHeight: {
+    label: msg`Tap height`,
+    invalidPrompt: msg`Correct the tap height to see the drawing.`,
+  },
+  leadIn: {
+    label: msg`Lead-in`,
+    invalidPrompt: msg`Correct the lead-in to see the drawing.`,
+  },
+  flange: {
+    label: msg`Flange`,
+    invalidPrompt: msg`Correct the flange to see the drawing.`,
+  },
+  depth: {
+    label: msg`Depth`,
+    invalidPrompt: msg`Correct the depth to see the drawing.`,
+  },
+  hem: {
+    label: msg`Hem`,
+    invalidPrompt: msg`Correct the hem to see the drawing.`,
+  },
+  drainSize: {
+    label: msg`Drain size`,
+    blankPrompt: msg`Enter the drain size to see the drawing.`,
+    invalidPrompt: msg`Correct the drain size to see the drawing.`,
+  },
+  fromLeftCorner: {
+    label: msg`From left corner`,
+    invalidPrompt: msg`Correct the distance to see the drawing.`,
+  },
+  fromFrontCorner: {
+    label: msg`From front corner`,
+    invalidPrompt: msg`Correct the distance to see the drawing.`,
   },
   quantity: {
     label: msg`Quantity`,

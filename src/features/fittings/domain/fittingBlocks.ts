@@ -1,56 +1,48 @@
 import { msg } from '@lingui/core/macro';
-import type { FormText } from '../../../domain/entities/FormText';
-import type { PrintContext } from '../../../domain/FormDefinition';
-import { formatFact, type Locale } from '../../../domain/locale';
+import { formatFact } from '../../../domain/locale';
 import type { PdfBlock, PrintedFigure } from '../../../domain/PdfBlock';
 import { joinParts } from '../../../domain/services/text';
-import { listAssumptions, listConstructionNotes } from './constructionNotes';
+import { describeConstruction } from './constructionNotes';
 import { drawFitting } from './drawing/drawFitting';
-import { isBlankFitting, type Fitting } from './Fitting';
-import { listEndFields } from './fittingFields';
+import type { Fitting } from './Fitting';
+import { listFilledFittings, type FittingOrder } from './FittingOrder';
 import { formatFittingQuantity, formatFittingTitle, formatMainSizes } from './fittingText';
+import {
+  createShopContext,
+  findCommonEnd,
+  formatLiner,
+  formatShopOption,
+  listEndFacts,
+  type ShopContext,
+  type TextContext,
+} from './shopText';
 
-/** The order's fields that apply to all of its fittings. Either may be blank. */
-export interface FittingMaterials {
-  material: FormText;
-  liner: FormText;
-}
+const drawingConventions = {
+  inches: msg`Inches. Outside metal size. First number is the side shown. Left and right looking downstream. Not to scale.`,
+  millimetres: msg`Millimetres. Outside metal size. First number is the side shown. Left and right looking downstream. Not to scale.`,
+};
 
-const drawingConventions = msg`Inches. Outside metal size. First number is the side shown. Left and right looking downstream. Not to scale.`;
-
-const formatShopOption = (text: FormText, { locale, resolveText }: PrintContext): string =>
-  resolveText(text).trim() || locale.t(msg`shop standard`);
-
-function describeEnds(fitting: Fitting, context: PrintContext): string {
+function describeEnds(fitting: Fitting, context: ShopContext): string {
   const { locale } = context;
-  const facts = listEndFields(fitting).map(({ key, label }) => ({
-    label: locale.t(label),
-    value: formatShopOption(fitting[key], context),
-  }));
-  const inletEnd = formatShopOption(fitting.inletEnd, context);
-  return facts.length > 1 && facts.every(({ value }) => value === inletEnd)
+  const ends = listEndFacts(fitting, context);
+  const inletEnd = findCommonEnd(ends);
+  return inletEnd
     ? locale.t(msg`Ends: ${inletEnd}`)
-    : joinParts(facts.map(fact => formatFact(fact, locale)));
-}
-
-function describeConstruction(fitting: Fitting, locale: Locale): string[] {
-  const notes = listConstructionNotes(fitting, locale);
-  const assumptions = listAssumptions(fitting, locale).join('; ');
-  return assumptions ? [...notes, locale.t(msg`Assumed: ${assumptions}`)] : notes;
+    : joinParts(ends.map(end => formatFact(end, locale)));
 }
 
 function buildFigure(
   fitting: Fitting,
   index: number,
-  materials: FittingMaterials,
-  context: PrintContext,
+  order: FittingOrder,
+  context: ShopContext,
 ): PrintedFigure {
-  const { locale, resolveText } = context;
+  const { locale } = context;
   const { t } = locale;
   const drawing = drawFitting(fitting, locale);
   const gauge = formatShopOption(fitting.gauge, context);
-  const material = formatShopOption(materials.material, context);
-  const liner = resolveText(materials.liner).trim() || t(msg`none`);
+  const material = formatShopOption(order.material, context);
+  const liner = formatLiner(fitting, order, context);
   const note = fitting.note.trim();
   const captionLines = [
     formatMainSizes(fitting, locale),
@@ -61,6 +53,7 @@ function buildFigure(
     joinParts([t(msg`Material: ${material}`), t(msg`Liner: ${liner}`)]),
     note && t(msg`Note: ${note}`),
   ];
+
   return {
     drawing,
     heading: joinParts([
@@ -71,23 +64,17 @@ function buildFigure(
   };
 }
 
-/** For `FormDefinition.blocks`. Each fitting's caption includes `materials`. */
-export function buildFittingBlocks(
-  fittings: Fitting[],
-  materials: FittingMaterials,
-  context: PrintContext,
-): PdfBlock[] {
-  const { t } = context.locale;
-  const figures = fittings.flatMap((fitting, index) =>
-    isBlankFitting(fitting) ? [] : [buildFigure(fitting, index, materials, context)],
-  );
-  return [
-    {
-      kind: 'figures',
-      title: t(msg`HVAC fittings`),
-      note: t(drawingConventions),
-      perPage: 4,
-      figures,
-    },
-  ];
+/** The drawings, for `FormDefinition.blocks`. */
+export function buildFittingBlock(order: FittingOrder, textContext: TextContext): PdfBlock {
+  const context = createShopContext(order, textContext);
+  const { t, lengthUnit } = context.locale;
+  return {
+    kind: 'figures',
+    title: t(msg`HVAC fittings`),
+    note: t(drawingConventions[lengthUnit]),
+    perPage: 4,
+    figures: listFilledFittings(order).map(({ fitting, index }) =>
+      buildFigure(fitting, index, order, context),
+    ),
+  };
 }

@@ -1,7 +1,14 @@
 import { msg } from '@lingui/core/macro';
 import { formatDecimal, type Message } from '../../../domain/locale';
 import { dimensionMessages, type DimensionMessages, type DimensionName } from './dimensionMessages';
-import type { DimensionKey, Fitting } from './Fitting';
+import {
+  getOutletShape,
+  isCapped,
+  type DimensionKey,
+  type DuctShape,
+  type Fitting,
+} from './Fitting';
+import type { OptionKey } from './fittingOptions';
 
 export interface DimensionField extends DimensionMessages {
   key: DimensionKey;
@@ -10,6 +17,8 @@ export interface DimensionField extends DimensionMessages {
   /** Describes the default to the user. */
   placeholder?: Message;
   hint?: Message;
+  /** The option that reveals this field, and under which it is shown. */
+  optionKey?: OptionKey;
 }
 
 function defineRequired(key: DimensionKey, name: DimensionName, hint?: Message): DimensionField {
@@ -53,8 +62,36 @@ const throatFields = {
 const angleField = defineRequired('angleDeg', 'angle', msg`Degrees`);
 const lengthField = defineLength('lengthIn', 'length', msg`Face to face`);
 
-/** The dimensions that apply to the fitting's type, shape and throat, in entry order. */
-export function listDimensionFields({ type, shape, throat }: Fitting): DimensionField[] {
+function listShiftFields({ horizontalAlignment, verticalAlignment }: Fitting): DimensionField[] {
+  const fields: DimensionField[] = [];
+  if (horizontalAlignment === 'measured') {
+    fields.push({
+      ...defineRequired('horizontalShiftIn', 'horizontalShift'),
+      optionKey: 'horizontalShift',
+    });
+  }
+  if (verticalAlignment === 'measured') {
+    fields.push({
+      ...defineRequired('verticalShiftIn', 'verticalShift'),
+      optionKey: 'verticalShift',
+    });
+  }
+  return fields;
+}
+
+function listDrainFields({ drainSide }: Fitting): DimensionField[] {
+  const offsetName =
+    drainSide === 'front' || drainSide === 'back' ? 'fromLeftCorner' : 'fromFrontCorner';
+  const fields = [
+    defineRequired('drainSizeIn', 'drainSize'),
+    defineOptional('drainOffsetIn', offsetName, msg`Centred`),
+  ];
+  return drainSide ? fields.map(field => ({ ...field, optionKey: 'drainSide' })) : [];
+}
+
+/** The dimensions that apply to the fitting's type and options, in entry order. */
+export function listDimensionFields(fitting: Fitting): DimensionField[] {
+  const { type, shape, throat } = fitting;
   switch (type) {
     case 'rectangularElbow':
       return [
@@ -77,7 +114,12 @@ export function listDimensionFields({ type, shape, throat }: Fitting): Dimension
       ];
     case 'transition':
     case 'reducer':
-      return [...inletFields[shape], ...outletFields[shape], lengthField];
+      return [
+        ...inletFields[shape],
+        ...outletFields[shape],
+        lengthField,
+        ...listShiftFields(fitting),
+      ];
     case 'offset':
       return [
         ...inletFields[shape],
@@ -94,29 +136,75 @@ export function listDimensionFields({ type, shape, throat }: Fitting): Dimension
         defineLength('branchLengthIn', 'branchLength', msg`From the run’s side`),
         defineOptional('offsetIn', 'inletToBranchCentre', msg`Mid-run`),
       ];
+    case 'straightDuct':
+    case 'roundPipe':
+    case 'plenum':
+      return [...inletFields[shape], lengthField];
+    case 'squareToRound':
+      return [
+        ...inletFields.rectangular,
+        ...outletFields.round,
+        lengthField,
+        defineOptional('collarIn', 'collar', msg`Shop standard`),
+        ...listShiftFields(fitting),
+      ];
+    case 'shoeTap':
+      return [
+        ...(shape === 'round'
+          ? inletFields.round
+          : [
+              defineRequired('widthIn', 'width', msg`Along the main duct`),
+              defineRequired('heightIn', 'height'),
+            ]),
+        defineLength('lengthIn', 'tapHeight', msg`From the main duct`),
+        defineOptional('leadIn', 'leadIn', msg`Standard`),
+        defineOptional('flangeIn', 'flange', msg`Shop standard`),
+      ];
+    case 'drainPan':
+      return [
+        defineRequired('widthIn', 'width', msg`Along the front`),
+        defineRequired('heightIn', 'length', msg`Front to back`),
+        defineLength('lengthIn', 'depth'),
+        defineOptional('hemIn', 'hem', msg`None`),
+        ...listDrainFields(fitting),
+      ];
   }
 }
 
 export interface EndField {
   key: 'inletEnd' | 'outletEnd' | 'branchEnd';
   label: Message;
+  shape: DuctShape;
 }
 
 /** The fitting's open ends. A tee's are numbered as on its drawing. */
-export function listEndFields({ type }: Fitting): EndField[] {
+export function listEndFields(fitting: Fitting): EndField[] {
+  const { type, shape } = fitting;
+  const inlet: EndField = { key: 'inletEnd', label: msg`Inlet end`, shape };
+  const outlet: EndField = {
+    key: 'outletEnd',
+    label: msg`Outlet end`,
+    shape: getOutletShape(fitting),
+  };
   switch (type) {
     case 'endCap':
-      return [{ key: 'inletEnd', label: msg`Open end` }];
+      return [{ ...inlet, label: msg`Open end` }];
     case 'tee':
       return [
-        { key: 'inletEnd', label: msg`End 1` },
-        { key: 'outletEnd', label: msg`End 2` },
-        { key: 'branchEnd', label: msg`End 3` },
+        { ...inlet, label: msg`End 1` },
+        { ...outlet, label: msg`End 2` },
+        { key: 'branchEnd', label: msg`End 3`, shape },
       ];
-    default:
+    case 'shoeTap':
+      return [outlet];
+    case 'plenum':
       return [
-        { key: 'inletEnd', label: msg`Inlet end` },
-        { key: 'outletEnd', label: msg`Outlet end` },
+        ...(isCapped(fitting, 'inlet') ? [] : [inlet]),
+        ...(isCapped(fitting, 'outlet') ? [] : [outlet]),
       ];
+    case 'drainPan':
+      return [];
+    default:
+      return [inlet, outlet];
   }
 }

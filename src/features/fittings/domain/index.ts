@@ -1,12 +1,13 @@
+export { createFitting, type Fitting } from './Fitting';
+export { buildFittingBlock } from './fittingBlocks';
 export {
-  createFitting,
-  fittingSchema,
-  isBlankFitting,
-  removeFittingText,
-  type Fitting,
-  type FittingType,
-} from './Fitting';
-export { buildFittingBlocks, type FittingMaterials } from './fittingBlocks';
-export { summarizeFitting } from './fittingText';
-export { findFittingProblems, listMissingLengths } from './fittingValidation';
-export { fittingVocabularies } from './shopOptions';
+  createFittingOrder,
+  fittingOrderFieldKinds,
+  fittingOrderSchema,
+  listFilledFittings,
+} from './FittingOrder';
+export { listFittingReviewItems } from './fittingReview';
+export { formatFittingTitleData, getFittingTitleData } from './fittingTitle';
+export { findFittingProblems } from './fittingValidation';
+export { fittingVocabularies, materialVocabulary } from './shopOptions';
+export { buildPieceListBlocks } from './takeoff/pieceListBlocks';

@@ -1,52 +1,57 @@
 import { getNumericValue } from '../../../domain/entities/NumericInput';
-import type { DimensionKey, Fitting } from './Fitting';
-import { roundInches } from './inches';
+import { getOutletShape, inchKeys, type DimensionKey, type Fitting } from './Fitting';
+import { roundInches } from './lengths';
 
-type NullableKey = 'lengthIn' | 'offsetIn' | 'inletLegIn' | 'outletLegIn' | 'branchLengthIn';
+type DefaultedKey =
+  | 'widthIn'
+  | 'heightIn'
+  | 'outWidthIn'
+  | 'outHeightIn'
+  | 'angleDeg'
+  | 'radiusIn'
+  | 'leadIn'
+  | 'drainOffsetIn';
 
 /** A fitting with numeric dimensions and defaults applied. `null` is a length that was not given. */
 export type ResolvedFitting = Omit<Fitting, DimensionKey> &
-  Record<Exclude<DimensionKey, NullableKey>, number> &
-  Record<NullableKey, number | null>;
+  Record<DefaultedKey, number> &
+  Record<Exclude<DimensionKey, DefaultedKey>, number | null>;
+
+export const minDefaultLeadIn = 4;
+
+/** The length of the pan's side that holds the drain. */
+export const getDrainSideLength = ({
+  drainSide,
+  widthIn,
+  heightIn,
+}: Pick<ResolvedFitting, 'drainSide' | 'widthIn' | 'heightIn'>): number =>
+  drainSide === 'left' || drainSide === 'right' ? heightIn : widthIn;
 
 /** Expects the required fields to be filled. A blank dimension with no default resolves to 0. */
 export function resolveFitting(fitting: Fitting): ResolvedFitting {
+  const entered = Object.fromEntries(
+    inchKeys.map(key => [key, getNumericValue(fitting[key])]),
+  ) as Record<(typeof inchKeys)[number], number | null>;
   const isRound = fitting.shape === 'round';
-  const widthIn = getNumericValue(fitting.widthIn) ?? 0;
-  const heightIn = isRound ? widthIn : (getNumericValue(fitting.heightIn) ?? 0);
-  const outWidthIn = getNumericValue(fitting.outWidthIn) ?? widthIn;
-  const lengthIn = getNumericValue(fitting.lengthIn);
+  const widthIn = entered.widthIn ?? 0;
+  const heightIn = isRound ? widthIn : (entered.heightIn ?? 0);
+  const outWidthIn = entered.outWidthIn ?? widthIn;
+  const { lengthIn } = entered;
+  const { drainSide } = fitting;
+
   return {
     ...fitting,
+    ...entered,
     widthIn,
     heightIn,
     outWidthIn,
-    outHeightIn: isRound ? outWidthIn : (getNumericValue(fitting.outHeightIn) ?? heightIn),
-    lengthIn,
+    outHeightIn:
+      getOutletShape(fitting) === 'round' ? outWidthIn : (entered.outHeightIn ?? heightIn),
     angleDeg: getNumericValue(fitting.angleDeg) ?? 0,
-    radiusIn: getNumericValue(fitting.radiusIn) ?? (isRound ? 1.5 * widthIn : widthIn),
-    offsetIn:
-      getNumericValue(fitting.offsetIn) ?? (lengthIn === null ? null : roundInches(lengthIn / 2)),
-    inletLegIn: getNumericValue(fitting.inletLegIn),
-    outletLegIn: getNumericValue(fitting.outletLegIn),
-    branchLengthIn: getNumericValue(fitting.branchLengthIn),
+    radiusIn: entered.radiusIn ?? (isRound ? 1.5 * widthIn : widthIn),
+    offsetIn: entered.offsetIn ?? (lengthIn === null ? null : roundInches(lengthIn / 2)),
+    leadIn: entered.leadIn ?? Math.max(minDefaultLeadIn, widthIn / 4),
+    drainOffsetIn:
+      entered.drainOffsetIn ?? getDrainSideLength({ drainSide, widthIn, heightIn }) / 2,
   };
-}
-
-export type Alignment = Fitting['horizontalAlignment' | 'verticalAlignment'];
-
-/**
- * The distance that each side moves between two end sizes, as [left, right] or [top, bottom].
- * Both are magnitudes, whether the duct narrows or widens.
- */
-export function computeSteps(
-  inletSize: number,
-  outletSize: number,
-  alignment: Alignment,
-): [number, number] {
-  const difference = Math.abs(inletSize - outletSize);
-  if (alignment === 'centred') {
-    return [difference / 2, difference / 2];
-  }
-  return alignment === 'left' || alignment === 'top' ? [0, difference] : [difference, 0];
 }

@@ -7,7 +7,7 @@ const gaugeVocabulary = defineVocabulary('gauge', {
   shopStandard: msg`Shop standard`,
 });
 
-const ductEndVocabulary = defineVocabulary('ductEnd', {
+export const ductEndVocabulary = defineVocabulary('ductEnd', {
   slipAndDrive: msg`S&D`,
   tdc: msg`TDC/TDF`,
   slipOnFlange: msg`Slip-on flange`,
@@ -19,8 +19,29 @@ const ductEndVocabulary = defineVocabulary('ductEnd', {
   coupling: msg`Coupling`,
 });
 
+export const materialVocabulary = defineVocabulary('material', {
+  galvanized: msg`Galvanized`,
+  paintGrip: msg`Paint-grip`,
+  aluminum: msg`Aluminum`,
+  stainless: msg`Stainless`,
+  blackSteel: msg`Black steel`,
+});
+
+export const linerVocabulary = defineVocabulary('liner', {
+  none: msg`None`,
+  halfInch: msg`1/2 in`,
+  oneInch: msg`1 in`,
+  oneAndHalfInches: msg`1 1/2 in`,
+  twoInches: msg`2 in`,
+});
+
 /** For the `vocabularies` of a form type that holds fittings. */
-export const fittingVocabularies = [gaugeVocabulary, ductEndVocabulary];
+export const fittingVocabularies = [
+  gaugeVocabulary,
+  ductEndVocabulary,
+  materialVocabulary,
+  linerVocabulary,
+];
 
 export const gaugeOptions: FormText[] = [
   ...gaugeVocabulary.options,
@@ -40,3 +61,9 @@ export const endOptions: Record<Fitting['shape'], FormText[]> = {
   ],
   round: [ends.crimp, ends.plain, ends.coupling],
 };
+
+/** The straight duct that a 60 in coil leaves after each joint is formed. */
+export const standardLengths = [
+  { inches: 59, getLabel: (length: string) => msg`${length} for S&D` },
+  { inches: 56, getLabel: (length: string) => msg`${length} for TDC` },
+];

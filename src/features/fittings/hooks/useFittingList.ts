@@ -1,21 +1,36 @@
 import { msg } from '@lingui/core/macro';
-import { useContext, useRef, useState } from 'react';
-import { FocusContext, useFocusRequest, useRowList, type RowKind } from '../../../components';
+import { useContext, useMemo, useRef, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import {
+  FocusContext,
+  useAttempt,
+  useEditorScope,
+  useFocusRequest,
+  useFormPrompts,
+  useRowList,
+  type RowKind,
+} from '../../../components';
 import type { Locale } from '../../../domain/locale';
-import { useLocale } from '../../../hooks';
+import type { LengthUnit } from '../../../domain/services/lengthUnits';
+import { useService } from '../../../hooks';
+import { sharePieceListToken } from '../application/SharePieceListUseCase';
 import {
   copyFitting,
   createFitting,
   fittingTypeNames,
-  isBlankFitting,
+  hasEnteredValues,
   type Fitting,
   type FittingType,
 } from '../domain/Fitting';
+import { listDimensionFields } from '../domain/fittingFields';
 import { summarizeFitting } from '../domain/fittingText';
+import { validateFitting } from '../domain/fittingValidation';
+import { startFitting, startNextPiece } from '../domain/startFitting';
+import { useSizeLocale } from './useSizeLocale';
 
 /** What the full-screen sheet shows. One modal serves all three, since iOS presents one at a time. */
 export type SheetContent =
-  | { kind: 'typeGrid' }
+  | { kind: 'typeGrid'; previousFitting?: Fitting }
   | { kind: 'allFittings' }
   | { kind: 'editor'; index: number; isNew: boolean };
 
@@ -25,16 +40,19 @@ export interface FittingListModel {
   sheet: SheetContent | undefined;
   sheetTitle: string;
   showTypeGrid(): void;
+  /** Continues from the open fitting, or else the last. An invalid one shows its first error. */
+  showNextPieceGrid(): void;
   showAllFittings(): void;
   closeSheet(): void;
   addFitting(type: FittingType): void;
   editFitting(index: number): void;
   duplicateFitting(index: number): void;
   removeFitting(index: number): void;
+  sharePieceList(): void;
 }
 
 /** Fittings are edited in a sheet, so the row kind has no inline cells. */
-const fittingRowKind: RowKind<Fitting> = {
+const createRowKind = (lengthUnit: LengthUnit): RowKind<Fitting> => ({
   messages: {
     addLabel: msg`Add fitting`,
     getTitle: rowNumber => msg`Fitting ${rowNumber}`,
@@ -44,8 +62,9 @@ const fittingRowKind: RowKind<Fitting> = {
   cells: [],
   Fields: () => null,
   blank: () => createFitting('rectangularElbow'),
-  summary: (fitting, { locale }) => summarizeFitting(fitting, locale),
-};
+  summary: (fitting, { locale }) =>
+    hasEnteredValues(fitting) ? summarizeFitting(fitting, { ...locale, lengthUnit }) : '',
+});
 
 function getSheetTitle(
   sheet: SheetContent | undefined,
@@ -61,8 +80,14 @@ function getSheetTitle(
 
 /** `name` is the react-hook-form path of the array of fittings. */
 export function useFittingList(name: string): FittingListModel {
-  const locale = useLocale();
-  const list = useRowList(name, fittingRowKind);
+  const locale = useSizeLocale();
+  const rowKind = useMemo(() => createRowKind(locale.lengthUnit), [locale.lengthUnit]);
+  const list = useRowList(name, rowKind);
+  const { getValues } = useFormContext();
+  const { formId } = useEditorScope();
+  const sharePieceList = useService(sharePieceListToken);
+  const prompts = useFormPrompts();
+  const { attempt } = useAttempt();
   const focus = useContext(FocusContext);
   const [sheet, setSheet] = useState<SheetContent>();
   /** True from the tap that appends a fitting until its editor closes. */
@@ -89,8 +114,11 @@ export function useFittingList(name: string): FittingListModel {
       isAppending.current = false;
       return;
     }
-    if (isNew) {
-      focus.request(`${name}.${index}.widthIn`);
+    const firstBlankField = listDimensionFields(fitting).find(
+      ({ key, whenBlank }) => whenBlank !== 'default' && fitting[key] === null,
+    );
+    if (isNew && firstBlankField) {
+      focus.request(`${name}.${index}.${firstBlankField.key}`);
     }
     setSheet({ kind: 'editor', index, isNew });
   };
@@ -100,18 +128,36 @@ export function useFittingList(name: string): FittingListModel {
     sheet,
     sheetTitle: getSheetTitle(sheet, list.rows(), locale),
     showTypeGrid: () => setSheet({ kind: 'typeGrid' }),
+    showNextPieceGrid: () => {
+      const index = sheet?.kind === 'editor' ? sheet.index : list.rows().length - 1;
+      const previousFitting = list.rows()[index];
+      const [error] = previousFitting ? validateFitting(previousFitting) : [];
+      if (error) {
+        focus.request(`${name}.${index}.${error.key}`);
+      } else {
+        isAppending.current = false;
+        setSheet({ kind: 'typeGrid', previousFitting });
+      }
+    },
     showAllFittings: () => setSheet({ kind: 'allFittings' }),
     closeSheet: () => {
       isAppending.current = false;
       setSheet(undefined);
       if (sheet?.kind === 'editor' && sheet.isNew) {
         const fitting = list.rows()[sheet.index];
-        if (fitting && isBlankFitting(fitting)) {
+        if (fitting && !hasEnteredValues(fitting)) {
           list.removeRow(sheet.index);
         }
       }
     },
-    addFitting: type => appendFitting(createFitting(type), true),
+    addFitting: type => {
+      const order = getValues('data');
+      const previous = sheet?.kind === 'typeGrid' && sheet.previousFitting;
+      appendFitting(
+        previous ? startNextPiece(type, previous, order) : startFitting(type, order),
+        true,
+      );
+    },
     editFitting,
     duplicateFitting: index => {
       const fitting = list.rows()[index];
@@ -120,5 +166,9 @@ export function useFittingList(name: string): FittingListModel {
       }
     },
     removeFitting: list.removeRow,
+    sharePieceList: () =>
+      attempt(locale.t(msg`Could not share the piece list`), () =>
+        sharePieceList.execute(formId, prompts),
+      ),
   };
 }

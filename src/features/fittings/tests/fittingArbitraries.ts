@@ -31,8 +31,26 @@ const taper = {
   verticalAlignment,
 };
 
+const measurableTaper = {
+  ...taper,
+  horizontalAlignment: fc.constantFrom('centred', 'left', 'right', 'measured', 'measured'),
+  verticalAlignment: fc.constantFrom('centred', 'top', 'bottom', 'measured', 'measured'),
+  horizontalShift: fc.constantFrom(
+    'leftSideLeft',
+    'leftSideRight',
+    'rightSideLeft',
+    'rightSideRight',
+  ),
+  verticalShift: fc.constantFrom('topUp', 'topDown', 'bottomUp', 'bottomDown'),
+  horizontalShiftIn: inches,
+  verticalShiftIn: inches,
+};
+const straight = { ...inlet, lengthIn: optionalInches };
+const turn = fc.constantFrom(null, 'left', 'right');
+
 const fieldsByType = {
   rectangularElbow: {
+    turn,
     ...inlet,
     ...optionalOutlet,
     angleDeg: degrees,
@@ -43,12 +61,13 @@ const fieldsByType = {
     outletLegIn: optionalInches,
     verticalAlignment,
   },
-  roundElbow: { widthIn: inches, angleDeg: degrees, radiusIn: optionalInches },
-  transition: taper,
+  roundElbow: { widthIn: inches, angleDeg: degrees, radiusIn: optionalInches, turn },
+  transition: measurableTaper,
   offset: {
     ...inlet,
     offsetIn: inches,
     lengthIn: optionalInches,
+    offsetDirection: fc.constantFrom(null, 'left', 'right', 'up', 'down'),
     offsetAxis: fc.constantFrom('width', 'height'),
   },
   reducer: { ...taper, shape },
@@ -60,6 +79,18 @@ const fieldsByType = {
     lengthIn: optionalInches,
     offsetIn: optionalInches,
     branchLengthIn: optionalInches,
+  },
+  straightDuct: straight,
+  roundPipe: { ...straight, seam: fc.constantFrom(null, 'snapLock', 'spiral') },
+  squareToRound: { ...measurableTaper, collarIn: optionalInches },
+  shoeTap: { ...straight, shape, leadIn: optionalInches, flangeIn: optionalInches },
+  plenum: { ...straight, cappedEnd: fc.constantFrom(null, 'inlet', 'outlet', 'both') },
+  drainPan: {
+    ...straight,
+    hemIn: optionalInches,
+    drainSide: fc.constantFrom(null, 'front', 'back', 'left', 'right'),
+    drainSizeIn: inches,
+    drainOffsetIn: optionalInches,
   },
 };
 

@@ -1,32 +1,13 @@
 import type { Drawing } from '../../../../domain/Drawing';
-import type { Locale } from '../../../../domain/locale';
 import { scaleToFit, type Extent } from '../../../../domain/Scene';
 import { createFitting, type Fitting, type FittingType } from '../Fitting';
 import { validateFitting } from '../fittingValidation';
-import { resolveFitting, type ResolvedFitting } from '../resolveFitting';
-import { buildEndCapViews } from '../views/endCapViews';
-import { buildOffsetViews } from '../views/offsetViews';
-import { buildRectangularElbowViews } from '../views/rectangularElbowViews';
-import { buildRoundElbowViews } from '../views/roundElbowViews';
-import { buildTaperViews } from '../views/taperViews';
-import { buildTeeViews } from '../views/teeViews';
+import type { SizeLocale } from '../lengths';
+import { buildFittingViews } from '../views/buildFittingViews';
 import type { FittingViews } from './FittingView';
 import { getBounds, type Bounds } from './geometry';
 import { measureRendering, renderPart, renderViews, type Rendering } from './renderViews';
 import { toDrawing, type DrawingColours } from './toDrawing';
-
-const viewBuilders: Record<
-  FittingType,
-  (fitting: ResolvedFitting, locale: Locale) => FittingViews
-> = {
-  rectangularElbow: buildRectangularElbowViews,
-  roundElbow: buildRoundElbowViews,
-  transition: buildTaperViews,
-  offset: buildOffsetViews,
-  reducer: buildTaperViews,
-  endCap: buildEndCapViews,
-  tee: buildTeeViews,
-};
 
 const printColours: DrawingColours = {
   foreground: '#0F172A',
@@ -81,7 +62,7 @@ function renderToFit(views: FittingViews, frame: Extent): Rendering {
 /** The dimensioned drawing, or `undefined` if the fitting has a validation error. */
 export function drawFitting(
   fitting: Fitting,
-  locale: Locale,
+  locale: SizeLocale,
   {
     colours = printColours,
     frame = standardFrame,
@@ -90,7 +71,7 @@ export function drawFitting(
   if (validateFitting(fitting).length > 0) {
     return undefined;
   }
-  const rendering = renderToFit(viewBuilders[fitting.type](resolveFitting(fitting), locale), frame);
+  const rendering = renderToFit(buildFittingViews(fitting, locale), frame);
   // If long labels overflow at the smallest part size, the frame grows and the text appears smaller.
   const growth = Math.max(1, getOverflowRatio(rendering, frame));
   const grownFrame = { width: frame.width * growth, height: frame.height * growth };
@@ -107,12 +88,18 @@ const iconProportions: Record<FittingType, Partial<Fitting>> = {
   reducer: { outWidthIn: 7, lengthIn: 18 },
   endCap: { lengthIn: 4 },
   tee: { lengthIn: 32, branchLengthIn: 11 },
+  straightDuct: { lengthIn: 28 },
+  roundPipe: { lengthIn: 34, seam: 'spiral' },
+  squareToRound: { outWidthIn: 7, lengthIn: 13, collarIn: 3 },
+  shoeTap: { lengthIn: 12, leadIn: 6, flangeIn: 2 },
+  plenum: { lengthIn: 15, cappedEnd: 'outlet' },
+  drainPan: { widthIn: 18, drainSide: 'front', drainOffsetIn: 4 },
 };
 
 /** A type's outline at typical proportions, without annotations. */
-export function drawTypeIcon(type: FittingType, colour: string, locale: Locale): Drawing {
+export function drawTypeIcon(type: FittingType, colour: string, locale: SizeLocale): Drawing {
   const fitting = createFitting(type, { widthIn: 12, heightIn: 12, ...iconProportions[type] });
-  const { main, secondary } = viewBuilders[type](resolveFitting(fitting), locale);
+  const { main, secondary } = buildFittingViews(fitting, locale);
   // An end cap's face is a plain rectangle; the open channel of its edge view identifies it.
   const view = type === 'endCap' && secondary ? { ...secondary.view, seams: [] } : main;
   const lines = renderPart(view, scaleToFit(measureOutlines({ main: view }), iconPartExtent));

@@ -1,23 +1,31 @@
-import { formatDecimal, type Locale } from '../../../../domain/locale';
+import { formatDecimal } from '../../../../domain/locale';
 import type { FittingView, LeaderNote } from '../drawing/FittingView';
-import { closePolygon, directions, fromPolar, sampleArc, type Vector } from '../drawing/geometry';
+import { closePolygon, directions, getMidpoint, origin, type Vector } from '../drawing/geometry';
+import { mirrorView } from '../drawing/mirrorView';
+import {
+  getFlowDirection,
+  getTurnPoint,
+  hasStraightHeel,
+  inletDeg,
+  traceTurn,
+} from '../elbowProfile';
+import type { SizeLocale } from '../lengths';
 import type { ResolvedFitting } from '../resolveFitting';
 import { formatSizeLabel } from './labelText';
 
-// Air enters upward and turns clockwise about the origin. The inlet face lies at this polar angle.
-export const inletDeg = 180;
+/** Even, so that a curve has a point at its middle. */
+const curveStepCount = 32;
 /** A shallower turn is drawn at this angle, and labelled with its real one. */
 const minDrawnDeg = 20;
 
 export const getDrawnAngle = ({ angleDeg }: ResolvedFitting): number =>
   Math.max(minDrawnDeg, angleDeg);
-export const formatAngleLabel = ({ angleDeg }: ResolvedFitting, locale: Locale): string =>
+export const formatAngleLabel = ({ angleDeg }: ResolvedFitting, locale: SizeLocale): string =>
   `${formatDecimal(angleDeg, locale)}°`;
 
-/** The point at `radius` from the origin, `turnDeg` past the inlet face. */
-export const getTurnPoint = (radius: number, turnDeg: number): Vector =>
-  fromPolar(radius, inletDeg + turnDeg);
-export const getFlowDirection = (turnDeg: number): Vector => getTurnPoint(1, turnDeg + 90);
+/** `view` turns right, which is also how an elbow with no stated turn is drawn. */
+export const applyTurn = (view: FittingView, { turn }: ResolvedFitting): FittingView =>
+  turn === 'left' ? mirrorView(view, 'x') : view;
 
 export function createRadiusNote(
   text: string,
@@ -38,20 +46,27 @@ export function buildCurvedView(
   throat: number,
   inletHeel: number,
   outletHeel: number,
-  locale: Locale,
+  locale: SizeLocale,
 ): Omit<FittingView, 'title'> {
   const { shape, widthIn, heightIn, outWidthIn, outHeightIn } = fitting;
   const sweepDeg = getDrawnAngle(fitting);
-  const inletCentre = (throat + inletHeel) / 2;
-  const outletCentre = (throat + outletHeel) / 2;
+  const traceEdge = (inletRadius: number, outletRadius: number): Vector[] => {
+    const start = getTurnPoint(inletRadius, 0);
+    const end = getTurnPoint(outletRadius, sweepDeg);
+    return hasStraightHeel(fitting)
+      ? [start, getMidpoint(start, end), end]
+      : traceTurn(inletRadius, outletRadius, sweepDeg, curveStepCount);
+  };
+  const centreline = traceEdge((throat + inletHeel) / 2, (throat + outletHeel) / 2);
+
   return {
     outline: closePolygon([
-      ...sampleArc(inletDeg, sweepDeg, inletHeel, outletHeel),
-      ...sampleArc(inletDeg, sweepDeg, throat).reverse(),
+      ...traceEdge(inletHeel, outletHeel),
+      ...traceTurn(throat, throat, sweepDeg, curveStepCount).reverse(),
     ]),
-    centrelines: [sampleArc(inletDeg, sweepDeg, inletCentre, outletCentre)],
+    centrelines: [centreline],
     airflow: {
-      position: getTurnPoint((inletCentre + outletCentre) / 2, sweepDeg / 2),
+      position: centreline[(centreline.length - 1) / 2] ?? origin,
       direction: getFlowDirection(sweepDeg / 2),
     },
     dimensions: [

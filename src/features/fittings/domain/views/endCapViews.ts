@@ -1,9 +1,8 @@
 import { msg } from '@lingui/core/macro';
-import type { Locale } from '../../../../domain/locale';
 import { clampNumber } from '../../../../domain/services/math';
 import type { FittingView, FittingViews, LinearDimension } from '../drawing/FittingView';
 import { closePolygon, directions, listCorners, sampleArc } from '../drawing/geometry';
-import { formatDuctSize, formatInches } from '../inches';
+import { formatDuctSize, formatLength, type SizeLocale } from '../lengths';
 import type { ResolvedFitting } from '../resolveFitting';
 import { formatLengthLabel } from './labelText';
 import { createLengthClamp } from './proportions';
@@ -13,11 +12,11 @@ const minLipFraction = 0.1;
 const maxLipFraction = 1;
 
 /** Centred on the origin. */
-function buildFaceView(
+export function buildFaceView(
   { shape, widthIn, heightIn }: ResolvedFitting,
   width: number,
   height: number,
-  locale: Locale,
+  locale: SizeLocale,
 ): FittingView {
   const [left, right, top, bottom] = [-width / 2, width / 2, -height / 2, height / 2];
   const isRound = shape === 'round';
@@ -29,13 +28,13 @@ function buildFaceView(
     clearance: bottom - widthY,
     text: isRound
       ? formatDuctSize(shape, widthIn, heightIn, locale)
-      : formatInches(widthIn, locale),
+      : formatLength(widthIn, locale),
   };
   const heightDimension: LinearDimension = {
     start: { x: left, y: top },
     end: { x: left, y: bottom },
     side: directions.left,
-    text: formatInches(heightIn, locale),
+    text: formatLength(heightIn, locale),
   };
   return {
     title: locale.t(msg`FACE`),
@@ -47,7 +46,7 @@ function buildFaceView(
   };
 }
 
-export function buildEndCapViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
+export function buildEndCapViews(fitting: ResolvedFitting, locale: SizeLocale): FittingViews {
   const { widthIn, heightIn, lengthIn } = fitting;
   const clampLength = createLengthClamp([widthIn, heightIn]);
   const width = clampLength(widthIn);

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
-import type { Locale, Message } from '../../../../domain/locale';
+import type { Message } from '../../../../domain/locale';
 import type { Fitting } from '../Fitting';
-import { formatDuctSize, formatInches } from '../inches';
+import { formatDuctSize, formatLength, type SizeLocale } from '../lengths';
 
 const maxSingleLineLength = 11;
 const lengthSymbol = msg({ message: 'L', context: 'length on a drawing' });
@@ -11,7 +11,7 @@ export function formatSizeLabel(
   shape: Fitting['shape'],
   visibleSide: number,
   hiddenSide: number,
-  locale: Locale,
+  locale: SizeLocale,
 ): string {
   const text = formatDuctSize(shape, visibleSide, hiddenSide, locale);
   return text.length > maxSingleLineLength ? text.replace(' ×', '\n×') : text;
@@ -20,12 +20,12 @@ export function formatSizeLabel(
 /** "L = 18", or "L = ?" for a missing length. */
 export const formatLengthLabel = (
   inches: number | null,
-  locale: Locale,
+  locale: SizeLocale,
   name: Message = lengthSymbol,
-): string => `${locale.t(name)} = ${formatInches(inches, locale)}`;
+): string => `${locale.t(name)} = ${formatLength(inches, locale)}`;
 
 /** `name` over "R 12". */
-export function formatRadiusLabel(name: Message, inches: number, locale: Locale): string {
-  const radius = formatInches(inches, locale);
+export function formatRadiusLabel(name: Message, inches: number, locale: SizeLocale): string {
+  const radius = formatLength(inches, locale);
   return [name, msg`R ${radius}`].map(locale.t).join('\n');
 }

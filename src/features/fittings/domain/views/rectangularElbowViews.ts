@@ -1,32 +1,37 @@
 import { msg } from '@lingui/core/macro';
-import type { Locale } from '../../../../domain/locale';
 import type { FittingView, FittingViews } from '../drawing/FittingView';
 import {
   closePolygon,
   directions,
   fromPolar,
-  getDotProduct,
   getMidpoint,
   movePoint,
   origin,
   sampleArc,
-  toRadians,
   type Vector,
 } from '../drawing/geometry';
+import {
+  getFlowDirection,
+  getMinLeg,
+  getTurnPoint,
+  hasStraightHeel,
+  inletDeg,
+  traceSquareCheek,
+  type SquareCheekSizes,
+} from '../elbowProfile';
+import type { SizeLocale } from '../lengths';
 import type { ResolvedFitting } from '../resolveFitting';
 import {
+  applyTurn,
   buildCurvedView,
   createRadiusNote,
   formatAngleLabel,
   getDrawnAngle,
-  getFlowDirection,
-  getTurnPoint,
-  inletDeg,
 } from './elbowGeometry';
 import { formatLengthLabel, formatRadiusLabel, formatSizeLabel } from './labelText';
 import { createLengthClamp } from './proportions';
 
-function buildRadiusCheek(fitting: ResolvedFitting, locale: Locale): FittingView {
+function buildRadiusCheek(fitting: ResolvedFitting, locale: SizeLocale): FittingView {
   const { widthIn, outWidthIn, radiusIn } = fitting;
   const clampLength = createLengthClamp([widthIn, outWidthIn, radiusIn]);
   const throat = clampLength(radiusIn);
@@ -55,27 +60,34 @@ function traceVanes(heelCorner: Vector, sweepDeg: number, radius: number): Vecto
   );
 }
 
-/** The throat corner is the origin. */
-function buildSquareCheek(fitting: ResolvedFitting, locale: Locale): FittingView {
-  const { shape, widthIn, heightIn, outWidthIn, outHeightIn, inletLegIn, outletLegIn } = fitting;
-  const inletLeg = inletLegIn ?? widthIn / 2;
-  const outletLeg = outletLegIn ?? widthIn / 2;
-  const clampLength = createLengthClamp([widthIn, outWidthIn, inletLeg, outletLeg]);
-  const width = clampLength(widthIn);
-  const outWidth = clampLength(outWidthIn);
+function getDrawnSquareSizes(fitting: ResolvedFitting): SquareCheekSizes {
+  const { widthIn, outWidthIn } = fitting;
   const sweepDeg = getDrawnAngle(fitting);
-  const sweep = toRadians(sweepDeg);
-  const outflow = getFlowDirection(sweepDeg);
+  // A blank leg is drawn long enough to show the heel's corner.
+  const getNominalLeg = (width: number, oppositeWidth: number): number =>
+    Math.max(widthIn / 2, 1.5 * getMinLeg(width, oppositeWidth, sweepDeg));
+  const inletLeg = fitting.inletLegIn ?? getNominalLeg(widthIn, outWidthIn);
+  const outletLeg = fitting.outletLegIn ?? getNominalLeg(outWidthIn, widthIn);
+  const clampLength = createLengthClamp([widthIn, outWidthIn, inletLeg, outletLeg]);
 
-  const inletThroat = movePoint(origin, directions.down, clampLength(inletLeg));
-  const inletHeel = movePoint(inletThroat, directions.left, width);
-  const outletThroat = movePoint(origin, outflow, clampLength(outletLeg));
-  const outletHeel = movePoint(outletThroat, getTurnPoint(outWidth, sweepDeg));
-  // On a shallow reducing elbow the two heel sides intersect beyond an end, so the heel is straight.
-  const intersection = { x: -width, y: (width * Math.cos(sweep) - outWidth) / Math.sin(sweep) };
-  const hasHeelCorner =
-    intersection.y < inletHeel.y && getDotProduct(intersection, outflow) < clampLength(outletLeg);
-  const heelCorner = hasHeelCorner ? intersection : getMidpoint(inletHeel, outletHeel);
+  return {
+    width: clampLength(widthIn),
+    outWidth: clampLength(outWidthIn),
+    inletLeg: clampLength(inletLeg),
+    outletLeg: clampLength(outletLeg),
+    sweepDeg,
+    isHeelStraight: hasStraightHeel(fitting),
+  };
+}
+
+/** The throat corner is the origin. */
+function buildSquareCheek(fitting: ResolvedFitting, locale: SizeLocale): FittingView {
+  const { shape, widthIn, heightIn, outWidthIn, outHeightIn, inletLegIn, outletLegIn } = fitting;
+  const sizes = getDrawnSquareSizes(fitting);
+  const { width, outWidth, sweepDeg } = sizes;
+  const { throat, heel } = traceSquareCheek(sizes);
+  const [inletThroat, , outletThroat] = throat;
+  const [inletHeel, heelCorner, outletHeel] = heel;
   const inletCentre = getMidpoint(inletThroat, inletHeel);
   const turnCentre = getMidpoint(origin, heelCorner);
   return {
@@ -94,7 +106,7 @@ function buildSquareCheek(fitting: ResolvedFitting, locale: Locale): FittingView
       {
         start: outletThroat,
         end: outletHeel,
-        side: outflow,
+        side: getFlowDirection(sweepDeg),
         text: formatSizeLabel(shape, outWidthIn, outHeightIn, locale),
       },
     ],
@@ -121,12 +133,10 @@ function buildSquareCheek(fitting: ResolvedFitting, locale: Locale): FittingView
   };
 }
 
-export const buildRectangularElbowViews = (
+export function buildRectangularElbowViews(
   fitting: ResolvedFitting,
-  locale: Locale,
-): FittingViews => ({
-  main:
-    fitting.throat === 'square'
-      ? buildSquareCheek(fitting, locale)
-      : buildRadiusCheek(fitting, locale),
-});
+  locale: SizeLocale,
+): FittingViews {
+  const buildCheek = fitting.throat === 'square' ? buildSquareCheek : buildRadiusCheek;
+  return { main: applyTurn(buildCheek(fitting, locale), fitting) };
+}

@@ -1,15 +1,16 @@
 import { msg } from '@lingui/core/macro';
-import type { Locale } from '../../../../domain/locale';
 import type { FittingViews } from '../drawing/FittingView';
 import { closePolygon, toRadians, type Vector } from '../drawing/geometry';
+import { getTurnPoint } from '../elbowProfile';
+import type { SizeLocale } from '../lengths';
 import type { ResolvedFitting } from '../resolveFitting';
-import { buildCurvedView, createRadiusNote, getDrawnAngle, getTurnPoint } from './elbowGeometry';
+import { applyTurn, buildCurvedView, createRadiusNote, getDrawnAngle } from './elbowGeometry';
 import { formatRadiusLabel } from './labelText';
 import { createLengthClamp } from './proportions';
 
 const maxDegPerGoreSeam = 22.5;
 
-export function buildRoundElbowViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
+export function buildRoundElbowViews(fitting: ResolvedFitting, locale: SizeLocale): FittingViews {
   const { widthIn, radiusIn } = fitting;
   const throatIn = radiusIn - widthIn / 2;
   const clampLength = createLengthClamp([widthIn, throatIn]);
@@ -30,16 +31,12 @@ export function buildRoundElbowViews(fitting: ResolvedFitting, locale: Locale): 
   ];
   const radiusText = formatRadiusLabel(msg`Centre`, radiusIn, locale);
   const radiusNote = createRadiusNote(radiusText, (throat + heel) / 2, sweepDeg / 3, 'inside');
-  return {
-    main: {
-      ...buildCurvedView(fitting, throat, heel, heel, locale),
-      title: locale.t(msg`SIDE`),
-      outline: closePolygon([...traceEdge(heel), ...traceEdge(throat).reverse()]),
-      seams: seamAngles.map(turnDeg => [
-        getSeamPoint(throat, turnDeg),
-        getSeamPoint(heel, turnDeg),
-      ]),
-      leaderNotes: [{ ...radiusNote, clearance: (heel - throat) / 2 }],
-    },
+  const side = {
+    ...buildCurvedView(fitting, throat, heel, heel, locale),
+    title: locale.t(msg`SIDE`),
+    outline: closePolygon([...traceEdge(heel), ...traceEdge(throat).reverse()]),
+    seams: seamAngles.map(turnDeg => [getSeamPoint(throat, turnDeg), getSeamPoint(heel, turnDeg)]),
+    leaderNotes: [{ ...radiusNote, clearance: (heel - throat) / 2 }],
   };
+  return { main: applyTurn(side, fitting) };
 }

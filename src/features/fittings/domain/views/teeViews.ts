@@ -1,9 +1,8 @@
 import { msg } from '@lingui/core/macro';
-import type { Locale } from '../../../../domain/locale';
 import { clampNumber } from '../../../../domain/services/math';
 import type { FittingViews } from '../drawing/FittingView';
 import { closePolygon, directions, sampleArc, type Vector } from '../drawing/geometry';
-import { formatInches } from '../inches';
+import { formatLength, type SizeLocale } from '../lengths';
 import type { ResolvedFitting } from '../resolveFitting';
 import { formatLengthLabel, formatSizeLabel } from './labelText';
 import { createLengthClamp } from './proportions';
@@ -26,7 +25,7 @@ function traceSaddle(branchCentre: number, branchDiameter: number, runDiameter: 
 }
 
 /** The plan: end 1 is the inlet on the left, end 2 the outlet, and end 3 the branch, upward. */
-export function buildTeeViews(fitting: ResolvedFitting, locale: Locale): FittingViews {
+export function buildTeeViews(fitting: ResolvedFitting, locale: SizeLocale): FittingViews {
   const { t } = locale;
   const { shape, widthIn, heightIn, outWidthIn, outHeightIn, lengthIn, offsetIn } = fitting;
   const nominalLength = lengthIn ?? Math.max(outWidthIn + widthIn, 2 * (offsetIn ?? 0));
@@ -51,7 +50,7 @@ export function buildTeeViews(fitting: ResolvedFitting, locale: Locale): Fitting
 
   const runSize = formatSizeLabel(shape, widthIn, heightIn, locale);
   const branchSize = formatSizeLabel(shape, outWidthIn, outHeightIn, locale);
-  const offsetText = offsetIn === null ? 'L/2' : formatInches(offsetIn, locale);
+  const offsetText = offsetIn === null ? 'L/2' : formatLength(offsetIn, locale);
   const lengthText = formatLengthLabel(lengthIn, locale);
   const branchLengthText = formatLengthLabel(fitting.branchLengthIn, locale, msg`Branch L`);
   const { left, right, up, down } = directions;

@@ -9,10 +9,10 @@ const endCap = createFitting('endCap', { widthIn: 24, heightIn: 12, lengthIn: 1,
 const roundElbow = createFitting('roundElbow', { widthIn: 8 });
 
 /** Stores an order with `fittings` and opens its HVAC tab. */
-async function openFittings(fittings = [], { isSent = false } = {}) {
+async function openFittings(fittings = [], { isSent = false, ...orderFields } = {}) {
   const phone = testPhone();
   const actions = formActions(phone.launch());
-  const form = await actions.start('order', { fittings });
+  const form = await actions.start('order', { fittings, ...orderFields });
   if (isSent) {
     await actions.send(form.id);
   }
@@ -49,8 +49,8 @@ test('a new fitting shows no error on a field that has not been reached', async 
   expect(screen.queryByText('Required')).toBeNull();
 });
 
-test('a new fitting that is closed blank is discarded', async () => {
-  const app = await openFittings();
+test('a new fitting that is closed blank is discarded, though it has the order’s gauge', async () => {
+  const app = await openFittings([], { defaultGauge: '24' });
   await app.tap('Add fitting');
   await app.tap('Tee');
   await app.tap('Done');
@@ -114,4 +114,37 @@ test('a double tap on Duplicate adds one copy', async () => {
   fireEvent.press(button);
   fireEvent.press(button);
   await app.expectStoredFittings([roundElbow, roundElbow]);
+});
+
+test('a next piece that needs no typing is kept', async () => {
+  const app = await openFittings([roundElbow]);
+
+  await app.tap('Next piece');
+  await app.tap('Round elbow');
+  await app.tap('Done');
+
+  await app.expectStoredFittings([roundElbow, roundElbow]);
+});
+
+test('"Next piece" opens the last fitting if it is invalid', async () => {
+  const app = await openFittings([createFitting('reducer', { widthIn: 14 })]);
+
+  await app.tap('Next piece');
+
+  expect(await screen.findByText('Required')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Convert the sizes', 'Millimetres', 'Ø 203.2, 90°'],
+  ['Keep the numbers', 'Millimetres', 'Ø 8, 90°'],
+  ['Cancel', 'Inches', 'Ø 8, 90°'],
+])('answering a switch of unit with "%s" leaves %s and %s', async (answer, unit, sizes) => {
+  const app = await openFittings([roundElbow]);
+  await app.tap('More details for all fittings');
+
+  await app.tap('Millimetres', 'radio');
+  await app.tap(answer);
+
+  expect(await screen.findByRole('radio', { name: unit, checked: true })).toBeOnTheScreen();
+  expect(screen.getByText(sizes)).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { testLocale } from '../../../../../test/standIns/testLocale';
 import { drawFitting } from '../../domain/drawing/drawFitting';
 import { createFitting } from '../../domain/Fitting';
+import { listOutlines } from '../outlines';
+import { inchLocale } from '../sizeLocales';
 
 const drawType = (type, fields = {}) =>
-  drawFitting(createFitting(type, { widthIn: 24, heightIn: 12, ...fields }), testLocale);
+  drawFitting(createFitting(type, { widthIn: 24, heightIn: 12, ...fields }), inchLocale);
 const drawTransition = (fields = {}) =>
   drawType('transition', { outWidthIn: 12, outHeightIn: 12, ...fields });
 
@@ -11,19 +12,11 @@ const listTexts = drawing => drawing.labels.map(({ text }) => text);
 
 const listStepsFromTop = drawing =>
   drawing.labels
-    .filter(({ text }) => /^[\d./ -]+(\(flat\))?$/.test(text))
+    .filter(({ text }) => /^[\d./ -]+(\(flat\)|left|right|up|down)?$/.test(text))
     .sort((a, b) => a.y - b.y)
     .map(({ text }) => text);
 
-const getOutlinePath = drawing =>
-  drawing.paths.reduce((heaviest, path) => (path.width > heaviest.width ? path : heaviest));
-
-/** The points of the main view's outline. */
-const listOutlinePoints = drawing =>
-  getOutlinePath(drawing)
-    .d.split('M')[1]
-    .split('L')
-    .map(pair => pair.split(' ').map(Number));
+const listOutlinePoints = drawing => listOutlines(drawing)[0];
 
 function getAspectRatio(drawing) {
   const points = listOutlinePoints(drawing);
@@ -40,6 +33,24 @@ describe('a transition', () => {
     'from 24 × 12 to 12 × 12 with alignment %s steps %j, left side first',
     (horizontalAlignment, expected) => {
       expect(listStepsFromTop(drawTransition({ horizontalAlignment }))).toEqual(expected);
+    },
+  );
+
+  test.each([
+    ['leftSideRight', 4, ['4 right', '8 left']],
+    ['leftSideLeft', 2, ['2 left', '14 left']],
+    ['rightSideRight', 3, ['15 right', '3 right']],
+    ['rightSideLeft', 12, ['0 (flat)', '12 left']],
+  ])(
+    'from 24 to 12 measured as %s by %d labels both sides %j',
+    (horizontalShift, horizontalShiftIn, expected) => {
+      const drawing = drawTransition({
+        horizontalAlignment: 'measured',
+        horizontalShift,
+        horizontalShiftIn,
+      });
+
+      expect(listStepsFromTop(drawing)).toEqual(expected);
     },
   );
 

@@ -1,16 +1,17 @@
 import { testPrintContext } from '../../../../../test/standIns/testPrintContext';
 import { createFitting } from '../../domain/Fitting';
-import { buildFittingBlocks } from '../../domain/fittingBlocks';
+import { buildFittingBlock } from '../../domain/fittingBlocks';
+import { createFittingOrder } from '../../domain/FittingOrder';
 
-const blankMaterials = { material: '', liner: '' };
+const buildBlock = fields => buildFittingBlock(createFittingOrder(fields), testPrintContext);
 
-function buildFigure(type, fields = {}, materials = blankMaterials) {
+function buildFigure(type, fields = {}, orderFields = {}) {
   const fitting = createFitting(type, { widthIn: 24, heightIn: 12, ...fields });
-  return buildFittingBlocks([fitting], materials, testPrintContext)[0].figures[0];
+  return buildBlock({ fittings: [fitting], ...orderFields }).figures[0];
 }
 
 test('the block states the drawing conventions', () => {
-  expect(buildFittingBlocks([], blankMaterials, testPrintContext)[0].note).toBe(
+  expect(buildBlock().note).toBe(
     'Inches. Outside metal size. First number is the side shown. Left and right looking downstream. Not to scale.',
   );
 });
@@ -21,7 +22,7 @@ test('the heading has the number, type, tag and quantity', () => {
 
 test('a blank fitting is not printed, and the others keep their list numbers', () => {
   const fittings = [createFitting('tee'), createFitting('roundElbow', { widthIn: 8 })];
-  const [{ figures }] = buildFittingBlocks(fittings, blankMaterials, testPrintContext);
+  const { figures } = buildBlock({ fittings });
   expect(figures.map(({ heading }) => heading)).toEqual(['2. Round elbow · Qty 1']);
 });
 
@@ -48,6 +49,11 @@ test.each([
   ['rectangularElbow', {}, 'outlet size as inlet; throat radius = width'],
   ['rectangularElbow', { outWidthIn: 16, radiusIn: 6 }, 'outlet height as inlet'],
   ['roundElbow', {}, 'centreline radius = 1.5 × diameter'],
+  ['shoeTap', {}, 'lead-in = 1/4 of the width, at least 4; flange to shop standard'],
+  ['squareToRound', { outWidthIn: 10 }, 'collar to shop standard, within the length'],
+  ['plenum', {}, 'both ends open'],
+  ['drainPan', {}, 'no hem; no drain'],
+  ['drainPan', { hemIn: 0.5, drainSide: 'left', drainSizeIn: 0.75 }, 'drain centred on its side'],
   ['tee', {}, 'branch size as run; branch at middle of run'],
   ['tee', { outHeightIn: 8, offsetIn: 14 }, 'branch width as run'],
 ])('a %s with %j prints its assumed dimensions', (type, fields, expected) => {
@@ -86,6 +92,36 @@ test.each([
   ],
   ['rectangularElbow', { throat: 'square' }, 'Square throat and heel, no turning vanes'],
   ['offset', { offsetIn: 8 }, 'Offset across the width, same edge to same edge'],
+  [
+    'offset',
+    { offsetIn: 6, offsetDirection: 'down' },
+    'Outlet moves 6 down, same edge to same edge',
+  ],
+  ['rectangularElbow', { turn: 'left' }, '24 × 12, 90°, left turn'],
+  ['rectangularElbow', { outWidthIn: 12, angleDeg: 30 }, 'Throat radius 24, straight heel'],
+  [
+    'squareToRound',
+    {
+      outWidthIn: 10,
+      verticalAlignment: 'measured',
+      verticalShift: 'bottomDown',
+      verticalShiftIn: 3,
+    },
+    'Height: top moves 5 down, bottom 3 down',
+  ],
+  ['shoeTap', {}, 'Lead-in, facing upstream: 6'],
+  ['shoeTap', { widthIn: 10 }, 'Lead-in, facing upstream: 4'],
+  ['roundPipe', { seam: 'spiral' }, 'Seam: Spiral'],
+  [
+    'plenum',
+    { cappedEnd: 'outlet', outletEnd: 'Raw' },
+    'Gauge: shop standard · Inlet end: shop standard',
+  ],
+  [
+    'drainPan',
+    { drainSide: 'left', drainSizeIn: 0.75 },
+    'Drain Ø 3/4 in the left side, centre 6 from the front corner',
+  ],
   ['tee', { outHeightIn: 8 }, 'Branch at 90°, centred on the run’s height'],
 ])('a %s with %j states its construction', (type, fields, expected) => {
   expect(buildFigure(type, fields).caption.split('\n')).toContain(expected);
@@ -96,4 +132,14 @@ test('an invalid fitting is listed without a drawing', () => {
     drawing: undefined,
     caption: expect.stringContaining('24 × 12 to ? × ?, length ?\nNot drawn'),
   });
+});
+
+test('a metric order states its unit, and prints computed sizes in it', () => {
+  const { note, figures } = buildBlock({
+    isMetric: true,
+    fittings: [createFitting('roundElbow', { widthIn: 5.905512 })],
+  });
+
+  expect(note).toMatch(/^Millimetres\./);
+  expect(figures[0].caption).toMatch(/^Ø 150, 90°\nCentreline radius 225,/);
 });

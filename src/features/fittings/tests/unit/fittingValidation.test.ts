@@ -1,6 +1,12 @@
 import { translateItems } from '../../../../../test/standIns/testLocale';
 import { createFitting, fittingSchema, fittingTypes } from '../../domain/Fitting';
-import { findFittingProblems, listMissingLengths } from '../../domain/fittingValidation';
+import { createFittingOrder } from '../../domain/FittingOrder';
+import { listFittingReviewItems } from '../../domain/fittingReview';
+import { findFittingProblems } from '../../domain/fittingValidation';
+
+const listProblems = fittings => findFittingProblems(createFittingOrder({ fittings }));
+const listReviewItems = (fittings, isMetric = false) =>
+  listFittingReviewItems(createFittingOrder({ fittings, isMetric }));
 
 const createSizedFitting = (type, fields = {}) =>
   createFitting(type, { widthIn: 24, heightIn: 12, ...fields });
@@ -10,12 +16,44 @@ test.each(fittingTypes)('a new %s passes the schema', type => {
 });
 
 test('blank fittings do not block the form', () => {
-  expect(findFittingProblems(fittingTypes.map(type => createFitting(type)))).toEqual([]);
+  expect(listProblems(fittingTypes.map(type => createFitting(type)))).toEqual([]);
 });
 
 test.each([
   ['transition', { outHeightIn: 12 }, 'outWidthIn', 'Required'],
   ['transition', { outWidthIn: 12 }, 'outHeightIn', 'Required'],
+  ['squareToRound', {}, 'outWidthIn', 'Required'],
+  [
+    'squareToRound',
+    { outWidthIn: 10, lengthIn: 6, collarIn: 6 },
+    'collarIn',
+    'Must be under the length, which includes it',
+  ],
+  [
+    'squareToRound',
+    { outWidthIn: 10, verticalAlignment: 'measured', verticalShiftIn: 2 },
+    'verticalShift',
+    'Required',
+  ],
+  [
+    'squareToRound',
+    { outWidthIn: 10, verticalAlignment: 'measured', verticalShift: 'topUp' },
+    'verticalShiftIn',
+    'Required',
+  ],
+  ['drainPan', { drainSide: 'front' }, 'drainSizeIn', 'Required'],
+  [
+    'drainPan',
+    { drainSide: 'front', drainSizeIn: 3, lengthIn: 2 },
+    'drainSizeIn',
+    'Must be at most 2 to fit the side of the pan',
+  ],
+  [
+    'drainPan',
+    { drainSide: 'left', drainSizeIn: 1, drainOffsetIn: 20 },
+    'drainOffsetIn',
+    'Must be from 1/2 to 11-1/2',
+  ],
   ['reducer', {}, 'outWidthIn', 'Required'],
   ['offset', {}, 'offsetIn', 'Required'],
   ['endCap', { heightIn: null }, 'heightIn', 'Required'],
@@ -38,7 +76,7 @@ test.each([
     'Must be at most 24 to keep the branch on the run',
   ],
 ])('a 24 × 12 %s with %j has an error on %s', (type, fields, key, message) => {
-  expect(translateItems(findFittingProblems([createSizedFitting(type, fields)]))).toEqual([
+  expect(translateItems(listProblems([createSizedFitting(type, fields)]))).toEqual([
     { path: `fittings.0.${key}`, message },
   ]);
 });
@@ -52,24 +90,66 @@ test.each([
   ['tee', { lengthIn: 36, offsetIn: 24 }],
   ['tee', { outWidthIn: 0.2, lengthIn: 0.3, offsetIn: 0.2 }],
 ])('a 24 × 12 %s with %j is valid', (type, fields) => {
-  expect(findFittingProblems([createSizedFitting(type, fields)])).toEqual([]);
+  expect(listProblems([createSizedFitting(type, fields)])).toEqual([]);
 });
 
 describe('the review', () => {
   const completeFitting = createSizedFitting('endCap', { lengthIn: 1 });
 
   test('is empty when no drawing has a "?"', () => {
+    const fittings = [completeFitting, createSizedFitting('rectangularElbow')];
+    expect(listReviewItems(fittings)).toEqual([]);
+  });
+
+  test.each([
+    [
+      'roundElbow',
+      { widthIn: 150 },
+      false,
+      'Fitting 1 measures 150 inches across. Did you mean millimetres?',
+    ],
+    [
+      'rectangularElbow',
+      { outHeightIn: 121 },
+      false,
+      'Fitting 1 measures 121 inches across. Did you mean millimetres?',
+    ],
+    [
+      'roundElbow',
+      { widthIn: 0.314961 },
+      true,
+      'Fitting 1 measures 8 millimetres across. Is that right?',
+    ],
+    [
+      'tee',
+      { outHeightIn: 14, lengthIn: 36, branchLengthIn: 6 },
+      false,
+      'The branch of fitting 1 is larger than its run.',
+    ],
+    [
+      'roundElbow',
+      { widthIn: null, heightIn: null },
+      false,
+      'Fitting 1 has no sizes, and will be left off the order.',
+    ],
+  ])('questions a %s with %j', (type, fields, isMetric, message) => {
+    expect(
+      translateItems(listReviewItems([createSizedFitting(type, fields)], isMetric)),
+    ).toMatchObject([{ message }]);
+  });
+
+  test('accepts a diameter of 60, a side of 120 and any length', () => {
     const fittings = [
-      completeFitting,
-      createSizedFitting('rectangularElbow'),
-      createFitting('tee'),
+      createFitting('roundPipe', { widthIn: 60, lengthIn: 200 }),
+      createSizedFitting('rectangularElbow', { widthIn: 120 }),
     ];
-    expect(listMissingLengths(fittings)).toEqual([]);
+
+    expect(listReviewItems(fittings)).toEqual([]);
   });
 
   test('names one fitting without a length', () => {
     expect(
-      translateItems(listMissingLengths([completeFitting, createSizedFitting('endCap')])),
+      translateItems(listReviewItems([completeFitting, createSizedFitting('endCap')])),
     ).toEqual([
       {
         path: 'fittings.1.lengthIn',
@@ -81,7 +161,7 @@ describe('the review', () => {
   test('counts a missing branch length or throat leg', () => {
     const tee = createSizedFitting('tee', { lengthIn: 36 });
     const elbow = createSizedFitting('rectangularElbow', { throat: 'square', inletLegIn: 6 });
-    expect(translateItems(listMissingLengths([tee, completeFitting, elbow]))).toMatchObject([
+    expect(translateItems(listReviewItems([tee, completeFitting, elbow]))).toMatchObject([
       { message: expect.stringContaining('Fitting 1') },
       { message: expect.stringContaining('Fitting 3') },
     ]);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollBody, type EditorSectionProps } from '../../../../components';
-import { FittingList } from '../../../fittings';
+import { FittingList, FittingOrderFields } from '../../../fittings';
 import { useOrderSection } from '../hooks/useOrderSection';
-import { MaterialDetails } from './MaterialDetails';
 import { OrderDetails } from './OrderDetails';
 import { OrderLines } from './OrderLines';
 import { OrderTabs } from './OrderTabs';
@@ -11,10 +10,10 @@ import { SketchTab } from './SketchTab';
 
 /** Only the first tab has the header fields, which would push the fittings off a small screen. */
 export function OrderSection({ Page }: EditorSectionProps): ReactElement {
-  const { activeTab, sketchHistory, selectTab } = useOrderSection();
+  const { activeTab, counts, sketchHistory, selectTab } = useOrderSection();
   return (
     <>
-      <OrderTabs activeTab={activeTab} onSelect={selectTab} />
+      <OrderTabs activeTab={activeTab} counts={counts} onSelect={selectTab} />
       {activeTab === 'lines' && (
         <Page>
           <OrderLines />
@@ -26,7 +25,7 @@ export function OrderSection({ Page }: EditorSectionProps): ReactElement {
       {activeTab === 'fittings' && (
         <ScrollBody>
           <FittingList name="data.fittings" />
-          <MaterialDetails />
+          <FittingOrderFields />
           <OrderDetails />
         </ScrollBody>
       )}

@@ -1,5 +1,5 @@
-import { msg } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { msg, plural } from '@lingui/core/macro';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Pill, PinnedTextScope, useChoices } from '../../../../components';
 import type { Message } from '../../../../domain/locale';
@@ -12,18 +12,30 @@ const tabLabels: Record<OrderTab, Message> = {
   fittings: msg`HVAC`,
 };
 
+const countMessages: Record<OrderTab, (count: number) => Message> = {
+  lines: count => msg`${plural(count, { one: '# item', other: '# items' })}`,
+  sketch: () => msg`1 sketch`,
+  fittings: count => msg`${plural(count, { one: '# fitting', other: '# fittings' })}`,
+};
+
 interface OrderTabsProps {
   activeTab: OrderTab;
+  counts: Record<OrderTab, number>;
   onSelect(tab: OrderTab): void;
 }
 
 /** The chips' padding is reduced so that they fit at 320 pt. With larger text the row scrolls. */
-export function OrderTabs({ activeTab, onSelect }: OrderTabsProps): ReactElement {
+export function OrderTabs({ activeTab, counts, onSelect }: OrderTabsProps): ReactElement {
   const { t } = useLocale();
   const tabs = useChoices(tabLabels);
+  const scrollView = useRef<ScrollView>(null);
   return (
     <View className="w-full max-w-3xl self-center">
       <ScrollView
+        ref={scrollView}
+        onContentSizeChange={() =>
+          activeTab === 'fittings' && scrollView.current?.scrollToEnd({ animated: false })
+        }
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -39,10 +51,13 @@ export function OrderTabs({ activeTab, onSelect }: OrderTabsProps): ReactElement
               <Pill
                 key={value}
                 role="tab"
-                label={label}
+                name={label}
+                label={
+                  counts[value] > 0 ? `${label}\n${t(countMessages[value](counts[value]))}` : label
+                }
                 on={value === activeTab}
                 onPress={() => onSelect(value)}
-                className="grow !px-1.5"
+                className="grow !px-1.5 !py-0"
               />
             ))}
           </PinnedTextScope>

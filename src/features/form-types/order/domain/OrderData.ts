@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { formTextSchema } from '../../../../domain/entities/FormText';
 import { numericInputSchema } from '../../../../domain/entities/NumericInput';
 import { daySchema, keptPathSchema } from '../../../../domain/entities/primitives';
-import { fittingSchema } from '../../../fittings/domain';
+import { isBlankRow } from '../../../../domain/services/text';
+import { fittingOrderSchema } from '../../../fittings/domain';
 import { inkMarksSchema } from '../../../ink/domain';
 
 export const deliveryMethodNames = { deliver: msg`Deliver`, pickUp: msg`Pick up` } as const;
@@ -15,19 +16,18 @@ const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const orderSchema = z.object({
+export const orderSchema = fittingOrderSchema.extend({
   lines: z.array(orderLineSchema),
   /** In the coordinates of `sketchSheet`. */
   sketchStrokes: inkMarksSchema,
   /** A PNG thumbnail of `sketchStrokes`. It is `null` from their last change until it is rendered. */
   sketchUri: keptPathSchema.nullable(),
-  fittings: z.array(fittingSchema),
-  /** `material` and `liner` apply to all the fittings. */
-  material: formTextSchema,
-  liner: formTextSchema,
   neededBy: daySchema.nullable(),
   deliveryMethod: z.enum(['deliver', 'pickUp']).nullable(),
   po: z.string(),
   notes: z.string(),
 });
 export type OrderData = z.infer<typeof orderSchema>;
+
+export const listFilledLines = ({ lines }: Pick<OrderData, 'lines'>): OrderLine[] =>
+  lines.filter(line => !isBlankRow(line));

@@ -4,30 +4,23 @@ import type { FormDefinition, PrintContext } from '../../../../domain/FormDefini
 import { formatCalendarDate, type Locale } from '../../../../domain/locale';
 import type { Fact, PdfBlock } from '../../../../domain/PdfBlock';
 import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
-import { isBlankRow } from '../../../../domain/services/text';
 import type { Suggestion } from '../../../../domain/Suggestion';
 import { defineVocabulary } from '../../../../domain/Vocabulary';
 import {
-  buildFittingBlocks,
+  buildFittingBlock,
+  buildPieceListBlocks,
+  createFittingOrder,
   findFittingProblems,
-  fittingSchema,
+  fittingOrderFieldKinds,
   fittingVocabularies,
-  isBlankFitting,
-  listMissingLengths,
-  removeFittingText,
-  summarizeFitting,
-  type Fitting,
+  formatFittingTitleData,
+  getFittingTitleData,
+  listFilledFittings,
+  listFittingReviewItems,
 } from '../../../fittings/domain';
 import { unitVocabulary } from '../../units';
-import { linerVocabulary, materialVocabulary } from './materials';
-import { deliveryMethodNames, orderSchema, type OrderData, type OrderLine } from './OrderData';
+import { deliveryMethodNames, listFilledLines, orderSchema, type OrderData } from './OrderData';
 import { buildSketchBlock } from './sketch';
-
-const listFilledLines = ({ lines }: OrderData): OrderLine[] =>
-  lines.filter(line => !isBlankRow(line));
-
-const listFilledFittings = ({ fittings }: OrderData): Fitting[] =>
-  fittings.filter(fitting => !isBlankFitting(fitting));
 
 const listDeliveryFacts = ({ neededBy, deliveryMethod, po }: OrderData, locale: Locale): Fact[] => [
   { label: locale.t(msg`Needed by`), value: neededBy ? formatCalendarDate(neededBy, locale) : '' },
@@ -47,21 +40,16 @@ const listItemSuggestions = ({ lines }: OrderData): Suggestion[] =>
 const titleVocabulary = defineVocabulary('orderTitle', { sketch: msg`Sketch` });
 
 /** The first item, or else the first fitting, or else the sketch. */
-function getListTitle({ lines, fittings, sketchStrokes }: OrderData): ListTitle {
-  const firstLine = lines.find(({ desc }) => desc.trim());
+function getListTitle(order: OrderData): ListTitle {
+  const firstLine = order.lines.find(({ desc }) => desc.trim());
   if (firstLine) {
     return firstLine.desc;
   }
-  const firstFitting = fittings.find(fitting => !isBlankFitting(fitting));
-  if (firstFitting) {
-    return { data: removeFittingText(firstFitting) };
+  const data = getFittingTitleData(order);
+  if (data) {
+    return { data };
   }
-  return sketchStrokes.length > 0 ? titleVocabulary.entries.sketch : '';
-}
-
-function formatFittingTitle(data: unknown, locale: Locale): string {
-  const result = fittingSchema.safeParse(data);
-  return result.success ? summarizeFitting(result.data, locale) : '';
+  return order.sketchStrokes.length > 0 ? titleVocabulary.entries.sketch : '';
 }
 
 const formatNonZeroCount = (count: number): string => (count > 0 ? String(count) : '');
@@ -82,6 +70,7 @@ function buildOrderBlocks(data: OrderData, context: PrintContext): PdfBlock[] {
   return [
     { kind: 'facts', facts: listDeliveryFacts(data, locale) },
     { kind: 'text', title: t(msg`Notes`), text: data.notes },
+    ...buildPieceListBlocks(data, context),
     {
       kind: 'table',
       title: t(msg`Items`),
@@ -97,7 +86,7 @@ function buildOrderBlocks(data: OrderData, context: PrintContext): PdfBlock[] {
       ]),
     },
     buildSketchBlock(data.sketchStrokes, locale),
-    ...buildFittingBlocks(data.fittings, data, context),
+    buildFittingBlock(data, context),
   ];
 }
 
@@ -108,13 +97,7 @@ export const orderDefinition: FormDefinition<OrderData> = {
   standingRecipientsLabel: msg`Use for every Order Form on this project`,
   defaultPrefix: 'ORD-',
   schema: orderSchema,
-  vocabularies: [
-    unitVocabulary,
-    materialVocabulary,
-    linerVocabulary,
-    titleVocabulary,
-    ...fittingVocabularies,
-  ],
+  vocabularies: [unitVocabulary, titleVocabulary, ...fittingVocabularies],
   signedBy: { role: 'orderedBy', roleName: msg`Ordered by`, signer: 'from', optional: true },
   suggestions: [{ category: 'item', listSuggestions: listItemSuggestions }],
 
@@ -122,9 +105,7 @@ export const orderDefinition: FormDefinition<OrderData> = {
     lines: [],
     sketchStrokes: [],
     sketchUri: null,
-    fittings: [],
-    material: '',
-    liner: '',
+    ...createFittingOrder(),
     neededBy: null,
     deliveryMethod: null,
     po: '',
@@ -132,13 +113,13 @@ export const orderDefinition: FormDefinition<OrderData> = {
   }),
   needsSignature: () => false,
   listTitle: getListTitle,
-  formatTitleData: formatFittingTitle,
+  formatTitleData: formatFittingTitleData,
   keyDetails: (data, { locale }) => listKeyDetails(data, locale),
   blocks: buildOrderBlocks,
-  problems: ({ fittings }) => findFittingProblems(fittings),
-  listReviewItems: ({ fittings }) => listMissingLengths(fittings),
+  problems: findFittingProblems,
+  listReviewItems: listFittingReviewItems,
   files: ({ sketchUri }) => (sketchUri ? [sketchUri] : []),
   // The source's `neededBy` is usually in the past by the time an order is repeated.
   duplicate: data => ({ ...data, sketchUri: null, neededBy: null }),
-  fieldKinds: { sketchUri: 'derived' },
+  fieldKinds: { sketchUri: 'derived', ...fittingOrderFieldKinds },
 };

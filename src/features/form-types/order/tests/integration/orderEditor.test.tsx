@@ -194,3 +194,9 @@ test.each([
   await app.tap('Preview PDF');
   expect(await screen.findByRole('tab', { name, selected: true })).toBeOnTheScreen();
 });
+
+test('an order with only fittings opens on their tab, which counts them', async () => {
+  await openOrder({ fittings: Array(2).fill(createFitting('roundElbow', { widthIn: 8 })) });
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('HVAC 2 fittings');
+});

@@ -1,0 +1,57 @@
+import { msg } from '@lingui/core/macro';
+import { useFormContext } from 'react-hook-form';
+import { useFieldWriter, useShowDialog } from '../../../components';
+import type { FormEdits } from '../../../domain/entities/FieldForm';
+import type { LengthUnit } from '../../../domain/services/lengthUnits';
+import { hasEnteredValues } from '../domain/Fitting';
+import type { FittingOrder } from '../domain/FittingOrder';
+import { convertSizes, keepNumbers } from '../domain/switchLengthUnit';
+import { useSizeLocale } from './useSizeLocale';
+
+const questions = {
+  inches: {
+    title: msg`Switch to inches?`,
+    message: msg`Converting turns 254 mm into 10 in. Keeping the numbers turns 10 mm into 10 in.`,
+  },
+  millimetres: {
+    title: msg`Switch to millimetres?`,
+    message: msg`Converting turns 10 in into 254 mm. Keeping the numbers turns 150 in into 150 mm.`,
+  },
+};
+
+/** Returns a function that sets the order's unit, after asking what becomes of its sizes. */
+export function useLengthUnitSwitch(): (unit: LengthUnit) => Promise<void> {
+  const locale = useSizeLocale();
+  const { t } = locale;
+  const { getValues } = useFormContext<FormEdits<FittingOrder>>();
+  const writeFields = useFieldWriter();
+  const showDialog = useShowDialog();
+
+  const askForConversion = (unit: LengthUnit): Promise<typeof keepNumbers | undefined> =>
+    showDialog<typeof keepNumbers>({
+      title: t(questions[unit].title),
+      message: t(questions[unit].message),
+      buttons: [
+        { label: t(msg`Convert the sizes`), answer: convertSizes },
+        // It changes every part, so a double tap must not reach it.
+        { label: t(msg`Keep the numbers`), answer: keepNumbers, destructive: true },
+      ],
+    });
+
+  return async unit => {
+    if (unit === locale.lengthUnit) {
+      return;
+    }
+    const convertFitting = getValues('data.fittings').some(hasEnteredValues)
+      ? await askForConversion(unit)
+      : convertSizes;
+    if (convertFitting) {
+      await writeFields({
+        'data.isMetric': unit === 'millimetres',
+        'data.fittings': getValues('data.fittings').map(fitting =>
+          convertFitting(fitting, unit, locale),
+        ),
+      });
+    }
+  };
+}

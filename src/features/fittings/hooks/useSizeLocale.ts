@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useLocale } from '../../../hooks';
+import { getLengthUnit } from '../domain/FittingOrder';
+import type { SizeLocale } from '../domain/lengths';
+
+/** The screens' locale, with the unit of the order that is open. */
+export function useSizeLocale(): SizeLocale {
+  const locale = useLocale();
+  const isMetric: boolean = useWatch({ name: 'data.isMetric' });
+  return useMemo(
+    () => ({ ...locale, lengthUnit: getLengthUnit({ isMetric }) }),
+    [isMetric, locale],
+  );
+}
