@@ -1,11 +1,10 @@
-import { materialVocabulary } from '../../src/features/form-types/order/domain/materials';
 import type { OrderData } from '../../src/features/form-types/order/domain/OrderData';
 import type { RfiData } from '../../src/features/form-types/rfi/domain/RfiData';
 import type { TransmittalData } from '../../src/features/form-types/transmittal/domain/TransmittalData';
 import { unitVocabulary } from '../../src/features/form-types/units';
 import { termsVocabulary } from '../../src/features/form-types/work-order/domain/paymentTerms';
 import type { WorkOrderData } from '../../src/features/form-types/work-order/domain/WorkOrderData';
-import { createFitting } from '../../src/features/fittings';
+import { createFitting, materialVocabulary } from '../../src/features/fittings';
 import type { InkMark } from '../../src/features/ink';
 import type { SampleForm } from './SampleForm';
 
@@ -92,7 +91,14 @@ export const sampleOrder: SampleForm<OrderData> = {
         tag: 'T1',
       }),
       createFitting('rectangularElbow', { widthIn: 24, heightIn: 12, qty: 2, tag: 'E1' }),
-      createFitting('offset', { widthIn: 24, heightIn: 12, lengthIn: 30, offsetIn: 8, tag: 'O1' }),
+      createFitting('offset', {
+        widthIn: 24,
+        heightIn: 12,
+        lengthIn: 30,
+        offsetIn: 8,
+        offsetDirection: 'left',
+        tag: 'O1',
+      }),
       createFitting('roundElbow', { widthIn: 8, qty: 4, tag: 'E2' }),
     ],
     material: materialVocabulary.entries.galvanized,

@@ -1,5 +1,6 @@
 import { tourErrorStates, tourFreshInstall, tourLists, tourSettings } from './screens/appTours';
 import { auditScreen } from './screens/auditScreen';
+import { tourDuctRun, tourRooftopStartup } from './screens/ductTours';
 import { tourOrderForm, tourOtherEditors, tourWorkOrder } from './screens/editorTours';
 import { tourPriceList } from './screens/priceListTour';
 import {
@@ -19,6 +20,8 @@ const tours = {
   'damaged storage': tourErrorStates,
   'a Work Order': tourWorkOrder,
   'an Order Form': tourOrderForm,
+  'a duct run': tourDuctRun,
+  'a rooftop start-up': tourRooftopStartup,
   'the other form types': tourOtherEditors,
   'a form’s record': tourRecord,
   'a choice of recipients': tourRecipients,
