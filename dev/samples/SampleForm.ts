@@ -1,3 +1,4 @@
+import type { AttachedFile } from '../../src/domain/entities/AttachedFile';
 import type { FormPhoto } from '../../src/domain/entities/FormPhoto';
 export interface SampleForm<Data = object> {
   type: string;
@@ -7,6 +8,7 @@ export interface SampleForm<Data = object> {
   /** Merged onto the type's blank data. */
   data: Partial<Data>;
   photos?: FormPhoto[];
+  attachments?: AttachedFile[];
   signerNames?: string[];
   isSent?: boolean;
 }

@@ -10,6 +10,13 @@ export const sampleCompany: Partial<Company> = {
   taxName: 'GST',
   taxId: '12345 6789 RT0001',
   defaultTaxPct: 5,
+  checklists: [
+    {
+      id: 'service-van',
+      name: 'Service van',
+      text: 'Outside:\nTires and lights\nLadder rack locked\n\nInside:\nCylinders strapped\nExtinguisher charged',
+    },
+  ],
 };
 
 export const clinicProject: Partial<ProjectEntry> = {

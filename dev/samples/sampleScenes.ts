@@ -40,6 +40,19 @@ export const ductPhotoScene: Scene = {
   ],
 };
 
+/** A drawn substitute for a scanned shop drawing: a supply main with three branches. */
+export const ductPlanScene: Scene = {
+  width: 1200,
+  height: 800,
+  images: [],
+  labels: [{ text: 'M-201 Rev B · Level 2 duct', x: 60, y: 700, size: 36, colour: '#0f172a' }],
+  paths: [
+    { d: 'M30 30h1140v740h-1140zM30 680h1140', stroke: '#0f172a', width: 3 },
+    createRectangle(100, 300, 1000, 80, '#94a3b8'),
+    ...[260, 560, 860].map(x => createRectangle(x, 120, 44, 180, '#cbd5e1')),
+  ],
+};
+
 /** A looping stroke whose shape is derived from the characters of `signerName`. */
 export function createSignatureScene(signerName: string): Scene {
   const pointsPerCharacter = 12;

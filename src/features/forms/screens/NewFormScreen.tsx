@@ -1,20 +1,10 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import {
-  Cells,
-  DetailHeading,
-  GlyphTile,
-  Panel,
-  PressableCard,
-  ScreenFrame,
-  ScrollBody,
-  TitledGroup,
-  Txt,
-  WhenLoaded,
-} from '../../../components';
+import { DetailHeading, Panel, ScreenFrame, ScrollBody, WhenLoaded } from '../../../components';
 import { useLocale } from '../../../hooks';
 import type { RouteProps } from '../../../navigation';
 import { ProjectChooser } from '../../projects';
+import { FormTypeGrid } from '../components/FormTypeGrid';
 import { useNewForm } from '../hooks/useNewForm';
 
 export function NewFormScreen({ route }: RouteProps<'NewForm'>): ReactElement {
@@ -29,27 +19,16 @@ export function NewFormScreen({ route }: RouteProps<'NewForm'>): ReactElement {
             <Panel>
               <ProjectChooser choice={model.project} />
             </Panel>
-            <TitledGroup title={t(msg`Choose a form`)} bare>
-              <Cells columnGap={12}>
-                {model.types.map(({ definition: { type, name, purpose }, icon }) => (
-                  <PressableCard
-                    key={type}
-                    aria-label={t(name)}
-                    accessibilityHint={t(purpose)}
-                    onPress={() => model.start(type)}
-                    className="grow basis-2/5 gap-1"
-                  >
-                    <GlyphTile icon={icon} />
-                    <Txt variant="strong" className="mt-1">
-                      {t(name)}
-                    </Txt>
-                    <Txt variant="small" tone="muted">
-                      {t(purpose)}
-                    </Txt>
-                  </PressableCard>
-                ))}
-              </Cells>
-            </TitledGroup>
+            <FormTypeGrid
+              title={t(msg`Choose a form`)}
+              types={model.types.filter(type => !type.isSecondary)}
+              onSelect={model.start}
+            />
+            <FormTypeGrid
+              title={t(msg`More forms`)}
+              types={model.types.filter(type => type.isSecondary)}
+              onSelect={model.start}
+            />
           </ScrollBody>
         )}
       </WhenLoaded>
