@@ -21,7 +21,7 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
 test.beforeEach(async ({ app, page }) => {
   await app.loadSampleData();
   await page.setViewportSize({ width: 390, height: 780 });
-  await expect(app.text('7 forms')).toBeVisible();
+  await expect(app.text(/^\d+ forms$/)).toBeVisible();
 });
 
 test('overview', async ({ app, page }) => {

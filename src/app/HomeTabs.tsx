@@ -10,6 +10,7 @@ import type { Message } from '../domain/locale';
 import { BackupRow, MissingRecordsNotice } from '../features/backup';
 import { SettingsTab } from '../features/company';
 import { CrashReportsRow } from '../features/crash-reports';
+import { ChecklistsSettingsRow, WeeklyHoursSettingsRow } from '../features/form-types';
 import { FormsTab } from '../features/forms';
 import { LanguageRow } from '../features/language';
 import { PriceListRow } from '../features/price-list';
@@ -81,6 +82,10 @@ function ComposedSettingsTab(): ReactElement {
   const { t } = useLocale();
   return (
     <SettingsTab>
+      <TitledGroup title={t(msg`On site`)} bare>
+        <ChecklistsSettingsRow />
+        <WeeklyHoursSettingsRow />
+      </TitledGroup>
       <TitledGroup title={t(msg`General`)} bare>
         <LanguageRow />
       </TitledGroup>

@@ -13,6 +13,7 @@ import {
 import { CrashReportsScreen } from '../features/crash-reports';
 import { HistoryEntryScreen, HistoryScreen, PreviewScreen } from '../features/delivery';
 import { ExportRecordsScreen } from '../features/export';
+import { ChecklistEditorScreen, ChecklistsScreen, WeeklyHoursScreen } from '../features/form-types';
 import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
 import { LanguageScreen } from '../features/language';
 import { PriceEditorScreen, PriceListScreen } from '../features/price-list';
@@ -50,6 +51,9 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="Preview" component={PreviewScreen} />
         <Routes.Screen name="History" component={HistoryScreen} />
         <Routes.Screen name="HistoryEntry" component={HistoryEntryScreen} />
+        <Routes.Screen name="WeeklyHours" component={WeeklyHoursScreen} />
+        <Routes.Screen name="Checklists" component={ChecklistsScreen} />
+        <Routes.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
         <Routes.Screen name="ProjectForms" component={ProjectFormsScreen} />
         <Routes.Screen name="ExportRecords" component={ExportRecordsScreen} />
         <Routes.Screen name="ProjectEditor" component={ProjectEditorScreen} />

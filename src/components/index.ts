@@ -24,6 +24,7 @@ export {
 export { PinnedTextScope, useIsSingleColumn } from './fontScale';
 export { Glyph, GlyphTile, type GlyphShape } from './Glyph';
 export { ChoiceField, TickField, TickRow, TicksField } from './inputs/choices';
+export { DateBox } from './inputs/DateBox';
 export { DateField } from './inputs/DateField';
 export { EmailField } from './inputs/EmailField';
 export { FocusContext, FocusRequests, useFocusRequest } from './inputs/focusRequests';

@@ -21,6 +21,11 @@ export type StackRoutes = {
   History: { formId: string };
   /** `entryId` is that of a sent copy or of another version. */
   HistoryEntry: { formId: string; entryId: string };
+  /** Shows the week that contains `date`, or else the current one. */
+  WeeklyHours: { date?: string };
+  Checklists: undefined;
+  /** Edits the user's checklist `templateId`, or copies the built-in one. Without it, adds one. */
+  ChecklistEditor: { templateId?: string };
   ProjectForms: { projectId: string };
   /** With an id, that project starts as the only one ticked. */
   ExportRecords: { projectId?: string };

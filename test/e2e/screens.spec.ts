@@ -1,14 +1,20 @@
 import { tourErrorStates, tourFreshInstall, tourLists, tourSettings } from './screens/appTours';
 import { auditScreen } from './screens/auditScreen';
 import { tourDuctRun, tourRooftopStartup } from './screens/ductTours';
-import { tourOrderForm, tourOtherEditors, tourWorkOrder } from './screens/editorTours';
 import { tourPriceList } from './screens/priceListTour';
+import {
+  tourEveryEditor,
+  tourOrderForm,
+  tourOtherEditors,
+  tourWorkOrder,
+} from './screens/editorTours';
 import {
   tourChangedSettings,
   tourReadViews,
   tourRecord,
   tourRecipients,
 } from './screens/recordTours';
+import { tourSiteReports } from './screens/siteReportTours';
 import { expect, test } from './support/app';
 
 /** Each tour navigates through the app, and calls `inspect(screenName)` on every screen. */
@@ -23,6 +29,9 @@ const tours = {
   'a duct run': tourDuctRun,
   'a rooftop start-up': tourRooftopStartup,
   'the other form types': tourOtherEditors,
+  'every form type': tourEveryEditor,
+  'the crew pad and photos': tourOtherEditors,
+  'checklists, hours and attached files': tourSiteReports,
   'a form’s record': tourRecord,
   'a choice of recipients': tourRecipients,
   'forms made before a change of Settings': tourChangedSettings,

@@ -46,7 +46,7 @@ export function DateBox({ value, onChange, clearLabel, ...labels }: DateBoxProps
       <View className={boxClasses(error)}>
         <Pressable
           role="button"
-          aria-label={label}
+          aria-label={labels.spoken ?? label}
           accessibilityHint={shown}
           onPress={begin}
           className="min-h-12 flex-1 flex-row items-center gap-2 px-3 py-2.5 active:opacity-60"

@@ -1,4 +1,5 @@
 import { expect } from '../support/app';
+import { listSampleNumbers } from '../support/sampleNumbers';
 import { toggleSwitch } from '../support/switches';
 import { closeSheet, openEditor, openView, waitForHeading, waitForPdfPage } from './tourSteps';
 
@@ -70,19 +71,17 @@ export async function tourOrderForm(app, inspect) {
   await inspect('row sheet');
 }
 
-export async function tourOtherEditors(app, inspect) {
+export async function tourEveryEditor(app, inspect) {
   await app.loadSampleData();
-  const formNumbers = {
-    Transmittal: 'TR-0001',
-    'Hazard Assessment': 'HA-0001',
-    'Start-up Report': 'SR-0001',
-  };
-  for (const [typeName, formNumber] of Object.entries(formNumbers)) {
+  for (const formNumber of await listSampleNumbers(app)) {
     await openEditor(app, formNumber);
-    await inspect(typeName);
+    await inspect(formNumber);
     await app.tap('Back');
   }
+}
 
+export async function tourOtherEditors(app, inspect) {
+  await app.loadSampleData();
   await openEditor(app, 'TB-0001');
   await inspect('Tool Box Meeting');
   await app.tap('Signatures');
