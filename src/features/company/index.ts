@@ -1,3 +1,4 @@
+export { useCompanyPage } from './hooks/settingsPages';
 export { CompanyProfileScreen } from './screens/CompanyProfileScreen';
 export { NumberingScreen } from './screens/NumberingScreen';
 export { PricingScreen } from './screens/PricingScreen';

@@ -19,11 +19,15 @@ export class SaveSettingsUseCase {
 
   /** The counters are untouched, so a next number can be corrected until a form takes it. */
   async saveNumbering(entry: NumberingEntry): Promise<void> {
-    const types = Object.entries(entry);
-    await this.saveCompany({
-      prefixes: Object.fromEntries(types.map(([type, { prefix }]) => [type, prefix])),
-      startingNumbers: Object.fromEntries(types.map(([type, { next }]) => [type, next])),
-    });
+    const series = Object.entries(entry);
+    const prefixes = Object.fromEntries(series.map(([key, { prefix }]) => [key, prefix]));
+    const startingNumbers = Object.fromEntries(series.map(([key, { next }]) => [key, next]));
+    // A series that is turned off is not in `entry`, and keeps its settings.
+    await this.deps.companyStore.update(company => ({
+      ...company,
+      prefixes: { ...company.prefixes, ...prefixes },
+      startingNumbers: { ...company.startingNumbers, ...startingNumbers },
+    }));
   }
 }
 

@@ -6,7 +6,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import { catalogToken } from '../../../application/sharedTokens';
 import type { GlyphShape } from '../../../components';
 import { formatCompanyTaxes, getPaperSize } from '../../../domain/entities/Company';
-import { prefixOf } from '../../../domain/services/numbering';
+import { getSeriesPrefix, listNumberSeries } from '../../../domain/services/numberSeries';
 import { joinParts } from '../../../domain/services/text';
 import { useCompany, useLocale, useService, type Loadable } from '../../../hooks';
 import { useStack } from '../../../navigation';
@@ -42,7 +42,9 @@ export function useSettingsTab(): Loadable<SettingsLink[]> {
       icon: Hash,
       label: t(msg`Form numbers`),
       value: joinParts(
-        catalog.all.map(definition => prefixOf(definition, company)),
+        catalog.all
+          .flatMap(definition => listNumberSeries(definition, company))
+          .map(series => getSeriesPrefix(series, company)),
         ' ',
       ),
       onPress: () => stack.navigate('Numbering'),

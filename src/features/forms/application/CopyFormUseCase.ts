@@ -4,8 +4,6 @@ import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { DomainError } from '../../../domain/errors';
 import type { OpenedForm } from '../../../domain/OpenedForm';
-import { revisedNumber } from '../../../domain/services/numbering';
-import { getPrintedDetails } from '../../../domain/services/printedDetails';
 import { crewRulesOf } from '../../../domain/services/signing';
 import { startFormToken, type StartFormUseCase } from './StartFormUseCase';
 
@@ -17,8 +15,21 @@ export class CopyFormUseCase {
   ) {}
 
   async duplicateForm(formId: string): Promise<FieldForm> {
-    const { form, definition, company } = await this.readSource(formId);
-    const data = definition.duplicate(form.data, company);
+    const source = await this.readSource(formId);
+    return this.startCopy(source, source.definition.duplicate(source.form.data, source.company));
+  }
+
+  /** As Duplicate, with the data of the type's `followOn`. */
+  async createFollowOn(formId: string): Promise<FieldForm> {
+    const source = await this.readSource(formId);
+    const followOn = source.definition.followOn?.(source.form.data);
+    if (!followOn) {
+      throw new DomainError(msg`No other form can be made from this one.`);
+    }
+    return this.startCopy(source, followOn.data);
+  }
+
+  private startCopy({ form, definition }: OpenedForm, data: unknown): Promise<FieldForm> {
     const crewRules = crewRulesOf(definition);
     const crew = crewRules
       ?.read(data)
@@ -29,25 +40,6 @@ export class CopyFormUseCase {
       from: form.from,
       language: form.language,
       data: crewRules && crew ? crewRules.write(data, crew) : data,
-    });
-  }
-
-  /** Such as the invoice for a quote. It keeps the source's To and currency. */
-  async createFollowOn(formId: string): Promise<FieldForm> {
-    const source = await this.readSource(formId);
-    const { form, definition } = source;
-    const followOn = definition.followOn?.(form.data, revisedNumber(form));
-    if (!followOn) {
-      throw new DomainError(msg`No other form can be made from this one.`);
-    }
-    return this.startForm.execute({
-      type: form.type,
-      projectId: form.projectId,
-      from: form.from,
-      language: form.language,
-      data: followOn.data,
-      currency: getPrintedDetails(source).letterhead.currency,
-      recipientIds: form.to ? [form.to.id] : undefined,
     });
   }
 

@@ -4,10 +4,14 @@ import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { DamagedDataError } from '../../../domain/errors';
 import { listOwnedFiles } from '../../../domain/services/formFiles';
+import { voidFormToken, type VoidFormUseCase } from './VoidFormUseCase';
 
 /** Removes the record first, so that none ever points to a missing file. */
 export class DeleteFormUseCase {
-  constructor(private readonly deps: Pick<Core, 'formStore' | 'sessions' | 'catalog' | 'files'>) {}
+  constructor(
+    private readonly deps: Pick<Core, 'formStore' | 'sessions' | 'catalog' | 'files'>,
+    private readonly voidForm: VoidFormUseCase,
+  ) {}
 
   /** Reads the form that would be deleted. It works even if the form's project is damaged. */
   async readForm(formId: string): Promise<FieldForm> {
@@ -15,7 +19,12 @@ export class DeleteFormUseCase {
     return this.deps.formStore.get(formId);
   }
 
-  async execute(formId: string): Promise<void> {
+  /** Without `paymentTargetId`, the form's payments are deleted with it. */
+  async execute(formId: string, paymentTargetId: string | null = null): Promise<void> {
+    if (paymentTargetId) {
+      // A power cut after this step leaves a void form, and every payment on its target.
+      await this.voidForm.execute(formId, true, paymentTargetId);
+    }
     const storedPaths = await this.listStoredPaths(formId);
     const sessionPaths = await this.deps.sessions.deleteRecord(formId);
     await discardFiles(this.deps.files, [
@@ -40,5 +49,5 @@ export class DeleteFormUseCase {
 
 export const deleteFormToken = createServiceToken(
   'deleteForm',
-  core => new DeleteFormUseCase(core),
+  (core, resolve) => new DeleteFormUseCase(core, resolve(voidFormToken)),
 );

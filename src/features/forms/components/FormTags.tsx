@@ -6,6 +6,7 @@ import { statusNames, type FormStatus } from '../../../domain/entities/FieldForm
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { followUpNames, getFollowUpState } from '../../../domain/services/followUp';
 import { useLocale } from '../../../hooks';
+import { BillingTag } from '../../billing';
 
 const statusTints: Record<FormStatus, Tint> = { draft: 'caution', signed: 'info', sent: 'success' };
 const followUpTints: Record<keyof typeof followUpNames, Tint> = {
@@ -28,6 +29,7 @@ export function FormTags({ row, today, statusTestID }: FormTagsProps): ReactElem
   return (
     <View className="shrink flex-row flex-wrap gap-1">
       {row.isVoid && <TintTag label={t(msg`VOID`)} tint="alarm" />}
+      {row.billing && <BillingTag row={row} today={today} />}
       {followUp && <TintTag label={t(followUpNames[followUp])} tint={followUpTints[followUp]} />}
       <TintTag
         label={t(statusNames[row.status])}

@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import Files from 'lucide-react-native/icons/files';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/history';
 import Languages from 'lucide-react-native/icons/languages';
@@ -14,13 +15,22 @@ import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { useLocale, useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
+import {
+  listBillingChoices,
+  useBillingActions,
+  usePaymentTargetQuestion,
+  type BillingActions,
+} from '../../billing';
 import type { Delivery } from '../../delivery';
+import { isWorkOrderForm, type WorkOrderForm } from '../../form-types/domain';
 import { copyFormToken } from '../application/CopyFormUseCase';
 import { voidFormToken } from '../application/VoidFormUseCase';
 import { useFormRemoval } from './useFormRemoval';
+import { useStartInvoice } from './useStartInvoice';
 
 export interface EditorMenu {
   choices: MenuChoice[];
+  billing: BillingActions;
   moving: boolean;
   /** Saves, which also brings the choices up to date with the last keystroke. */
   prepareMenu(): void;
@@ -29,13 +39,17 @@ export interface EditorMenu {
 
 /** What More offers. */
 export function useEditorMenu({ form, definition }: OpenedForm, delivery: Delivery): EditorMenu {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const stack = useStack();
   const copyForm = useService(copyFormToken);
   const voidForm = useService(voidFormToken);
   const ask = useAskUser();
   const { attempt } = useAttempt();
   const deleteForm = useFormRemoval();
+  const billing = useBillingActions(form, delivery.prompts);
+  const startInvoice = useStartInvoice(delivery.prompts);
+  const askPaymentTarget = usePaymentTargetQuestion();
   const [moving, setMoving] = useState(false);
 
   const openCopy = (createCopy: () => Promise<FieldForm>): unknown =>
@@ -52,11 +66,30 @@ export function useEditorMenu({ form, definition }: OpenedForm, delivery: Delive
       yes: t(msg`Void`),
     });
     if (isConfirmed) {
-      await attempt(t(msg`Could not save`), () => voidForm.execute(form.id, true));
+      await attempt(t(msg`Could not save`), async () => {
+        const paymentTargetId = await askPaymentTarget(form, 'void');
+        if (paymentTargetId !== undefined) {
+          await voidForm.execute(form.id, true, paymentTargetId);
+        }
+      });
     }
   };
 
-  const followOn = !form.voidedOn && definition.followOn?.(form.data, form.number);
+  const listInvoiceChoices = ({ id, data, signatures }: WorkOrderForm): (MenuChoice | false)[] => [
+    data.kind !== 'invoice' && {
+      label: t(msg`Create invoice`),
+      icon: FilePlus,
+      run: () => startInvoice([id]),
+    },
+    data.kind !== 'invoice' &&
+      signatures.length > 0 && {
+        label: t(msg`Invoice several forms`),
+        icon: Files,
+        run: () => stack.navigate('NewInvoice', { sourceId: id }),
+      },
+  ];
+
+  const followOn = !form.voidedOn && definition.followOn?.(form.data);
   const choices: (MenuChoice | false | undefined)[] = [
     {
       label: t(msg`Duplicate`),
@@ -68,6 +101,9 @@ export function useEditorMenu({ form, definition }: OpenedForm, delivery: Delive
       icon: FilePlus,
       run: () => openCopy(() => copyForm.createFollowOn(form.id)),
     },
+    ...(isWorkOrderForm(form) && !form.voidedOn
+      ? [...listInvoiceChoices(form), ...listBillingChoices(form, billing, locale)]
+      : []),
     { label: t(msg`Share`), icon: Share, run: delivery.shareForm },
     { label: t(msg`PDF language`), icon: Languages, run: delivery.changeLanguage },
     { label: t(msg`Move`), icon: FolderInput, run: () => setMoving(true) },
@@ -87,6 +123,7 @@ export function useEditorMenu({ form, definition }: OpenedForm, delivery: Delive
 
   return {
     choices: choices.filter(choice => !!choice),
+    billing,
     moving,
     prepareMenu: useService(formSessionsToken).flushChanges,
     stopMoving: () => setMoving(false),

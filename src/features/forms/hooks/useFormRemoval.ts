@@ -4,6 +4,7 @@ import { useAttempt, useShowDialog } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { Locale } from '../../../domain/locale';
 import { useLocale, useService } from '../../../hooks';
+import { usePaymentTargetQuestion } from '../../billing';
 import { deleteFormToken } from '../application/DeleteFormUseCase';
 import { voidFormToken } from '../application/VoidFormUseCase';
 
@@ -28,6 +29,7 @@ export function useFormRemoval(): (formId: string) => Promise<boolean | undefine
   const deleteForm = useService(deleteFormToken);
   const voidForm = useService(voidFormToken);
   const showDialog = useShowDialog();
+  const askPaymentTarget = usePaymentTargetQuestion();
   const { attempt } = useAttempt();
 
   return useCallback(
@@ -35,21 +37,25 @@ export function useFormRemoval(): (formId: string) => Promise<boolean | undefine
       attempt(t(msg`Could not delete`), async () => {
         const form = await deleteForm.readForm(formId);
         const canVoid = wasSignedOrSent(form) && !form.voidedOn;
-        const answer = await showDialog({
+        const answer = await showDialog<'void' | 'delete'>({
           title: t(msg`Delete ${{ number: form.number }}?`),
           message: describeDeletion(form, locale),
           buttons: [
-            ...(canVoid ? [{ label: t(msg`Void`), answer: 'void' }] : []),
+            ...(canVoid ? [{ label: t(msg`Void`), answer: 'void' as const }] : []),
             { label: t(msg`Delete`), answer: 'delete', destructive: true },
           ],
         });
+        const paymentTargetId = answer && (await askPaymentTarget(form, answer));
+        if (paymentTargetId === undefined) {
+          return false;
+        }
         if (answer === 'void') {
-          await voidForm.execute(formId, true);
-        } else if (answer === 'delete') {
-          await deleteForm.execute(formId);
+          await voidForm.execute(formId, true, paymentTargetId);
+        } else {
+          await deleteForm.execute(formId, paymentTargetId);
         }
         return answer === 'delete';
       }),
-    [attempt, deleteForm, showDialog, voidForm, locale, t],
+    [askPaymentTarget, attempt, deleteForm, showDialog, voidForm, locale, t],
   );
 }

@@ -119,6 +119,13 @@ export function ContactChooser({
           />
           <TextField name="role" label={t(msg`Role`)} spoken={t(msg`Contact role`)} />
           <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Contact e-mail`)} />
+          <TextField
+            name="phone"
+            label={t(msg`Phone`)}
+            spoken={t(msg`Contact phone`)}
+            inputMode="tel"
+            limit={60}
+          />
         </FormProvider>
         <PushButton label={t(msg`Save`)} busy={busy} onPress={add} />
       </BottomSheet>

@@ -37,6 +37,13 @@ function ContactFields({ name, rowNumber, removeButton }: RowFieldsProps): React
         label={t(msg`E-mail`)}
         spoken={t(msg`Contact ${rowNumber} e-mail`)}
       />
+      <TextField
+        name={`${name}.phone`}
+        label={t(msg`Phone`)}
+        spoken={t(msg`Contact ${rowNumber} phone`)}
+        inputMode="tel"
+        limit={60}
+      />
     </>
   );
 }
@@ -48,10 +55,10 @@ const contactRows: RowKind<SiteContact> = {
     getRemoveLabel: rowNumber => msg`Remove contact ${rowNumber}`,
     getRemoveQuestion: rowNumber => msg`Remove contact ${rowNumber}?`,
   },
-  cells: ['name', 'role', 'email'],
+  cells: ['name', 'role', 'email', 'phone'],
   Fields: ContactFields,
   blank: newId => blankContact(newId()),
-  summary: ({ name, role, email }) => joinParts([name, role, email]),
+  summary: ({ name, role, email, phone }) => joinParts([name, role, email, phone]),
 };
 
 export function ContactList(): ReactElement {

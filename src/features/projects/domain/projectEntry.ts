@@ -13,6 +13,7 @@ const createContactEntrySchema = (locale: Locale): z.ZodType<SiteContact, SiteCo
       name: lineSchema,
       role: lineSchema,
       email: createEmailAddressSchema(locale),
+      phone: lineSchema,
     })
     .transform((contact): SiteContact => ({
       ...contact,
@@ -27,7 +28,15 @@ export const createNamedContactSchema = (locale: Locale): z.ZodType<SiteContact,
 
 export type ProjectEntry = Pick<
   JobProject,
-  'name' | 'jobNumber' | 'siteAddress' | 'language' | 'contacts' | 'standingRecipients'
+  | 'name'
+  | 'jobNumber'
+  | 'siteAddress'
+  | 'clientCompany'
+  | 'billingAddress'
+  | 'po'
+  | 'language'
+  | 'contacts'
+  | 'standingRecipients'
 >;
 
 export const missingProjectName = msg`Enter a name for the project`;
@@ -38,6 +47,9 @@ export const createProjectEntrySchema = (locale: Locale): z.ZodType<ProjectEntry
     name: lineSchema.refine(Boolean, locale.t(missingProjectName)),
     jobNumber: lineSchema,
     siteAddress: z.string().trim(),
+    clientCompany: lineSchema,
+    billingAddress: z.string().trim(),
+    po: lineSchema,
     language: baseLanguageSchema.nullable(),
     contacts: z
       .array(createContactEntrySchema(locale))
@@ -45,4 +57,10 @@ export const createProjectEntrySchema = (locale: Locale): z.ZodType<ProjectEntry
     standingRecipients: z.record(z.string(), z.array(z.string())),
   });
 
-export const blankContact = (id: string): SiteContact => ({ id, name: '', role: '', email: '' });
+export const blankContact = (id: string): SiteContact => ({
+  id,
+  name: '',
+  role: '',
+  email: '',
+  phone: '',
+});

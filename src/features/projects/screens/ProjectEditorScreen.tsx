@@ -38,7 +38,27 @@ export function ProjectEditorScreen({ route }: RouteProps<'ProjectEditor'>): Rea
           multiline
           limit={limits.cellCharacters}
         />
-        <MoreDetails names={['language']}>
+        <MoreDetails names={['clientCompany', 'billingAddress', 'po', 'language']}>
+          <TextField
+            name="clientCompany"
+            label={t(msg`Client’s company`)}
+            autoCapitalize="words"
+            limit={200}
+          />
+          <TextField
+            name="billingAddress"
+            label={t(msg`Billing address`)}
+            autoCapitalize="words"
+            multiline
+            limit={500}
+          />
+          <TextField
+            name="po"
+            label={t(msg`PO number`)}
+            hint={t(msg`New work orders and invoices start with these three.`)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           <ChoiceField
             name="language"
             label={t(msg`PDF language`)}

@@ -28,6 +28,11 @@ function SinglePart({ part }: { part: PadPart }): ReactElement {
             {formatFact({ label, value: shorten(value, maxDetailLength) }, locale)}
           </Txt>
         ))}
+        {part.heading.statement ? (
+          <Txt variant="small" tone="muted">
+            {part.heading.statement}
+          </Txt>
+        ) : null}
       </View>
       <PushButton
         label={t(msg`Read`)}

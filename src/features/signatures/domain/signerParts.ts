@@ -5,6 +5,7 @@ import type { Fact } from '../../../domain/PdfBlock';
 import {
   buildHeading,
   getPrintContext,
+  getSignerView,
   type FormHeading,
 } from '../../../domain/services/presentation';
 import {
@@ -68,7 +69,7 @@ export function buildPartView(
   locale: Locale,
 ): PartView {
   const { form, definition } = opened;
-  const mainPart = omitSections(opened);
+  const mainPart = getSignerView(omitSections(opened));
   const partTitle = getPartTitle(opened, sectionId);
   return {
     mainPart,

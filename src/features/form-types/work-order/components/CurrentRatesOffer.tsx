@@ -15,10 +15,10 @@ export function CurrentRatesOffer(): ReactNode {
   const { t } = locale;
   const { session, currency } = useEditorScope();
   const { form, company } = useOpenedForm(session);
-  if (form.status !== 'draft') {
-    return null;
-  }
-  const taxes = findNewerTaxes(form.data as WorkOrderData, company);
+  const data = form.data as WorkOrderData;
+  const isDraft = form.status === 'draft';
+  // A ticket's taxes are not signed.
+  const taxes = (isDraft || data.kind === 'ticket') && findNewerTaxes(data, company);
   const applyTaxes = (): void =>
     session.applyCommand(opened =>
       editFields({ data: { ...(opened.form.data as WorkOrderData), ...taxes } })(opened),
@@ -38,7 +38,7 @@ export function CurrentRatesOffer(): ReactNode {
           />
         </Callout>
       )}
-      {company.currency !== currency && (
+      {isDraft && company.currency !== currency && (
         <Callout
           icon={Coins}
           text={t(

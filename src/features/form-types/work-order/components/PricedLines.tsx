@@ -24,8 +24,10 @@ import { useLocale } from '../../../../hooks';
 import { itemRowMessages } from '../../itemRowMessages';
 import { QuantityFields } from '../../QuantityFields';
 import { unitVocabulary } from '../../units';
-import { formatLineAmount } from '../domain/totals';
+import { formatLineAmount } from '../domain/totalLines';
 import type { LabourLine, PricedItem } from '../domain/WorkOrderData';
+import { useRowLabel } from '../hooks/useRowLabel';
+import { NoTaxTick } from './NoTaxTick';
 
 const missingCountLabels = { qty: msg`Needs a quantity`, hours: msg`Needs hours` };
 
@@ -90,7 +92,7 @@ function ItemFields({ name, title, rowNumber, removeButton }: RowFieldsProps): R
           nextCellName="qty"
           formatDetail={formatDetail}
           name={`${name}.desc`}
-          label={title}
+          label={useRowLabel(name, title)}
           spoken={t(msg`Item ${rowNumber} description`)}
           placeholder={t(msg`Description`)}
         />
@@ -99,6 +101,7 @@ function ItemFields({ name, title, rowNumber, removeButton }: RowFieldsProps): R
         <QuantityFields name={name} rowNumber={rowNumber} />
         <PriceCells name={name} rateLabel={t(msg`Item ${rowNumber} rate`)} countCell="qty" />
       </Cells>
+      <NoTaxTick name={name} title={title} />
     </>
   );
 }
@@ -119,7 +122,7 @@ function LabourFields({ name, title, rowNumber, removeButton }: RowFieldsProps):
             'rate' in cells ? formatUnitPrice(cells.rate, hourUnit, currency, locale) : ''
           }
           name={`${name}.desc`}
-          label={title}
+          label={useRowLabel(name, title)}
           spoken={t(msg`Labour ${rowNumber} description`)}
           placeholder={t(msg`Who, or what work`)}
         />
@@ -134,6 +137,7 @@ function LabourFields({ name, title, rowNumber, removeButton }: RowFieldsProps):
         />
         <PriceCells name={name} rateLabel={t(msg`Labour ${rowNumber} rate`)} countCell="hours" />
       </Cells>
+      <NoTaxTick name={name} title={title} />
     </>
   );
 }

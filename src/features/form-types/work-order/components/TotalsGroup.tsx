@@ -2,29 +2,44 @@ import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Cells, NumberField, TitledGroup, Txt, useEditorScope } from '../../../../components';
+import {
+  Cells,
+  NumberField,
+  TickField,
+  TitledGroup,
+  Txt,
+  useEditorScope,
+} from '../../../../components';
 import { useLocale } from '../../../../hooks';
-import { computeTotals, listTotalLines } from '../domain/totals';
+import { listBalanceLines, listTotalLines } from '../domain/totalLines';
+import { useWorkOrderValue } from '../hooks/useWorkOrderValue';
 import { CurrentRatesOffer } from './CurrentRatesOffer';
 
 function LiveTotals(): ReactElement {
-  const locale = useLocale();
-  const { currency } = useEditorScope();
-  const totals = useWatch({ name: 'data', compute: computeTotals });
-  const lines = listTotalLines(totals, currency, locale);
+  const { currency, resolveText } = useEditorScope();
+  const context = { locale: useLocale(), currency, resolveText };
+  const lines = useWorkOrderValue(({ data }) => [
+    ...listTotalLines(data, context),
+    ...(data.kind === 'invoice' || data.payments.length > 0 ? listBalanceLines(data, context) : []),
+  ]);
+
   return (
     <View className="gap-2">
       {lines.map(({ id, label, value }) => {
-        const last = id === 'total';
+        const isSum = id === 'total' || id === 'balance';
         return (
           <View
             key={id}
-            className={`flex-row flex-wrap justify-between gap-x-3 ${last ? 'border-t border-border pt-3' : ''}`}
+            className={`flex-row flex-wrap justify-end gap-x-3 ${isSum ? 'border-t border-border pt-3' : ''}`}
           >
-            <Txt variant={last ? 'title' : 'small'} tone={last ? 'foreground' : 'muted'}>
+            <Txt
+              variant={isSum ? 'title' : 'small'}
+              tone={isSum ? 'foreground' : 'muted'}
+              className="max-w-full grow"
+            >
               {label}
             </Txt>
-            <Txt variant={last ? 'title' : 'label'} testID={id}>
+            <Txt variant={isSum ? 'title' : 'label'} testID={id}>
               {value}
             </Txt>
           </View>
@@ -37,8 +52,8 @@ function LiveTotals(): ReactElement {
 export function TotalsGroup(): ReactElement {
   const { t } = useLocale();
   const { currency } = useEditorScope();
-  const [taxName, secondTaxName]: (string | undefined)[] = useWatch({
-    name: ['data.taxName', 'data.secondTax.name'],
+  const [kind, taxName, secondTaxName]: (string | undefined)[] = useWatch({
+    name: ['data.kind', 'data.taxName', 'data.secondTax.name'],
   });
   return (
     <TitledGroup title={t(msg`Totals`)}>
@@ -68,6 +83,15 @@ export function TotalsGroup(): ReactElement {
       </Cells>
       <CurrentRatesOffer />
       <LiveTotals />
+      {kind === 'ticket' && (
+        <TickField
+          name="data.showPrices"
+          label={t(msg`Show prices`)}
+          hint={t(
+            msg`Until this is on, prices appear in no PDF, e-mail or export. The signer never sees them, and changing them keeps the signature.`,
+          )}
+        />
+      )}
     </TitledGroup>
   );
 }

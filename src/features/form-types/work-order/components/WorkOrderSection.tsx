@@ -1,31 +1,40 @@
 import { msg } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Cells,
-  ChoiceField,
   MoreDetails,
   PickField,
   TextField,
   TitledGroup,
-  useChoices,
   type EditorSectionProps,
 } from '../../../../components';
 import { limits } from '../../../../domain/limits';
 import { useLocale } from '../../../../hooks';
 import { termsVocabulary } from '../domain/paymentTerms';
-import { kindNames } from '../domain/WorkOrderData';
+import { CreditLines } from './CreditLines';
+import { KindChoice } from './KindChoice';
+import { KindFields } from './KindFields';
 import { ItemLines, LabourLines } from './PricedLines';
+import { PricingOptions, PricingOptionsContext } from './PricingOptions';
 import { TotalsGroup } from './TotalsGroup';
+
+const optionalFieldNames = [
+  'data.billTo',
+  'data.po',
+  'data.terms',
+  'data.itemMarkupPct',
+  'data.labourMarkupPct',
+];
 
 export function WorkOrderSection({ Page }: EditorSectionProps): ReactElement {
   const { t } = useLocale();
-  const kindChoices = useChoices(kindNames);
+  const [arePricingOptionsVisible, setArePricingOptionsVisible] = useState(false);
   return (
     <Page>
       <TitledGroup title={t(msg`Job`)}>
-        <ChoiceField name="data.kind" label={t(msg`Document`)} choices={kindChoices} />
+        <KindChoice />
         <TextField name="data.jobDesc" label={t(msg`Job description`)} multiline />
-        <MoreDetails names={['data.billTo', 'data.po', 'data.terms']}>
+        <MoreDetails names={optionalFieldNames}>
           <TextField
             name="data.billTo"
             label={t(msg`Bill-to address`)}
@@ -48,11 +57,17 @@ export function WorkOrderSection({ Page }: EditorSectionProps): ReactElement {
               className="grow basis-40"
             />
           </Cells>
+          <PricingOptions onVisibilityChange={setArePricingOptionsVisible} />
         </MoreDetails>
       </TitledGroup>
-      <ItemLines />
-      <LabourLines />
+      <KindFields kinds={['ticket']} />
+      <PricingOptionsContext.Provider value={arePricingOptionsVisible}>
+        <ItemLines />
+        <LabourLines />
+        <CreditLines />
+      </PricingOptionsContext.Provider>
       <TotalsGroup />
+      <KindFields kinds={['quote', 'invoice']} />
     </Page>
   );
 }

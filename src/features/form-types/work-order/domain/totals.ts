@@ -1,8 +1,5 @@
-import { msg } from '@lingui/core/macro';
 import Big from 'big.js';
-import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
-import { formatMoney, formatPercentage, type Locale } from '../../../../domain/locale';
-import type { Fact } from '../../../../domain/PdfBlock';
+import type { NumericInput } from '../../../../domain/entities/NumericInput';
 import {
   multiplyAmounts,
   sumAmounts,
@@ -10,26 +7,13 @@ import {
   toExactAmount,
   type ExactAmount,
 } from '../../../../domain/services/ExactAmount';
-import { toCents } from '../../../../domain/services/money';
-import type { WorkOrderData } from './WorkOrderData';
+import { sumMoney, toCents } from '../../../../domain/services/money';
+import { isBlankCell } from '../../../../domain/services/text';
+import { roundToCents, sumLines } from './lineSums';
+import type { CreditLine, WorkOrderData } from './WorkOrderData';
 
 const zero = new Big(0);
-const exact = (input: NumericInput): Big => toDecimal(toExactAmount(input));
-const computeLineAmount = (count: NumericInput, rate: NumericInput): ExactAmount =>
-  multiplyAmounts(toExactAmount(count), toExactAmount(rate));
-const roundToCents = (amount: ExactAmount): Big => toCents(toDecimal(amount));
-const sum = (amounts: Big[]): Big => amounts.reduce((total, amount) => total.plus(amount), zero);
-
-/** A line's printed amount. It is blank until both figures are there. */
-export const formatLineAmount = (
-  count: NumericInput,
-  rate: NumericInput,
-  currency: string,
-  locale: Locale,
-): string =>
-  getNumericValue(count) === null || getNumericValue(rate) === null
-    ? ''
-    : formatMoney(roundToCents(computeLineAmount(count, rate)), currency, locale);
+const onePercent = toExactAmount(0.01);
 
 export interface ComputedTax {
   /** As typed. It may be blank. */
@@ -39,87 +23,135 @@ export interface ComputedTax {
   amount: Big;
 }
 
-export interface OrderTotals {
-  /** The subtotal less the sum of the printed line amounts. */
-  rounding: Big;
-  subtotal: Big;
-  /** 0 while the one typed exceeds the subtotal. */
-  discount: Big;
-  discountTooLarge: boolean;
-  taxes: ComputedTax[];
-  total: Big;
+export interface ComputedCredit extends Omit<CreditLine, 'amount'> {
+  amount: Big;
 }
 
-/** Exact decimal arithmetic, rounded half up: the subtotal once, and each tax once. */
-export function computeTotals(data: WorkOrderData): OrderTotals {
-  const items = data.items.map(({ qty, rate }) => computeLineAmount(qty, rate));
-  const labour = data.labour.map(({ hours, rate }) => computeLineAmount(hours, rate));
-  const exactItemSum = sumAmounts(items);
-  const itemSubtotal = roundToCents(exactItemSum);
-  const subtotal = roundToCents(sumAmounts([exactItemSum, ...labour]));
-  const typedDiscount = toCents(exact(data.discount));
-  const discountTooLarge = typedDiscount.gt(subtotal);
-  const discount = discountTooLarge ? zero : typedDiscount;
-  const net = subtotal.minus(discount);
+interface Deductions {
+  discount: Big;
+  /** Without blank rows. */
+  credits: ComputedCredit[];
+  /** The paths of the fields that exceed what is left of the subtotal. Each counts as 0. */
+  excessPaths: string[];
+  net: Big;
+}
 
-  const rates = [
-    { name: data.taxName, pct: data.taxPct, onLabour: data.taxOnLabour },
-    ...(data.secondTax ? [data.secondTax] : []),
-  ];
-  const taxes = rates.map(({ name, pct, onLabour }) => {
-    const taxOnNet = net.times(exact(pct)).times('0.01');
-    // Taxing the items' share of `net` splits the discount pro rata. Both terms of the share are
-    // rounded like `net`, so without a discount the taxed amount is exactly `itemSubtotal`.
-    const excludesLabour = !onLabour && subtotal.gt(itemSubtotal);
+export interface OrderTotals extends Deductions {
+  /** The rounded sum of the lines less the sum of their printed amounts. */
+  rounding: Big;
+  markup: Big;
+  subtotal: Big;
+  taxes: ComputedTax[];
+  total: Big;
+  paid: Big;
+  /** Negative after an overpayment. */
+  balance: Big;
+  hasOversizedLine: boolean;
+}
+
+const toMoney = (input: NumericInput): Big => roundToCents(toExactAmount(input));
+
+const applyPercentage = (amount: ExactAmount, percentage: NumericInput): ExactAmount =>
+  multiplyAmounts(multiplyAmounts(amount, toExactAmount(percentage)), onePercent);
+
+/** The lines and their markup are each rounded once. */
+function computeSubtotal(
+  itemSum: ExactAmount,
+  labourSum: ExactAmount,
+  { itemMarkupPct, labourMarkupPct }: WorkOrderData,
+): { markup: Big; subtotal: Big } {
+  const markup = roundToCents(
+    sumAmounts([
+      applyPercentage(itemSum, itemMarkupPct),
+      applyPercentage(labourSum, labourMarkupPct),
+    ]),
+  );
+  return { markup, subtotal: roundToCents(sumAmounts([itemSum, labourSum])).plus(markup) };
+}
+
+/** Takes off the discount and then each credit, so that `net` is never negative. */
+function applyDeductions(subtotal: Big, data: WorkOrderData): Deductions {
+  const excessPaths: string[] = [];
+  let net = subtotal;
+  const deductAmount = (input: NumericInput, path: string): Big => {
+    const amount = toMoney(input);
+    if (amount.gt(net)) {
+      excessPaths.push(path);
+      return zero;
+    }
+    net = net.minus(amount);
+    return amount;
+  };
+  const discount = deductAmount(data.discount, 'discount');
+  const credits = data.credits
+    .map((credit, index) => ({
+      ...credit,
+      amount: deductAmount(credit.amount, `credits.${index}.amount`),
+    }))
+    .filter(({ desc, amount }) => amount.gt(0) || !isBlankCell(desc));
+  return { discount, credits, excessPaths, net };
+}
+
+export const listTaxRates = ({
+  taxName,
+  taxPct,
+  taxOnLabour,
+  secondTax,
+}: WorkOrderData): NonNullable<WorkOrderData['secondTax']>[] => [
+  { name: taxName, pct: taxPct, onLabour: taxOnLabour },
+  ...(secondTax ? [secondTax] : []),
+];
+
+function computeUncachedTotals(data: WorkOrderData): OrderTotals {
+  const items = sumLines(data.items);
+  const labour = sumLines(data.labour);
+  const { markup, subtotal } = computeSubtotal(items.exact, labour.exact, data);
+  const deductions = applyDeductions(subtotal, data);
+  const taxableLines = computeSubtotal(items.taxable, labour.taxable, data).subtotal;
+  const taxableItems = computeSubtotal(items.taxable, toExactAmount(0), data).subtotal;
+
+  const taxes = listTaxRates(data).map(({ name, pct, onLabour }) => {
+    const percentage = toDecimal(toExactAmount(pct));
+    // Taxing the taxable share of `net` splits the discount and the credits pro rata.
+    const taxable = onLabour ? taxableLines : taxableItems;
     return {
       name,
-      percentage: exact(pct),
-      excludesLabour,
-      amount: toCents(excludesLabour ? taxOnNet.times(itemSubtotal).div(subtotal) : taxOnNet),
+      percentage,
+      excludesLabour: taxable.lt(taxableLines),
+      amount: subtotal.eq(0)
+        ? zero
+        : toCents(deductions.net.times(percentage).times(taxable).div(subtotal.times(100))),
     };
   });
+  const total = deductions.net.plus(sumMoney(taxes.map(({ amount }) => amount)));
+  const paid = sumMoney(data.payments.map(({ amount }) => amount));
 
   return {
-    rounding: subtotal.minus(sum([...items, ...labour].map(roundToCents))),
+    ...deductions,
+    rounding: subtotal.minus(markup).minus(items.printed).minus(labour.printed),
+    markup,
     subtotal,
-    discount,
-    discountTooLarge,
     taxes,
-    total: net.plus(sum(taxes.map(({ amount }) => amount))),
+    total,
+    paid,
+    balance: total.minus(paid),
+    hasOversizedLine: items.hasOversizedLine || labour.hasOversizedLine,
   };
 }
 
-function formatTaxLabel({ name, percentage, excludesLabour }: ComputedTax, locale: Locale): string {
-  const taxName = name || locale.t(msg`Tax`);
-  const rate = formatPercentage(percentage, locale);
-  return excludesLabour
-    ? locale.t(msg`${taxName} (${rate}, not on labour)`)
-    : `${taxName} (${rate})`;
+const totalsCache = new WeakMap<WorkOrderData, OrderTotals>();
+
+/** The one source of every figure. It is exact, and rounds half up. `data` must be immutable. */
+export function computeTotals(data: WorkOrderData): OrderTotals {
+  const totals = totalsCache.get(data) ?? computeUncachedTotals(data);
+  totalsCache.set(data, totals);
+  return totals;
 }
 
-export interface TotalLine extends Fact {
-  id: string;
-}
-
-/** The lines under the tables, in the editor and on the PDF alike. The last is the total. */
-export function listTotalLines(
-  { rounding, subtotal, discount, taxes, total }: OrderTotals,
-  currency: string,
-  locale: Locale,
-): TotalLine[] {
-  const { t } = locale;
-  const line = (id: string, label: string, amount: Big): TotalLine => ({
-    id,
-    label,
-    value: formatMoney(amount, currency, locale),
-  });
-  return [
-    ...(rounding.eq(0) ? [] : [line('rounding', t(msg`Rounding`), rounding)]),
-    line('subtotal', t(msg`Subtotal`), subtotal),
-    ...(discount.eq(0) ? [] : [line('discount', t(msg`Discount`), discount.neg())]),
-    ...taxes.map((tax, index) =>
-      line(index === 0 ? 'tax' : 'second-tax', formatTaxLabel(tax, locale), tax.amount),
-    ),
-    line('total', t(msg`Total`), total),
-  ];
-}
+/** The deposit that a quote requests. It is never deducted. */
+export const computeDeposit = (data: WorkOrderData): Big =>
+  data.depositAmount
+    ? toMoney(data.depositAmount)
+    : roundToCents(
+        applyPercentage({ numerator: computeTotals(data).total, denominator: 1 }, data.depositPct),
+      );

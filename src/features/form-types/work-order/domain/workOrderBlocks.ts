@@ -1,86 +1,128 @@
 import { msg } from '@lingui/core/macro';
-import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
+import { getNumericValue } from '../../../../domain/entities/NumericInput';
 import type { PrintContext } from '../../../../domain/FormDefinition';
-import { formatCalendarDate, formatMoney, type Locale } from '../../../../domain/locale';
+import { formatCalendarDate, formatMoney } from '../../../../domain/locale';
 import type { PdfBlock, TableColumn } from '../../../../domain/PdfBlock';
-import { daysAfter } from '../../../../domain/services/calendar';
 import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
-import { isBlankRow } from '../../../../domain/services/text';
-import { getNetDays } from './paymentTerms';
-import { computeTotals, formatLineAmount, listTotalLines } from './totals';
-import { kindNames, type WorkOrderData } from './WorkOrderData';
+import { joinParts } from '../../../../domain/services/text';
+import { getLineCount } from './lineSums';
+import { formatPaymentMethod } from './ReceivedPayment';
+import { arePricesHidden, isBlankLine, omitHiddenPrices } from './ticketPrices';
+import { formatLineAmount, listBalanceLines, listTotalLines } from './totalLines';
+import type { InvoiceSource, PricedLine, WorkOrderData } from './WorkOrderData';
+import { formatSource, formatSources, listKindFacts } from './workOrderFacts';
 
-function formatDueDate({ kind, terms }: WorkOrderData, date: string, locale: Locale): string {
-  const netDays = kind === 'invoice' ? getNetDays(terms) : undefined;
-  return netDays === undefined ? '' : formatCalendarDate(daysAfter(date, netDays), locale);
-}
-
-/** "Quote WO-0006". */
-export const formatSource = ({ source }: WorkOrderData, { t }: Locale): string =>
-  typeof source === 'string' ? source : `${t(kindNames[source.kind])} ${source.number}`;
-
-export function buildWorkOrderBlocks(
+/** The items and the labour that came from `source`, or without it those typed on this form. */
+function buildLineTables(
   data: WorkOrderData,
-  { locale, resolveText, currency, date }: PrintContext,
+  source: InvoiceSource | undefined,
+  { locale, resolveText, currency }: PrintContext,
 ): PdfBlock[] {
   const { t } = locale;
-  const priceColumns: TableColumn[] = [
-    { heading: t(msg`Rate`), weight: 17, align: 'right' },
-    { heading: t(msg`Amount`), weight: 19, align: 'right' },
-  ];
-  const prices = (count: NumericInput, rate: NumericInput): string[] => {
-    const value = getNumericValue(rate);
+  const hasPrices = !arePricesHidden(data);
+  const sourceName = source && formatSource(source, locale);
+  const priceColumns: TableColumn[] = hasPrices
+    ? [
+        { heading: t(msg`Rate`), weight: 17, align: 'right' },
+        { heading: t(msg`Amount`), weight: 19, align: 'right' },
+      ]
+    : [];
+  const isListed = (line: PricedLine): boolean =>
+    line.sourceId === source?.formId && !isBlankLine(line);
+  const buildCells = (line: PricedLine, ...unitCells: string[]): string[] => {
+    const rate = getNumericValue(line.rate);
+    const priceCells = [
+      rate === null ? '' : formatMoney(rate, currency, locale),
+      formatLineAmount(getLineCount(line), line.rate, currency, locale),
+    ];
     return [
-      value === null ? '' : formatMoney(value, currency, locale),
-      formatLineAmount(count, rate, currency, locale),
+      line.isUntaxed ? t(msg`${{ description: line.desc }} (no tax)`) : line.desc,
+      formatNumericInput(getLineCount(line), locale),
+      ...unitCells,
+      ...(hasPrices ? priceCells : []),
     ];
   };
+
   return [
     {
-      kind: 'facts',
-      facts: [
-        { label: t(msg`Bill to`), value: data.billTo },
-        { label: t(msg`PO number`), value: data.po },
-        { label: t(msg`Terms`), value: resolveText(data.terms) },
-        { label: t(msg`Payment due`), value: formatDueDate(data, date, locale) },
-        { label: t(msg`Based on`), value: formatSource(data, locale) },
-      ],
-    },
-    { kind: 'text', title: t(msg`Job description`), text: data.jobDesc },
-    {
       kind: 'table',
-      title: t(msg`Items`),
+      title: joinParts([sourceName, t(msg`Items`)]),
       columns: [
         { heading: t(msg`Description`), weight: 43 },
         { heading: t(msg`Qty`), weight: 11, align: 'right' },
         { heading: t(msg`Unit`), weight: 10 },
         ...priceColumns,
       ],
-      rows: data.items
-        .filter(item => !isBlankRow(item))
-        .map(({ desc, qty, unit, rate }) => [
-          desc,
-          formatNumericInput(qty, locale),
-          resolveText(unit),
-          ...prices(qty, rate),
-        ]),
+      rows: data.items.filter(isListed).map(item => buildCells(item, resolveText(item.unit))),
     },
     {
       kind: 'table',
-      title: t(msg`Labour`),
+      title: joinParts([sourceName, t(msg`Labour`)]),
       columns: [
         { heading: t(msg`Description`), weight: 50 },
         { heading: t(msg`Hours`), weight: 14, align: 'right' },
         ...priceColumns,
       ],
-      rows: data.labour
-        .filter(line => !isBlankRow(line))
-        .map(({ desc, hours, rate }) => [
-          desc,
-          formatNumericInput(hours, locale),
-          ...prices(hours, rate),
-        ]),
+      rows: data.labour.filter(isListed).map(line => buildCells(line)),
     },
-    { kind: 'totals', rows: listTotalLines(computeTotals(data), currency, locale) },
   ];
+}
+
+function buildPaymentBlocks(data: WorkOrderData, context: PrintContext): PdfBlock[] {
+  const { locale, currency } = context;
+  const { t } = locale;
+  return [
+    { kind: 'totals', rows: listBalanceLines(data, context) },
+    {
+      kind: 'table',
+      title: t(msg`Payments received`),
+      columns: [
+        { heading: t(msg`Date`), weight: 22 },
+        { heading: t(msg`Method`), weight: 20, optional: true },
+        { heading: t(msg`Reference`), weight: 39, optional: true },
+        { heading: t(msg`Amount`), weight: 19, align: 'right' },
+      ],
+      rows: data.payments.map(payment => [
+        formatCalendarDate(payment.date, locale),
+        formatPaymentMethod(payment, locale),
+        payment.reference,
+        formatMoney(payment.amount, currency, locale),
+      ]),
+    },
+  ];
+}
+
+export function buildWorkOrderBlocks(storedData: WorkOrderData, context: PrintContext): PdfBlock[] {
+  const { locale, resolveText } = context;
+  const { t } = locale;
+  const data = omitHiddenPrices(storedData);
+  const blocks: (PdfBlock | false)[] = [
+    {
+      kind: 'facts',
+      facts: [
+        { label: t(msg`Bill to`), value: data.billTo },
+        { label: t(msg`PO number`), value: data.po },
+        { label: t(msg`Terms`), value: resolveText(data.terms) },
+        ...listKindFacts(data, context),
+        { label: t(msg`Based on`), value: formatSources(data, locale) },
+      ],
+    },
+    { kind: 'text', title: t(msg`Job description`), text: data.jobDesc },
+    data.kind === 'ticket' &&
+      data.showPrices && {
+        kind: 'notice',
+        text: t(msg`The prices below were not part of what was signed.`),
+      },
+    ...[...data.sources, undefined].flatMap(source => buildLineTables(data, source, context)),
+    !arePricesHidden(data) && { kind: 'totals', rows: listTotalLines(data, context) },
+    ...(data.payments.length > 0 ? buildPaymentBlocks(data, context) : []),
+    data.kind === 'quote' && { kind: 'text', title: t(msg`Exclusions`), text: data.exclusions },
+    data.kind === 'quote' && { kind: 'text', title: t(msg`Notes`), text: data.quoteNotes },
+    data.kind === 'invoice' && {
+      kind: 'text',
+      title: t(msg`How to pay`),
+      text: data.paymentInstructions,
+    },
+  ];
+  return blocks.filter(block => block !== false);
 }

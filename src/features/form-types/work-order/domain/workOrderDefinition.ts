@@ -1,76 +1,88 @@
 import { msg } from '@lingui/core/macro';
-import { getNumericValue, type NumericInput } from '../../../../domain/entities/NumericInput';
-import type { FieldProblem, FormDefinition } from '../../../../domain/FormDefinition';
-import { limits } from '../../../../domain/limits';
-import { formatDecimal, formatMoney, type Message } from '../../../../domain/locale';
+import type { Company } from '../../../../domain/entities/Company';
+import type {
+  FormAmounts,
+  FormDefinition,
+  SeriesDefinition,
+} from '../../../../domain/FormDefinition';
 import { unitVocabulary } from '../../units';
-import { findNewerTaxes, getCompanyTaxes } from './companyTaxes';
+import { summarizeBilling, summarizeCopy } from './billingSummary';
+import { billingVocabulary } from './billingVocabulary';
 import { termsVocabulary } from './paymentTerms';
-import { listIncompleteLines } from './reviewLines';
+import { listWorkOrderReviewItems } from './reviewLines';
+import { arePricesHidden, omitHiddenPrices, omitTicketPrices } from './ticketPrices';
 import { computeTotals } from './totals';
-import { buildWorkOrderBlocks, formatSource } from './workOrderBlocks';
-import { kindNames, workOrderSchema, type WorkOrderData } from './WorkOrderData';
+import { buildWorkOrderBlocks } from './workOrderBlocks';
+import { kindNames, workOrderSchema, workOrderTypeKey, type WorkOrderData } from './WorkOrderData';
+import { createBlankWorkOrder, duplicateWorkOrder } from './workOrderDefaults';
+import { getSignatureStatement, listKeyDetails } from './workOrderFacts';
+import { listWorkOrderProblems } from './workOrderProblems';
 import { workOrderSuggestions } from './workOrderSuggestions';
 
-const lineLimitMessage: Message = locale =>
-  msg`This line comes to over the limit of ${{ limit: formatDecimal(limits.amount, locale) }}`;
+const ownSeries: SeriesDefinition<WorkOrderData>[] = [
+  {
+    key: 'quote',
+    name: kindNames.quote,
+    defaultPrefix: 'Q-',
+    includesForm: ({ kind }) => kind === 'quote',
+  },
+  {
+    key: 'invoice',
+    name: kindNames.invoice,
+    defaultPrefix: 'INV-',
+    includesForm: ({ kind }) => kind === 'invoice',
+  },
+];
 
-function lineProblem(path: string, count: NumericInput, rate: NumericInput): FieldProblem[] {
-  const tooLarge =
-    (getNumericValue(count) ?? 0) * (getNumericValue(rate) ?? 0) > limits.amount + 0.005;
-  return tooLarge ? [{ path: `${path}.rate`, message: lineLimitMessage }] : [];
+const needsSignature = ({ kind }: WorkOrderData, company: Company): boolean =>
+  kind === 'workOrder' || kind === 'ticket' || company.pricesNeedSignature;
+
+/** `discount` includes the credits, so that a register's columns add up. */
+function computeAmounts(data: WorkOrderData): FormAmounts | undefined {
+  const { subtotal, net, taxes, total } = computeTotals(data);
+  return arePricesHidden(data)
+    ? undefined
+    : { subtotal, discount: subtotal.minus(net), taxes, total };
 }
 
 export const workOrderDefinition: FormDefinition<WorkOrderData> = {
-  type: 'workOrder',
+  type: workOrderTypeKey,
   name: msg`Work Order`,
   purpose: msg`Work done, an invoice or a quote`,
   standingRecipientsLabel: msg`Use for every Work Order on this project`,
   defaultPrefix: 'WO-',
   schema: workOrderSchema,
-  vocabularies: [unitVocabulary, termsVocabulary],
+  vocabularies: [unitVocabulary, termsVocabulary, billingVocabulary],
   signedBy: { role: 'customer', roleName: msg`Customer`, signer: 'to' },
   suggestions: workOrderSuggestions,
-
-  blank: company => ({
-    kind: 'workOrder',
-    jobDesc: '',
-    items: [],
-    labour: [],
-    discount: null,
-    ...getCompanyTaxes(company),
-    billTo: '',
-    po: '',
-    terms: '',
-    source: '',
-  }),
-  needsSignature: ({ kind }, company) => kind === 'workOrder' || company.pricesNeedSignature,
+  fieldKinds: {
+    payments: 'printedTracking',
+    outcome: 'tracking',
+    isBilledElsewhere: 'tracking',
+    isUntracked: 'tracking',
+  },
   kinds: { names: kindNames, getKind: ({ kind }) => kind },
+
+  listExtraSeries: company => (company.hasOwnSeries ? ownSeries : []),
+  blank: createBlankWorkOrder,
+  needsSignature,
+  getUnsignedBox(data, company) {
+    if (needsSignature(data, company)) {
+      return 'labelled';
+    }
+    return data.kind === 'invoice' ? 'omitted' : 'empty';
+  },
+  getSignatureStatement,
+  omitAdditions: omitTicketPrices,
+  getSignerData: omitTicketPrices,
+  omitUnprinted: omitHiddenPrices,
   listTitle: ({ jobDesc, items }) => jobDesc.trim() || (items[0]?.desc ?? ''),
-  keyDetails: (data, { currency, locale }) => [
-    {
-      label: locale.t(msg`Total`),
-      value: formatMoney(computeTotals(data).total, currency, locale),
-    },
-    { label: locale.t(msg`PO number`), value: data.po },
-    { label: locale.t(msg`Based on`), value: formatSource(data, locale) },
-  ],
+  keyDetails: listKeyDetails,
   blocks: buildWorkOrderBlocks,
-  computeAmounts: computeTotals,
-  problems: data => [
-    ...data.items.flatMap(({ qty, rate }, index) => lineProblem(`items.${index}`, qty, rate)),
-    ...data.labour.flatMap(({ hours, rate }, index) => lineProblem(`labour.${index}`, hours, rate)),
-    ...(getNumericValue(data.discount) && computeTotals(data).discountTooLarge
-      ? [{ path: 'discount', message: msg`Cannot be more than the subtotal` }]
-      : []),
-  ],
-  listReviewItems: listIncompleteLines,
-  duplicate: (data, company) => ({ ...data, ...findNewerTaxes(data, company), source: '' }),
-  followOn: (data, sourceNumber) =>
-    data.kind === 'invoice'
-      ? undefined
-      : {
-          label: msg`Create invoice`,
-          data: { ...data, kind: 'invoice', source: { kind: data.kind, number: sourceNumber } },
-        },
+  computeAmounts,
+  summarizeBilling,
+  summarizeCopy,
+  problems: listWorkOrderProblems,
+  listReviewItems: listWorkOrderReviewItems,
+  duplicate: duplicateWorkOrder,
 };

@@ -1,0 +1,1 @@
+export { formPaymentsToken, type FormPaymentsUseCase } from './FormPaymentsUseCase';

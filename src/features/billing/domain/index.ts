@@ -1,0 +1,4 @@
+export { assertBillable } from './assertBillable';
+export { formatRowAmounts } from './attentionGroups';
+export { buildInvoiceData } from './buildInvoiceData';
+export { findInvoices, listUnbilledRows } from './invoiceLinks';

@@ -1,0 +1,11 @@
+export { BillingNotices } from './components/BillingNotices';
+export { BillingRows } from './components/BillingRows';
+export { BillingTag } from './components/BillingTag';
+export { NeedsAttention } from './components/NeedsAttention';
+export { PaymentSheet } from './components/PaymentSheet';
+export { listBillingChoices } from './hooks/listBillingChoices';
+export { useBillingActions, type BillingActions } from './hooks/useBillingActions';
+export { usePaymentReconciliation } from './hooks/usePaymentReconciliation';
+export { usePaymentTargetQuestion } from './hooks/usePaymentTargetQuestion';
+export { BillingDefaultsScreen } from './screens/BillingDefaultsScreen';
+export { BookkeepingScreen } from './screens/BookkeepingScreen';

@@ -1,0 +1,1 @@
+export { createValidNumberSchema } from './companyEntries';

@@ -1,0 +1,1 @@
+export { buildMessage, buildSignOff } from './message';
