@@ -4,9 +4,20 @@ const linguiConfigs = require('./eslint.lingui');
 
 /** The features that each feature may import, through their barrels. */
 const featureImports = {
+  billing: ['company', 'delivery', 'form-types'],
   delivery: ['attachments'],
   export: ['delivery'],
-  forms: ['search', 'export', 'attachments', 'photos', 'projects', 'signatures', 'delivery'],
+  forms: [
+    'billing',
+    'form-types',
+    'search',
+    'export',
+    'attachments',
+    'photos',
+    'projects',
+    'signatures',
+    'delivery',
+  ],
   'form-types': ['ink', 'fittings', 'attachments', 'signatures'],
   signatures: ['ink', 'documents'],
   documents: ['attachments', 'photos'],

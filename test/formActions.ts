@@ -28,8 +28,20 @@ export function formActions(services) {
         name: 'Harbour View',
         jobNumber: '2614',
         contacts: [
-          { id: newId(), name: 'Dana Whitfield', role: 'Client', email: 'dana@client.example' },
-          { id: newId(), name: 'Omar Haddad', role: 'Consultant', email: 'omar@consult.example' },
+          {
+            id: newId(),
+            name: 'Dana Whitfield',
+            role: 'Client',
+            email: 'dana@client.example',
+            phone: '',
+          },
+          {
+            id: newId(),
+            name: 'Omar Haddad',
+            role: 'Consultant',
+            email: 'omar@consult.example',
+            phone: '',
+          },
         ],
         ...entry,
       }),

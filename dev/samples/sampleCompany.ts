@@ -29,12 +29,14 @@ export const clinicProject: Partial<ProjectEntry> = {
       name: 'Dana Whitfield',
       role: 'Project manager',
       email: 'dana@harbourview.example',
+      phone: '604-555-0117',
     },
     {
       id: 'omar',
       name: 'Omar Haddad',
       role: 'Mechanical consultant',
       email: 'omar@haddad.example',
+      phone: '',
     },
   ],
 };
@@ -44,6 +46,12 @@ export const schoolProject: Partial<ProjectEntry> = {
   jobNumber: '2631',
   siteAddress: '75 Mill Road, Coquitlam',
   contacts: [
-    { id: 'priya', name: 'Priya Raman', role: 'Facilities', email: 'priya@millroad.example' },
+    {
+      id: 'priya',
+      name: 'Priya Raman',
+      role: 'Facilities',
+      email: 'priya@millroad.example',
+      phone: '',
+    },
   ],
 };

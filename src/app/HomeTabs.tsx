@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Glyph, PinnedTextScope, TitledGroup, Txt, type GlyphShape } from '../components';
 import type { Message } from '../domain/locale';
 import { BackupRow, MissingRecordsNotice } from '../features/backup';
+import { BillingRows, NeedsAttention } from '../features/billing';
 import { SettingsTab } from '../features/company';
 import { CrashReportsRow } from '../features/crash-reports';
 import { ChecklistsSettingsRow, WeeklyHoursSettingsRow } from '../features/form-types';
@@ -75,7 +76,7 @@ function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <HomeTabBar {...props} />;
 
 function ComposedFormsTab(): ReactElement {
-  return <FormsTab notice={<MissingRecordsNotice />} />;
+  return <FormsTab FilterRow={NeedsAttention} notice={<MissingRecordsNotice />} />;
 }
 
 function ComposedSettingsTab(): ReactElement {
@@ -86,11 +87,14 @@ function ComposedSettingsTab(): ReactElement {
         <ChecklistsSettingsRow />
         <WeeklyHoursSettingsRow />
       </TitledGroup>
+      <TitledGroup title={t(msg`Billing`)} bare>
+        <PriceListRow />
+        <BillingRows />
+      </TitledGroup>
       <TitledGroup title={t(msg`General`)} bare>
         <LanguageRow />
       </TitledGroup>
       <TitledGroup title={t(msg`Your data`)} bare>
-        <PriceListRow />
         <BackupRow />
         <CrashReportsRow />
       </TitledGroup>

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { BackupScreen } from '../features/backup';
+import { BillingDefaultsScreen, BookkeepingScreen } from '../features/billing';
 import {
   CompanyProfileScreen,
   NumberingScreen,
@@ -14,7 +15,12 @@ import { CrashReportsScreen } from '../features/crash-reports';
 import { HistoryEntryScreen, HistoryScreen, PreviewScreen } from '../features/delivery';
 import { ExportRecordsScreen } from '../features/export';
 import { ChecklistEditorScreen, ChecklistsScreen, WeeklyHoursScreen } from '../features/form-types';
-import { FormEditorScreen, NewFormScreen, ProjectFormsScreen } from '../features/forms';
+import {
+  FormEditorScreen,
+  NewFormScreen,
+  NewInvoiceScreen,
+  ProjectFormsScreen,
+} from '../features/forms';
 import { LanguageScreen } from '../features/language';
 import { PriceEditorScreen, PriceListScreen } from '../features/price-list';
 import { ProjectEditorScreen } from '../features/projects';
@@ -42,6 +48,7 @@ export function ScreenStack(): ReactElement {
       <Routes.Navigator screenOptions={{ headerShown: false }}>
         <Routes.Screen name="Tabs" component={HomeTabs} />
         <Routes.Screen name="NewForm" component={NewFormScreen} />
+        <Routes.Screen name="NewInvoice" component={NewInvoiceScreen} />
         <Routes.Screen name="FormEditor" component={FormEditorScreen} />
         <Routes.Screen
           name="Sign"
@@ -62,6 +69,8 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="Pricing" component={PricingScreen} />
         <Routes.Screen name="PriceList" component={PriceListScreen} />
         <Routes.Screen name="PriceEditor" component={PriceEditorScreen} />
+        <Routes.Screen name="BillingDefaults" component={BillingDefaultsScreen} />
+        <Routes.Screen name="Bookkeeping" component={BookkeepingScreen} />
         <Routes.Screen name="Numbering" component={NumberingScreen} />
         <Routes.Screen name="Sending" component={SendingScreen} />
         <Routes.Screen name="Language" component={LanguageScreen} />

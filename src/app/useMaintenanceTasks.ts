@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { cleanUpFilesToken, rebuildIndexToken } from '../application/maintenanceTokens';
 import type { ServiceToken } from '../application/ServiceToken';
+import { usePaymentReconciliation } from '../features/billing';
 import { useService } from '../hooks';
 
 /** Each is long enough for the first screen to have loaded. */
@@ -20,4 +21,5 @@ function useDelayedTask(token: ServiceToken<{ execute(): Promise<void> }>, delay
 export function useMaintenanceTasks(): void {
   useDelayedTask(rebuildIndexToken, indexRebuildDelayMs);
   useDelayedTask(cleanUpFilesToken, cleanUpDelayMs);
+  usePaymentReconciliation(indexRebuildDelayMs);
 }

@@ -1,8 +1,12 @@
 import type Big from 'big.js';
 import type { z } from 'zod';
 import type { AttachedFile } from './entities/AttachedFile';
+import type { BillingSummary } from './entities/BillingSummary';
 import type { Company } from './entities/Company';
+import type { FieldForm } from './entities/FieldForm';
 import type { FormRow, ListTitle } from './entities/FormRow';
+import type { JobProject } from './entities/JobProject';
+import type { SentCopy } from './entities/SentCopy';
 import type { CrewMember, SignatureSlot } from './entities/Signature';
 import type { Locale, Message } from './locale';
 import type { Fact, PdfBlock } from './PdfBlock';
@@ -49,7 +53,7 @@ export interface CrewRules<Data> extends Pick<SignatureSlot, 'role' | 'roleName'
   write(data: Data, crew: CrewMember[]): Data;
 }
 
-/** A new form that can be made from this one, offered under More. */
+/** A variant of Duplicate, offered under More. */
 export interface FollowOn<Data> {
   label: Message;
   data: Data;
@@ -108,7 +112,7 @@ export interface FormDefinition<Data = unknown> {
   kinds?: { names: Record<string, Message>; getKind(data: Data): string };
   /** The series that some of its forms take instead of the type's own. */
   listExtraSeries?(company: Company): SeriesDefinition<Data>[];
-  blank(company: Company): Data;
+  blank(company: Company, project?: JobProject): Data;
   /** Adds to the data of a new or duplicated form from the project's other forms. */
   prefillData?(data: Data, projectForms: ProjectForms): Promise<Data>;
   /** Updates what a draft prints of the project's other forms, before it is previewed, signed or sent. */
@@ -134,6 +138,14 @@ export interface FormDefinition<Data = unknown> {
   duplicate(data: Data, company: Company): Data;
   /** `data` without the additions that lie inside its content fields, such as a row's price. */
   omitAdditions?(data: Data): Data;
+  /** `data` without what its PDF hides. A change to that affects no status, revision or copy. */
+  omitUnprinted?(data: Data): Data;
+  /** `data` as the signature pad and Read show it. */
+  getSignerData?(data: Data): Data;
+  /** What signing means. It stands over the signature, on the pad and on the PDF. */
+  getSignatureStatement?(data: Data, context: PrintContext): string;
+  /** How an unsigned form prints its signature box. The default is `labelled` "Not signed". */
+  getUnsignedBox?(data: Data, company: Company): 'labelled' | 'empty' | 'omitted';
   /** A statement that leads the PDF, in a box, and the e-mail's body. Blank is left out. */
   getNotice?(data: Data, context: PrintContext): string;
   /** The images that go when the form does. */
@@ -144,6 +156,9 @@ export interface FormDefinition<Data = unknown> {
   listReviewItems?(data: Data): FieldProblem[];
   /** For a type that asks for an answer. */
   getFollowUp?(data: Data): NonNullable<FormRow['followUp']>;
-  computeAmounts?(data: Data): FormAmounts;
-  followOn?(data: Data, sourceNumber: string): FollowOn<Data> | undefined;
+  /** `undefined` if the form's prices are hidden. */
+  computeAmounts?(data: Data): FormAmounts | undefined;
+  summarizeBilling?(form: FieldForm<Data>): BillingSummary | undefined;
+  summarizeCopy?(form: FieldForm<Data>): SentCopy['summary'];
+  followOn?(data: Data): FollowOn<Data> | undefined;
 }

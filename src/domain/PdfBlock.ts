@@ -28,6 +28,8 @@ export interface SignatureBox {
   role: string;
   name: string;
   detail: string;
+  /** Leaves an unsigned box blank, to be signed on paper. */
+  isEmpty?: boolean;
   /** `null` prints "Not signed". `languageNote` is blank if the signer read the PDF's language. */
   signed: { imagePath: string; time: string; languageNote: string } | null;
 }

@@ -10,6 +10,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewForm: { projectId?: string };
+  /** `sourceId` is the one form that starts selected. */
+  NewInvoice: { sourceId?: string };
   /** Each new `focusRequest` object moves to the field with that dotted name. */
   FormEditor: { formId: string; focusRequest?: { fieldName?: string } };
   /**
@@ -33,6 +35,8 @@ export type StackRoutes = {
   ProjectEditor: { projectId?: string };
   CompanyProfile: undefined;
   Pricing: undefined;
+  BillingDefaults: undefined;
+  Bookkeeping: undefined;
   PriceList: undefined;
   /** Without an id it adds a price, which starts as a labour rate if `isLabour`. */
   PriceEditor: { priceId?: string; isLabour?: boolean };

@@ -25,15 +25,18 @@ async function startWorkOrderAfterQuote(app) {
   await app.newForm('Work Order');
 }
 
-test('an open quote becomes its invoice in 2 taps', async ({ app }) => {
+test('an open quote becomes its invoice in 2 taps, apart from a one-time offer', async ({
+  app,
+}) => {
   await app.setCompany();
   await createQuote(app);
 
   const getTapCount = await startTapCounter(app.page);
   await app.tap('More');
   await app.tap('Create invoice');
-  await expect(app.byId('form-number')).toHaveText('WO-0002');
   expect(await getTapCount()).toBe(2);
+  await app.tap('Not now');
+  await expect(app.byId('form-number')).toHaveText('WO-0002');
 
   await expect(app.control('Invoice', 'radio')).toBeChecked();
   await expect(app.byId('total')).toHaveText('$390.00');

@@ -1,6 +1,7 @@
 import { tourErrorStates, tourFreshInstall, tourLists, tourSettings } from './screens/appTours';
 import { auditScreen } from './screens/auditScreen';
 import { tourDuctRun, tourRooftopStartup } from './screens/ductTours';
+import { tourBilling } from './screens/billingTour';
 import { tourPriceList } from './screens/priceListTour';
 import {
   tourEveryEditor,
@@ -25,6 +26,7 @@ const tours = {
   'the price list': tourPriceList,
   'damaged storage': tourErrorStates,
   'a Work Order': tourWorkOrder,
+  billing: tourBilling,
   'an Order Form': tourOrderForm,
   'a duct run': tourDuctRun,
   'a rooftop start-up': tourRooftopStartup,

@@ -5,6 +5,7 @@ import { documentLanguageToken } from '../../src/features/delivery/application/D
 import { copyFormToken } from '../../src/features/forms/application/CopyFormUseCase';
 import { shareRegisterToken } from '../../src/features/projects/application/ShareRegisterUseCase';
 import { createBackup, restoreBackup } from '../backupActions';
+import { createBillingActions } from '../billingActions';
 import { launchTestApp, renderPdfPages, renderPdfText } from '../launchTestApp';
 
 function launchInLocale(languageTag) {
@@ -109,16 +110,16 @@ describe('changing the language of a sent form', () => {
   });
 });
 
-test.each(['duplicateForm', 'createFollowOn'])(
-  '%s keeps the language of its source',
-  async method => {
-    const { services, actions } = launchTestApp();
-    const { id } = await actions.start('workOrder');
-    await actions.edit(id, {}, { language: 'fr' });
+test.each([
+  ['a duplicate', (services, id) => services(copyFormToken).duplicateForm(id)],
+  ['an invoice', (services, id) => createBillingActions(services).startInvoice([id])],
+])('%s keeps the language of its source', async (_name, createCopy) => {
+  const { services, actions } = launchTestApp();
+  const { id } = await actions.start('workOrder');
+  await actions.edit(id, {}, { language: 'fr' });
 
-    expect((await services(copyFormToken)[method](id)).language).toBe('fr');
-  },
-);
+  expect((await createCopy(services, id)).language).toBe('fr');
+});
 
 describe('signed wording', () => {
   test('is stored in every language by the first signature', async () => {

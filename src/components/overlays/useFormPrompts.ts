@@ -11,6 +11,7 @@ import { useLocale } from '../../hooks';
 import { waitForModalDismissal } from '../../infrastructure/waitForModalDismissal';
 import { useStack } from '../../navigation';
 import { useAskUser, useShowDialog, type Question } from './DialogHost';
+import type { DialogOption } from './DialogQueue';
 
 const maxNameListLength = 200;
 
@@ -83,30 +84,38 @@ function useShowField(): FormPrompts['showField'] {
   );
 }
 
-type ReviewQuestion = Omit<Question, 'destructive'> & { yes: string };
+type ReviewQuestion<Answer> = Omit<Question, 'destructive'> & {
+  yes: string;
+  otherButtons?: DialogOption<Answer>[];
+};
 
 /** Asks `question` over a form's review. Tapping an item goes to its field, and answers no. */
-export function useReviewDialog(): (
+export function useReviewDialog(): <Answer extends string = never>(
   formId: string,
   items: ReviewItem[],
-  question: ReviewQuestion,
-) => Promise<boolean> {
+  question: ReviewQuestion<Answer>,
+) => Promise<boolean | Answer> {
   const { t } = useLocale();
   const showDialog = useShowDialog();
   const showField = useShowField();
   return useCallback(
-    async (formId, items, { title, message, yes, no }) => {
-      const answer = await showDialog<ReviewItem | true>({
+    async <Answer extends string>(
+      formId: string,
+      items: ReviewItem[],
+      { title, message, yes, no, otherButtons = [] }: ReviewQuestion<Answer>,
+    ) => {
+      const answer = await showDialog<ReviewItem | Answer | true>({
         title,
         message,
         links: items.map(item => ({ label: t(item.message), answer: item })),
-        buttons: [{ label: yes, answer: true }],
+        buttons: [{ label: yes, answer: true }, ...otherButtons],
         dismissLabel: no,
       });
       if (typeof answer === 'object') {
         showField(formId, answer.fieldName);
+        return false;
       }
-      return answer === true;
+      return answer ?? false;
     },
     [showDialog, showField, t],
   );
@@ -128,7 +137,7 @@ export function useFormPrompts(): FormPrompts {
         return ask({ ...buildLossQuestion(form, loss, locale), destructive: true });
       },
       confirmReview: ({ id, number }, items, nextStep) =>
-        showReview(id, items, {
+        showReview<never>(id, items, {
           message: t(msg`Check these on ${number}. Tap one to go to it.`),
           ...(nextStep === 'sign'
             ? { title: t(msg`Before you sign`), yes: t(msg`Sign anyway`) }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { baseLanguageSchema, formatPercentage, type Locale } from '../locale';
 import { joinParts } from '../services/text';
 import { customChecklistSchema } from './CustomChecklist';
+import { formTextSchema } from './FormText';
 import { keptPathSchema } from './primitives';
 import { changeHistoryShape } from './VersionVector';
 
@@ -65,6 +66,13 @@ export const companySchema = brandingSchema.extend({
   language: baseLanguageSchema.nullable(),
   officeEmail: z.string(),
   pricesNeedSignature: z.boolean(),
+  /** Whether quotes and invoices have their own number series. `null` until that is offered. */
+  hasOwnSeries: z.boolean().nullable().default(null),
+  defaultTerms: formTextSchema.default(''),
+  paymentInstructions: z.string().default(''),
+  quoteNotes: z.string().default(''),
+  itemMarkupPct: percentSchema.nullable().default(null),
+  labourMarkupPct: percentSchema.nullable().default(null),
   crashReports: z.boolean(),
   checklists: z.array(customChecklistSchema).default([]),
   /** Printed on forms that were signed or sent before any company was set. */
@@ -99,6 +107,12 @@ export const blankCompany: Company = {
   language: null,
   officeEmail: '',
   pricesNeedSignature: true,
+  hasOwnSeries: null,
+  defaultTerms: '',
+  paymentInstructions: '',
+  quoteNotes: '',
+  itemMarkupPct: null,
+  labourMarkupPct: null,
   crashReports: true,
   checklists: [],
   firstLetterhead: null,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { billingSummarySchema } from './BillingSummary';
 import { formStatusSchema } from './FieldForm';
 import { formTextSchema } from './FormText';
 
@@ -28,6 +29,10 @@ export const formRowSchema = z.object({
   title: listTitleSchema,
   createdAt: z.string(),
   sentAt: z.string().optional(),
+  /** The local day of the first signature, while `status` is `signed`. */
+  signedOn: z.string().optional(),
+  /** Present on a priced form whose billing is tracked. */
+  billing: billingSummarySchema.optional(),
   /** Present once a crew has begun to sign. */
   progress: z.object({ signedCount: z.number(), slotCount: z.number() }).optional(),
   /** Present on a form that asks for an answer, once it is sent or answered. */

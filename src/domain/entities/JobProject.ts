@@ -8,6 +8,7 @@ export const contactSchema = z.object({
   name: z.string(),
   role: z.string(),
   email: z.string(),
+  phone: z.string().default(''),
 });
 export type SiteContact = z.infer<typeof contactSchema>;
 
@@ -28,6 +29,9 @@ const filedProjectSchema = projectHeadingSchema.extend({
 export const projectSchema = filedProjectSchema.extend({
   ...changeHistoryShape,
   contacts: z.array(contactSchema),
+  clientCompany: z.string().default(''),
+  billingAddress: z.string().default(''),
+  po: z.string().default(''),
   /** Its latest crew when a setup file was made, for a phone that has none of its forms. */
   crew: z.array(z.object({ name: z.string(), company: z.string() })).default([]),
   /** Of its forms' PDFs and e-mails. `null` follows the company. */
@@ -60,6 +64,9 @@ export const blankProject = (id: string, now: Date): JobProject => ({
   versionVector: {},
   changeStamps: {},
   contacts: [],
+  clientCompany: '',
+  billingAddress: '',
+  po: '',
   crew: [],
   language: null,
   lastRecipients: {},

@@ -9,7 +9,7 @@ export type DeliveryState = z.infer<typeof deliveryStateSchema>;
 /** One time that a copy was handed to the mail composer or the share sheet. */
 const deliveryAttemptSchema = z.object({
   id: idSchema,
-  channel: z.enum(['email', 'share', 'export']),
+  channel: z.enum(['email', 'share', 'export', 'attachment']),
   state: deliveryStateSchema,
   time: instantSchema,
   recipients: z.array(z.string()),
@@ -28,6 +28,8 @@ export const sentCopySchema = z.object({
   revisionDigest: z.string().nullable(),
   /** See `getTrackingDigest`. */
   trackingDigest: z.string(),
+  /** What the form's type notes of this PDF's content, such as an invoice's total. */
+  summary: z.record(z.string(), z.string()).optional(),
   attempts: z.array(deliveryAttemptSchema),
 });
 export type SentCopy = z.infer<typeof sentCopySchema>;

@@ -29,6 +29,9 @@ export const getContentData = (data: unknown, definition: FormDefinition): objec
     'content',
   );
 
+const getPrintedData = ({ form, definition }: OpenedForm): unknown =>
+  definition.omitUnprinted?.(form.data) ?? form.data;
+
 /** What a signer agrees to, apart from the To, which may be filled in later. */
 export function getSignedContent(opened: OpenedForm): object {
   const { date, from, photos, attachments, data } = opened.form;
@@ -50,7 +53,12 @@ export function getRevisionContent(opened: OpenedForm): object {
   const details = getPrintedDetails(opened);
   return {
     ...getSignedContent(opened),
-    data: selectFields(omitCrew(form.data, definition), definition, 'content', 'addition'),
+    data: selectFields(
+      omitCrew(getPrintedData(opened), definition),
+      definition,
+      'content',
+      'addition',
+    ),
     letterhead: details.letterhead,
     to: getPrintedTo(details),
     signers: listAllSlots(form, definition).map(({ slot, signature }) => ({
@@ -71,6 +79,6 @@ export function getTrackingDigest(opened: OpenedForm): string {
   return computeDigest({
     voidedOn: form.voidedOn,
     language: language === 'en' ? null : language,
-    data: selectFields(form.data, definition, 'printedTracking'),
+    data: selectFields(getPrintedData(opened), definition, 'printedTracking'),
   });
 }

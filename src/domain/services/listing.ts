@@ -52,6 +52,8 @@ export function buildFormRow(form: FieldForm, definition: FormDefinition): FormR
     title: shortenTitle(definition.listTitle(form.data)),
     createdAt,
     sentAt: form.sentAt ?? undefined,
+    signedOn: status === 'signed' ? form.signatures[0]?.signedAt.slice(0, 10) : undefined,
+    billing: definition.summarizeBilling?.(form),
     progress: getSigningProgress(form, definition),
     followUp: getFollowUp(form, definition),
     isVoid: form.voidedOn ? true : undefined,

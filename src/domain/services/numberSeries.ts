@@ -12,6 +12,10 @@ const getCounterKey = (seriesKey: string, initials: string): string =>
 export const getFormCounterKey = ({ type, series }: { type: string; series?: string }): string =>
   series || type;
 
+/** The key of the series that a form or its row was numbered in, on any phone. */
+export const getSeriesKey = (form: { type: string; series?: string }): string | undefined =>
+  getFormCounterKey(form).split(initialsSeparator)[0];
+
 const getDefaultSeries = ({ type, name, defaultPrefix }: FormDefinition): SeriesDefinition => ({
   key: type,
   name,
@@ -58,9 +62,7 @@ export function getNumberSeries(
 
 /** Whether `form` was numbered in `series`, on this phone or on another. */
 export function isInSeries(form: FieldForm, { counterKey }: NumberSeries): boolean {
-  return (
-    getFormCounterKey(form).split(initialsSeparator)[0] === counterKey.split(initialsSeparator)[0]
-  );
+  return getSeriesKey(form) === counterKey.split(initialsSeparator)[0];
 }
 
 /** The counters of the phone with these `initials`, by series key. */

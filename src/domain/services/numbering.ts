@@ -1,9 +1,4 @@
-import type { Company } from '../entities/Company';
-import type { FormDefinition } from '../FormDefinition';
 import { shorten } from './text';
-
-export const prefixOf = (definition: FormDefinition, company: Company): string =>
-  company.prefixes[definition.type] ?? definition.defaultPrefix;
 
 export const formNumber = (prefix: string, sequence: number): string =>
   prefix + String(sequence).padStart(4, '0');

@@ -22,6 +22,8 @@ export interface FormHeading extends PrintedDetails {
   /** Statements that lead the PDF and the e-mail. */
   notices: string[];
   keyDetails: Fact[];
+  /** What signing means, if the form says. */
+  statement?: string;
 }
 
 /** "Work Order WO-0001", or "RFI-0001" where the number already starts with the name. */
@@ -47,6 +49,12 @@ export const getPrintContext = (opened: OpenedForm, locale: Locale): PrintContex
   date: opened.form.date,
 });
 
+/** The form as the signature pad and Read show it. */
+export function getSignerView(opened: OpenedForm): OpenedForm {
+  const { form, definition } = opened;
+  return { ...opened, form: { ...form, data: definition.getSignerData?.(form.data) ?? form.data } };
+}
+
 export function buildHeading(opened: OpenedForm, locale: Locale): FormHeading {
   const { t } = locale;
   const { form, definition } = opened;
@@ -68,5 +76,6 @@ export function buildHeading(opened: OpenedForm, locale: Locale): FormHeading {
       definition.getNotice?.(form.data, context) ?? '',
     ].filter(notice => notice.trim()),
     keyDetails: definition.keyDetails(form.data, context).filter(({ value }) => value.trim()),
+    statement: definition.getSignatureStatement?.(form.data, context),
   };
 }

@@ -3,15 +3,22 @@ import type { FieldProblem, FormDefinition } from '../FormDefinition';
 
 import { numberProblemMessages } from './numbers';
 
+/** Objects with no invalid input in them. A session's data is immutable, so each is walked once. */
+const validObjects = new WeakSet<object>();
+
 function collectRejected(value: object, path: string, found: FieldProblem[]): void {
   if (isInvalidInput(value)) {
     found.push({ path: path.slice(1), message: numberProblemMessages[value.problem] });
     return;
   }
+  const previousCount = found.length;
   for (const [key, child] of Object.entries(value)) {
-    if (typeof child === 'object' && child !== null) {
+    if (typeof child === 'object' && child !== null && !validObjects.has(child)) {
       collectRejected(child, `${path}.${key}`, found);
     }
+  }
+  if (found.length === previousCount) {
+    validObjects.add(value);
   }
 }
 

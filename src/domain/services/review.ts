@@ -15,8 +15,8 @@ export interface ReviewItem {
   fieldName?: string;
 }
 
-function isEmptyForm({ form, definition, company }: OpenedForm): boolean {
-  const [content, blankContent] = [form.data, definition.blank(company)].map(data =>
+function isEmptyForm({ form, definition, company, project }: OpenedForm): boolean {
+  const [content, blankContent] = [form.data, definition.blank(company, project)].map(data =>
     serializeCanonically(getContentData(data, definition)),
   );
   return content === blankContent && form.photos.length + form.attachments.length === 0;

@@ -76,6 +76,7 @@ export class PendingDelivery {
       attachments,
       revisionDigest,
       trackingDigest,
+      summary: prepared.definition.summarizeCopy?.(form),
       attempts: [],
     };
     await this.deps.sessions.runInSession(form.id, session =>

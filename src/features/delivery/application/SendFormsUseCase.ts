@@ -5,7 +5,7 @@ import { refreshDraft, type ProjectFormsDeps } from '../../../application/readPr
 import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
 import type { FormSession } from '../../../application/sessions/FormSession';
-import type { DeliveryAttempt } from '../../../domain/entities/SentCopy';
+import type { DeliveryAttempt, SentCopy } from '../../../domain/entities/SentCopy';
 import { CancelledError } from '../../../domain/errors';
 import { listAttachments } from '../../../domain/services/attachments';
 import { listAddresses } from '../../../domain/services/recipients';
@@ -19,10 +19,13 @@ import {
   type PrepareDeps,
   type PreparedDocument,
 } from './prepareDocument';
+import { prepareStoredCopy } from './prepareStoredCopy';
 import { checkRecipients, checkSignature } from './sendChecks';
 import type { SendPrompts } from './SendPrompts';
 
 const sizeWarningBytes = 20_000_000;
+
+type MailText = ReturnType<typeof buildMessage>;
 
 interface MailGroup {
   recipients: string[];
@@ -49,7 +52,7 @@ export class SendFormsUseCase {
     private readonly deps: PrepareDeps &
       ProjectFormsDeps &
       PendingDeliveryDeps &
-      Pick<Core, 'projectStore' | 'mail' | 'shareSheet'>,
+      Pick<Core, 'companyStore' | 'projectStore' | 'mail' | 'shareSheet'>,
     private readonly companyPrompt: CompanyPrompt,
     private readonly documentLanguage: DocumentLanguageUseCase,
   ) {}
@@ -60,7 +63,7 @@ export class SendFormsUseCase {
       formIds,
       async session =>
         checkFields(session, prompts) &&
-        (await checkSignature(session, prompts)) &&
+        (await checkSignature(this.deps, session, prompts)) &&
         (await checkReview(session, prompts, 'send')) &&
         (await this.companyPrompt.checkCompany(prompts)) &&
         (await this.documentLanguage.checkLanguage(session, prompts)) &&
@@ -70,21 +73,40 @@ export class SendFormsUseCase {
       return false;
     }
     for (const group of groupByRecipients(await this.prepareDocuments(formIds, prompts))) {
-      if (!(await this.checkSize(group.documents, prompts))) {
+      if (!(await this.emailGroup(group, buildMessage(group.documents), prompts))) {
         return false;
-      }
-      const result = await this.composeMail(group);
-      if (result === 'cancelled') {
-        return false;
-      }
-      if (result === 'unavailable') {
-        await prompts.reportNoMailAccount();
-        if (!(await this.openShareSheet(group.documents, { isMailFallback: true }))) {
-          return false;
-        }
       }
     }
     return true;
+  }
+
+  /** E-mails `copy` as it is stored, whatever has changed on its form since. */
+  async emailStoredCopy(
+    formId: string,
+    copy: SentCopy,
+    text: MailText,
+    prompts: SendPrompts,
+  ): Promise<boolean> {
+    // A new To would change the form, which is not what goes out.
+    const isReady = await this.checkForms(
+      [formId],
+      async session =>
+        (await checkReview(session, prompts, 'send')) &&
+        checkRecipients(this.deps, session, prompts, { canSetTo: false }),
+    );
+    if (!isReady) {
+      return false;
+    }
+    const prepared = await prepareStoredCopy(
+      this.deps,
+      await this.deps.sessions.readForm(formId),
+      copy,
+    );
+    return this.emailGroup(
+      { recipients: listAddresses(prepared), documents: [prepared] },
+      text,
+      prompts,
+    );
   }
 
   /** Needs no signature. The copies stay pending until the user says whether they went out. */
@@ -103,7 +125,7 @@ export class SendFormsUseCase {
     const documents = await this.prepareDocuments(formIds, prompts);
     return (
       (await this.checkSize(documents, prompts)) &&
-      this.openShareSheet(documents, { isMailFallback: false })
+      this.openShareSheet(documents, buildMessage(documents), { isMailFallback: false })
     );
   }
 
@@ -157,7 +179,26 @@ export class SendFormsUseCase {
     );
   }
 
-  private async composeMail({ recipients, documents }: MailGroup): Promise<MailResult> {
+  private async emailGroup(
+    group: MailGroup,
+    text: MailText,
+    prompts: SendPrompts,
+  ): Promise<boolean> {
+    if (!(await this.checkSize(group.documents, prompts))) {
+      return false;
+    }
+    const result = await this.composeMail(group, text);
+    if (result !== 'unavailable') {
+      return result === 'sent';
+    }
+    await prompts.reportNoMailAccount();
+    return this.openShareSheet(group.documents, text, { isMailFallback: true });
+  }
+
+  private async composeMail(
+    { recipients, documents }: MailGroup,
+    text: MailText,
+  ): Promise<MailResult> {
     const screenLocale = await this.deps.locales.getScreenLocale();
     return this.handOver(
       documents,
@@ -165,7 +206,7 @@ export class SendFormsUseCase {
       (pdf, additionalAttachments) =>
         this.deps.mail.compose(
           {
-            ...buildMessage(documents),
+            ...text,
             to: recipients,
             attachmentUri: pdf.path,
             attachmentName: pdf.name,
@@ -178,6 +219,7 @@ export class SendFormsUseCase {
 
   private async openShareSheet(
     documents: PreparedDocument[],
+    text: MailText,
     { isMailFallback }: { isMailFallback: boolean },
   ): Promise<boolean> {
     const result = await this.handOver(
@@ -185,7 +227,7 @@ export class SendFormsUseCase {
       { channel: 'share', recipients: [] },
       (pdf, additionalFiles) =>
         this.deps.shareSheet.share(pdf, {
-          ...buildMessage(documents),
+          ...text,
           additionalFiles,
           isMailFallback,
         }),

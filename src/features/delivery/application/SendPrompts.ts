@@ -14,8 +14,8 @@ export interface RecipientChoice {
 export interface SendPrompts extends FormPrompts {
   /** Aborted once nobody waits for the result. */
   signal?: AbortSignal;
-  /** Says that a signature is required, with the review. */
-  confirmSigning(opened: OpenedForm, items: ReviewItem[]): Promise<boolean>;
+  /** Says that a signature is required, with the review. `sendUnsigned` turns that setting off. */
+  confirmSigning(opened: OpenedForm, items: ReviewItem[]): Promise<boolean | 'sendUnsigned'>;
   /** Opens the signature pad, and resolves once it has closed. */
   collectSignature(formId: string): Promise<void>;
   /** Resolves false if the user leaves to fill in the company. */

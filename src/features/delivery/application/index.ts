@@ -1,4 +1,5 @@
-export { PendingDelivery } from './PendingDelivery';
+export { documentLanguageToken, type DocumentLanguageUseCase } from './DocumentLanguageUseCase';
+export { PendingDelivery, type PendingDeliveryDeps } from './PendingDelivery';
 export {
   listOutgoingFiles,
   prepareDocument,
@@ -6,3 +7,5 @@ export {
   type PreparedDocument,
   type PrepareOptions,
 } from './prepareDocument';
+export { sendFormsToken, type SendFormsUseCase } from './SendFormsUseCase';
+export type { SendPrompts } from './SendPrompts';

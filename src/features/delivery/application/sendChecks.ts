@@ -13,11 +13,17 @@ function isUnsigned(session: FormSession): boolean {
 }
 
 /** Offers the pad if a required signature is missing. Resolves whether the form now has it. */
-export async function checkSignature(session: FormSession, prompts: SendPrompts): Promise<boolean> {
-  if (
+export async function checkSignature(
+  { companyStore }: Pick<Core, 'companyStore'>,
+  session: FormSession,
+  prompts: SendPrompts,
+): Promise<boolean> {
+  const answer =
     isUnsigned(session) &&
-    (await prompts.confirmSigning(session.getState(), listUnacceptedReview(session)))
-  ) {
+    (await prompts.confirmSigning(session.getState(), listUnacceptedReview(session)));
+  if (answer === 'sendUnsigned') {
+    await companyStore.update(company => ({ ...company, pricesNeedSignature: false }));
+  } else if (answer) {
     acceptReview(session);
     await prompts.collectSignature(session.getState().form.id);
   }
@@ -29,6 +35,7 @@ export async function checkRecipients(
   { projectStore }: Pick<Core, 'projectStore'>,
   session: FormSession,
   prompts: SendPrompts,
+  { canSetTo = true } = {},
 ): Promise<boolean> {
   const opened = session.getState();
   const { form, project } = opened;
@@ -40,9 +47,10 @@ export async function checkRecipients(
     return false;
   }
   // A moved form has no To but may still print one, and changing that would clear its signatures.
-  const recipients = getPrintedDetails(opened).to
-    ? { copyTo: choice.contactIds }
-    : assignRecipients(project, choice.contactIds);
+  const recipients =
+    getPrintedDetails(opened).to || !canSetTo
+      ? { copyTo: choice.contactIds }
+      : assignRecipients(project, choice.contactIds);
   session.applyCommand(editFields({ ...recipients, isCopyToConfirmed: true }));
 
   const choiceByType = {

@@ -35,7 +35,12 @@ function describeAttempt({ time, channel, recipients }: DeliveryAttempt, locale:
     recipients.length > 0
       ? t(msg`To ${{ recipients: recipients.join(', ') }}`)
       : t(msg`Recipients not recorded`);
-  const routes = { email: mailRoute, share: t(msg`Shared`), export: t(msg`In a records export`) };
+  const routes = {
+    email: mailRoute,
+    share: t(msg`Shared`),
+    export: t(msg`In a records export`),
+    attachment: t(msg`Attached to an invoice`),
+  };
   return `${formatTime(time, locale)}\n${routes[channel]}`;
 }
 

@@ -41,7 +41,7 @@ function buildSummary(heading: FormHeading): string {
   );
 }
 
-const buildSignOff = ({ from, letterhead }: FormHeading): string =>
+export const buildSignOff = ({ from, letterhead }: FormHeading): string =>
   joinParts([from, letterhead.name, letterhead.phone].map(oneLine), '\n');
 
 /** On a confidential form, the sender's name or a file's name could say who was hurt. */

@@ -5,9 +5,11 @@ import { useStack } from '../../../navigation';
 import { documentLanguageToken } from '../application/DocumentLanguageUseCase';
 import { previewFormToken } from '../application/PreviewFormUseCase';
 import { sendFormsToken } from '../application/SendFormsUseCase';
+import type { SendPrompts } from '../application/SendPrompts';
 import { useSendPrompts, type SendOverlayState } from './useSendPrompts';
 
 export interface Delivery extends SendOverlayState {
+  prompts: SendPrompts;
   openPreview(): void;
   emailForm(): void;
   shareForm(): void;
@@ -25,6 +27,7 @@ export function useDelivery(formId: string): Delivery {
   const { prompts, ...overlayState } = useSendPrompts();
   return {
     ...overlayState,
+    prompts,
     openPreview: () =>
       attempt(t(msg`Could not open the preview`), async () => {
         if (await previewForm.checkForm(formId, prompts)) {

@@ -55,13 +55,19 @@ export function useSendPrompts(): SendOverlayState & { prompts: SendPrompts } {
   const prompts: SendPrompts = {
     ...formPrompts,
     signal: controller.signal,
-    confirmSigning: ({ form, definition }, items) =>
+    confirmSigning: ({ form, definition, company }, items) =>
       showReview(form.id, items, {
         title: t(msg`Signature required`),
         message: t(
           msg`${{ number: form.number }} must be signed before it is e-mailed. Signer: ${{ roleName: t(definition.signedBy.roleName) }}.`,
         ),
         yes: t(msg`Sign now`),
+        otherButtons: definition.needsSignature(form.data, {
+          ...company,
+          pricesNeedSignature: false,
+        })
+          ? []
+          : [{ label: t(msg`Send quotes and invoices unsigned`), answer: 'sendUnsigned' as const }],
         no: t(msg`Not now`),
       }),
     collectSignature: formId => {

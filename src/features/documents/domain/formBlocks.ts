@@ -28,12 +28,13 @@ import { buildPhotoBlock } from '../../photos/domain';
 /** All that stands between the project block and the signatures, on the PDF and for a signer. */
 export const buildContentBlocks = (
   opened: OpenedForm,
-  { notices, locale }: FormHeading,
+  { notices, statement = '', locale }: FormHeading,
 ): PdfBlock[] => [
   ...notices.map(text => ({ kind: 'notice', text }) as const),
   ...opened.definition.blocks(opened.form.data, getPrintContext(opened, locale)),
   buildAttachmentBlock(locale.t(msg`Attached files`), opened.form.attachments, locale),
   buildPhotoBlock(opened.form.photos, locale),
+  { kind: 'text', title: '', text: statement },
 ];
 
 const signerLanguageNotes: Record<BaseLanguage, Message> = {
@@ -62,12 +63,14 @@ export function buildSignatureBlock(
   const { form, definition } = opened;
   const { t } = locale;
   const partTitle = getPartTitle(opened, sectionId);
+  const unsignedBox = definition.getUnsignedBox?.(form.data, opened.company);
   const boxes = slotsOf(form, definition, sectionId)
-    .filter(({ slot, signature }) => signature || !slot.optional)
+    .filter(({ slot, signature }) => signature || !(slot.optional || unsignedBox === 'omitted'))
     .map(({ slot, signature }) => ({
       role: t(slot.roleName),
       name: signature?.signerName ?? slot.name ?? '',
       detail: slot.detail ?? '',
+      isEmpty: unsignedBox === 'empty',
       signed: signature ? describeSignature(signature, locale) : null,
     }));
   const title = joinParts([

@@ -35,7 +35,7 @@ export function signatureStrips(
       height,
       keepWithNext: true,
       draw: pen =>
-        placed.forEach(({ signed, x }) => {
+        placed.forEach(({ signed, isEmpty, x }) => {
           if (signed) {
             pen.image({
               path: signed.imagePath,
@@ -44,7 +44,7 @@ export function signatureStrips(
               width: (height - 2) * 3,
               height: height - 2,
             });
-          } else {
+          } else if (!isEmpty) {
             pen.text(locale.t(msg`Not signed`), x, height - 17, {
               ...faces.body,
               colour: inks.muted,

@@ -12,6 +12,8 @@ export interface FormStart {
   type: string;
   projectId: string;
   data?: unknown;
+  /** Their files must already be stored, and belong to no other form. */
+  attachments?: FieldForm['attachments'];
   currency?: string;
   language?: BaseLanguage | null;
   /** Contact ids, the To first. */
@@ -35,7 +37,7 @@ export class StartFormUseCase {
     const [company, project] = await Promise.all([companyStore.get(), projectStore.get(projectId)]);
 
     const time = now();
-    const initialData = start.data ?? definition.blank(company);
+    const initialData = start.data ?? definition.blank(company, project);
     const data = definition.prefillData
       ? await definition.prefillData(
           initialData,
@@ -61,7 +63,7 @@ export class StartFormUseCase {
       signedWording: {},
       data,
       photos: [],
-      attachments: [],
+      attachments: start.attachments ?? [],
       frozen: null,
       acceptedReview: [],
       voidedOn: null,

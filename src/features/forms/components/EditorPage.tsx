@@ -1,6 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { ScrollBody } from '../../../components';
 import type { OpenedForm } from '../../../domain/OpenedForm';
+import { BillingNotices, type BillingActions } from '../../billing';
 import { SignatureSummary } from '../../signatures';
 import { EvidenceFields } from './EvidenceFields';
 import { HeaderFields } from './HeaderFields';
@@ -8,6 +9,7 @@ import { RecordNotices } from './RecordNotices';
 
 interface EditorPageState {
   opened: OpenedForm;
+  billing: BillingActions;
   startSigning(signatureId?: string): void;
 }
 
@@ -20,6 +22,7 @@ export function EditorPage({ children }: { children: ReactNode }): ReactNode {
     state && (
       <ScrollBody>
         <RecordNotices opened={state.opened} />
+        <BillingNotices form={state.opened.form} actions={state.billing} />
         <HeaderFields
           project={state.opened.project}
           printedTo={state.opened.form.frozen?.to?.name}

@@ -19,6 +19,7 @@ import {
 import { buildFormRow } from '../../../domain/services/listing';
 import { getDocumentName } from '../../../domain/services/presentation';
 import { useLocale } from '../../../hooks';
+import { PaymentSheet } from '../../billing';
 import { DeliveryBanner, DeliveryOverlays } from '../../delivery';
 import { useCurrentDay } from '../hooks/useCurrentDay';
 import { useFormEditor, type FocusRequest, type FormEditorModel } from '../hooks/useFormEditor';
@@ -61,6 +62,7 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
   const model = useFormEditor(session, focusRequest);
   const { opened, delivery, menu, startSigning } = model;
   const { form, definition } = opened;
+  const { billing } = menu;
   return (
     <>
       <DetailHeading
@@ -80,7 +82,7 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
         />
       </DetailHeading>
       <DeliveryBanner form={form} />
-      <EditorPageContext.Provider value={{ opened, startSigning }}>
+      <EditorPageContext.Provider value={{ opened, billing, startSigning }}>
         <TypeFields
           fields={model.fields}
           handleChanges={model.handleChanges}
@@ -115,6 +117,9 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
         />
       </ActionBar>
       <MoveSheet form={form} open={menu.moving} onClose={menu.stopMoving} />
+      {billing.payableForm && (
+        <PaymentSheet form={billing.payableForm} onClosed={billing.closePaymentSheet} />
+      )}
       <DeliveryOverlays sender={delivery} />
     </>
   );

@@ -74,9 +74,18 @@ function migrateShare({ status, sharedAt, revision }: Format1Form): object[] {
   ];
 }
 
+/** Format 1 recorded no payments, so a work order that was issued then may have been paid. */
+const markUntracked = (
+  { type, status, sharedAt, sentCopies }: Format1Form,
+  data: object,
+): object =>
+  type === 'workOrder'
+    ? { ...data, isUntracked: status !== 'draft' || sharedAt !== null || sentCopies.length > 0 }
+    : data;
+
 export function migrateForm(form: Format1Form): object {
   const { photos = [], ...data } = form.data;
-  const keyed = migrateBuiltInText(form.type, migrateFormData(data));
+  const keyed = migrateBuiltInText(form.type, migrateFormData(markUntracked(form, data)));
   return {
     ...form,
     data: keyed.data,
