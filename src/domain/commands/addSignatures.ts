@@ -1,7 +1,4 @@
-import { msg } from '@lingui/core/macro';
 import type { CrewMember, Signature } from '../entities/Signature';
-import { DomainError } from '../errors';
-import { limits } from '../limits';
 import type { OpenedForm } from '../OpenedForm';
 import { captureWording } from '../services/builtInText';
 import { freezeDetails } from '../services/printedDetails';
@@ -11,6 +8,7 @@ import {
   listUnsignedMembers,
   normalizeName,
 } from '../services/signing';
+import { appendMember } from './crewCommands';
 import type { FormCommand } from './FormCommand';
 import { planChange, setSignatures } from './planChange';
 
@@ -57,13 +55,10 @@ export const addSignatures =
     }
     const crew = crewRules.read(form.data);
     const row = findSignerRow(opened, signature.signerName, selectedId);
-    if (!row && crew.length >= limits.rows) {
-      throw new DomainError(
-        msg`A form can list up to ${{ maxRowCount: limits.rows }} people. Carry on in a new form.`,
-      );
-    }
     const member = { signatureId: signature.id, company: '', ...row, name: signature.signerName };
-    const nextCrew = row ? crew.map(other => (other === row ? member : other)) : [...crew, member];
+    const nextCrew = row
+      ? crew.map(other => (other === row ? member : other))
+      : appendMember(crew, member);
     const added = signatures.map(each => ({
       ...each,
       id: getMemberSignatureId(member, each.sectionId),

@@ -12,3 +12,7 @@ export function sortByIssueOrder(rows: FormRow[]): FormRow[] {
       .sort((first, second) => second.sequence - first.sequence),
   );
 }
+
+/** A draft with no title was opened and left, so it does not count as the last of its type. */
+export const isAbandonedDraft = ({ status, title }: FormRow): boolean =>
+  status === 'draft' && title === '';

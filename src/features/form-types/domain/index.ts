@@ -29,3 +29,18 @@ export {
   omitSourceId,
 } from '../work-order/domain/workOrderDefaults';
 export { formatSources } from '../work-order/domain/workOrderFacts';
+export { commonHazards, findCommonHazard, type HazardName } from '../commonHazards';
+export { findLastAssessment, listAssessments } from '../hazard/domain/assessmentRows';
+export { listSiteFacts } from '../hazard/domain/buildHazardBlocks';
+export {
+  listAllHazards,
+  riskNames,
+  risksDescending,
+  unratedRiskName,
+  type HazardData,
+} from '../hazard/domain/HazardData';
+export { hazardDefinition } from '../hazard/domain/hazardDefinition';
+export { planTopicChange } from '../toolbox/domain/planTopicChange';
+export { talkVocabulary } from '../toolbox/domain/talks';
+export type { ToolboxData } from '../toolbox/domain/ToolboxData';
+export { toolboxDefinition } from '../toolbox/domain/toolboxDefinition';

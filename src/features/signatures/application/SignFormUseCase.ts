@@ -4,11 +4,11 @@ import { keepScene, type ImageDeps } from '../../../application/keepImage';
 import { discardFiles, keptPath } from '../../../application/keptFiles';
 import type { FormPrompts } from '../../../application/ports/FormPrompts';
 import { refreshDraft, type ProjectFormsDeps } from '../../../application/readProjectForms';
+import { requestJointChange, type SessionChange } from '../../../application/requestJointChange';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
-import type { ChangePrompts, FormSession } from '../../../application/sessions/FormSession';
+import type { ChangePrompts } from '../../../application/sessions/FormSession';
 import { addSignatures } from '../../../domain/commands/addSignatures';
-import type { FormCommand } from '../../../domain/commands/FormCommand';
 import type { Signature } from '../../../domain/entities/Signature';
 import { DomainError } from '../../../domain/errors';
 import type { BaseLanguage } from '../../../domain/locale';
@@ -32,27 +32,6 @@ export interface SignerInput {
 }
 
 type InkedTarget = SigningTarget & Pick<Signature, 'imageUri'>;
-
-interface PlannedSigning {
-  session: FormSession;
-  command: FormCommand;
-}
-
-const confirmedPrompts: ChangePrompts = { confirmLoss: async () => true };
-
-/** Asks every question first, so that all the forms are signed or none is. */
-async function applyTogether(signings: PlannedSigning[], prompts: ChangePrompts): Promise<boolean> {
-  for (const { session, command } of signings) {
-    const { loss } = command(session.getState());
-    if (loss && !(await prompts.confirmLoss(session.getState().form, loss))) {
-      return false;
-    }
-  }
-  await Promise.all(
-    signings.map(({ session, command }) => session.requestChange(command, confirmedPrompts)),
-  );
-  return true;
-}
 
 export class SignFormUseCase {
   constructor(
@@ -89,7 +68,10 @@ export class SignFormUseCase {
     const releaseCallbacks = targets.map(({ formId }) => sessions.retainSession(formId));
     try {
       const inkedTargets = await this.writeImages(targets, input.ink);
-      const isSigned = await applyTogether(await this.planSignings(inkedTargets, input), prompts);
+      const isSigned = await requestJointChange(
+        await this.planSignings(inkedTargets, input),
+        prompts,
+      );
       const imagePaths = inkedTargets.map(({ imageUri }) => imageUri);
       await (isSigned ? sessions.flushChanges() : discardFiles(files, imagePaths));
       return isSigned;
@@ -114,7 +96,7 @@ export class SignFormUseCase {
   private planSignings(
     targets: InkedTarget[],
     { signerName, language }: SignerInput,
-  ): Promise<PlannedSigning[]> {
+  ): Promise<SessionChange[]> {
     const { sessions, newId, now } = this.deps;
     const signedAt = stampOf(now());
     const formIds = [...new Set(targets.map(({ formId }) => formId))];

@@ -1,1 +1,2 @@
+export { excludeListedMembers } from './excludeListedMembers';
 export { listPeople, type ListedPerson } from './signers';

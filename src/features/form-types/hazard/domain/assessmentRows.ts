@@ -1,5 +1,5 @@
 import type { FormRow } from '../../../../domain/entities/FormRow';
-import { sortByIssueOrder } from '../../../../domain/services/formOrder';
+import { isAbandonedDraft, sortByIssueOrder } from '../../../../domain/services/formOrder';
 
 export const assessmentType = 'hazard';
 
@@ -7,6 +7,5 @@ export const assessmentType = 'hazard';
 export const listAssessments = (rows: FormRow[]): FormRow[] =>
   sortByIssueOrder(rows.filter(row => row.type === assessmentType && !row.isVoid && !row.damaged));
 
-/** Passes over drafts with no task, which were opened and abandoned. */
 export const findLastAssessment = (rows: FormRow[]): FormRow | undefined =>
-  listAssessments(rows).find(({ status, title }) => status !== 'draft' || title !== '');
+  listAssessments(rows).find(row => !isAbandonedDraft(row));

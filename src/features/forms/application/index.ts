@@ -1,0 +1,2 @@
+export { copyFormToken, type CopyFormUseCase } from './CopyFormUseCase';
+export { startFormToken, type StartFormUseCase } from './StartFormUseCase';

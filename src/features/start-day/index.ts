@@ -1,0 +1,2 @@
+export { StartDayCard } from './components/StartDayCard';
+export { StartDayScreen } from './screens/StartDayScreen';
