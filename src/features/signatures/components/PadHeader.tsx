@@ -41,7 +41,7 @@ function buildTitles(
   }
   return {
     title: part?.partTitle ?? name,
-    subtitle: joinParts([part?.partTitle && name, number, date]),
+    subtitle: joinParts(part?.partTitle ? [name, number] : [number, date]),
   };
 }
 

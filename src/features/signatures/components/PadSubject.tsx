@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GlyphButton, PushButton, TickRow, Txt } from '../../../components';
+import { GlyphButton, PinnedTextScope, PushButton, TickRow, Txt } from '../../../components';
 import { formatFact } from '../../../domain/locale';
 import { joinParts, shorten } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
@@ -11,7 +11,7 @@ import { ReadSheet } from './ReadSheet';
 
 const maxDetailCount = 2;
 const maxDetailLength = 140;
-const maxHintLength = 30;
+const maxHintLength = 26;
 
 function SinglePart({ part }: { part: PadPart }): ReactElement {
   const locale = useLocale();
@@ -88,13 +88,16 @@ export function PadSubject({
   }
   return (
     <View className="gap-1 py-1">
-      {parts.map(part => (
-        <PartOption
-          key={part.key}
-          part={part}
-          onChange={isSelected => selectPart(part.key, isSelected)}
-        />
-      ))}
+      {/* Larger text would scroll a ticked part out of the signer's sight. */}
+      <PinnedTextScope>
+        {parts.map(part => (
+          <PartOption
+            key={part.key}
+            part={part}
+            onChange={isSelected => selectPart(part.key, isSelected)}
+          />
+        ))}
+      </PinnedTextScope>
       {!parts.some(({ isSelected }) => isSelected) && (
         <Txt role="alert" aria-live="polite" variant="small" tone="destructive">
           {t(msg`Tick what you are signing.`)}
