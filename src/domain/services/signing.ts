@@ -33,6 +33,10 @@ const getIdSuffix = (sectionId: string | undefined): string => (sectionId ? `_${
 export const getMemberSignatureId = (member: CrewMember, sectionId: string | undefined): string =>
   member.signatureId + getIdSuffix(sectionId);
 
+/** The `signatureId` of the crew row that a signature belongs to. */
+export const getSignerRowId = ({ id, sectionId }: Signature): string =>
+  id.slice(0, id.length - getIdSuffix(sectionId).length);
+
 export function findMemberSignature(
   form: Signable,
   member: CrewMember,
@@ -45,10 +49,7 @@ export function findMemberSignature(
 /** Names each person once, however many parts of the form they signed. */
 export function listSignerNames(signatures: Signature[]): string[] {
   const namesByMemberId = new Map(
-    signatures.map(({ id, sectionId, signerName }) => [
-      id.slice(0, id.length - getIdSuffix(sectionId).length),
-      signerName,
-    ]),
+    signatures.map(signature => [getSignerRowId(signature), signature.signerName]),
   );
   return [...namesByMemberId.values()];
 }

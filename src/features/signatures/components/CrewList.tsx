@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { RowList, useEditorScope, useRowList, type RowKind } from '../../../components';
 import type { CrewMember } from '../../../domain/entities/Signature';
+import { getSignerRowId } from '../../../domain/services/signing';
 import { useOpenedForm } from '../../../hooks';
 import { SignaturesContext } from './CrewMemberFields';
 import { PreviousCrewButton } from './PreviousCrewButton';
@@ -18,7 +19,7 @@ export function CrewList({ name, title, rowKind }: CrewListProps): ReactElement 
   const { form } = useOpenedForm(useEditorScope().session);
   const { signatures } = form;
   const isSigned = useCallback(
-    ({ signatureId }: CrewMember) => signatures.some(({ id }) => id === signatureId),
+    ({ signatureId }: CrewMember) => signatures.map(getSignerRowId).includes(signatureId),
     [signatures],
   );
   const list = useRowList(name, rowKind, isSigned);

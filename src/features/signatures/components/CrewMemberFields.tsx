@@ -7,13 +7,14 @@ import {
   RowLead,
   SuggestionField,
   TextField,
+  Txt,
   type RowFieldsProps,
   type RowKind,
   type RowMessages,
 } from '../../../components';
 import type { CrewMember, Signature } from '../../../domain/entities/Signature';
 import type { Message } from '../../../domain/locale';
-import { normalizeName } from '../../../domain/services/signing';
+import { getSignerRowId, normalizeName } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
 import { SignatureDetails } from './SignatureDetails';
@@ -32,7 +33,7 @@ interface CrewRowOptions {
   };
 }
 
-/** A signed member's name is read-only. Their company can still be corrected. */
+/** The name is read-only once the member has signed any part. Their company can still be corrected. */
 function CrewMemberFields({
   name,
   title,
@@ -44,7 +45,10 @@ function CrewMemberFields({
   const { t } = useLocale();
   const { getValues } = useFormContext();
   const signatureId: string = useWatch({ name: `${name}.signatureId` });
-  const signature = useContext(SignaturesContext)?.find(({ id }) => id === signatureId);
+  const signatures = useContext(SignaturesContext)?.filter(
+    each => getSignerRowId(each) === signatureId,
+  );
+  const signature = signatures?.find(({ sectionId }) => !sectionId) ?? signatures?.[0];
 
   const isListedElsewhere = (candidate: string): boolean => {
     const crew: CrewMember[] = getValues(name.slice(0, name.lastIndexOf('.')));
@@ -60,7 +64,16 @@ function CrewMemberFields({
       {signature ? (
         <View className="flex-row items-center gap-1">
           <View className="flex-1">
-            <SignatureDetails signature={signature} />
+            {signature.sectionId ? (
+              <>
+                <Txt variant="strong">{signature.signerName}</Txt>
+                <Txt variant="small" tone="muted">
+                  {t(msg`Not signed`)}
+                </Txt>
+              </>
+            ) : (
+              <SignatureDetails signature={signature} />
+            )}
           </View>
           <View className="-mr-2">{removeButton}</View>
         </View>

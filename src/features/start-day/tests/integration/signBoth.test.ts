@@ -78,3 +78,9 @@ test('different recipients each get only their own form', async () => {
     { to: [omar.email], attachmentName: 'TB-0001.pdf', additionalAttachments: [] },
   ]);
 });
+
+test('that day’s Daily Report starts with each signer once', async () => {
+  const { app } = await launchSignedMorning();
+  const { data } = await app.actions.start('dailyReport', {}, app.projectId);
+  expect(data.workers).toMatchObject([{ name: 'Ana' }]);
+});

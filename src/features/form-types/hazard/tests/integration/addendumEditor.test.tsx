@@ -18,6 +18,16 @@ const openAssessment = addenda =>
     }),
   );
 
+async function signAndSkipAna(tap) {
+  await drawStroke();
+  await tap('Done');
+  await completeSceneLayout();
+  await screen.findByDisplayValue('Ana');
+  await tap('Skip');
+  await waitForPadToClose();
+  await screen.findAllByLabelText('Signature of Zoe');
+}
+
 test('tapping Add addendum twice adds one', async () => {
   const { tap } = await openAssessment([]);
   await tap('Add addendum');
@@ -47,17 +57,21 @@ test('a latecomer signs both parts with one signature', async () => {
   await tap('Signatures');
   await fill('Signer name', 'Zoe');
   expect(screen.getByRole('checkbox', { name: 'Original assessment' })).toBeChecked();
-  await drawStroke();
-  await tap('Done');
-  await completeSceneLayout();
-  await screen.findByDisplayValue('Ana');
-  await tap('Skip');
-  await waitForPadToClose();
-  await screen.findAllByLabelText('Signature of Zoe');
+  await signAndSkipAna(tap);
   const { signatures } = await readForm();
   expect(
     signatures.filter(({ signerName }) => signerName === 'Zoe').map(({ sectionId }) => sectionId),
   ).toEqual([undefined, 'noon']);
+});
+
+test('someone who signed only an addendum cannot be renamed', async () => {
+  const { tap, fill } = await openAssessment([createAddendum('noon')]);
+  await tap('Signatures');
+  await fill('Signer name', 'Zoe');
+  await tap('Original assessment', 'checkbox');
+  await signAndSkipAna(tap);
+  expect(screen.getByRole('button', { name: 'Remove worker 2' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Worker 2 name')).not.toBeOnTheScreen();
 });
 
 test('a declined change of risk leaves the signed risk on screen', async () => {
