@@ -22,6 +22,7 @@ const featureImports = {
   signatures: ['ink', 'documents'],
   documents: ['attachments', 'photos'],
   photos: ['ink'],
+  'start-day': ['forms', 'form-types', 'signatures', 'delivery'],
 };
 
 /** From the top down. A layer may import those after it. */

@@ -16,6 +16,7 @@ import { FormsTab } from '../features/forms';
 import { LanguageRow } from '../features/language';
 import { PriceListRow } from '../features/price-list';
 import { ProjectsTab } from '../features/projects';
+import { StartDayCard } from '../features/start-day';
 import { useLocale } from '../hooks';
 import type { TabRoutes } from '../navigation';
 
@@ -76,7 +77,17 @@ function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElem
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <HomeTabBar {...props} />;
 
 function ComposedFormsTab(): ReactElement {
-  return <FormsTab FilterRow={NeedsAttention} notice={<MissingRecordsNotice />} />;
+  return (
+    <FormsTab
+      FilterRow={NeedsAttention}
+      notice={
+        <>
+          <MissingRecordsNotice />
+          <StartDayCard />
+        </>
+      }
+    />
+  );
 }
 
 function ComposedSettingsTab(): ReactElement {

@@ -25,11 +25,16 @@ import { LanguageScreen } from '../features/language';
 import { PriceEditorScreen, PriceListScreen } from '../features/price-list';
 import { ProjectEditorScreen } from '../features/projects';
 import { SignScreen } from '../features/signatures';
-import type { StackRoutes } from '../navigation';
+import { StartDayCard, StartDayScreen } from '../features/start-day';
+import type { RouteProps, StackRoutes } from '../navigation';
 import { nightPalette, usePalette } from '../theme';
 import { HomeTabs } from './HomeTabs';
 
 const Routes = createNativeStackNavigator<StackRoutes>();
+
+function ComposedProjectScreen(props: RouteProps<'ProjectForms'>): ReactElement {
+  return <ProjectFormsScreen {...props} notice={<StartDayCard {...props.route.params} />} />;
+}
 
 export function ScreenStack(): ReactElement {
   const palette = usePalette();
@@ -61,7 +66,8 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="WeeklyHours" component={WeeklyHoursScreen} />
         <Routes.Screen name="Checklists" component={ChecklistsScreen} />
         <Routes.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
-        <Routes.Screen name="ProjectForms" component={ProjectFormsScreen} />
+        <Routes.Screen name="ProjectForms" component={ComposedProjectScreen} />
+        <Routes.Screen name="StartDay" component={StartDayScreen} />
         <Routes.Screen name="ExportRecords" component={ExportRecordsScreen} />
         <Routes.Screen name="ProjectEditor" component={ProjectEditorScreen} />
         <Routes.Screen name="CrashReports" component={CrashReportsScreen} />

@@ -19,6 +19,7 @@ export type StackRoutes = {
    * `secondFormId`, each person signs both crew forms at once.
    */
   Sign: { formId: string; signatureId?: string; secondFormId?: string };
+  StartDay: { assessmentId: string; meetingId: string };
   Preview: { formId: string };
   History: { formId: string };
   /** `entryId` is that of a sent copy or of another version. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { acceptingPrompts } from '../../dev/standIns/acceptingPrompts';
 import { testLocale } from '../standIns/testLocale';
+import { addendumCommands } from './model/addendumCommands';
 import { deliveryCommands } from './model/deliveryCommands';
 import { editCommands } from './model/editCommands';
 import { createPdfReader } from './model/printout';
@@ -16,7 +17,7 @@ const stepsPerSequence = 200;
 const timeoutMs = 60_000 + stepCount * 100;
 
 /** Each command returns its operation and the states that it expects, or `undefined` if it does not apply. */
-const commands = { ...editCommands, ...deliveryCommands, ...storeCommands };
+const commands = { ...editCommands, ...addendumCommands, ...deliveryCommands, ...storeCommands };
 
 /** Any other command has a weight of 1. */
 const commandWeights = {
@@ -28,6 +29,9 @@ const commandWeights = {
   share: 2,
   restoreVersion: 3,
   removeSignature: 2,
+  addAddendum: 3,
+  signAddendum: 5,
+  editAddendum: 2,
   answer: 2,
   addPhoto: 2,
   removePhotos: 2,

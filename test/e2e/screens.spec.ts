@@ -9,6 +9,7 @@ import {
   tourOtherEditors,
   tourWorkOrder,
 } from './screens/editorTours';
+import { tourMorning } from './screens/morningTours';
 import {
   tourChangedSettings,
   tourReadViews,
@@ -34,6 +35,7 @@ const tours = {
   'every form type': tourEveryEditor,
   'the crew pad and photos': tourOtherEditors,
   'checklists, hours and attached files': tourSiteReports,
+  'an addendum and Start the day': tourMorning,
   'a form’s record': tourRecord,
   'a choice of recipients': tourRecipients,
   'forms made before a change of Settings': tourChangedSettings,

@@ -1,4 +1,6 @@
+export { FormTags } from './components/FormTags';
 export { UnsavedBanner } from './components/UnsavedBanner';
+export { useCurrentDay } from './hooks/useCurrentDay';
 export { FormEditorScreen } from './screens/FormEditorScreen';
 export { FormsTab } from './screens/FormsTab';
 export { NewFormScreen } from './screens/NewFormScreen';

@@ -3,7 +3,8 @@ import { operations } from '../support/operations';
 import { createFormCommand, getUnsentStatus, isAnyForm } from './modelState';
 import { describeRevision } from './printout';
 
-const canEmail = ({ type, state }) => type !== 'workOrder' || state.signerNames.length > 0;
+const canEmail = ({ type, state }) =>
+  !['workOrder', 'hazard'].includes(type) || state.signerNames.length > 0;
 const hasPendingCopy = ({ record }) => listCopies(record, 'pending').length > 0;
 
 /** The effect of answering "Who gets this e-mail?" with `contactIds`, if the app asks. */

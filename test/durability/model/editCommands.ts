@@ -45,7 +45,7 @@ export const editCommands = {
 
   sign: createFormCommand(isAnyForm, ({ id, type, state }, { stepIndex }) => {
     const signerName = `Signer${stepIndex}`;
-    const otherNames = type === 'toolbox' ? state.signerNames : [];
+    const otherNames = ['toolbox', 'hazard'].includes(type) ? state.signerNames : [];
     return {
       operation: app => operations.signForm(app, id, signerName),
       change: { status: 'signed', signerNames: [...otherNames, signerName].sort() },
@@ -131,11 +131,14 @@ export const editCommands = {
     ({ versions }) => versions.length > 0,
     ({ id, state, versions }, { pick }) => {
       const version = pick(versions);
-      const { text, photoCount, signerNames, projectId, toId } = toModelState(version.record);
+      const { text, photoCount, signerNames, addenda, addendumSigners, projectId, toId } =
+        toModelState(version.record);
       const restored = {
         text,
         photoCount,
         signerNames,
+        addenda,
+        addendumSigners,
         toId: projectId === state.projectId ? toId : null,
       };
       return {

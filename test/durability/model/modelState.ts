@@ -3,6 +3,7 @@ export const formTypes = {
   workOrder: { prefix: 'WO-', textField: 'jobDesc' },
   rfi: { prefix: 'RFI-', textField: 'question' },
   toolbox: { prefix: 'TB-', textField: 'topic' },
+  hazard: { prefix: 'HA-', textField: 'task' },
 };
 
 /** Reduces a stored form to the fields that the model predicts. */
@@ -13,14 +14,22 @@ export const toModelState = form => ({
   answer: form.data.answer ?? '',
   isVoid: form.voidedOn !== null,
   photoCount: form.photos.length,
-  signerNames: form.signatures.map(signature => signature.signerName).sort(),
+  signerNames: form.signatures.flatMap(each => (each.sectionId ? [] : each.signerName)).sort(),
+  addenda: (form.data.addenda ?? []).map(({ id, hazards }) => ({
+    id,
+    control: hazards[0].control,
+  })),
+  addendumSigners: form.signatures
+    .flatMap(({ sectionId, signerName }) => (sectionId ? `${sectionId}/${signerName}` : []))
+    .sort(),
   toId: form.to?.id ?? null,
   copyTo: form.copyTo,
 });
 
-export const draftState = { status: 'draft', signerNames: [] };
+export const draftState = { status: 'draft', signerNames: [], addendumSigners: [] };
 
-export const getUnsentStatus = ({ signerNames }) => (signerNames.length > 0 ? 'signed' : 'draft');
+export const getUnsentStatus = ({ signerNames, addendumSigners = [] }) =>
+  signerNames.length + addendumSigners.length > 0 ? 'signed' : 'draft';
 
 export const isAnyForm = () => true;
 

@@ -13,6 +13,10 @@ export function assertSignedContent({ printout, versions, deliveries }, seenPrin
     for (const path of shown.signaturePaths) {
       const seen = seenPrintouts.get(path);
       assert.ok(
+        shown.signedAddenda[path] === seen.signedAddendum,
+        `Rule 1: signature=${path} was made on addendum="${seen.signedAddendum}" and appears under "${shown.signedAddenda[path]}"`,
+      );
+      assert.ok(
         shown.content === seen.content && (seen.to === '' || shown.to === seen.to),
         `Rule 1: signature=${path} was made on "${seen.content} ${seen.to}" and appears with "${shown.content} ${shown.to}"`,
       );

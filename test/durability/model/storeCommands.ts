@@ -12,6 +12,7 @@ const blankState = {
   answer: '',
   isVoid: false,
   photoCount: 0,
+  addenda: [],
   toId: null,
   copyTo: [],
 };

@@ -73,14 +73,19 @@ function assertMatchesPlan(model, plan, forms, isAcknowledged) {
   }
 }
 
-function recordSignature(model, form, signerName) {
-  const signature = form.record.signatures.find(each => each.signerName === signerName);
+function recordSignature(model, form, { signerName, sectionId, signedAddendum = '' }) {
+  const signature = form.record.signatures.find(
+    each => each.signerName === signerName && each.sectionId === sectionId,
+  );
   if (signature && !model.seenPrintouts.has(signature.imageUri)) {
     assert.ok(
       form.printout.signaturePaths.includes(signature.imageUri),
       'The signature is not shown',
     );
-    model.seenPrintouts.set(signature.imageUri, model.forms[form.number].printout);
+    model.seenPrintouts.set(signature.imageUri, {
+      ...model.forms[form.number].printout,
+      signedAddendum,
+    });
   }
 }
 
@@ -121,7 +126,7 @@ export async function verifyStep(app, model, plan, { isAcknowledged, askedPaths,
   if (target) {
     target.deliveries = [...target.deliveries, ...deliveries];
     target.warnings = [...target.warnings, ...warnings];
-    recordSignature(model, target, plan.signerName);
+    recordSignature(model, target, plan);
     verifyDeliveries(target, deliveries, plan, model.projects[target.state.projectId]);
   }
   for (const form of Object.values(forms)) {

@@ -47,9 +47,11 @@ export const operations = {
       app.sessions.runInSession(formId, session => session.requestEdit(changes, app.prompts)),
     ),
 
-  signForm: (app, formId, signerName) =>
+  signForm: (app, formId, signerName, sectionId = undefined) =>
     runAndSave(app, () =>
-      app.services(signFormToken).execute({ formId, signerName, language: 'en', ink }, app.prompts),
+      app
+        .services(signFormToken)
+        .execute({ formId, sectionId, signerName, language: 'en', ink }, app.prompts),
     ),
 
   async addPhoto(app, formId) {

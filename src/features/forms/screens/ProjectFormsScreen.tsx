@@ -31,7 +31,11 @@ const emptyMessages: Record<FormSubset, Message> = {
   awaiting: msg`No sent RFI is waiting for an answer.`,
 };
 
-export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): ReactElement {
+/** `notice` is another feature's card, shown above the rows. */
+export function ProjectFormsScreen({
+  route,
+  notice,
+}: RouteProps<'ProjectForms'> & { notice: ReactElement }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const model = useProjectForms(route.params.projectId);
@@ -78,12 +82,15 @@ export function ProjectFormsScreen({ route }: RouteProps<'ProjectForms'>): React
                 )
               }
               header={
-                <ProjectSummaryPanel
-                  project={project}
-                  subsets={subsets}
-                  selectedSubset={model.subset}
-                  onSelectSubset={model.selectSubset}
-                />
+                <>
+                  <ProjectSummaryPanel
+                    project={project}
+                    subsets={subsets}
+                    selectedSubset={model.subset}
+                    onSelectSubset={model.selectSubset}
+                  />
+                  {notice}
+                </>
               }
               empty={
                 <BlankSlate icon={Files} text={t(emptyMessages[hasForms ? model.subset : 'all'])} />
