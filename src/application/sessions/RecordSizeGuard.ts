@@ -6,6 +6,9 @@ import { byteLength, limits } from '../../domain/limits';
 /** Covers the envelope, the save's stamp and one History entry. */
 const reservedBytes = 100_000;
 
+/** The largest form that a command may produce. */
+export const maxCommandBytes = limits.storedFormBytes - reservedBytes;
+
 const measureBytes = (value: unknown): number => byteLength(JSON.stringify(value));
 
 /** Refuses a change that would make one form too large, before it is applied. */
@@ -29,7 +32,7 @@ export class RecordSizeGuard {
   /** The limit is higher than for edits, so that a full form can still be signed and sent. */
   assertCommandFits(after: FieldForm): void {
     this.upperBound = Infinity;
-    if (measureBytes(after) > limits.storedFormBytes - reservedBytes) {
+    if (measureBytes(after) > maxCommandBytes) {
       throw new RecordSizeError('form');
     }
   }

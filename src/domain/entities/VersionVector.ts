@@ -16,11 +16,6 @@ export const changeHistoryShape = {
 };
 export type ChangeHistory = z.infer<z.ZodObject<typeof changeHistoryShape>>;
 
-export const incrementVector = (vector: VersionVector, writerId: string): VersionVector => ({
-  ...vector,
-  [writerId]: (vector[writerId] ?? 0) + 1,
-});
-
 export function mergeVectors(first: VersionVector, second: VersionVector): VersionVector {
   const merged = { ...first };
   for (const [writerId, count] of Object.entries(second)) {

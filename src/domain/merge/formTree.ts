@@ -6,6 +6,7 @@ import { selectFields } from '../services/formParts';
 import { crewRulesOf } from '../services/signing';
 import {
   createReplica,
+  joinPath,
   toFieldMap,
   toPlainValue,
   type RecordTree,
@@ -19,26 +20,43 @@ export const trackingPath = 'tracking';
 /** Its stamp is that of the user's last choice between conflicting versions. */
 export const resolutionPath = 'resolution';
 
+export const getTrackingPath = (part: keyof FormParts['tracking']): string =>
+  joinPath(trackingPath, part);
+
+type PlainTrackingField =
+  | 'acceptedDuplicateNumber'
+  | 'acceptedReview'
+  | 'isCopyToConfirmed'
+  | 'language'
+  | 'projectId'
+  | 'to'
+  | 'voidedOn';
+
 interface FormParts {
   document: Pick<FieldForm, 'status' | 'frozen'> & {
     header: Pick<FieldForm, 'date' | 'from' | 'currency' | 'photos' | 'attachments'>;
     data: object;
-    signatures: Signature[] | { slot: Signature[] };
+    slots: { id: string; signature: Signature }[];
   };
-  tracking: Partial<Omit<FieldForm, 'data' | 'copyTo'>> & {
-    data: object;
+  tracking: Pick<FieldForm, PlainTrackingField> & {
+    numbering: Pick<FieldForm, 'number' | 'sequence' | 'series'>;
     copyTo: { id: string }[];
+    data: object;
   };
 }
 
 export function buildFormTree(form: FieldForm, definition: FormDefinition): RecordTree {
   const { date, from, currency, photos, attachments, data, signatures } = form;
+  const hasSingleSlot = !crewRulesOf(definition) && signatures.length === 1;
   return toFieldMap({
     [documentPath]: toFieldMap({
       header: { date, from, currency, photos, attachments },
       data: toFieldMap(selectFields(data, definition, 'content', 'addition')),
       // A single slot is one part, although each signature that fills it has another id.
-      signatures: crewRulesOf(definition) ? signatures : { slot: signatures },
+      slots: signatures.map(signature => ({
+        id: hasSingleSlot ? 'single' : signature.id,
+        signature,
+      })),
       frozen: form.frozen,
       status: form.status,
     }),
@@ -66,17 +84,15 @@ export const toFormReplica = (form: FieldForm, definition: FormDefinition): Repl
 /** The inverse of `buildFormTree`. The fields that a tree lacks come from `base`. */
 export function applyFormTree(base: FieldForm, tree: RecordTree): FieldForm {
   const parts = toPlainValue(tree) as FormParts;
-  const { header, signatures, data, ...state } = parts.document;
-  const { numbering, ...tracking } = parts.tracking as FormParts['tracking'] & {
-    numbering: object;
-  };
+  const { header, slots, data, ...state } = parts.document;
+  const { numbering, ...tracking } = parts.tracking;
   return {
     ...base,
     ...header,
     ...state,
     ...numbering,
     ...tracking,
-    signatures: Array.isArray(signatures) ? signatures : signatures.slot,
+    signatures: slots.map(({ signature }) => signature),
     copyTo: tracking.copyTo.map(({ id }) => id),
     data: { ...(base.data as object), ...data, ...tracking.data },
   };

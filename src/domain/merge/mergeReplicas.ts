@@ -119,7 +119,7 @@ class ReplicaMerger {
     if (isBlankPart(first) !== isBlankPart(second)) {
       return { side: isBlankPart(first) ? 1 : 0 };
     }
-    if (isFirstUnseen && serializeCanonically(first) !== serializeCanonically(second)) {
+    if (isFirstUnseen) {
       return { side: 0, isConflict: true };
     }
     // Earlier merges settled the same changes differently. A total order makes them converge.

@@ -78,3 +78,17 @@ export function selectOwnCounters(counters: Counters, initials: string): Counter
 /** A stored PDF prints the number, so a form that has one keeps its number. */
 export const canRenumber = (form: FieldForm): boolean =>
   form.sentCopies.length === 0 && form.retiredRevisions.length === 0;
+
+/** The initials of each phone that has issued a number. */
+export const listCounterInitials = (counters: Counters): string[] =>
+  Object.keys(counters).flatMap(counterKey => counterKey.split(initialsSeparator).slice(1));
+
+/** The numbers that more than one of `forms` has. */
+export function findDuplicateNumbers(forms: Iterable<{ number: string }>): Set<string> {
+  const seenNumbers = new Set<string>();
+  const duplicateNumbers = new Set<string>();
+  for (const { number } of forms) {
+    (number && seenNumbers.has(number) ? duplicateNumbers : seenNumbers).add(number);
+  }
+  return duplicateNumbers;
+}

@@ -1,3 +1,5 @@
+export { BackupNotices } from './components/BackupNotices';
 export { BackupRow } from './components/BackupRow';
-export { MissingRecordsNotice } from './components/MissingRecordsNotice';
 export { BackupScreen } from './screens/BackupScreen';
+export { SetupFileScreen } from './screens/SetupFileScreen';
+export { ThisPhoneScreen } from './screens/ThisPhoneScreen';

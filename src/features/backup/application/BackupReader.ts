@@ -1,83 +1,96 @@
+import { msg } from '@lingui/core/macro';
 import type { Company } from '../../../domain/entities/Company';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { JobProject } from '../../../domain/entities/JobProject';
+import { defaultMaxBytes, type ValueFormat } from '../../../domain/format/codec';
 import { companyFormat, getFormFormat, projectFormat } from '../../../domain/format/valueFormats';
 import type { FormCatalog } from '../../../domain/FormCatalog';
-import { listRequiredFiles } from '../../../domain/services/formFiles';
 import { isPinned, pinPrintedState } from '../../../domain/services/revisions';
-import { DamagedEntryError } from '../domain/backupErrors';
+import { DamagedBackupError } from '../domain/backupErrors';
 import {
+  getManifestFormat,
   getProjectPath,
-  manifestFormat,
-  manifestPath,
+  manifestPaths,
   type BackupManifest,
 } from '../domain/backupFormat';
-import { listCompanyFiles } from '../domain/mergeCompany';
 import type { StagingDirectory } from './StagingDirectory';
 
-/** Reads a staged backup's records. Each method rejects with a DomainError on invalid content. */
+/** Reads a staged backup. A record that is missing, altered or invalid reads as `null`. */
 export class BackupReader {
+  private readonly verdicts = new Map<string, boolean>();
+
   private constructor(
     readonly staging: StagingDirectory,
     readonly manifest: BackupManifest,
     private readonly catalog: FormCatalog,
   ) {}
 
-  /** Validates the manifest and every image, PDF and version record that it lists. */
   static async open(staging: StagingDirectory, catalog: FormCatalog): Promise<BackupReader> {
-    const manifest = await staging.readRecord(manifestPath, manifestFormat);
-    for (const [path, size] of Object.entries(manifest.files)) {
-      if (staging.getEntry(path).bytes === size) {
-        continue;
+    for (const path of manifestPaths) {
+      const manifest = await staging.readRecord(path, getManifestFormat(staging.entries.size));
+      if (manifest) {
+        return new BackupReader(staging, manifest, catalog);
       }
-      if (!path.endsWith('.json')) {
-        throw new DamagedEntryError(path, 'changed');
-      }
-      // An editor may have changed only the line endings or indentation.
-      await staging.readRecord(path, getFormFormat(catalog));
     }
-    return new BackupReader(staging, manifest, catalog);
+    throw new DamagedBackupError(msg`This backup is damaged: its list of contents cannot be read.`);
+  }
+
+  /** Whether the entry at `path` is as the backup's phone wrote it. */
+  async isIntact(path: string, maxBytes = defaultMaxBytes): Promise<boolean> {
+    const verdict = this.verdicts.get(path) ?? (await this.verifyEntry(path, maxBytes));
+    this.verdicts.set(path, verdict);
+    return verdict;
+  }
+
+  async readRecord<Value>(path: string, format: ValueFormat<Value>): Promise<Value | null> {
+    return (await this.isIntact(path, format.maxBytes))
+      ? this.staging.readRecord(path, format)
+      : null;
   }
 
   async readCompany(): Promise<Company | null> {
-    if (this.manifest.company === null) {
-      return null;
-    }
-    const company = await this.staging.readRecord(this.manifest.company, companyFormat);
-    this.assertListed(listCompanyFiles(company));
-    return company;
+    return this.manifest.company === null
+      ? null
+      : this.readRecord(this.manifest.company, companyFormat);
   }
 
-  readProject(path: string): Promise<JobProject> {
-    return this.staging.readRecord(path, projectFormat);
-  }
-
-  async readForm(path: string): Promise<FieldForm> {
-    const form = await this.staging.readRecord(path, getFormFormat(this.catalog));
-    this.assertListed(listRequiredFiles(form, this.catalog.of(form.type)));
-    return this.pinForm(form);
+  readProject(path: string): Promise<JobProject | null> {
+    return this.readRecord(path, projectFormat);
   }
 
   /** A migrated form keeps the currency and details of the phone that made the backup. */
-  private async pinForm(form: FieldForm): Promise<FieldForm> {
-    const projectPath = getProjectPath(form.projectId);
-    const canPin = !isPinned(form) && this.manifest.projects.includes(projectPath);
-    const company = canPin && (await this.readCompany());
-    return company
-      ? pinPrintedState({
-          form,
-          company,
-          project: await this.readProject(projectPath),
-          definition: this.catalog.of(form.type),
-        })
+  async readForm(path: string): Promise<FieldForm | null> {
+    const form = await this.readRecord(path, getFormFormat(this.catalog));
+    if (!form || isPinned(form)) {
+      return form;
+    }
+    const company = await this.readCompany();
+    const project = await this.readProject(getProjectPath(form.projectId));
+    return company && project
+      ? pinPrintedState({ form, company, project, definition: this.catalog.of(form.type) })
       : form;
   }
 
-  private assertListed(paths: string[]): void {
-    const { files, missingFiles } = this.manifest;
-    const unlistedPath = paths.find(path => !(path in files) && !missingFiles.includes(path));
-    if (unlistedPath) {
-      throw new DamagedEntryError(unlistedPath, 'missing');
+  private async verifyEntry(path: string, maxBytes: number): Promise<boolean> {
+    const entry = this.staging.entries.get(path);
+    const isText = path.endsWith('.json') && !path.startsWith('attachments/');
+    if (!entry || (isText && entry.bytes > maxBytes)) {
+      return false;
     }
+    const isUnchanged = await this.matchesManifest(path);
+    if (isUnchanged || !isText) {
+      return isUnchanged;
+    }
+    await this.staging.normalizeText(path);
+    return this.matchesManifest(path);
+  }
+
+  /** Format 1 recorded no checksums, and sizes only for files. */
+  private async matchesManifest(path: string): Promise<boolean> {
+    const checksum = this.manifest.checksums[path];
+    const size = this.manifest.files[path];
+    return checksum === undefined
+      ? size === undefined || size === this.staging.entries.get(path)?.bytes
+      : checksum === (await this.staging.hashEntry(path));
   }
 }

@@ -1,48 +1,68 @@
-import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
-import { writeRecordFile } from '../../../application/recordFiles';
 import { discardFiles, temporaryPath } from '../../../application/keptFiles';
-import { keptFolders } from '../../../domain/entities/primitives';
-import { LocalizedError } from '../../../domain/errors';
+import { packDirectory } from '../../../application/packDirectory';
+import { writeRecordFile } from '../../../application/recordFiles';
 import { formatVersion } from '../../../domain/formatVersion';
-import { getBackupFileName, manifestPath, type BackupManifest } from '../domain/backupFormat';
-import { assertFreeSpace, sumSizes } from './assertFreeSpace';
-import { exportRecords, type RecordDeps } from './exportRecords';
+import {
+  getBackupFileName,
+  manifestPaths,
+  type BackupManifest,
+  type BackupRequest,
+} from '../domain/backupFormat';
+import { reclaimSpace } from './assertFreeSpace';
+import type { BackupDeps } from './backupDeps';
+import type { ChangeCursors } from './BackupStatusTracker';
+import { BackupWriter } from './BackupWriter';
+import { exportRecords } from './exportRecords';
+import { prepareSetupFile } from './prepareSetupFile';
 import { ignoreProgress, scaleProgress, type ProgressListener } from './progress';
+import { selectRecords } from './selectRecords';
 
 export type BackupDestination = 'save' | 'share';
 
 export interface CreatedBackup {
   manifest: BackupManifest;
+  /** Taken before any record was read, so the backup holds every earlier change in its scope. */
+  cursors: ChangeCursors;
   /** The number of records that could not be read and are not in the backup. */
   unreadableCount: number;
 }
 
-/** Zips all records and the files that they reference, and passes the zip to the system. */
+/** Zips the requested records and the files that they reference, and passes the zip to the system. */
 export class CreateBackupUseCase {
   constructor(
-    private readonly deps: RecordDeps &
-      Pick<Core, 'archiver' | 'fileChooser' | 'shareSheet' | 'now' | 'newId'>,
+    private readonly deps: BackupDeps & Pick<Core, 'archiver' | 'fileChooser' | 'shareSheet'>,
   ) {}
 
   /** Resolves `null` if the user cancels the system dialog. */
   async execute(
     destination: BackupDestination,
+    request: BackupRequest = { scope: 'everything' },
     onProgress = ignoreProgress,
   ): Promise<CreatedBackup | null> {
-    const { files, archiver, fileChooser, shareSheet } = this.deps;
-    await this.deps.sessions.flushChanges();
-    const stagingDirectory = temporaryPath(this.deps, 'backup');
-    const zipPath = temporaryPath(this.deps, 'zip');
+    const { deps } = this;
+    const { files, fileChooser, shareSheet } = deps;
+    await deps.sessions.flushChanges();
+    await reclaimSpace(files);
+    if (request.scope === 'setup') {
+      await prepareSetupFile(deps, request.projectIds);
+    }
+    const stagingDirectory = temporaryPath(deps, 'backup');
+    const zipPath = temporaryPath(deps, 'zip');
     try {
-      const backup = await this.stageBackup(stagingDirectory, scaleProgress(onProgress, 0, 0.5));
-      await archiver.pack(stagingDirectory, zipPath, scaleProgress(onProgress, 0.5, 1));
-      await this.verifyZip(stagingDirectory, zipPath);
+      const backup = await this.stageBackup(
+        request,
+        stagingDirectory,
+        scaleProgress(onProgress, 0, 0.5),
+      );
+      await packDirectory(deps, stagingDirectory, zipPath, scaleProgress(onProgress, 0.5, 1));
       // Frees the space for the system's copy of the zip.
       await discardFiles(files, [stagingDirectory]);
-
-      const name = getBackupFileName(backup.manifest.createdAt);
-      const file = { path: zipPath, name, mimeType: 'application/zip' };
+      const file = {
+        path: zipPath,
+        name: getBackupFileName(backup.manifest),
+        mimeType: 'application/zip',
+      };
       const result = await (destination === 'save'
         ? fileChooser.save(file)
         : shareSheet.share(file));
@@ -52,50 +72,33 @@ export class CreateBackupUseCase {
     }
   }
 
-  /** The central directory is written last, so reading it back detects a truncated zip. */
-  private async verifyZip(directory: string, zipPath: string): Promise<void> {
-    const expectedCount = (await this.deps.files.list(directory)).length;
-    const entries = await this.deps.archiver.listEntries(zipPath);
-    const fileCount = entries.filter(entry => !entry.isDirectory).length;
-    if (fileCount < expectedCount) {
-      throw new LocalizedError(msg`The zip holds only ${fileCount} of ${expectedCount} files.`);
-    }
-  }
-
   private async stageBackup(
+    request: BackupRequest,
     directory: string,
     onProgress: ProgressListener,
   ): Promise<CreatedBackup> {
-    const { files, formStore, now } = this.deps;
-    const createdAt = now().toISOString();
-    const { recordPaths, referencedPaths, unreadableCount } = await exportRecords(
+    const { files, formStore, status, now } = this.deps;
+    const cursors = await status.getCurrentCursors();
+    const selection = await selectRecords(this.deps, request);
+    const writer = new BackupWriter(files, directory);
+    const { inventory, unreadableCount } = await exportRecords(
       this.deps,
-      directory,
+      selection,
+      writer,
       scaleProgress(onProgress, 0, 0.5),
     );
-
-    const storedFiles = await Promise.all(keptFolders.map(name => files.list(name)));
-    const sources = storedFiles.flat().filter(({ path }) => referencedPaths.has(path));
-    const sizes = Object.fromEntries(sources.map(({ path, bytes }) => [path, bytes]));
-    const recordBytes = sumSizes((await files.list(directory)).map(({ bytes }) => bytes));
-    // Each source file is written twice: to the staging directory and to the zip.
-    await assertFreeSpace(files, 2 * sumSizes(Object.values(sizes)) + recordBytes);
-
-    const onCopyProgress = scaleProgress(onProgress, 0.5, 1);
-    for (const [index, { path }] of sources.entries()) {
-      await files.copy(path, `${directory}/${path}`);
-      onCopyProgress((index + 1) / sources.length);
-    }
-
     const manifest: BackupManifest = {
       version: formatVersion,
-      createdAt,
+      createdAt: now().toISOString(),
+      scope: selection.scope,
       counters: await formStore.counters(),
-      ...recordPaths,
-      files: sizes,
-      missingFiles: [...referencedPaths].filter(path => !(path in sizes)),
+      ...inventory,
+      ...(await writer.copyFiles(scaleProgress(onProgress, 0.5, 1))),
+      checksums: writer.checksums,
     };
-    await writeRecordFile(files, `${directory}/${manifestPath}`, manifest);
-    return { manifest, unreadableCount };
+    for (const path of manifestPaths) {
+      await writeRecordFile(files, `${directory}/${path}`, manifest);
+    }
+    return { manifest, cursors, unreadableCount };
   }
 }

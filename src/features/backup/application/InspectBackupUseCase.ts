@@ -2,12 +2,12 @@ import type { Core } from '../../../application/Core';
 import { discardFiles, temporaryPath } from '../../../application/keptFiles';
 import type { RestorePlan } from '../domain/RestorePlan';
 import { BackupReader } from './BackupReader';
-import type { RecordDeps } from './exportRecords';
+import type { BackupDeps } from './backupDeps';
 import { extractBackup } from './extractBackup';
 import { planRestore } from './planRestore';
 import { ignoreProgress, scaleProgress } from './progress';
 
-/** A backup that is extracted and fully validated. */
+/** A backup that is extracted and checked. */
 export interface StagedBackup {
   reader: BackupReader;
   plan: RestorePlan;
@@ -15,9 +15,7 @@ export interface StagedBackup {
 
 /** The first phase of a restore. It writes only to the temporary directory. */
 export class InspectBackupUseCase {
-  constructor(
-    private readonly deps: RecordDeps & Pick<Core, 'archiver' | 'fileChooser' | 'newId'>,
-  ) {}
+  constructor(private readonly deps: BackupDeps & Pick<Core, 'archiver' | 'fileChooser'>) {}
 
   /** Opens the file picker. Resolves `null` on cancel, and rejects an invalid file with a DomainError. */
   async execute(onProgress = ignoreProgress): Promise<StagedBackup | null> {

@@ -1,8 +1,12 @@
-import { createServiceToken } from '../../../application/ServiceToken';
+import { backupSectionsToken } from '../../../application/BackupSection';
+import type { Core } from '../../../application/Core';
+import { createServiceToken, type ServiceResolver } from '../../../application/ServiceToken';
+import type { BackupDeps } from './backupDeps';
 import { BackupStatusTracker } from './BackupStatusTracker';
 import { CreateBackupUseCase } from './CreateBackupUseCase';
 import { InspectBackupUseCase } from './InspectBackupUseCase';
 import { MissingRecordsDetector } from './MissingRecordsDetector';
+import { PhoneRegistry } from './PhoneRegistry';
 import { RestoreBackupUseCase } from './RestoreBackupUseCase';
 
 export const backupStatusToken = createServiceToken(
@@ -10,19 +14,31 @@ export const backupStatusToken = createServiceToken(
   core => new BackupStatusTracker(core),
 );
 
+export const phoneRegistryToken = createServiceToken(
+  'phoneRegistry',
+  core => new PhoneRegistry(core),
+);
+
+const resolveDeps = (core: Core, resolve: ServiceResolver): Core & BackupDeps => ({
+  ...core,
+  sections: resolve(backupSectionsToken),
+  status: resolve(backupStatusToken),
+  phones: resolve(phoneRegistryToken),
+});
+
 export const createBackupToken = createServiceToken(
   'createBackup',
-  core => new CreateBackupUseCase(core),
+  (core, resolve) => new CreateBackupUseCase(resolveDeps(core, resolve)),
 );
 
 export const inspectBackupToken = createServiceToken(
   'inspectBackup',
-  core => new InspectBackupUseCase(core),
+  (core, resolve) => new InspectBackupUseCase(resolveDeps(core, resolve)),
 );
 
 export const restoreBackupToken = createServiceToken(
   'restoreBackup',
-  (core, resolve) => new RestoreBackupUseCase(core, resolve(backupStatusToken)),
+  (core, resolve) => new RestoreBackupUseCase(resolveDeps(core, resolve)),
 );
 
 export const missingRecordsToken = createServiceToken(

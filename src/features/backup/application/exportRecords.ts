@@ -1,77 +1,100 @@
-import type { Core } from '../../../application/Core';
-import { writeRecordFile } from '../../../application/recordFiles';
 import { listRequiredFiles } from '../../../domain/services/formFiles';
 import {
   companyPath,
   getFormPath,
   getProjectPath,
+  getSectionPath,
   type BackupManifest,
 } from '../domain/backupFormat';
-import { listCompanyFiles } from '../domain/mergeCompany';
+import { listCompanyFiles, omitLocalFields, omitPriceFields } from '../domain/companyTransfer';
+import type { BackupDeps } from './backupDeps';
+import type { BackupWriter } from './BackupWriter';
 import type { ProgressListener } from './progress';
 import { readLocalRecord } from './readLocalRecord';
-
-export type RecordDeps = Pick<
-  Core,
-  'formStore' | 'projectStore' | 'companyStore' | 'catalog' | 'files' | 'sessions'
->;
+import type { RecordSelection } from './selectRecords';
 
 export interface ExportedRecords {
-  recordPaths: Pick<BackupManifest, 'company' | 'projects' | 'forms'>;
-  referencedPaths: Set<string>;
+  inventory: Pick<
+    BackupManifest,
+    'phone' | 'projectName' | 'company' | 'projects' | 'forms' | 'sections'
+  >;
   unreadableCount: number;
 }
 
-/** Writes each readable record to `directory` as JSON, holding one in memory at a time. */
+/** Writes each readable record of `selection` as JSON, holding one in memory at a time. */
 export async function exportRecords(
-  { formStore, projectStore, companyStore, catalog, files }: RecordDeps,
-  directory: string,
+  deps: BackupDeps,
+  { scope, formIds, includesPrices, ...selection }: RecordSelection,
+  writer: BackupWriter,
   onProgress: ProgressListener,
 ): Promise<ExportedRecords> {
-  const referencedPaths = new Set<string>();
+  const { formStore, projectStore, companyStore, catalog } = deps;
   let unreadableCount = 0;
-
-  async function exportRecord<Value>(
-    read: Promise<Value>,
-    getPath: (value: Value) => string,
-    listFiles: (value: Value) => string[] = () => [],
-  ): Promise<string | null> {
+  async function readRecord<Value>(read: Promise<Value>): Promise<Value | undefined> {
     const record = await readLocalRecord(read);
-    if (record.state !== 'readable') {
-      unreadableCount++;
-      return null;
+    if (record.state === 'readable') {
+      return record.value;
     }
-    const path = getPath(record.value);
-    await writeRecordFile(files, `${directory}/${path}`, record.value);
-    listFiles(record.value).forEach(file => referencedPaths.add(file));
-    return path;
+    // The change log also lists records that have since been deleted.
+    unreadableCount += Number(record.state !== 'missing');
+    return undefined;
   }
 
-  const company = await exportRecord(companyStore.get(), () => companyPath, listCompanyFiles);
-
-  // Oldest first, so that a restore appends to the index and preserves the order of ties.
-  const projects = [];
-  for (const { id } of [...(await projectStore.allRows())].reverse()) {
-    projects.push(await exportRecord(projectStore.get(id), () => getProjectPath(id)));
-  }
-  const formRows = [...(await formStore.allRows())].reverse();
-  const forms = [];
-  for (const { id } of formRows) {
-    forms.push(
-      await exportRecord(formStore.get(id), getFormPath, form =>
-        listRequiredFiles(form, catalog.of(form.type)),
-      ),
+  const company = await readRecord(companyStore.get());
+  if (company) {
+    const shared = scope === 'setup' ? omitLocalFields(company) : company;
+    await writer.writeRecord(
+      companyPath,
+      includesPrices ? shared : omitPriceFields(shared),
+      listCompanyFiles(shared),
     );
-    onProgress(forms.length / formRows.length);
   }
 
+  const projectIds = new Set(selection.projectIds);
+  const forms: { path: string; createdAt: string }[] = [];
+  for (const [index, id] of formIds.entries()) {
+    const form = await readRecord(formStore.get(id));
+    if (form) {
+      const path = getFormPath(form);
+      await writer.writeRecord(path, form, listRequiredFiles(form, catalog.of(form.type)));
+      forms.push({ path, createdAt: form.createdAt });
+      projectIds.add(form.projectId);
+    }
+    onProgress((index + 1) / formIds.length);
+  }
+  if (scope === 'newWork') {
+    // The change log is in the order of edits, which is not that of the list.
+    forms.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+  }
+
+  const projects: { path: string; name: string }[] = [];
+  for (const id of projectIds) {
+    const project = await readRecord(projectStore.get(id));
+    if (project) {
+      await writer.writeRecord(getProjectPath(id), project);
+      projects.push({ path: getProjectPath(id), name: project.name });
+    }
+  }
+
+  const sections: string[] = [];
+  for (const section of includesPrices ? deps.sections : []) {
+    const value = await readRecord(section.exportValue());
+    if (value) {
+      await writer.writeRecord(getSectionPath(section.key), value);
+      sections.push(section.key);
+    }
+  }
+
+  const { phoneId = '', yourName = '', initials = '' } = company ?? {};
   return {
-    recordPaths: {
-      company,
-      projects: projects.filter(path => path !== null),
-      forms: forms.filter(path => path !== null),
+    inventory: {
+      phone: { phoneId, yourName, initials },
+      projectName: (scope === 'project' && projects[0]?.name) || '',
+      company: company ? companyPath : null,
+      projects: projects.map(({ path }) => path),
+      forms: forms.map(({ path }) => path),
+      sections,
     },
-    referencedPaths,
     unreadableCount,
   };
 }

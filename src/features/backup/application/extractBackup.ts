@@ -5,9 +5,10 @@ import { findBackupRoot } from '../domain/archiveLayout';
 import { DamagedBackupError, ForeignFileError } from '../domain/backupErrors';
 import { assertFreeSpace, sumSizes } from './assertFreeSpace';
 import type { ProgressListener } from './progress';
+import { salvageEntries } from './salvageEntries';
 import { StagingDirectory } from './StagingDirectory';
 
-type ExtractDeps = Pick<Core, 'files' | 'archiver'>;
+type ExtractDeps = Pick<Core, 'files' | 'archiver' | 'newId'>;
 
 /** The first three bytes of a zip, `PK\x03`. */
 // eslint-disable-next-line lingui/no-unlocalized-strings -- Base64 data.
@@ -46,9 +47,8 @@ export async function extractBackup(
     await archiver.unpack(zipPath, directory, onProgress);
   } catch {
     // The library reports a full disk and corrupt data with the same error code.
-    await files.remove(directory);
-    await assertFreeSpace(files, requiredBytes);
-    throw new DamagedBackupError(msg`This backup is damaged: the zip cannot be unpacked.`);
+    await assertFreeSpace(files, 0);
+    await salvageEntries(deps, zipPath, directory, entries);
   }
-  return StagingDirectory.open(files, directory, root);
+  return StagingDirectory.open(deps, directory, root);
 }

@@ -1,99 +1,119 @@
-import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { serializeRecord } from '../../../domain/format/codec';
-import { exceedsBytes, limits } from '../../../domain/limits';
-import { DamagedEntryError, OversizedRecordError } from '../domain/backupErrors';
-import { mergeCompany } from '../domain/mergeCompany';
-import { mergeForm } from '../domain/mergeForm';
+import { blankCompany } from '../../../domain/entities/Company';
+import { formNumber } from '../../../domain/services/numbering';
 import {
   findDuplicateNumbers,
-  type FormOutcome,
-  type NumberedForm,
-  type RestorePlan,
-} from '../domain/RestorePlan';
+  listNumberSeries,
+  resolveNumberSeries,
+} from '../../../domain/services/numberSeries';
+import { getNumberFromPath } from '../domain/backupFormat';
+import type { PlannedForm, RestorePlan } from '../domain/RestorePlan';
+import type { BackupDeps } from './backupDeps';
 import type { BackupReader } from './BackupReader';
-import type { RecordDeps } from './exportRecords';
+import { planForm, type PlanContext } from './planForm';
+import { planCompany, planProjects, planSections } from './planSettings';
 import type { ProgressListener } from './progress';
-import { isReplaceable, readLocalRecord } from './readLocalRecord';
+import { readLocalRecord } from './readLocalRecord';
 
-/** Applies the store's size limit in advance, so that it cannot interrupt the restore. */
-function assertRecordSize(name: string, value: unknown, maxBytes: number): void {
-  if (exceedsBytes(serializeRecord(value), maxBytes)) {
-    throw new OversizedRecordError(name);
+/** A damaged company has lost this phone's initials, so the phone is asked as a new one is. */
+async function getIdentityQuestion(
+  { reader, company, formStore }: PlanContext,
+  isCompanyDamaged: boolean,
+): Promise<RestorePlan['identityQuestion']> {
+  if (company.phoneId) {
+    return null;
   }
+  if (reader.manifest.scope === 'setup') {
+    return 'join';
+  }
+  const hasNeverHadForms = Object.keys(await formStore.counters()).length === 0;
+  return hasNeverHadForms || isCompanyDamaged ? 'joinOrReplace' : null;
 }
 
-async function planForm(
-  { formStore, sessions, catalog }: RecordDeps,
-  incoming: FieldForm,
-): Promise<FormOutcome> {
-  const local = await readLocalRecord(formStore.get(incoming.id));
-  if (local.state !== 'readable') {
-    assertRecordSize(incoming.number, incoming, limits.storedFormBytes);
-    return ({ missing: 'added', damaged: 'repaired', newerFormat: 'skipped' } as const)[
-      local.state
-    ];
-  }
-  // A form whose project or company is damaged has no session until the restore repairs those.
-  const localForm = await sessions.readForm(incoming.id).then(
-    opened => opened.form,
-    () => local.value,
+async function listNextNumbers({ reader, catalog }: PlanContext): Promise<string[]> {
+  const { counters, phone } = reader.manifest;
+  const company = (await reader.readCompany()) ?? { ...blankCompany, ...phone };
+  return catalog.all
+    .flatMap(definition => listNumberSeries(definition, company))
+    .flatMap(series => {
+      const { counterKey, prefix, startingNumber } = resolveNumberSeries(series, company);
+      const sequence = Math.max(counters[counterKey] ?? 1, startingNumber);
+      return sequence > 1 ? formNumber(prefix, sequence) : [];
+    });
+}
+
+/** Phones without initials, and clones, have no id of their own, so only their numbers give them away. */
+async function findSharedInitials(
+  { reader, company, phones }: PlanContext,
+  hasDuplicateNumbers: boolean,
+): Promise<string | null> {
+  const { initials, phoneId } = reader.manifest.phone;
+  const knownPhones = (await phones.listKnownPhones()).filter(
+    phone => phone.phoneId !== company.phoneId,
   );
-  const { form } = mergeForm(localForm, incoming, catalog.of(incoming.type));
-  assertRecordSize(form.number, form, limits.storedFormBytes);
-  if (form === localForm) {
-    return 'unchanged';
-  }
-  return form.updatedAt === local.value.updatedAt ? 'historyExtended' : 'updated';
+  const isShared = [company, ...knownPhones].some(
+    phone =>
+      phone.initials === initials &&
+      (hasDuplicateNumbers || (initials !== '' && phone.phoneId !== phoneId)),
+  );
+  return isShared ? initials : null;
 }
 
-/** A dry run: validates every record in the backup and compares it with the device's. */
+/** A dry run: checks every entry of the backup and compares its records with the device's. */
 export async function planRestore(
-  deps: RecordDeps,
+  deps: BackupDeps,
   reader: BackupReader,
   onProgress: ProgressListener,
 ): Promise<RestorePlan> {
-  const { formStore, projectStore, companyStore } = deps;
-  const company = await reader.readCompany();
-  const localCompany = await readLocalRecord(companyStore.get());
-
-  let addedProjectCount = 0;
-  for (const path of reader.manifest.projects) {
-    const project = await reader.readProject(path);
-    assertRecordSize(project.name, project, limits.recordBytes);
-    if (isReplaceable(await readLocalRecord(projectStore.get(project.id)))) {
-      addedProjectCount++;
-    }
-  }
-
-  const formCounts = {
-    added: 0,
-    repaired: 0,
-    updated: 0,
-    historyExtended: 0,
-    unchanged: 0,
-    skipped: 0,
+  const localCompany = await readLocalRecord(deps.companyStore.get());
+  const context: PlanContext = {
+    ...deps,
+    reader,
+    locale: await deps.locales.getScreenLocale(),
+    company: localCompany.state === 'readable' ? localCompany.value : blankCompany,
   };
-  const incomingForms = new Map<string, NumberedForm>();
-  for (const path of reader.manifest.forms) {
-    const form = await reader.readForm(path);
-    if (incomingForms.has(form.id)) {
-      throw new DamagedEntryError(path, 'duplicate');
+  const companyPlan = await planCompany(context);
+  const projectPlan = await planProjects(context);
+  const sectionPlan = await planSections(context);
+  const partPlans = [companyPlan, projectPlan, sectionPlan];
+
+  const formsById = new Map<string, PlannedForm>();
+  const lostNumbers: string[] = [];
+  for (const [index, path] of reader.manifest.forms.entries()) {
+    const form = await planForm(context, path);
+    if (form && !formsById.has(form.id)) {
+      formsById.set(form.id, form);
+    } else {
+      lostNumbers.push(getNumberFromPath(path));
     }
-    incomingForms.set(form.id, { id: form.id, number: form.number });
-    formCounts[await planForm(deps, form)]++;
-    onProgress(incomingForms.size / reader.manifest.forms.length);
+    onProgress((index + 1) / reader.manifest.forms.length);
   }
 
-  const localRows = await formStore.allRows();
+  const forms = [...formsById.values()];
+  const localRows = await deps.formStore.allRows();
+  const knownDuplicates = findDuplicateNumbers(localRows);
+  const duplicateNumbers = [
+    ...findDuplicateNumbers([
+      ...localRows.filter(({ id }) => !formsById.has(id)),
+      ...forms
+        .filter(form => form.outcome !== 'deleted' || form.hasUnseenChanges)
+        .map(({ name }) => ({ number: name })),
+    ]),
+  ].filter(number => !knownDuplicates.has(number));
   return {
-    formCounts,
-    addedProjectCount,
-    addsCompany:
-      company !== null &&
-      (localCompany.state === 'readable'
-        ? mergeCompany(localCompany.value, company) !== localCompany.value
-        : isReplaceable(localCompany)),
-    duplicateNumbers: findDuplicateNumbers(localRows, [...incomingForms.values()]),
-    includesAllLocalForms: localRows.every(({ id }) => incomingForms.has(id)),
+    ...companyPlan,
+    ...projectPlan,
+    ...sectionPlan,
+    forms,
+    conflicts: partPlans.flatMap(plan => plan.conflicts),
+    lostRecordNames: [...partPlans.flatMap(plan => plan.lostRecordNames), ...lostNumbers],
+    duplicateNumbers: duplicateNumbers.sort(),
+    sharedInitials: await findSharedInitials(
+      context,
+      duplicateNumbers.length > 0 && localRows.length > 0,
+    ),
+    hasLocalForms: localRows.length > 0,
+    hasLocalProjects: (await deps.projectStore.recentRows()).length > 0,
+    identityQuestion: await getIdentityQuestion(context, localCompany.state === 'damaged'),
+    nextNumbers: await listNextNumbers(context),
   };
 }

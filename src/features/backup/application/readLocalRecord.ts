@@ -20,6 +20,3 @@ export async function readLocalRecord<Value>(read: Promise<Value>): Promise<Loca
     throw error;
   }
 }
-
-export const isReplaceable = ({ state }: LocalRecord<unknown>): boolean =>
-  state === 'missing' || state === 'damaged';

@@ -4,7 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Download from 'lucide-react-native/icons/download';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import {
@@ -15,7 +18,6 @@ import {
   PushButton,
   ScrollBody,
   TitledGroup,
-  Txt,
 } from '../../../components';
 import { useLocale } from '../../../hooks';
 import {
@@ -25,12 +27,13 @@ import {
   reminderMessage,
 } from '../domain/backupText';
 import type { BackupScreenModel } from '../hooks/useBackupScreen';
+import { BackupScopeFields } from './BackupScopeFields';
 
 export function BackupOptions({ model }: { model: BackupScreenModel }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { createdBackup, createBackup, chooseBackup } = model;
-  const status = model.status.data;
+  const { status } = model;
   const omissions =
     createdBackup &&
     describeOmissions(createdBackup.manifest, locale, createdBackup.unreadableCount);
@@ -56,11 +59,7 @@ export function BackupOptions({ model }: { model: BackupScreenModel }): ReactEle
             />
           )}
           {omissions ? <Callout icon={TriangleAlert} tint="caution" text={omissions} /> : null}
-          <Txt variant="small" tone="muted">
-            {t(
-              msg`A backup is one zip file of your forms, signatures, photos, sent PDFs and settings. Keep it off this device, in a cloud drive or at the office. Anyone who has the file can read it.`,
-            )}
-          </Txt>
+          <BackupScopeFields model={model.scope} />
         </TitledGroup>
         <TitledGroup title={t(msg`Restore`)} bare>
           <LinkRow
@@ -68,6 +67,26 @@ export function BackupOptions({ model }: { model: BackupScreenModel }): ReactEle
             label={t(msg`Choose a backup`)}
             value={t(msg`You see what it holds first. Restoring deletes nothing.`)}
             onPress={chooseBackup}
+          />
+        </TitledGroup>
+        <TitledGroup title={t(msg`Several phones`)} bare>
+          <LinkRow
+            icon={FileInput}
+            label={t(msg`Import a setup file`)}
+            value={t(msg`Get your company’s details and projects on this phone.`)}
+            onPress={chooseBackup}
+          />
+          <LinkRow
+            icon={UserPlus}
+            label={t(msg`Set up another phone`)}
+            value={t(msg`Make a setup file for your crew.`)}
+            onPress={model.openSetupFile}
+          />
+          <LinkRow
+            icon={Smartphone}
+            label={t(msg`This phone`)}
+            value={model.phoneDescription}
+            onPress={model.openThisPhone}
           />
         </TitledGroup>
       </ScrollBody>

@@ -3,27 +3,32 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   ActionBar,
   Callout,
+  FocusContext,
   IconRow,
   Panel,
   PushButton,
   ScrollBody,
-  TitledGroup,
   Txt,
 } from '../../../components';
-import { formatCalendarDate, formatInteger } from '../../../domain/locale';
 import { useLocale } from '../../../hooks';
 import type { StagedBackup } from '../application/InspectBackupUseCase';
 import {
   describeContents,
-  describeDuplicates,
   describeOmissions,
-  listPlanLines,
+  describeScope,
+  describeSource,
 } from '../domain/backupText';
+import { describeSharedInitials } from '../domain/restoreText';
 import type { BackupScreenModel } from '../hooks/useBackupScreen';
+import { useRestoreChoices } from '../hooks/useRestoreChoices';
+import { IdentityQuestion } from './IdentityQuestion';
+import { RestoreDecisions } from './RestoreDecisions';
+import { RestoreEffects } from './RestoreEffects';
 
 interface RestoreSummaryProps {
   backup: StagedBackup;
@@ -34,64 +39,63 @@ interface RestoreSummaryProps {
 export function RestoreSummary({ backup, model }: RestoreSummaryProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { isRestored, confirmRestore, cancelRestore, showForms } = model;
-  const { manifest } = backup.reader;
+  const { isRestored, confirmRestore, closeSummary, showForms } = model;
+  const {
+    plan,
+    reader: { manifest },
+  } = backup;
+  const answers = useRestoreChoices(backup, choices => confirmRestore(backup, choices));
+  const isSetup = manifest.scope === 'setup';
+  const resultTitle = t(isSetup ? msg`This phone is set up` : msg`Backup restored`);
   const warnings = [
-    describeDuplicates(backup.plan.duplicateNumbers, locale),
+    plan.sharedInitials === null ? '' : describeSharedInitials(plan.sharedInitials, locale),
     describeOmissions(manifest, locale),
   ];
   return (
-    <>
-      <ScrollBody>
+    <FormProvider {...answers.fields}>
+      {/* The key scrolls the result to its top. */}
+      <ScrollBody key={String(isRestored)}>
         <Panel>
           <View aria-live="polite">
             <IconRow
               icon={isRestored ? CircleCheck : FileArchive}
-              label={
-                isRestored
-                  ? t(msg`Backup restored`)
-                  : t(msg`Backup of ${{ date: formatCalendarDate(manifest.createdAt, locale) }}`)
-              }
-              value={describeContents(manifest, locale)}
-            />
+              label={isRestored ? resultTitle : describeScope(manifest, locale)}
+              value={describeSource(manifest, locale)}
+            >
+              <Txt variant="small" tone="muted">
+                {describeContents(manifest, locale)}
+              </Txt>
+            </IconRow>
           </View>
           {warnings.filter(Boolean).map(warning => (
             <Callout key={warning} icon={TriangleAlert} tint="caution" text={warning} />
           ))}
         </Panel>
-        <TitledGroup title={isRestored ? t(msg`What changed`) : t(msg`What will change`)}>
-          {listPlanLines(backup.plan, locale).map(({ label, count }) => (
-            <View key={label} accessible className="flex-row gap-4">
-              <Txt className="flex-1">{label}</Txt>
-              <Txt variant="strong">{formatInteger(count, locale)}</Txt>
-            </View>
-          ))}
-          <Txt variant="small" tone="muted">
-            {t(
-              msg`Nothing is deleted. Where a form differs, the newer edit is current and the other stays in its History.`,
-            )}
-          </Txt>
-        </TitledGroup>
+        {!isRestored && (
+          <FocusContext.Provider value={answers.focus}>
+            {plan.identityQuestion && <IdentityQuestion plan={plan} />}
+            <RestoreDecisions plan={plan} model={answers} />
+          </FocusContext.Provider>
+        )}
+        <RestoreEffects plan={plan} choices={answers.choices} isRestored={isRestored} />
       </ScrollBody>
       <ActionBar>
+        <PushButton
+          label={isRestored ? t(msg`Done`) : t(msg`Cancel`)}
+          look="outline"
+          className="grow"
+          onPress={closeSummary}
+        />
         {isRestored ? (
           <PushButton label={t(msg`Show forms`)} className="grow" onPress={showForms} />
         ) : (
-          <>
-            <PushButton
-              label={t(msg`Cancel`)}
-              look="outline"
-              className="grow"
-              onPress={cancelRestore}
-            />
-            <PushButton
-              label={t(msg`Restore`)}
-              className="grow"
-              onPress={() => confirmRestore(backup)}
-            />
-          </>
+          <PushButton
+            label={t(isSetup ? msg`Set up` : msg`Restore`)}
+            className="grow"
+            onPress={answers.submitChoices}
+          />
         )}
       </ActionBar>
-    </>
+    </FormProvider>
   );
 }

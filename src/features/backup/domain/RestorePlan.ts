@@ -1,35 +1,91 @@
-import type { FormRow } from '../../../domain/entities/FormRow';
+import type { SectionPlan } from '../../../application/BackupSection';
+import type { FieldConflict } from '../../../domain/merge/FieldConflict';
+import type { PhoneIdentity } from './phoneIdentity';
 
-export type FormOutcome =
+export type RecordOutcome =
   /** Not on the device. */
   | 'added'
+  /** Deleted on the device, so it is restored only if ticked. */
+  | 'deleted'
   /** The local record is damaged, and the backup's replaces it. */
   | 'repaired'
-  /** The backup's edit is newer and becomes current. */
+  /** The backup has changes that the device lacks. */
   | 'updated'
-  /** The local edit stays current, and its History gains entries. */
-  | 'historyExtended'
   | 'unchanged'
   /** The local record has a newer format version and must not be overwritten. */
   | 'skipped';
 
-/** What a backup contains and what restoring it changes. */
+export interface PlannedRecord {
+  id: string;
+  /** Of its entry in the backup. */
+  path: string;
+  /** A form's number or a project's name. */
+  name: string;
+  outcome: RecordOutcome;
+  /** Of a deleted record: it has changes that the deletion never saw. */
+  hasUnseenChanges?: boolean;
+}
+
+export interface PlannedForm extends PlannedRecord {
+  title: string;
+  projectId: string;
+  /** The intact files in the backup that the restored form needs. */
+  filePaths: string[];
+  /** The files that it needs, and that are neither intact in the backup nor on the device. */
+  lostFileCount: number;
+  /** What both phones changed, or `''`. */
+  conflictText: string;
+}
+
+/** What restoring a backup changes, and what it asks. Its text is translated. */
 export interface RestorePlan {
-  formCounts: Record<FormOutcome, number>;
-  addedProjectCount: number;
-  addsCompany: boolean;
+  forms: PlannedForm[];
+  projects: PlannedRecord[];
+  sections: SectionPlan[];
+  changesCompany: boolean;
+  /** Of the company, the projects and the sections. */
+  conflicts: FieldConflict[];
+  /** The names of the records that are missing, damaged or too large. */
+  lostRecordNames: string[];
   duplicateNumbers: string[];
-  /** Whether every form on the device is also in the backup. */
-  includesAllLocalForms: boolean;
+  duplicateProjectNames: string[];
+  /** The initials, possibly blank, that the backup's phone shares with another. Else `null`. */
+  sharedInitials: string | null;
+  hasLocalForms: boolean;
+  hasLocalProjects: boolean;
+  identityQuestion: 'join' | 'joinOrReplace' | null;
+  /** What this phone would issue next as the replacement of the backup's phone. */
+  nextNumbers: string[];
 }
 
-export type NumberedForm = Pick<FormRow, 'id' | 'number'>;
-
-/** The numbers that an incoming form shares with a form of another id, sorted. */
-export function findDuplicateNumbers(local: NumberedForm[], incoming: NumberedForm[]): string[] {
-  const idsByNumber = new Map(incoming.map(({ number }) => [number, new Set<string>()]));
-  for (const { id, number } of [...local, ...incoming]) {
-    idsByNumber.get(number)?.add(id);
-  }
-  return [...idsByNumber].flatMap(([number, ids]) => (ids.size > 1 ? [number] : [])).sort();
+export interface RestoreChoices {
+  /** The deleted forms and projects to bring back. */
+  tickedIds: ReadonlySet<string>;
+  /** The conflicts in which the backup's value wins. */
+  incomingConflictIds: ReadonlySet<string>;
+  /** The answer to `identityQuestion`: the name and initials to join with, or `replace`. */
+  identity: PhoneIdentity | 'replace' | null;
 }
+
+export const listDeletedRecords = ({
+  forms,
+  projects,
+}: RestorePlan): (PlannedRecord & { title?: string })[] =>
+  [...forms, ...projects].filter(({ outcome }) => outcome === 'deleted');
+
+/** A phone that is being set up starts from the file's values, and any other from its own. */
+export const getDefaultChoices = (plan: RestorePlan): RestoreChoices => ({
+  tickedIds: new Set(
+    listDeletedRecords(plan).flatMap(record => (record.hasUnseenChanges ? record.id : [])),
+  ),
+  incomingConflictIds: new Set(plan.identityQuestion ? plan.conflicts.map(({ id }) => id) : []),
+  identity: null,
+});
+
+export const isSelected = (
+  { id, outcome }: PlannedRecord,
+  { tickedIds }: RestoreChoices,
+): boolean => (outcome === 'deleted' ? tickedIds.has(id) : outcome !== 'skipped');
+
+export const hasLosses = ({ lostRecordNames, forms }: RestorePlan): boolean =>
+  lostRecordNames.length > 0 || forms.some(form => form.lostFileCount > 0);

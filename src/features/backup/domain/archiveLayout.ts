@@ -5,7 +5,7 @@ import {
   MultipleBackupsError,
   UnsafePathError,
 } from './backupErrors';
-import { manifestPath } from './backupFormat';
+import { manifestPaths } from './backupFormat';
 
 /** Some Windows zip tools write backslashes as separators. */
 const splitPath = (path: string): string[] =>
@@ -25,17 +25,19 @@ export function findBackupRoot(entries: ArchiveEntry[]): string {
   if (unsafeEntry) {
     throw new UnsafePathError(unsafeEntry.path);
   }
-  const [root, ...otherRoots] = entries
-    .map(({ path }) => splitPath(path))
-    .filter(segments => segments.at(-1) === manifestPath)
-    .map(segments => segments.slice(0, -1).join('/'));
+  const manifestEntries = entries.filter(({ path }) =>
+    manifestPaths.some(name => name === splitPath(path).at(-1)),
+  );
+  const [root, ...otherRoots] = new Set(
+    manifestEntries.map(({ path }) => splitPath(path).slice(0, -1).join('/')),
+  );
   if (root === undefined) {
     throw new ForeignFileError();
   }
   if (otherRoots.length > 0) {
     throw new MultipleBackupsError(otherRoots.length + 1);
   }
-  if (entries.some(entry => entry.isEncrypted)) {
+  if (manifestEntries.every(entry => entry.isEncrypted)) {
     throw new EncryptedBackupError();
   }
   return root;

@@ -33,29 +33,6 @@ export class DamagedBackupError extends DomainError {
   }
 }
 
-const entryProblemMessages = {
-  missing: (path: string) => msg`This backup is damaged: “${path}” is missing.`,
-  changed: (path: string) =>
-    msg`This backup is damaged: “${path}” has changed since the backup was made.`,
-  duplicate: (path: string) => msg`This backup is damaged: “${path}” repeats another form.`,
-  unreadable: (path: string) =>
-    msg`This backup is damaged: “${path}” is too large, or cannot be read as a record in UTF-8 JSON.`,
-};
-
-export class DamagedEntryError extends DamagedBackupError {
-  constructor(path: string, problem: keyof typeof entryProblemMessages) {
-    super(entryProblemMessages[problem](shorten(path, maxPathLength)));
-  }
-}
-
-export class InvalidEntryError extends DamagedBackupError {
-  constructor(path: string, fieldName: string) {
-    super(
-      msg`This backup is damaged: “${{ path: shorten(path, maxPathLength) }}” has no valid “${fieldName}”.`,
-    );
-  }
-}
-
 export class NewerBackupError extends DomainError {
   constructor() {
     super(
@@ -72,14 +49,6 @@ export class UnsafePathError extends DomainError {
   }
 }
 
-export class OversizedRecordError extends DomainError {
-  constructor(name: string) {
-    super(
-      msg`${{ name: shorten(name, maxPathLength) }} would pass the limit of 1 MB once restored.`,
-    );
-  }
-}
-
 export class InsufficientSpaceError extends DomainError {
   constructor(requiredBytes: number, freeBytes: number) {
     super(locale => {
@@ -87,5 +56,12 @@ export class InsufficientSpaceError extends DomainError {
       const free = formatInteger(Math.floor(freeBytes / bytesPerMegabyte), locale);
       return msg`This backup needs ${required} MB of free space, and this device has ${free} MB. Free some space and try again.`;
     });
+  }
+}
+
+/** The system emptied its cache between the two phases of a restore. */
+export class EvictedBackupError extends DomainError {
+  constructor() {
+    super(msg`This device has cleared its temporary files. Choose the backup again.`);
   }
 }

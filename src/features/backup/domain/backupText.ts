@@ -3,12 +3,10 @@ import { formatCalendarDate, formatInteger, type Locale } from '../../../domain/
 import { formatFormCount, formatProjectCount } from '../../../domain/services/recordCounts';
 import { joinParts } from '../../../domain/services/text';
 import type { BackupManifest } from './backupFormat';
-import type { RestorePlan } from './RestorePlan';
 
-const maxListedNumbers = 30;
 const nonBreakingSpace = '\u00A0';
 
-export const reminderMessage = msg`You have a month of work that is only on this device.`;
+export const reminderMessage = msg`Signed or sent work has had no backup for a week.`;
 
 export const describeLastBackup = (lastBackupAt: string | null, locale: Locale): string =>
   lastBackupAt
@@ -29,10 +27,28 @@ function formatSentPdfCount(count: number, locale: Locale): string {
   );
 }
 
+export function describeScope({ scope, projectName }: BackupManifest, { t }: Locale): string {
+  const messages = {
+    everything: msg`Backup of everything`,
+    newWork: msg`Backup of new work`,
+    project: msg`Backup of the project ${projectName}`,
+    setup: msg`Setup file`,
+  };
+  return t(messages[scope]);
+}
+
+export const describeSource = ({ createdAt, phone }: BackupManifest, locale: Locale): string =>
+  joinParts([formatCalendarDate(createdAt, locale), phone.yourName, phone.initials]);
+
 export function describeContents(
-  { forms, projects, files }: BackupManifest,
+  { scope, forms, projects, files }: BackupManifest,
   locale: Locale,
 ): string {
+  if (scope === 'setup') {
+    return locale.t(
+      msg`Company settings and ${{ projects: formatProjectCount(projects.length, locale) }}`,
+    );
+  }
   const countFiles = (directory: string): number =>
     Object.keys(files).filter(path => path.startsWith(`${directory}/`)).length;
   const imageCount = countFiles('images');
@@ -69,39 +85,3 @@ export function describeOmissions(
     ' ',
   );
 }
-
-/** Returns `''` if there are no duplicates. */
-export function describeDuplicates(numbers: string[], { t }: Locale): string {
-  if (numbers.length === 0) {
-    return '';
-  }
-  const numberCount = numbers.length;
-  const listedNumbers = numbers.slice(0, maxListedNumbers).join(', ');
-  const unlistedCount = numberCount - maxListedNumbers;
-  return [
-    t(
-      msg`${plural(numberCount, { one: 'Different forms share # number, and all are kept:', other: 'Different forms share # numbers, and all are kept:' })}`,
-    ),
-    unlistedCount > 0 ? t(msg`${listedNumbers} and ${unlistedCount} more`) : listedNumbers,
-  ].join('\n');
-}
-
-export interface PlanLine {
-  label: string;
-  count: number;
-}
-
-export const listPlanLines = (
-  { formCounts, addedProjectCount, addsCompany }: RestorePlan,
-  { t }: Locale,
-): PlanLine[] =>
-  [
-    { label: t(msg`Forms added`), count: formCounts.added },
-    { label: t(msg`Unreadable forms recovered`), count: formCounts.repaired },
-    { label: t(msg`Forms updated from the backup`), count: formCounts.updated },
-    { label: t(msg`Forms newer on this device`), count: formCounts.historyExtended },
-    { label: t(msg`Forms already up to date`), count: formCounts.unchanged },
-    { label: t(msg`Forms skipped until you update the app`), count: formCounts.skipped },
-    { label: t(msg`Projects added`), count: addedProjectCount },
-    { label: t(msg`Company added`), count: Number(addsCompany) },
-  ].filter(({ count }) => count > 0);

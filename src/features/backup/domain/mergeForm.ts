@@ -1,85 +1,52 @@
 import equal from 'fast-deep-equal';
+import type { DeletionRecord } from '../../../domain/entities/DeletionRecord';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import type { DeliveryState, SentCopy } from '../../../domain/entities/SentCopy';
-import { descendsFrom, mergeVectors } from '../../../domain/entities/VersionVector';
-import type { FormDefinition } from '../../../domain/FormDefinition';
-import { createVersion, type VersionSnapshot } from '../../../domain/services/formVersions';
+import { descendsFrom } from '../../../domain/entities/VersionVector';
+import { toFormReplica } from '../../../domain/merge/formTree';
+import { listRetiredRevisions } from '../../../domain/merge/listRetiredRevisions';
+import type { OpenedForm } from '../../../domain/OpenedForm';
+import { pinPrintedState } from '../../../domain/services/revisions';
+import { rankSides, type FormSide } from './FormSide';
+import { mergeConcurrentForms, type FormMerge } from './mergeConcurrentForms';
+import { uniteById, uniteHistory } from './uniteHistory';
 
-export interface FormMerge {
-  /** The same object as the local form if the merge changes nothing. */
-  form: FieldForm;
-  /** The side that is not current, if the two differ. Write it before saving `form`. */
-  superseded?: VersionSnapshot;
-}
-
-/** An id that is in both lists keeps its item from `preferred`. */
-const unionById = <Item extends { id: string }>(preferred: Item[], others: Item[]): Item[] => [
-  ...preferred,
-  ...others.filter(({ id }) => !preferred.some(item => item.id === id)),
-];
-
-const statePrecedence: Record<DeliveryState, number> = {
-  pending: 0,
-  withdrawn: 1,
-  enclosed: 2,
-  confirmed: 3,
-};
-
-/** A copy that both sides hold keeps the attempts of both, each in its more final state. */
-function mergeCopies(preferred: SentCopy[], others: SentCopy[]): SentCopy[] {
-  return unionById(preferred, others).map(copy => {
-    const otherAttempts = others.find(({ id }) => id === copy.id)?.attempts ?? [];
-    const attempts = unionById(copy.attempts, otherAttempts).map(attempt => {
-      const other = otherAttempts.find(({ id }) => id === attempt.id) ?? attempt;
-      return statePrecedence[other.state] > statePrecedence[attempt.state] ? other : attempt;
-    });
-    return { ...copy, attempts };
+function mergeSides(local: FormSide, incoming: FormSide, opened: OpenedForm): FormMerge {
+  const isLocalComplete = descendsFrom(local.versionVector, incoming.versionVector);
+  const isIncomingComplete = descendsFrom(incoming.versionVector, local.versionVector);
+  const takeSide = ({ form }: FormSide): FormMerge => ({
+    form: { ...form, ...uniteHistory(local.form, incoming.form) },
   });
+  if (isLocalComplete !== isIncomingComplete) {
+    return takeSide(isLocalComplete ? local : incoming);
+  }
+  const [preferred, other] = rankSides(local, incoming, opened.definition);
+  // With equal vectors, the phones merged the same changes in different orders. Either result is whole.
+  return isLocalComplete ? takeSide(preferred) : mergeConcurrentForms(preferred, other, opened);
 }
 
-/** A migrated record has no version vector, so only its revision shows that it came first. */
-const isEarlierMigratedState = (incoming: FieldForm, local: FieldForm): boolean =>
-  Object.keys(incoming.versionVector).length === 0 && incoming.revision < local.revision;
-
-/** A signed or sent side is current before a draft, and then the later edit. */
-function isIncomingCurrent(local: FieldForm, incoming: FieldForm): boolean {
-  if ((local.status === 'draft') !== (incoming.status === 'draft')) {
-    return local.status === 'draft';
+/**
+ * Merges another phone's state of a form into `opened.form`, and returns that same object if nothing
+ * changes. It is commutative and idempotent.
+ */
+export function mergeForm(opened: OpenedForm, incoming: FieldForm): FormMerge {
+  if (equal(opened.form, incoming)) {
+    return { form: opened.form };
   }
-  return Date.parse(incoming.updatedAt) > Date.parse(local.updatedAt);
-}
-
-/** Merges two states of one form. If each has changes that the other lacks, one goes to History. */
-export function mergeForm(
-  local: FieldForm,
-  incoming: FieldForm,
-  definition: FormDefinition,
-): FormMerge {
-  if (descendsFrom(local.versionVector, incoming.versionVector)) {
-    return { form: local };
-  }
-  if (descendsFrom(incoming.versionVector, local.versionVector)) {
-    return { form: incoming };
-  }
-  const incomingId = createVersion(incoming, definition, 'merged').entry.id;
-  const isSuperseded =
-    local.versions.some(({ id }) => id === incomingId) || isEarlierMigratedState(incoming, local);
-  const [current, other] =
-    !isSuperseded && isIncomingCurrent(local, incoming) ? [incoming, local] : [local, incoming];
-  const version = createVersion(other, definition, 'merged');
-  const superseded =
-    version.entry.id === createVersion(current, definition, 'merged').entry.id
-      ? undefined
-      : version;
-  const form: FieldForm = {
-    ...current,
-    versionVector: mergeVectors(local.versionVector, incoming.versionVector),
-    voidedOn: current.voidedOn ?? other.voidedOn,
-    sentCopies: mergeCopies(current.sentCopies, other.sentCopies),
-    versions: unionById(
-      unionById(current.versions, other.versions),
-      superseded ? [superseded.entry] : [],
-    ),
+  const createSide = (unpinned: FieldForm): FormSide => {
+    const form = pinPrintedState({ ...opened, form: unpinned });
+    return { form, ...toFormReplica(form, opened.definition) };
   };
-  return { form: equal(form, local) ? local : form, superseded };
+  const local = createSide(opened.form);
+  const merge = mergeSides(local, createSide(incoming), opened);
+  // Each phone derives these two for itself.
+  const { revision, hasDuplicateNumber } = local.form;
+  const form = { ...merge.form, revision, hasDuplicateNumber };
+  return equal(form, local.form) ? { form: opened.form } : { ...merge, form };
+}
+
+/** Keeps the revisions that went out after `form` was backed up, and before it was deleted, taken. */
+export function applyDeletionRecord(form: FieldForm, deletion: DeletionRecord): FieldForm {
+  const knownIds = listRetiredRevisions(form).map(({ id }) => id);
+  const lostRevisions = deletion.retiredRevisions.filter(({ id }) => !knownIds.includes(id));
+  return { ...form, retiredRevisions: uniteById(form.retiredRevisions, lostRevisions) };
 }

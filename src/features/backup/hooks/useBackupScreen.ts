@@ -1,31 +1,33 @@
 import { msg } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
-import { useAskUser, useAttempt } from '../../../components';
-import { useLocale, useService, type Loadable } from '../../../hooks';
+import { useAttempt } from '../../../components';
+import { joinParts } from '../../../domain/services/text';
+import { useCompany, useLocale, useService } from '../../../hooks';
 import { useStack } from '../../../navigation';
 import type { BackupStatus } from '../application/BackupStatusTracker';
-import {
-  backupStatusToken,
-  createBackupToken,
-  inspectBackupToken,
-  restoreBackupToken,
-} from '../application/backupTokens';
+import { inspectBackupToken, restoreBackupToken } from '../application/backupTokens';
 import type { BackupDestination, CreatedBackup } from '../application/CreateBackupUseCase';
 import type { StagedBackup } from '../application/InspectBackupUseCase';
+import type { RestoreChoices } from '../domain/RestorePlan';
+import { useBackupCreation } from './useBackupCreation';
+import { useBackupScope, type BackupScopeModel } from './useBackupScope';
 import { useBackupStatus } from './useBackupStatus';
 import { useBlockingProgress, type TaskProgress } from './useBlockingProgress';
 
 export interface BackupScreenModel {
-  status: Loadable<BackupStatus>;
+  status: BackupStatus | undefined;
+  scope: BackupScopeModel;
+  phoneDescription: string;
   progress: TaskProgress | undefined;
   createdBackup: CreatedBackup | undefined;
   stagedBackup: StagedBackup | null;
   isRestored: boolean;
   createBackup(destination: BackupDestination): void;
   chooseBackup(): void;
-  confirmRestore(stagedBackup: StagedBackup): void;
-  cancelRestore(): void;
+  confirmRestore(stagedBackup: StagedBackup, choices: RestoreChoices): void;
+  closeSummary(): void;
+  openSetupFile(): void;
+  openThisPhone(): void;
   showForms(): void;
   goBack(): void;
 }
@@ -33,17 +35,16 @@ export interface BackupScreenModel {
 export function useBackupScreen(): BackupScreenModel {
   const { t } = useLocale();
   const stack = useStack();
-  const createBackup = useService(createBackupToken);
   const inspectBackup = useService(inspectBackupToken);
   const restoreBackup = useService(restoreBackupToken);
-  const statusTracker = useService(backupStatusToken);
-  const ask = useAskUser();
   const { attempt } = useAttempt();
+  const { data: company } = useCompany();
   const status = useBackupStatus();
+  const scope = useBackupScope(status.data?.hasFullBackup ?? false);
+  const creation = useBackupCreation();
   const { progress, runTask } = useBlockingProgress();
-  const [createdBackup, setCreatedBackup] = useState<CreatedBackup>();
   const [stagedBackup, setStagedBackup] = useState<StagedBackup | null>(null);
-  const [isRestored, setIsRestored] = useState(false);
+  const [restoredBackup, setRestoredBackup] = useState<StagedBackup>();
 
   useEffect(
     () => () => {
@@ -54,29 +55,16 @@ export function useBackupScreen(): BackupScreenModel {
     [inspectBackup, stagedBackup],
   );
 
-  /** Android's share sheet reports success even when it is dismissed. */
-  const confirmDelivery = async (destination: BackupDestination): Promise<boolean> =>
-    destination === 'save' ||
-    Platform.OS !== 'android' ||
-    ask({ title: t(msg`Did you share the backup?`), yes: t(msg`Yes`), no: t(msg`No`) });
-
   return {
-    status,
-    progress,
-    createdBackup,
+    status: status.data,
+    scope,
+    phoneDescription: joinParts([company?.yourName, company?.initials || t(msg`No initials`)]),
+    progress: progress ?? creation.progress,
+    createdBackup: creation.createdBackup,
     stagedBackup,
-    isRestored,
+    isRestored: stagedBackup === restoredBackup,
     createBackup: destination =>
-      attempt(t(msg`Could not back up`), async () => {
-        const result = await runTask(t(msg`Making the backup…`), onProgress =>
-          createBackup.execute(destination, onProgress),
-        );
-        if (result && (await confirmDelivery(destination))) {
-          await statusTracker.recordBackup(result.manifest.createdAt);
-          setCreatedBackup(result);
-          status.refetch();
-        }
-      }),
+      creation.createBackup(destination, scope.request).then(() => status.refetch()),
     chooseBackup: () =>
       attempt(t(msg`Nothing was restored`), async () => {
         setStagedBackup(
@@ -85,12 +73,17 @@ export function useBackupScreen(): BackupScreenModel {
           ),
         );
       }),
-    confirmRestore: staged =>
+    confirmRestore: (staged, choices) =>
       attempt(t(msg`Could not finish restoring`), async () => {
-        await runTask(t(msg`Restoring…`), onProgress => restoreBackup.execute(staged, onProgress));
-        setIsRestored(true);
+        await runTask(t(msg`Restoring…`), onProgress =>
+          restoreBackup.execute(staged, choices, onProgress),
+        );
+        setRestoredBackup(staged);
+        status.refetch();
       }),
-    cancelRestore: () => setStagedBackup(null),
+    closeSummary: () => setStagedBackup(null),
+    openSetupFile: () => stack.navigate('SetupFile'),
+    openThisPhone: () => stack.navigate('ThisPhone'),
     showForms: () => stack.popTo('Tabs', { screen: 'Forms' }),
     goBack: stack.goBack,
   };
