@@ -24,6 +24,7 @@ const stateSchema = z.object({
 type CleanUpState = z.infer<typeof stateSchema>;
 type ScanResult = Pick<CleanUpState, 'candidatePaths' | 'runsUntilScan'>;
 
+/** A failed read deletes no permanent file, and does not hold up the temporary ones. */
 const failedScan: FileReferences = {
   referencedPaths: new Set(),
   recordCount: 0,
@@ -87,7 +88,7 @@ export class CleanUpFilesUseCase {
     const storedPaths = await this.listPaths(keptFolders);
     const { referencedPaths, recordCount, isComplete } = await this.deps
       .findReferencedFiles({ excludedKey: stateKey })
-      .catch(() => failedScan);
+      .catch(error => (lastRunDay === '' ? Promise.reject(error) : failedScan));
     const unreferencedPaths = storedPaths.filter(path => !referencedPaths.has(path));
     if (lastRunDay === '') {
       await this.writeRetainedPaths(unreferencedPaths);

@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { cleanUpDelayMs } from '../../src/app/useMaintenanceTasks';
 import { cleanUpFilesToken } from '../../src/application/maintenanceTokens';
-import { restoreBackupToken } from '../../src/features/backup/application/backupTokens';
 import { previewFormToken } from '../../src/features/delivery/application/PreviewFormUseCase';
 import { deleteFormToken } from '../../src/features/forms/application/DeleteFormUseCase';
-import { createBackup, inspectBackup } from '../backupActions';
+import { confirmRestore, createBackup, inspectBackup } from '../backupActions';
 import { renderApp } from '../renderApp';
 import { jpegBytes } from '../standIns/scenePainter';
 import { readVerifiedState } from './support/invariants';
-import { advanceDays, launchApp } from './support/launchApp';
+import { advanceDays, launchApp, storeFormCopies } from './support/launchApp';
 import { damageValue, failReadsOfKey, markValueAsNewer } from './support/storageFaults';
 
 const orphanPaths = ['images/orphan.png', 'sent/orphan.pdf', 'versions/orphan.json', 'tmp/a/b.jpg'];
@@ -113,7 +112,7 @@ describe('a restore of a form whose files are clean-up candidates', () => {
   test('is complete when the clean-up runs while the backup is staged', async () => {
     await app.services(cleanUpFilesToken).execute();
 
-    await app.services(restoreBackupToken).execute(stagedBackup);
+    await confirmRestore(app.services, stagedBackup);
 
     expect((await readVerifiedState(app)).forms).toEqual([form]);
   });
@@ -127,7 +126,7 @@ describe('a restore of a form whose files are clean-up candidates', () => {
       await putForms(forms);
     };
 
-    await app.services(restoreBackupToken).execute(stagedBackup);
+    await confirmRestore(app.services, stagedBackup);
     await pendingCleanUp;
 
     expect((await readVerifiedState(app)).forms).toEqual([form]);
@@ -178,14 +177,22 @@ test.each([
   ['the read of the index fails', () => failReadsOfKey(phone, 'forms')],
   ['a project is damaged', () => damageValue(phone, `project/${form.projectId}`)],
   ['the company is damaged', () => damageValue(phone, 'company')],
-])('nothing is deleted when %s', async (_name, injectFault) => {
+])('only temporary files are deleted when %s', async (_name, injectFault) => {
   await runDailyCleanUps(1);
-  const expectedPaths = [...phone.stored.keys()];
+  const expectedPaths = [...phone.stored.keys()].filter(path => !path.startsWith('tmp/'));
+  await phone.files.writeText('tmp/later.jpg', 'page');
   injectFault();
 
   await runDailyCleanUps(2);
 
   expect([...phone.stored.keys()]).toEqual(expectedPaths);
+});
+
+test('ten runs on a store of 1,000 forms read each form once', async () => {
+  await storeFormCopies(launchApp(phone).formStore, form, 999);
+  const getMany = jest.spyOn(phone.ports.keyValue, 'getMany');
+  await runDailyCleanUps(10);
+  expect(getMany.mock.calls.flat(2).filter(key => key.startsWith('form/'))).toHaveLength(1000);
 });
 
 test('a run marks a damaged form that was never opened', async () => {

@@ -30,7 +30,7 @@ export function openStores(
   system: Pick<SystemPorts, 'now' | 'newId'>,
 ): Stores {
   const disk = new Disk(keyValue);
-  return {
+  const recordStores: Pick<Stores, 'formStore' | 'projectStore' | 'companyStore'> = {
     formStore: new StoredForms(disk, catalog, system),
     projectStore: new StoredCollection(disk, {
       ...projectFormat,
@@ -66,9 +66,12 @@ export function openStores(
         warning: msg`Your forms will open again, but you will need to fill in Settings once more. If you have a backup, restore that instead.`,
       },
     }),
+  };
+  return {
+    ...recordStores,
     openValue: spec => new StoredValue(disk, spec),
     batchStore: new StoredBatches(disk),
-    findReferencedFiles: ({ excludedKey }) => findReferencedFiles(disk, excludedKey),
+    findReferencedFiles: ({ excludedKey }) => findReferencedFiles(disk, recordStores, excludedKey),
     fileLock: new TurnQueue(),
   };
 }

@@ -1,48 +1,76 @@
+import { deleteFormToken } from '../../../forms/application/DeleteFormUseCase';
 import { backupStatusToken } from '../../application/backupTokens';
 import { cloneDevice, createDevice } from '../support/testDevice';
 
-let device;
-let formId;
+let device, form;
 
 beforeEach(async () => {
   device = createDevice();
-  formId = (await device.start('workOrder')).id;
-  device.advanceDays(1);
+  form = await device.start('workOrder');
 });
 
 const getStatus = (target = device) => target.services(backupStatusToken).getStatus();
-const recordBackup = () =>
-  device.services(backupStatusToken).recordBackup(device.phone.time.toISOString());
 
-test.each([
-  [20, false],
-  [31, true],
-])('with no backup after %i days, the reminder is due: %s', async (dayCount, expected) => {
+async function isReminderDueAfter(dayCount) {
   device.advanceDays(dayCount);
-  expect(await getStatus()).toEqual({ lastBackupAt: null, isReminderDue: expected });
+  return (await getStatus()).isReminderDue;
+}
+
+describe.each([
+  ['before the first backup', () => undefined],
+  ['after a backup', () => device.createBackup()],
+])('%s', (_name, backUp) => {
+  beforeEach(async () => {
+    await backUp();
+  });
+
+  test.each([
+    [6, false],
+    [8, true],
+  ])('%i days after a signature, the reminder is due: %s', async (dayCount, expected) => {
+    await device.sign(form.id);
+    expect(await isReminderDueAfter(dayCount)).toBe(expected);
+  });
+
+  test('a draft raises no reminder', async () => {
+    await device.edit(form.id, { jobDesc: 'Edited' });
+    expect(await isReminderDueAfter(30)).toBe(false);
+  });
+
+  test('a deleted form raises no reminder', async () => {
+    await device.sign(form.id);
+    await device.services(deleteFormToken).execute(form.id);
+    expect(await isReminderDueAfter(30)).toBe(false);
+  });
 });
 
 test.each([
-  ['a new form', 31, true, () => device.start('workOrder')],
-  ['an edit', 31, true, () => device.edit(formId, { jobDesc: 'Edited' })],
-  ['a new form', 20, false, () => device.start('workOrder')],
-  ['no new work', 90, false, () => undefined],
-])(
-  'with %s %i days after a backup, the reminder is due: %s',
-  async (_name, dayCount, expected, doWork) => {
-    await recordBackup();
-    device.advanceDays(dayCount);
-    await doWork();
-    expect((await getStatus()).isReminderDue).toBe(expected);
-  },
-);
+  ['everything', false],
+  ['newWork', false],
+  ['project', true],
+])('after a backup of %s, the reminder is due: %s', async (scope, expected) => {
+  await device.createBackup();
+  await device.sign(form.id);
+  await device.createBackup({ scope, projectId: form.projectId });
+  expect(await isReminderDueAfter(30)).toBe(expected);
+});
+
+test('a backup made with the clock a year ahead does not postpone the reminder', async () => {
+  device.advanceDays(365);
+  await device.createBackup();
+  device.advanceDays(-364);
+  await device.sign(form.id);
+  expect(await isReminderDueAfter(8)).toBe(true);
+});
 
 test('a backup restored on a new device counts as its last backup', async () => {
-  const { lastBackupAt } = await getStatus(await cloneDevice(device));
-  expect(lastBackupAt).toBe(device.phone.time.toISOString());
+  expect(await getStatus(await cloneDevice(device))).toMatchObject({
+    lastBackupAt: device.phone.time.toISOString(),
+    hasFullBackup: true,
+  });
 });
 
-test('a restored backup that lacks a local form does not count as the last backup', async () => {
-  await device.restoreBackup(await createDevice().createBackup());
+test('a backup restored beside local forms does not count as the last backup', async () => {
+  await device.restoreFrom(createDevice());
   expect((await getStatus()).lastBackupAt).toBeNull();
 });

@@ -70,13 +70,15 @@ test('a restore leaves no temporary file', async () => {
 test('an incomplete zip is not saved', async () => {
   source.phone.ports.archiver.pack = (_directory, zipPath) =>
     source.phone.files.writeBytes(zipPath, zipSync({ 'company.json': strToU8('{}') }));
-  await expect(source.createBackup()).rejects.toThrow('only 1 of 7 files');
+  await expect(source.createBackup()).rejects.toThrow('only 1 of 8 files');
   expect(source.phone.savedFiles).toEqual([]);
 });
 
 test('backup progress rises monotonically to 1', async () => {
   const fractions = [];
-  await source.services(createBackupToken).execute('save', fraction => fractions.push(fraction));
+  await source
+    .services(createBackupToken)
+    .execute('save', { scope: 'everything' }, fraction => fractions.push(fraction));
   expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
   expect(fractions.at(-1)).toBe(1);
 });

@@ -7,7 +7,8 @@ import { testPhone } from '../../../../../test/standIns/testPhone';
 /** A launched test phone with its stores, form actions and backup actions. */
 export function createDevice(phone = testPhone()) {
   const services = phone.launch();
-  const { formStore, projectStore, companyStore, newId } = services(coreToken);
+  const core = services(coreToken);
+  const { formStore, projectStore, companyStore, newId } = core;
   const readRecords = async store =>
     Promise.all((await store.allRows()).map(({ id }) => store.get(id)));
   const device = {
@@ -17,9 +18,13 @@ export function createDevice(phone = testPhone()) {
     formStore,
     projectStore,
     companyStore,
-    createBackup: () => createBackup(phone, services),
+    core,
+    createBackup: request => createBackup(phone, services, request),
     inspectBackup: zip => inspectBackup(phone, services, zip),
-    restoreBackup: zip => restoreBackup(phone, services, zip),
+    restoreBackup: (zip, choices) => restoreBackup(phone, services, zip, choices),
+    restoreFrom: async (source, choices) =>
+      device.restoreBackup(await source.createBackup(), choices),
+    listNumbers: async () => (await formStore.allRows()).map(row => row.number),
     advanceDays(dayCount) {
       phone.time = new Date(phone.time.getTime() + dayCount * 86_400_000);
     },
@@ -56,4 +61,11 @@ export async function cloneDevice(source) {
   const clone = createDevice();
   await clone.restoreBackup(await source.createBackup());
   return clone;
+}
+
+/** A new device that has joined the company of `source` from its backup. */
+export async function joinDevice(source, initials) {
+  const device = createDevice();
+  await device.restoreFrom(source, { identity: { yourName: `Foreman ${initials}`, initials } });
+  return device;
 }
