@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { writeVersionFile } from '../../../application/recordFiles';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { blankProject } from '../../../domain/entities/JobProject';
-import { computeRevision } from '../../../domain/services/revisions';
+
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { EvictedBackupError } from '../domain/backupErrors';
 import { applyDeletionRecord, mergeForm } from '../domain/mergeForm';
@@ -54,15 +54,14 @@ async function prepareAddedForm(
   if (!deletion) {
     return incoming;
   }
-  const form = applyDeletionRecord(incoming, deletion);
   const [company, project] = await Promise.all([
     companyStore.get(),
-    projectStore.get(form.projectId),
+    projectStore.get(incoming.projectId),
   ]);
-  return {
-    ...form,
-    revision: computeRevision({ form, company, project, definition: catalog.of(form.type) }),
-  };
+  return applyDeletionRecord(
+    { form: incoming, company, project, definition: catalog.of(incoming.type) },
+    deletion,
+  );
 }
 
 /** Installs the form's files and merges it. Returns it instead if the device has no readable copy. */

@@ -15,7 +15,7 @@ function getContent(
 export function hasOtherTo(form: FieldForm, other: FieldForm): boolean {
   const [to, otherFrozenTo] = [form.frozen?.to, other.frozen?.to];
   if (to && otherFrozenTo) {
-    return !equal({ ...to, email: '' }, { ...otherFrozenTo, email: '' });
+    return (['id', 'name', 'role'] as const).some(field => to[field] !== otherFrozenTo[field]);
   }
   return Boolean(to && other.to && to.id !== other.to.id);
 }

@@ -1,5 +1,3 @@
-import { markSentIfDelivered } from '../../../domain/commands/deliveryCommands';
-import { setSignatures } from '../../../domain/commands/planChange';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormConflict } from '../../../domain/entities/FormConflict';
 import { includesStamp } from '../../../domain/entities/VersionVector';
@@ -20,6 +18,7 @@ import {
   type VersionSnapshot,
 } from '../../../domain/services/formVersions';
 import { canRenumber } from '../../../domain/services/numberSeries';
+import { deriveStatus } from './deriveStatus';
 import {
   areSignaturesValid,
   hasIdenticalContent,
@@ -98,18 +97,6 @@ function uniteDocuments(
     signedWording: { ...other.form.signedWording, ...current.form.signedWording },
   };
   return areSignaturesValid(form, sides, definition) ? { ...merge, form } : undefined;
-}
-
-/** The form is Sent only if a confirmed copy prints it as merged, under a revision of its own. */
-function deriveStatus(opened: OpenedForm): FieldForm {
-  const { frozen, to, signatures } = opened.form;
-  const form: FieldForm = {
-    ...opened.form,
-    status: 'draft',
-    frozen: frozen && { ...frozen, to: frozen.to ?? to },
-  };
-  const delivered = frozen ? markSentIfDelivered({ ...opened, form }) : form;
-  return delivered.status === 'sent' ? delivered : setSignatures(form, signatures);
 }
 
 /** The conflicts of `side` that the user of `other` has not settled. */

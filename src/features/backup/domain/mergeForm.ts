@@ -5,7 +5,8 @@ import { descendsFrom } from '../../../domain/entities/VersionVector';
 import { toFormReplica } from '../../../domain/merge/formTree';
 import { listRetiredRevisions } from '../../../domain/merge/listRetiredRevisions';
 import type { OpenedForm } from '../../../domain/OpenedForm';
-import { pinPrintedState } from '../../../domain/services/revisions';
+import { computeRevision, pinPrintedState } from '../../../domain/services/revisions';
+import { checkRetiredRevisions } from './deriveStatus';
 import { rankSides, type FormSide } from './FormSide';
 import { mergeConcurrentForms, type FormMerge } from './mergeConcurrentForms';
 import { uniteById, uniteHistory } from './uniteHistory';
@@ -14,7 +15,10 @@ function mergeSides(local: FormSide, incoming: FormSide, opened: OpenedForm): Fo
   const isLocalComplete = descendsFrom(local.versionVector, incoming.versionVector);
   const isIncomingComplete = descendsFrom(incoming.versionVector, local.versionVector);
   const takeSide = ({ form }: FormSide): FormMerge => ({
-    form: { ...form, ...uniteHistory(local.form, incoming.form) },
+    form: checkRetiredRevisions({
+      ...opened,
+      form: { ...form, ...uniteHistory(local.form, incoming.form) },
+    }),
   });
   if (isLocalComplete !== isIncomingComplete) {
     return takeSide(isLocalComplete ? local : incoming);
@@ -44,9 +48,12 @@ export function mergeForm(opened: OpenedForm, incoming: FieldForm): FormMerge {
   return equal(form, local.form) ? { form: opened.form } : { ...merge, form };
 }
 
-/** Keeps the revisions that went out after `form` was backed up, and before it was deleted, taken. */
-export function applyDeletionRecord(form: FieldForm, deletion: DeletionRecord): FieldForm {
+/** Keeps taken the revisions that went out before `deletion`, and that the restored form lacks. */
+export function applyDeletionRecord(opened: OpenedForm, deletion: DeletionRecord): FieldForm {
+  const form = pinPrintedState(opened);
   const knownIds = listRetiredRevisions(form).map(({ id }) => id);
   const lostRevisions = deletion.retiredRevisions.filter(({ id }) => !knownIds.includes(id));
-  return { ...form, retiredRevisions: uniteById(form.retiredRevisions, lostRevisions) };
+  const retiredRevisions = uniteById(form.retiredRevisions, lostRevisions);
+  const restored = checkRetiredRevisions({ ...opened, form: { ...form, retiredRevisions } });
+  return { ...restored, revision: computeRevision({ ...opened, form: restored }) };
 }

@@ -15,14 +15,12 @@ import { createIdentitySchema, type PhoneIdentity } from '../domain/phoneIdentit
 export function useThisPhonePage(): Loadable<EditPlan<PhoneIdentity, PhoneIdentity>> {
   const locale = useLocale();
   const registry = useService(phoneRegistryToken);
-  const { data, ...state } = together({
-    company: useCompany(),
-    phones: useQuery({
-      queryKey: cacheKeys.visit(useId()),
-      queryFn: () => registry.listKnownPhones(),
-      gcTime: 0,
-    }),
+  const phones = useQuery({
+    queryKey: cacheKeys.visit(useId()),
+    queryFn: () => registry.listKnownPhones(),
+    gcTime: 0,
   });
+  const { data, ...state } = together({ company: useCompany(), phones });
   const takenInitials =
     data?.phones
       .map(({ initials }) => initials)
