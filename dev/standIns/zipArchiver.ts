@@ -1,7 +1,7 @@
-import { unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import type { Archiver } from '../../src/application/ports/Archiver';
 import type { ByteVault } from './ByteVault';
-import { computeCrc, readZipDirectory } from './zipDirectory';
+import { computeCrc, readZipDirectory, readZipEntry, selectZipEntries } from './zipDirectory';
 
 /** Rejects what either platform rejects, and keeps backslashes in names literal, as iOS does. */
 export const zipArchiver = (files: ByteVault): Archiver => ({
@@ -15,12 +15,11 @@ export const zipArchiver = (files: ByteVault): Archiver => ({
     await files.writeBytes(zipPath, zipSync(entries, { level: 1 }));
   },
   listEntries: async zipPath => readZipDirectory(await files.readBytes(zipPath)),
-  unpack: async (zipPath, directory, onProgress) => {
+  unpack: async (zipPath, directory, onProgress, selection) => {
     const zip = await files.readBytes(zipPath);
-    const entries = readZipDirectory(zip);
-    const contents = unzipSync(zip);
-    for (const [index, { path, crc, isDirectory, isEncrypted }] of entries.entries()) {
-      const bytes = contents[path];
+    const entries = selectZipEntries(readZipDirectory(zip), selection);
+    for (const [index, entry] of entries.entries()) {
+      const { path, crc, isDirectory, isEncrypted } = entry;
       // Android also rejects an entry for the directory itself, such as `./`.
       if (path.split(/[/\\]/).includes('..') || /^\.?\/$/.test(path)) {
         throw new Error(`Entry "${path}" does not resolve inside directory "${directory}"`);
@@ -28,10 +27,12 @@ export const zipArchiver = (files: ByteVault): Archiver => ({
       if (isDirectory) {
         continue;
       }
-      if (!bytes || isEncrypted || computeCrc(bytes) !== crc) {
+      // Both platforms write an entry before they check its CRC.
+      const bytes = readZipEntry(zip, entry);
+      await files.writeBytes(`${directory}/${path}`, bytes);
+      if (isEncrypted || computeCrc(bytes) !== crc) {
         throw new Error(`Entry "${path}" is encrypted or fails its CRC check`);
       }
-      await files.writeBytes(`${directory}/${path}`, bytes);
       onProgress((index + 1) / entries.length);
     }
   },

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Glyph, PinnedTextScope, TitledGroup, Txt, type GlyphShape } from '../components';
 import type { Message } from '../domain/locale';
-import { BackupRow, MissingRecordsNotice } from '../features/backup';
+import { BackupNotices, BackupRow } from '../features/backup';
 import { BillingRows, NeedsAttention } from '../features/billing';
 import { SettingsTab } from '../features/company';
 import { CrashReportsRow } from '../features/crash-reports';
@@ -82,7 +82,7 @@ function ComposedFormsTab(): ReactElement {
       FilterRow={NeedsAttention}
       notice={
         <>
-          <MissingRecordsNotice />
+          <BackupNotices />
           <StartDayCard />
         </>
       }

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
-import { BackupScreen } from '../features/backup';
+import { BackupScreen, SetupFileScreen, ThisPhoneScreen } from '../features/backup';
 import { BillingDefaultsScreen, BookkeepingScreen } from '../features/billing';
 import {
   CompanyProfileScreen,
@@ -81,6 +81,8 @@ export function ScreenStack(): ReactElement {
         <Routes.Screen name="Sending" component={SendingScreen} />
         <Routes.Screen name="Language" component={LanguageScreen} />
         <Routes.Screen name="Backup" component={BackupScreen} />
+        <Routes.Screen name="SetupFile" component={SetupFileScreen} />
+        <Routes.Screen name="ThisPhone" component={ThisPhoneScreen} />
       </Routes.Navigator>
     </NavigationContainer>
   );

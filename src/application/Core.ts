@@ -11,6 +11,13 @@ import type { SystemPorts } from './ports/SystemPorts';
 import type { FormSessions } from './sessions/FormSessions';
 import type { TurnQueue } from './TurnQueue';
 
+export interface FileReferences {
+  referencedPaths: Set<string>;
+  recordCount: number;
+  /** False if a record is unreadable, so that its files are unknown. */
+  isComplete: boolean;
+}
+
 export interface Stores {
   formStore: FormStore;
   projectStore: ProjectStore;
@@ -18,7 +25,7 @@ export interface Stores {
   openValue: OpenValue;
   batchStore: BatchStore;
   /** Returns every file path that occurs in a stored value other than `excludedKey`. */
-  findReferencedFiles(options: { excludedKey: string }): Promise<Set<string>>;
+  findReferencedFiles(options: { excludedKey: string }): Promise<FileReferences>;
   /** Serializes the file clean-up with a restore, which may reuse the name of an orphaned file. */
   fileLock: TurnQueue;
 }

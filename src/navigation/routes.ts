@@ -45,6 +45,8 @@ export type StackRoutes = {
   Sending: undefined;
   Language: undefined;
   Backup: undefined;
+  SetupFile: undefined;
+  ThisPhone: undefined;
   CrashReports: undefined;
 };
 

@@ -137,6 +137,7 @@ describe('the notice', () => {
 
     await tap('Restore a backup');
     await tap('Choose a backup');
+    await tap('It replaces that phone', 'radio');
     await tap('Restore');
     await tap('Show forms');
 

@@ -1,6 +1,11 @@
-import { unzipSync, Zip, ZipDeflate } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 import { posix } from 'node:path';
-import { computeCrc, readZipDirectory } from '../../dev/standIns/zipDirectory';
+import {
+  computeCrc,
+  readZipDirectory,
+  readZipEntry,
+  selectZipEntries,
+} from '../../dev/standIns/zipDirectory';
 import type { FakeDevice } from './fakeDevice';
 import { createNativeError, defineAsyncMethods, waitForNativeThread } from './nativeCalls';
 
@@ -70,16 +75,15 @@ export function createZipArchiveModule(device: FakeDevice) {
     }
   }
 
-  function unzip(zipPath: string, directory: string) {
+  function unzip(zipPath: string, directory: string, _charset: string, selection: string[] | null) {
     const zip = fileSystem.readFile(zipPath);
-    const entries = readZipDirectory(zip);
-    const contents = unzipSync(zip);
+    const entries = selectZipEntries(readZipDirectory(zip), selection);
     const totalBytes = entries.reduce((sum, { size }) => sum + size, 0) || 1;
     let extractedBytes = 0;
     fileSystem.createDirectory(directory);
     emitProgress(0, zipPath);
     for (const entry of entries) {
-      extractEntry(entry, contents[entry.path], directory);
+      extractEntry(entry, readZipEntry(zip, entry), directory);
       extractedBytes += entry.size;
       emitProgress(extractedBytes / totalBytes, zipPath, entry.path);
     }

@@ -18,7 +18,13 @@ export interface Archiver {
   listEntries(zipPath: string): Promise<ArchiveEntry[]>;
   /**
    * Rejects on a CRC mismatch, an encrypted entry or a path outside `directory`, and may leave
-   * partial output. A backslash in a name is a separator on Android and a literal on iOS.
+   * partial output. A backslash in a name is a separator on Android and a literal on iOS. Entries are
+   * extracted in the zip's order. `selection` limits them to those names, or the directories so named.
    */
-  unpack(zipPath: string, directory: string, onProgress: (fraction: number) => void): Promise<void>;
+  unpack(
+    zipPath: string,
+    directory: string,
+    onProgress: (fraction: number) => void,
+    selection?: string[],
+  ): Promise<void>;
 }

@@ -16,15 +16,17 @@ export const listCopies = (form: FieldForm, ...states: DeliveryState[]): SentCop
 /** The highest revision that went out, if all its copies print the form as it is. Else the next. */
 export function computeRevision(opened: OpenedForm): number {
   const copies = listCopies(opened.form, 'confirmed', 'pending', 'enclosed');
+  const issued = [...copies, ...opened.form.retiredRevisions];
+  const nextRevision = Math.max(-1, ...issued.map(copy => copy.revision)) + 1;
   if (copies.length === 0) {
-    return 0;
+    return nextRevision;
   }
   const latestRevision = Math.max(...copies.map(copy => copy.revision));
   const digest = getRevisionDigest(opened);
-  const isUnchanged = copies
+  const isUnchanged = issued
     .filter(copy => copy.revision === latestRevision)
     .every(copy => copy.revisionDigest === digest);
-  return isUnchanged ? latestRevision : latestRevision + 1;
+  return isUnchanged ? latestRevision : nextRevision;
 }
 
 /** What sending the form now would hand over. */

@@ -37,11 +37,11 @@ export const deviceArchiver: Archiver = {
     onProgress(1);
   },
   listEntries: async zipPath => listContents(toAbsolutePath(zipPath)),
-  unpack: async (zipPath, directory, onProgress) => {
+  unpack: async (zipPath, directory, onProgress, selection) => {
     // Events are not filtered by `filePath`, which is the archive on Android and an entry on iOS.
     const subscription = subscribe(({ progress }) => onProgress(progress));
     try {
-      await unzip(toAbsolutePath(zipPath), toAbsolutePath(directory));
+      await unzip(toAbsolutePath(zipPath), toAbsolutePath(directory), { entries: selection });
     } finally {
       subscription.remove();
     }

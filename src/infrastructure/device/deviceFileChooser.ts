@@ -104,8 +104,9 @@ export const deviceFileChooser: FileChooser = {
   },
 
   save: async file => {
+    const options = await buildSaveOptions(file);
     try {
-      const [result] = await saveDocuments(await buildSaveOptions(file));
+      const [result] = await saveDocuments(options);
       if (result.error) {
         throw new LocalizedError(
           msg`${{ fileName: file.name }} could not be saved there (${{ reason: result.error }}).`,
@@ -117,6 +118,10 @@ export const deviceFileChooser: FileChooser = {
         return 'cancelled';
       }
       throw error;
+    } finally {
+      if (options.copy) {
+        await Promise.allSettled(options.sourceUris.map(uri => unlink(parseNativeLocation(uri))));
+      }
     }
   },
 };

@@ -1,6 +1,6 @@
 import { acceptingPrompts } from '../../../dev/standIns/acceptingPrompts';
 import { cleanUpFilesToken } from '../../../src/application/maintenanceTokens';
-import { restoreBackupToken } from '../../../src/features/backup/application/backupTokens';
+
 import { attachFilesToken } from '../../../src/features/attachments/application/AttachFilesUseCase';
 import { formAttachmentList } from '../../../src/features/attachments/domain/AttachmentList';
 import { formHistoryToken } from '../../../src/features/delivery/application/FormHistoryUseCase';
@@ -11,7 +11,7 @@ import { startFormToken } from '../../../src/features/forms/application/StartFor
 import { voidFormToken } from '../../../src/features/forms/application/VoidFormUseCase';
 import { addPhotoToken } from '../../../src/features/photos/application/AddPhotoUseCase';
 import { signFormToken } from '../../../src/features/signatures/application/SignFormUseCase';
-import { inspectBackup } from '../../backupActions';
+import { confirmRestore, inspectBackup } from '../../backupActions';
 import { injectWriteFault } from '../../standIns/faultInjector';
 import { jpegBytes } from '../../standIns/scenePainter';
 
@@ -110,7 +110,7 @@ export const operations = {
 
   async restoreBackup(app, zipBytes) {
     const staged = await app.attempt(() => inspectBackup(app.phone, app.services, zipBytes));
-    await app.attempt(() => app.services(restoreBackupToken).execute(staged));
+    await app.attempt(() => confirmRestore(app.services, staged));
   },
 
   cleanUpFiles: app => app.attempt(() => app.services(cleanUpFilesToken).execute()),

@@ -1,4 +1,5 @@
 import type { Core } from '../../../application/Core';
+import { updateDuplicateMarks } from '../../../application/duplicateNumbers';
 import { discardFiles, getFormCacheDirectory } from '../../../application/keptFiles';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
@@ -25,22 +26,25 @@ export class DeleteFormUseCase {
       // A power cut after this step leaves a void form, and every payment on its target.
       await this.voidForm.execute(formId, true, paymentTargetId);
     }
-    const storedPaths = await this.listStoredPaths(formId);
+    const form = await this.findReadableForm(formId);
+    const storedPaths = form ? listOwnedFiles(form, this.deps.catalog.of(form.type)) : [];
     const sessionPaths = await this.deps.sessions.deleteRecord(formId);
     await discardFiles(this.deps.files, [
       ...new Set([...storedPaths, ...sessionPaths]),
       getFormCacheDirectory(formId),
     ]);
+    if (form?.hasDuplicateNumber) {
+      await updateDuplicateMarks(this.deps);
+    }
   }
 
   /** The files of a damaged record are unknown, so the file clean-up deletes them later. */
-  private async listStoredPaths(formId: string): Promise<string[]> {
+  private async findReadableForm(formId: string): Promise<FieldForm | undefined> {
     try {
-      const form = await this.deps.formStore.get(formId);
-      return listOwnedFiles(form, this.deps.catalog.of(form.type));
+      return await this.deps.formStore.get(formId);
     } catch (error) {
       if (error instanceof DamagedDataError) {
-        return [];
+        return undefined;
       }
       throw error;
     }

@@ -28,6 +28,8 @@ export function FormTags({ row, today, statusTestID }: FormTagsProps): ReactElem
   const followUp = row.followUp && getFollowUpState(row.followUp, today);
   return (
     <View className="shrink flex-row flex-wrap gap-1">
+      {row.hasConflict && <TintTag label={t(msg`Changed on two phones`)} tint="alarm" />}
+      {row.hasDuplicateNumber && <TintTag label={t(msg`Number used twice`)} tint="alarm" />}
       {row.isVoid && <TintTag label={t(msg`VOID`)} tint="alarm" />}
       {row.billing && <BillingTag row={row} today={today} />}
       {followUp && <TintTag label={t(followUpNames[followUp])} tint={followUpTints[followUp]} />}

@@ -18,6 +18,7 @@ import {
 } from '../../../domain/services/printedDetails';
 import { useLocale, useService } from '../../../hooks';
 import { voidFormToken } from '../application/VoidFormUseCase';
+import { MergeNotices } from './MergeNotices';
 
 /** Says that a form is void, or prints details that have changed, and offers to correct that. */
 export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement {
@@ -31,6 +32,7 @@ export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement 
   const projectName = getOutdatedProjectName(opened);
   return (
     <>
+      <MergeNotices form={form} />
       {form.voidedOn && (
         <Callout
           icon={Ban}

@@ -9,13 +9,19 @@ import { crewRulesOf } from '../../../domain/services/signing';
 const maxCandidateCount = 10;
 
 export interface PreviousCrew {
-  formNumber: string;
+  /** `null` if the crew came with a setup file. */
+  formNumber: string | null;
   members: CrewMember[];
 }
 
 /** Finds the crew of the last other form that has the same type and project and lists anyone. */
 export async function findPreviousCrew(
-  { formStore, catalog }: Pick<Core, 'formStore' | 'catalog'>,
+  {
+    formStore,
+    projectStore,
+    catalog,
+    newId,
+  }: Pick<Core, 'formStore' | 'projectStore' | 'catalog' | 'newId'>,
   { id, type, projectId }: Pick<FieldForm, 'id' | 'type' | 'projectId'>,
 ): Promise<PreviousCrew | null> {
   const crewRules = crewRulesOf(catalog.of(type));
@@ -33,7 +39,9 @@ export async function findPreviousCrew(
       return { formNumber: form.number, members };
     }
   }
-  return null;
+  const { crew } = await projectStore.get(projectId);
+  const members = crew.map(member => ({ ...member, signatureId: newId() }));
+  return members.length > 0 ? { formNumber: null, members } : null;
 }
 
 export const findPreviousCrewToken = createServiceToken(

@@ -39,7 +39,9 @@ export function PreviousCrewButton({ form, list }: PreviousCrewButtonProps): Rea
   return (
     <PushButton
       label={t(
-        msg`${plural(nameCount, { one: `Add # name from ${formNumber}`, other: `Add # names from ${formNumber}` })}`,
+        formNumber === null
+          ? msg`${plural(nameCount, { one: 'Add # name from the project’s crew', other: 'Add # names from the project’s crew' })}`
+          : msg`${plural(nameCount, { one: `Add # name from ${formNumber}`, other: `Add # names from ${formNumber}` })}`,
       )}
       icon={Users}
       look="tinted"

@@ -57,6 +57,12 @@ describeOnBothPlatforms(platform => {
     expect(await deviceFileVault.exists(backup.path)).toBe(true);
   });
 
+  test('a cancelled save leaves no copy in the cache', async () => {
+    device.user.saveResult = 'cancelled';
+    await deviceFileChooser.save(backup);
+    expect(await deviceFileVault.list('tmp/exports')).toEqual([]);
+  });
+
   test('save resolves cancelled on cancel', async () => {
     device.user.saveResult = 'cancelled';
     expect(await deviceFileChooser.save(backup)).toBe('cancelled');

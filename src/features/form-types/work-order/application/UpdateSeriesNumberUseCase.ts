@@ -12,7 +12,7 @@ const needsNewNumber = ({ form, definition, company }: OpenedForm): boolean =>
 
 /** After a change of kind, gives a draft that never left the phone a number in that kind's series. */
 export class UpdateSeriesNumberUseCase {
-  constructor(private readonly deps: Pick<Core, 'formStore'>) {}
+  constructor(private readonly deps: Pick<Core, 'formStore' | 'sessions'>) {}
 
   execute(session: FormSession): Promise<void> {
     return session.runTask(async () => {
