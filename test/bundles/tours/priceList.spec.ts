@@ -74,7 +74,7 @@ test('a labour rate is added, found, edited and deleted', async ({ app }) => {
   expect(app.getScreenText()).toContain('Enter a price');
   await app.tap('Labour', 'radio');
   await app.fill({ Description: 'Journeyman', 'Price per hour': '95' });
-  await app.doubleTap('Save');
+  await app.tap('Save');
 
   await app.fill({ 'Search prices': 'boiler' });
   await app.tap('Show all prices');
@@ -85,6 +85,36 @@ test('a labour rate is added, found, edited and deleted', async ({ app }) => {
   await app.tap(/^Journeyman, \$99\.00/);
   await app.fill({ 'Price per hour': '100' });
   await app.tap('Delete price');
+  await app.tap('Delete');
+  expect(app.getScreenText()).toContain('No prices yet');
+});
+
+test('a double tap on Save adds one price', async ({ app }) => {
+  await openPriceList(app);
+  await app.tap('Add price');
+  await app.fill({ Description: 'Belt', 'Selling price': '18' });
+  await app.doubleTap('Save');
+  expect(app.listNames('button').filter(name => name.startsWith('Belt'))).toEqual(['Belt, $18.00']);
+});
+
+test('an order offers a listed item without its price', async ({ app }) => {
+  await openPriceList(app);
+  await pickFile(app, 'prices.csv', buildCsv('Item,Unit,Price', 'Belt,pair,18'));
+  await app.tap('Add to price list');
+  await app.tap('Back');
+  await app.tap('Forms', 'tab');
+  await createForm(app, 'Order Form');
+  await app.tap('Add item');
+  await app.enterText('Item 1 description', 'be');
+  expect(app.hasElement(/ Belt, pair$/, 'button')).toBe(true);
+});
+
+test('all prices are deleted after a question', async ({ app }) => {
+  await openPriceList(app);
+  await pickFile(app, 'prices.csv', buildCsv('Item,Price', 'Belt,18'));
+  await app.tap('Add to price list');
+  await app.tap('More');
+  await app.tap('Delete all prices');
   await app.tap('Delete');
   expect(app.getScreenText()).toContain('No prices yet');
 });

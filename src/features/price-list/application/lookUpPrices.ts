@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import type { BatchStore } from '../../../domain/repositories/BatchStore';
-import type { PriceFields, PriceKind } from '../domain/PriceList';
+import { priceFieldsSchema, type PriceFields, type PriceKind } from '../domain/PriceList';
 import { intersectPostings } from '../domain/search/postings';
 import { getBucketIndex, listQueryTermGroups } from '../domain/search/terms';
 import {
@@ -7,9 +8,11 @@ import {
   getStorageLayout,
   manifestFormat,
   manifestKey,
-  pageFormat,
   readBuckets,
 } from './storageLayout';
+
+/** Validating a whole page would cost more than the rest of a lookup, so only matches are validated. */
+const unvalidatedPageFormat = { schema: z.object({ rows: z.custom<unknown[]>(Array.isArray) }) };
 
 const removeDuplicates = (numbers: number[]): number[] => [...new Set(numbers)];
 
@@ -51,9 +54,10 @@ export async function lookUpPrices(
 
   const getPageIndex = (slot: number): number => Math.floor(slot / pageSize);
   const pageIndexes = removeDuplicates(slots.map(getPageIndex));
-  const pages = await store.readValues(pageIndexes.map(getPageKey), pageFormat);
+  const pages = await store.readValues(pageIndexes.map(getPageKey), unvalidatedPageFormat);
   return slots.flatMap(slot => {
     const page = pages[pageIndexes.indexOf(getPageIndex(slot))];
-    return typeof page === 'object' ? (page.rows[slot % pageSize] ?? []) : [];
+    const row = typeof page === 'object' ? page.rows[slot % pageSize] : undefined;
+    return priceFieldsSchema.safeParse(row).data ?? [];
   });
 }

@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Callout, PushButton, TintTag, TitledGroup, Txt, type Tint } from '../../../components';
 import { formatFact, formatInteger, type Message } from '../../../domain/locale';
@@ -13,7 +12,7 @@ import type { SkippedRow } from '../domain/import/readPriceRows';
 import { entryLimitMessage } from '../domain/PriceList';
 import { PriceSummary } from './PriceSummary';
 
-const previewRowCount = 5;
+const previewRowCount = 3;
 const skippedRowPageSize = 25;
 
 /** How many rows an import adds, updates, leaves unchanged and skips. */

@@ -48,10 +48,10 @@ export function ImportPreviewPage({
             onChange={index => model.selectTable(tables[Number(index)]!)}
           />
         )}
-        <ImportColumns model={model} currency={prices.currency} />
         {preview && preview.prices.length > 0 && (
           <FirstPrices prices={preview.prices} currency={prices.currency} />
         )}
+        <ImportColumns model={model} currency={prices.currency} />
         {preview && preview.skippedRows.length > 0 && <SkippedRows rows={preview.skippedRows} />}
       </ScrollBody>
       <ActionBar>

@@ -19,7 +19,11 @@ import { formatListedPrice, formatPriceCount } from '../domain/priceText';
 import type { PriceListModel } from '../hooks/usePriceListScreen';
 import { PriceSummary } from './PriceSummary';
 
-const filterLabels = { all: msg`All`, item: msg`Items`, labour: msg`Labour` };
+const filterLabels = {
+  all: msg({ message: 'All', context: 'prices' }),
+  item: msg`Items`,
+  labour: msg`Labour`,
+};
 
 /** The search box, the filter and the prices that match them. */
 export function PriceTiles({
@@ -41,7 +45,7 @@ export function PriceTiles({
         <View className="gap-3 pt-4">
           <SearchBox
             label={t(msg`Search prices`)}
-            placeholder={t(msg`Description or code`)}
+            placeholder={t(msg`Search`)}
             value={model.query}
             onChangeText={model.setQuery}
           />

@@ -3,7 +3,10 @@ import { formatInteger, formatMoney, type Locale } from '../../../domain/locale'
 import { joinParts } from '../../../domain/services/text';
 import type { PriceFields } from './PriceList';
 
-export const priceKindLabels = { item: msg`Item`, labour: msg`Labour` };
+export const priceKindLabels = {
+  item: msg({ message: 'Item', context: 'prices' }),
+  labour: msg`Labour`,
+};
 
 /** "1 price", "1,200 prices". */
 export function formatPriceCount(count: number, locale: Locale): string {

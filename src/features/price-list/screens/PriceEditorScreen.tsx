@@ -27,7 +27,7 @@ function RateFields({ currency }: { currency: string | undefined }): ReactElemen
         name="rate"
         kind="amount"
         currency={currency}
-        label={isLabour ? t(msg`Price per hour`) : t(msg`Price`)}
+        label={isLabour ? t(msg`Price per hour`) : t(msg`Selling price`)}
         className="grow basis-28"
       />
       {!isLabour && (
