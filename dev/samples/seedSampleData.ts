@@ -9,6 +9,7 @@ import { dayOf, daysAfter, stampOf } from '../../src/domain/services/calendar';
 import { saveSettingsToken } from '../../src/features/company/application/SaveSettingsUseCase';
 import { sendFormsToken } from '../../src/features/delivery/application/SendFormsUseCase';
 import { startFormToken } from '../../src/features/forms/application/StartFormUseCase';
+import { importPricesToken } from '../../src/features/price-list/application/ImportPricesUseCase';
 import { saveProjectToken } from '../../src/features/projects/application/SaveProjectUseCase';
 import { signFormToken } from '../../src/features/signatures/application/SignFormUseCase';
 import { coreToken } from '../coreToken';
@@ -18,6 +19,7 @@ import { createSampleIncident, sampleChecklist, sampleDailyReport } from './repo
 import type { SampleClock } from './SampleClock';
 import { clinicProject, sampleCompany, schoolProject } from './sampleCompany';
 import type { SampleForm } from './SampleForm';
+import { samplePrices } from './samplePrices';
 import { createSignatureScene, ductPhotoScene, ductPlanScene, logoScene } from './sampleScenes';
 import { sampleHazard, sampleStartup, sampleToolbox } from './siteForms';
 
@@ -95,6 +97,9 @@ export async function seedSampleData(services: ServiceResolver, clock: SampleClo
   if (!(await core.companyStore.get()).name) {
     const logoUri = await keepScene(core, logoScene, logoScene.width, { format: 'png' });
     await services(saveSettingsToken).saveCompany({ ...sampleCompany, logoUri, logoAspect: 1 });
+    await services(importPricesToken).importRows(
+      samplePrices.map((price, index) => ({ ...price, rowNumber: index + 1 })),
+    );
   }
   const projects = {
     clinic: await services(saveProjectToken).add(clinicProject),
