@@ -5,7 +5,7 @@ import { deletionKeyPrefix } from './deletionRecords';
 import type { Disk } from './Disk';
 
 /** These values grow with the store, and hold no file path. */
-const skippedKeyPrefixes = ['forms/', 'changes/', 'search/', deletionKeyPrefix];
+const skippedKeyPrefixes = ['forms/', 'changes/', 'search/', 'prices/', deletionKeyPrefix];
 
 /**
  * Finds every file path in a stored value other than `excludedKey`, reading each record once. It
