@@ -3,7 +3,7 @@ import { formShellSchema, type FieldForm } from '../entities/FieldForm';
 import type { FormRow, TitlePart } from '../entities/FormRow';
 import { isBuiltInText, type FormText } from '../entities/FormText';
 import type { FormDefinition } from '../FormDefinition';
-import { baseLanguages, deriveLocale, sourceLocale } from '../locale';
+import { baseLanguages, deriveLocale, sourceLocale, type Locale } from '../locale';
 import { buildFormRow } from '../services/listing';
 import { listFormTexts } from './listFormTexts';
 import {
@@ -26,16 +26,13 @@ export type SearchEntry = z.infer<typeof searchEntrySchema>;
 const listTextTerms = (text: FormText): string[] =>
   typeof text === 'string' ? extractTerms(text) : [buildTagTerm('text', text.key)];
 
-function listTitleTerms(part: TitlePart, definition: FormDefinition): string[] {
-  if (typeof part === 'string' || isBuiltInText(part)) {
-    return listTextTerms(part);
-  }
-  return baseLanguages.flatMap(language =>
-    extractTerms(
-      definition.formatTitleData?.(part.data, deriveLocale(sourceLocale, language)) ?? '',
-    ),
-  );
-}
+const listTermsInEachLanguage = (formatText: (locale: Locale) => string): string[] =>
+  baseLanguages.flatMap(language => extractTerms(formatText(deriveLocale(sourceLocale, language))));
+
+const listTitleTerms = (part: TitlePart, definition: FormDefinition): string[] =>
+  typeof part === 'string' || isBuiltInText(part)
+    ? listTextTerms(part)
+    : listTermsInEachLanguage(locale => definition.formatTitleData?.(part.data, locale) ?? '');
 
 /** "WO-MK-0007" also has the term of "wo 7", which omits the phone's initials. */
 function listNumberTerms(number: string): string[] {
@@ -44,11 +41,11 @@ function listNumberTerms(number: string): string[] {
   return [buildNumberTerm(tokens), buildNumberTerm(outerTokens), ...extractTerms(number)];
 }
 
-/** Without `bodyTexts`, the entry finds a form by its number, title, type and project only. */
+/** Without `recordTerms`, the entry finds a form by its number, title, type and project only. */
 export function buildRowSearchEntry(
   { id, type, kind = '', number, projectId, title }: FormRow,
   definition: FormDefinition,
-  bodyTexts: FormText[] = [],
+  recordTerms: string[] = [],
 ): SearchEntry {
   return {
     formId: id,
@@ -59,19 +56,24 @@ export function buildRowSearchEntry(
     bodyTerms: serializeTerms([
       buildTagTerm('type', type, kind),
       buildTagTerm('project', projectId),
-      ...bodyTexts.flatMap(listTextTerms),
+      ...recordTerms,
     ]),
   };
 }
 
 export function buildSearchEntry(form: FieldForm, definition: FormDefinition): SearchEntry {
   const { data, from, to, frozen, signatures, attachments, photos } = form;
-  return buildRowSearchEntry(buildFormRow(form, definition), definition, [
+  const texts = [
     from,
     ...[to, frozen?.to, frozen?.project].flatMap(named => named?.name ?? []),
     ...signatures.map(({ signerName }) => signerName),
     ...attachments.map(({ name }) => name),
     ...listFormTexts(photos, formShellSchema.shape.photos),
     ...listFormTexts(data, definition.schema),
+  ];
+  const labels = [...new Set(definition.listSearchLabels?.(data))];
+  return buildRowSearchEntry(buildFormRow(form, definition), definition, [
+    ...texts.flatMap(listTextTerms),
+    ...labels.flatMap(label => listTermsInEachLanguage(({ t }) => t(label))),
   ]);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../../../../domain/entities/primitives';
 import { CancelledError } from '../../../../domain/errors';
 import { listFormTexts } from '../../../../domain/search/listFormTexts';
+import { createFitting } from '../../../fittings/domain/Fitting';
 import { launchSearchApp } from '../searchActions';
 
 async function seedForms() {
@@ -100,6 +101,12 @@ test('built-in text is found in the screens’ language, with no new pass', asyn
   await app.core.locales.setScreenLanguage('fr');
   expect(await app.findNumbers('echelle')).toEqual(['HA-0001']);
   expect(await app.findNumbers('ladder')).toEqual([]);
+});
+
+test('an order is found by the type of its second fitting', async () => {
+  const app = launchSearchApp();
+  await app.actions.start('order', { fittings: [createFitting('tee'), createFitting('reducer')] });
+  expect(await app.findNumbers('reducer')).toEqual(['ORD-0001']);
 });
 
 test('every free-text field of every registered type is searched', async () => {
