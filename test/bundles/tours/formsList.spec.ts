@@ -23,6 +23,20 @@ test('the forms of a store in format 1 are found and opened', async ({ launch })
   }
 });
 
+test('older pages of rows are read once the first rows have been drawn', async ({ launch }) => {
+  const [row] = JSON.parse(storage.values['forms/page/1']).value;
+  const newerRows = Array.from({ length: 40 }, (_, index) => ({ ...row, id: `newer-${index}` }));
+  const values = {
+    ...storage.values,
+    forms: JSON.stringify({ version: 1, value: { pages: [1, 2] } }),
+    'forms/page/1': JSON.stringify({ version: 1, value: [row] }),
+    'forms/page/2': JSON.stringify({ version: 1, value: newerRows }),
+  };
+  const app = await launch({ storage: { ...storage, values } });
+
+  expect(app.getScreenText()).toContain('41 forms');
+});
+
 test('the type filter hides other types', async ({ launch }) => {
   const app = await launch({ storage });
   await app.tap('Form type');

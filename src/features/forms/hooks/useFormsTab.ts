@@ -38,6 +38,7 @@ export interface FormsTabModel {
   setSearchText(text: string): void;
   changeFilters(change: Partial<FormFilterState>): void;
   showAllForms(): void;
+  handleFirstDraw(): void;
   startForm(): void;
   openForm(formId: string): void;
   openExport(): void;
@@ -49,9 +50,11 @@ export function useFormsTab(): FormsTabModel {
   const stack = useStack();
   const catalog = useService(catalogToken);
   const today = useCurrentDay();
-  const stored = useFormRows();
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(noFilters);
+  const [hasDrawnRows, setHasDrawnRows] = useState(false);
+  const isUnfiltered = searchText === '' && filters === noFilters;
+  const stored = useFormRows({ defersOlderRows: isUnfiltered && !hasDrawnRows });
   const search = useFormSearch(searchText);
   const sources = together({
     rows: stored,
@@ -100,6 +103,7 @@ export function useFormsTab(): FormsTabModel {
     setSearchText,
     changeFilters: useCallback(change => setFilters(current => ({ ...current, ...change })), []),
     showAllForms,
+    handleFirstDraw: () => setHasDrawnRows(true),
     startForm: () => {
       // The new form must show in the list on the way back.
       showAllForms();

@@ -115,6 +115,7 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
             header={listHeader}
             empty={empty}
             scrollResetKey={model.queryKey}
+            onFirstDraw={model.handleFirstDraw}
           />
         )}
       </WhenLoaded>
