@@ -241,3 +241,27 @@ test('after a power cut at any write, every PDF that was shared is in History', 
   }
   expect(phone.shared).toHaveLength(1);
 });
+
+test.each([
+  ['were never shown', false],
+  ['were sent and then hidden', true],
+])('a T&M ticket’s prices that %s are in no exported file', async (_history, showPrices) => {
+  const items = [{ desc: 'Damper', qty: 1, unit: '', rate: 987.65 }];
+  const { id } = await actions.start(
+    'workOrder',
+    { kind: 'ticket', items, showPrices },
+    project.id,
+  );
+  await actions.sign(id);
+  await actions.send(id);
+  await actions.edit(id, { showPrices: false });
+  const files = await exportAll();
+  const pageText = phone.painted
+    .at(-1)
+    .labels.map(label => label.text)
+    .join();
+
+  expect(Object.keys(files)).toHaveLength(2);
+  expect(pageText).toContain('Damper');
+  expect(pageText + files['Index.csv']).not.toContain('987');
+});
