@@ -130,6 +130,8 @@ export interface FormDefinition<Data = unknown> {
   listTitle(data: Data): ListTitle;
   /** Formats the `data` of a title part that is not text, such as a fitting. */
   formatTitleData?(data: unknown, locale: Locale): string;
+  /** The names of enum values to find the form by. Typed and built-in text is found without this. */
+  listSearchLabels?(data: Data): Message[];
   /** For the e-mail's body. The signature pad shows them too. Blank ones are left out. */
   keyDetails(data: Data, context: PrintContext): Fact[];
   /** What stands between the project block and the signatures. */

@@ -6,6 +6,7 @@ import type { FormRow } from '../domain/entities/FormRow';
 import type { JobProject, ProjectListing } from '../domain/entities/JobProject';
 import type { Language } from '../domain/locale';
 import type { Counters } from '../domain/repositories/FormStore';
+import { minRecentRowCount } from '../domain/repositories/RecordStore';
 import { cacheKeys } from './cacheKeys';
 import type { Loadable } from './Loadable';
 import { useService } from './useService';
@@ -50,8 +51,11 @@ export interface FormRows extends Loadable<FormRow[]> {
   complete: boolean;
 }
 
-/** Newest first: a screenful at once, then all. A covered screen waits until it shows again. */
-export function useFormRows(): FormRows {
+/**
+ * Newest first: a screenful at once, then all. A covered screen waits until it shows again.
+ * While `defersOlderRows` is true no older page is read, so that none delays the first draw.
+ */
+export function useFormRows({ defersOlderRows = false } = {}): FormRows {
   const queries = useService(recordQueriesToken);
   const options = { subscribed: useIsFocused(), structuralSharing: false };
   const recent = useQuery({
@@ -63,7 +67,7 @@ export function useFormRows(): FormRows {
     ...options,
     queryKey: [...cacheKeys.rows('forms'), 'all'],
     queryFn: queries.listFormRows,
-    enabled: recent.isSuccess,
+    enabled: recent.isSuccess && (!defersOlderRows || recent.data.length < minRecentRowCount),
   });
   const error = recent.error ?? all.error;
   return {

@@ -15,6 +15,8 @@ interface TileListProps<Item> {
   empty?: ReactElement;
   /** The list scrolls to the top whenever this changes, such as a search query. */
   scrollResetKey?: unknown;
+  /** Called once the first rows are on screen. */
+  onFirstDraw?(): void;
 }
 
 /** A long list of read-only cards. */
@@ -26,6 +28,7 @@ export function TileList<Item>({
   header,
   empty,
   scrollResetKey,
+  onFirstDraw,
 }: TileListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
@@ -44,6 +47,7 @@ export function TileList<Item>({
       keyExtractor={keyOf}
       renderItem={renderItem}
       getItemType={kindOf}
+      onLoad={onFirstDraw}
       ListHeaderComponent={<View className="w-full max-w-3xl self-center px-4 pb-3">{header}</View>}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={keepTopRowsInView}

@@ -14,6 +14,9 @@ export interface RestoreOrder {
   /** The record that preceded them on the phone that they come from. */
   previousId: string | undefined;
 }
+/** A screenful. `recentRows` gives fewer only if there are no more. */
+export const minRecentRowCount = 30;
+
 export interface StoreChange<Item> {
   saved: Item[];
   removed: string[];

@@ -6,11 +6,12 @@ import {
   RepairableDataError,
 } from '../../domain/errors';
 import { exceedsBytes } from '../../domain/limits';
-import type {
-  LoggedChange,
-  RecordStore,
-  RestoreOrder,
-  StoreChange,
+import {
+  minRecentRowCount,
+  type LoggedChange,
+  type RecordStore,
+  type RestoreOrder,
+  type StoreChange,
 } from '../../domain/repositories/RecordStore';
 import type { UpdateOptions } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
@@ -22,8 +23,6 @@ import type { Disk, Entries } from './Disk';
 import { PagedIndex, precedesRestoredRow, type IndexRow } from './PagedIndex';
 import { buildQuarantineEntries, isDamagedValue } from './quarantine';
 import { rebuildRows } from './rebuildRows';
-
-const screenful = 30;
 
 /** Each record under its own key, written in one transaction with the page that lists it. */
 export class StoredCollection<
@@ -64,7 +63,7 @@ export class StoredCollection<
   }
 
   recentRows(): Promise<Row[]> {
-    return this.inTurn(index => index.newest(screenful));
+    return this.inTurn(index => index.newest(minRecentRowCount));
   }
 
   async allRows(): Promise<Row[]> {

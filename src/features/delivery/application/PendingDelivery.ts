@@ -63,7 +63,10 @@ export class PendingDelivery {
     const { form, pdf, plan } = prepared;
     const { storedCopy, revision, revisionDigest, trackingDigest } = plan;
     const attachments = listOutgoingAttachments(form, prepared.definition);
-    await assertAttachmentsExist(this.deps.files, attachments);
+    // The caller of an enclosed copy decides which of its attachments go with it.
+    if (this.attempt.state === 'pending') {
+      await assertAttachmentsExist(this.deps.files, attachments);
+    }
     const pdfUri = storedCopy?.pdfUri ?? keptPath(this.deps, 'sent', 'pdf');
     if (!storedCopy) {
       await this.deps.files.copy(pdf.uri, pdfUri);

@@ -1,4 +1,4 @@
-export { createFitting, type Fitting } from './Fitting';
+export { createFitting, type Fitting, fittingTypeNames } from './Fitting';
 export { buildFittingBlock } from './fittingBlocks';
 export {
   createFittingOrder,
