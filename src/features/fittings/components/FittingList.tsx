@@ -7,7 +7,6 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
-  ActionBar,
   FullSheet,
   GlyphButton,
   PushButton,
@@ -115,10 +114,11 @@ export function FittingList({ name }: FittingListProps): ReactElement {
           <TileList items={rowKeys} keyOf={rowKey => rowKey} render={renderTile} />
         )}
         {sheet?.kind === 'editor' && (
-          <>
-            <FittingEditor name={`${name}.${sheet.index}`} isNew={sheet.isNew} />
-            <ActionBar>{nextPieceButton}</ActionBar>
-          </>
+          <FittingEditor
+            name={`${name}.${sheet.index}`}
+            isNew={sheet.isNew}
+            footer={nextPieceButton}
+          />
         )}
       </FullSheet>
     </TitledGroup>

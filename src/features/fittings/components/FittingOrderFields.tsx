@@ -7,6 +7,7 @@ import {
   gaugeOptions,
   linerVocabulary,
   materialVocabulary,
+  pressureClassVocabulary,
 } from '../domain/shopOptions';
 import { LengthUnitField } from './LengthUnitField';
 
@@ -17,6 +18,7 @@ const fieldNames = [
   'data.defaultRoundEnd',
   'data.material',
   'data.liner',
+  'data.pressureClass',
 ];
 
 /** The fields of a `FittingOrder` that are set once for all of its fittings. */
@@ -62,6 +64,11 @@ export function FittingOrderFields(): ReactElement {
             className="grow basis-32"
           />
         </Cells>
+        <PickField
+          name="data.pressureClass"
+          label={t(msg`Pressure class`)}
+          options={pressureClassVocabulary.options}
+        />
         <TickField
           name="data.printsPieceList"
           label={t(msg`Print a piece list`)}

@@ -8,6 +8,7 @@ export const fittingOrderSchema = z.object({
   fittings: z.array(fittingSchema),
   material: formTextSchema,
   liner: formTextSchema,
+  pressureClass: formTextSchema.default(''),
   isMetric: z.boolean().default(false),
   /** The values that each new fitting starts with. */
   defaultGauge: formTextSchema.default(''),
@@ -30,6 +31,7 @@ export const createFittingOrder = (overrides: Partial<FittingOrder> = {}): Fitti
   fittings: [],
   material: '',
   liner: '',
+  pressureClass: '',
   isMetric: false,
   defaultGauge: '',
   defaultRectangularEnd: '',

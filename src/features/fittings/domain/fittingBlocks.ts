@@ -43,6 +43,7 @@ function buildFigure(
   const gauge = formatShopOption(fitting.gauge, context);
   const material = formatShopOption(order.material, context);
   const liner = formatLiner(fitting, order, context);
+  const pressureClass = context.resolveText(order.pressureClass).trim();
   const note = fitting.note.trim();
   const captionLines = [
     formatMainSizes(fitting, locale),
@@ -51,6 +52,7 @@ function buildFigure(
       : [t(msg`Not drawn: a size is missing or not valid.`)]),
     joinParts([t(msg`Gauge: ${gauge}`), describeEnds(fitting, context)]),
     joinParts([t(msg`Material: ${material}`), t(msg`Liner: ${liner}`)]),
+    pressureClass && formatFact({ label: t(msg`Pressure class`), value: pressureClass }, locale),
     note && t(msg`Note: ${note}`),
   ];
 

@@ -35,12 +35,23 @@ export const linerVocabulary = defineVocabulary('liner', {
   twoInches: msg`2 in`,
 });
 
+export const pressureClassVocabulary = defineVocabulary('pressureClass', {
+  halfInch: msg`1/2 in. w.c. (125 Pa)`,
+  oneInch: msg`1 in. w.c. (250 Pa)`,
+  twoInches: msg`2 in. w.c. (500 Pa)`,
+  threeInches: msg`3 in. w.c. (750 Pa)`,
+  fourInches: msg`4 in. w.c. (1000 Pa)`,
+  sixInches: msg`6 in. w.c. (1500 Pa)`,
+  tenInches: msg`10 in. w.c. (2500 Pa)`,
+});
+
 /** For the `vocabularies` of a form type that holds fittings. */
 export const fittingVocabularies = [
   gaugeVocabulary,
   ductEndVocabulary,
   materialVocabulary,
   linerVocabulary,
+  pressureClassVocabulary,
 ];
 
 export const gaugeOptions: FormText[] = [

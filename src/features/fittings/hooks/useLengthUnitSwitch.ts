@@ -11,11 +11,11 @@ import { useSizeLocale } from './useSizeLocale';
 const questions = {
   inches: {
     title: msg`Switch to inches?`,
-    message: msg`Converting turns 254 mm into 10 in. Keeping the numbers turns 10 mm into 10 in.`,
+    message: msg`Converting turns 254 mm into 10 inches. Keeping the numbers turns 10 mm into 10 inches.`,
   },
   millimetres: {
     title: msg`Switch to millimetres?`,
-    message: msg`Converting turns 10 in into 254 mm. Keeping the numbers turns 150 in into 150 mm.`,
+    message: msg`Converting turns 10 inches into 254 mm. Keeping the numbers turns 150 inches into 150 mm.`,
   },
 };
 

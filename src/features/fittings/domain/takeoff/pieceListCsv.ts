@@ -33,7 +33,7 @@ export function buildPieceListCsv(order: FittingOrder, textContext: TextContext)
     ...[areaHeading, weightHeading]
       .map(t)
       .map(heading => t(msg`${heading} (bare metal, without seams or waste)`)),
-    ...[msg`Material`, msg`Liner`, msg`Details`, msg`Note`].map(t),
+    ...[msg`Material`, msg`Liner`, msg`Pressure class`, msg`Details`, msg`Note`].map(t),
   ];
 
   const rows = listPieces(order, context).map(({ fitting, area, weight, ...piece }) => [
@@ -48,6 +48,7 @@ export function buildPieceListCsv(order: FittingOrder, textContext: TextContext)
     weight ? { amount: weight } : '',
     formatShopOption(order.material, context),
     formatLiner(fitting, order, context),
+    context.resolveText(order.pressureClass),
     joinParts([...listSecondaryLengths(fitting, locale), ...describeConstruction(fitting, locale)]),
     fitting.note,
   ]);

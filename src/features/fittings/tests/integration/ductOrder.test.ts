@@ -52,7 +52,7 @@ describe('the piece list as CSV', () => {
     const [[{ name, path }]] = share.mock.calls;
     expect(name).toMatch(/^ORD-0001.Piece.list\.csv$/);
     expect((await phone.files.readText(path)).split('\r\n')[1]).toBe(
-      `"1","'=D1","Straight duct","24 × 12, length 59","24","shop standard","1",29.50,34.10,"Galvanized","none",,`,
+      `"1","'=D1","Straight duct","24 × 12, length 59","24","shop standard","1",29.50,34.10,"Galvanized","none",,,`,
     );
   });
 

@@ -39,6 +39,14 @@ test('the caption has the gauge, ends, material, liner and note', () => {
   );
 });
 
+test('the order’s pressure class prints with each fitting', () => {
+  const pressureClass = { key: 'pressureClass.twoInches' };
+
+  expect(buildFigure('endCap', {}, { pressureClass }).caption).toContain(
+    'Pressure class: 2 in. w.c. (500 Pa)',
+  );
+});
+
 test('blank shop options print their defaults', () => {
   expect(buildFigure('roundElbow').caption).toMatch(
     /Gauge: shop standard.*Ends: shop standard.*Material: shop standard.*Liner: none/s,

@@ -29,7 +29,7 @@ export const ReadingLine = memo(function ReadingLineView({
   const rowNumber = index + 1;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="flex-row flex-wrap items-start gap-x-2">
       <PressableText
         accessibilityHint={t(msg`Rename or remove`)}
         onPress={() => onEdit(index)}
@@ -42,23 +42,29 @@ export const ReadingLine = memo(function ReadingLineView({
           name={`${name}.rated`}
           kind="reading"
           label={t(msg`Rated`)}
+          unlabelled
+          leading={
+            <Txt aria-hidden variant="small" tone="muted" className="pl-3">
+              {t(msg`Rated`)}
+            </Txt>
+          }
           spoken={t(msg`Reading ${rowNumber} rated`)}
-          className={isSingleColumn ? 'w-full' : 'grow basis-20'}
+          className={isSingleColumn ? 'mb-1.5 w-full' : 'grow basis-32'}
         />
       )}
       <NumberField
         name={`${name}.value`}
         kind="reading"
         label={t(msg`Value`)}
-        unlabelled={!hasRatedInput}
+        unlabelled
         spoken={t(msg`Reading ${rowNumber} value`)}
         accessibilityHint={`${resolveText(param)} ${resolveText(unit)}`}
-        className={isStacked ? 'grow basis-20' : 'w-[88px]'}
+        className={isStacked ? 'grow basis-16' : 'w-[88px]'}
       />
       <Txt
         variant="small"
         tone="muted"
-        className={`max-w-full ${isSingleColumn ? 'min-w-14' : 'w-16'} ${hasRatedInput ? 'pt-6' : ''}`}
+        className={`max-w-full py-3.5 ${isStacked ? 'min-w-12' : 'w-16'}`}
       >
         {resolveText(unit)}
       </Txt>
