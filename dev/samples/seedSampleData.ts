@@ -32,12 +32,12 @@ async function seedForm(
     type: sample.type,
     projectId: project.id,
   });
-  const { sessions, now } = services(coreToken);
+  const { sessions, now, catalog } = services(coreToken);
   const timestamp = { origin: 'camera', time: stampOf(now()) };
   await sessions.runCommand(
     formId,
     editFields({
-      to: project.contacts[0] ?? null,
+      to: catalog.of(sample.type).isConfidential ? null : (project.contacts[0] ?? null),
       data: { ...(data as object), ...sample.data },
       photos: (sample.photos ?? []).map(photo => ({ ...photo, timestamp })),
       attachments: sample.attachments ?? [],

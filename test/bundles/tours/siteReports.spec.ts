@@ -99,4 +99,6 @@ test('choosing another checklist asks before it clears answers', async ({ app })
   await app.tap('Replace');
 
   expect(app.getScreenText()).toContain('Emergency stop works');
+  expect(app.hasElement('Check 6 note')).toBe(false);
+  expect(app.getElement('Pass the rest', 'button').props.accessibilityState?.disabled).toBeFalsy();
 });

@@ -10,9 +10,8 @@ import {
   Txt,
   type EditorSectionProps,
 } from '../../../../components';
-import { getKindName } from '../../../../domain/services/presentation';
-import { joinParts } from '../../../../domain/services/text';
 import { useLocale, useService } from '../../../../hooks';
+import { formatFormReference } from '../domain/buildDailyReportBlocks';
 import { noteFields, temperatureSymbols, weatherVocabulary } from '../domain/DailyReportData';
 import { useSameDayForms } from '../hooks/useSameDayForms';
 import { WeeklyHoursLink } from './WeeklyHoursLink';
@@ -29,9 +28,9 @@ function RelatedRecords(): ReactElement {
     <>
       {otherForms.length > 0 && (
         <TitledGroup title={locale.t(msg`Other forms of this day`)}>
-          {otherForms.map(({ number, type, kind }, index) => (
+          {otherForms.map((reference, index) => (
             <Txt key={index}>
-              {joinParts([number, getKindName(catalog.of(type), kind ?? undefined, locale)])}
+              {formatFormReference(reference, type => catalog.of(type), locale)}
             </Txt>
           ))}
         </TitledGroup>

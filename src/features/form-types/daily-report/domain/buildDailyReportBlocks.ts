@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { FormDefinition, PrintContext } from '../../../../domain/FormDefinition';
 import { formatDecimal, type Locale } from '../../../../domain/locale';
-import type { PdfBlock } from '../../../../domain/PdfBlock';
+import type { PdfBlock, TableCell } from '../../../../domain/PdfBlock';
 import { formatNumericInput } from '../../../../domain/services/formatNumericInput';
 import { getKindName } from '../../../../domain/services/presentation';
 import { isBlankRow } from '../../../../domain/services/text';
@@ -9,6 +9,7 @@ import {
   noteFields,
   temperatureSymbols,
   type DailyReportData,
+  type FormReference,
   type WorkerHours,
 } from './DailyReportData';
 import { hasHours, listHourFacts, sumHours } from './workerHours';
@@ -23,30 +24,37 @@ export function formatTemperature({ temperature, temperatureUnit }: DailyReportD
     : text;
 }
 
-function buildWorkerBlocks(workers: WorkerHours[], locale: Locale): PdfBlock[] {
+function buildWorkerTable(workers: WorkerHours[], locale: Locale): PdfBlock {
   const { t } = locale;
-  return [
-    {
-      kind: 'table',
-      title: t(msg`Workers`),
-      columns: [
-        { heading: t(msg`Name`), weight: 46 },
-        { heading: t(msg`Regular hours`), weight: 20, align: 'right' },
-        { heading: t(msg`Overtime hours`), weight: 20, align: 'right' },
-        { heading: t(msg`Total`), weight: 14, align: 'right' },
-      ],
-      rows: workers
-        .filter(worker => !isBlankRow(worker))
-        .map(worker => [
-          worker.name,
-          formatNumericInput(worker.regularHours, locale),
-          formatNumericInput(worker.overtimeHours, locale),
-          hasHours(worker) ? formatDecimal(sumHours([worker]).total, locale) : '',
-        ]),
-    },
-    { kind: 'totals', rows: workers.some(hasHours) ? listHourFacts(workers, locale) : [] },
-  ];
+  const workerRows = workers
+    .filter(worker => !isBlankRow(worker))
+    .map(worker => [
+      worker.name,
+      formatNumericInput(worker.regularHours, locale),
+      formatNumericInput(worker.overtimeHours, locale),
+      hasHours(worker) ? formatDecimal(sumHours([worker]).total, locale) : '',
+    ]);
+  const totals = [t(msg`Total hours`), ...listHourFacts(workers, locale).map(({ value }) => value)];
+  const totalRow = totals.map((text): TableCell => ({ text, bold: true }));
+  return {
+    kind: 'table',
+    title: t(msg`Workers`),
+    columns: [
+      { heading: t(msg`Name`), weight: 46 },
+      { heading: t(msg`Regular hours`), weight: 20, align: 'right' },
+      { heading: t(msg`Overtime hours`), weight: 20, align: 'right' },
+      { heading: t(msg`Total`), weight: 14, align: 'right' },
+    ],
+    rows: workers.some(hasHours) ? [...workerRows, totalRow] : workerRows,
+  };
 }
+
+/** "HA-0001 (Hazard Assessment)". */
+export const formatFormReference = (
+  { number, type, kind }: FormReference,
+  getDefinition: DefinitionLookup,
+  locale: Locale,
+): string => `${number} (${getKindName(getDefinition(type), kind ?? undefined, locale)})`;
 
 export function buildDailyReportBlocks(
   data: DailyReportData,
@@ -62,7 +70,7 @@ export function buildDailyReportBlocks(
         { label: t(msg`Temperature`), value: formatTemperature(data) },
       ],
     },
-    ...buildWorkerBlocks(data.workers, locale),
+    buildWorkerTable(data.workers, locale),
     {
       kind: 'table',
       title: t(msg`Work done`),
@@ -80,16 +88,11 @@ export function buildDailyReportBlocks(
       text: data[name],
     })),
     {
-      kind: 'table',
+      kind: 'text',
       title: t(msg`Other forms of this day`),
-      columns: [
-        { heading: t(msg`Number`), weight: 28 },
-        { heading: t(msg`Type`), weight: 72 },
-      ],
-      rows: data.otherForms.map(({ number, type, kind }) => [
-        number,
-        getKindName(getDefinition(type), kind ?? undefined, locale),
-      ]),
+      text: data.otherForms
+        .map(reference => formatFormReference(reference, getDefinition, locale))
+        .join(', '),
     },
   ];
 }
