@@ -30,6 +30,7 @@ test('a transmittal’s three files are mailed, and open from History after a re
   await newPhone.tap('Settings', 'tab');
   await newPhone.tap('Backup and restore');
   await newPhone.tap('Choose a backup');
+  await newPhone.tap('It replaces that phone', 'radio');
   await newPhone.tap('Restore');
   await newPhone.tap('Show forms');
 
