@@ -21,14 +21,15 @@ async function createSignedAssessment(app) {
 }
 
 test('Start the day signs both forms and sends them in one e-mail', async ({
-  app: firstDay,
+  launch,
   relaunch,
 }) => {
+  const firstDay = await launch({ startTime: Date.now() - 2 * 24 * 60 * 60 * 1000 });
   await setCompany(firstDay);
   await addProject(firstDay);
   await createSignedAssessment(firstDay);
   const app = await relaunch(firstDay, {
-    startTime: firstDay.host.clock.now + 24 * 60 * 60 * 1000,
+    startTime: Date.now(),
   });
 
   await app.doubleTap('Start the day');
