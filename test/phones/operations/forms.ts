@@ -34,8 +34,11 @@ export const operations = {
   ),
 
   removeWorker: createFormOperation(
-    form => form.data.attendees?.length > 0,
-    (form, { device }) => device.edit(form.id, { attendees: form.data.attendees.slice(1) }),
+    ({ data }) => (data.attendees ?? data.workers)?.some(member => member.signatureId),
+    ({ id, data }, { device }) => {
+      const fieldName = data.attendees ? 'attendees' : 'workers';
+      return device.edit(id, { [fieldName]: data[fieldName].slice(1) });
+    },
   ),
 
   answerRfi: createFormOperation(

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { getContentData, getRevisionDigest } from '../../../src/domain/services/formParts';
 import { listCopies } from '../../../src/domain/services/revisions';
+import { findSection } from '../../../src/domain/services/signedSections';
 import { listValidSignatures } from '../../../src/domain/services/signing';
 import { mergeForm } from '../../../src/features/backup/domain/mergeForm';
 import { readStoredForms } from './evidence';
@@ -13,8 +14,15 @@ export const omitDerivedFields = form => ({
 });
 
 function assertSignedContent(form, definition, signedContents) {
-  const content = { data: getContentData(form.data, definition), project: form.frozen?.project };
-  for (const { imageUri } of form.signatures) {
+  const mainContent = {
+    data: getContentData(form.data, definition),
+    project: form.frozen?.project,
+  };
+  for (const { imageUri, sectionId } of form.signatures) {
+    const content = {
+      ...mainContent,
+      section: findSection(form.data, definition, sectionId)?.content,
+    };
     const signed = signedContents.get(imageUri) ?? { content, toName: form.frozen.to?.name };
     signedContents.set(imageUri, signed);
     assert.deepEqual(content, signed.content, `path=${imageUri} shows with other content`);

@@ -1,8 +1,9 @@
 import equal from 'fast-deep-equal';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
+import type { Signature } from '../../../domain/entities/Signature';
 import type { FormDefinition } from '../../../domain/FormDefinition';
 import { getContentData } from '../../../domain/services/formParts';
-import { crewRulesOf, listValidSignatures } from '../../../domain/services/signing';
+import { crewRulesOf, getSignerRowId, listValidSignatures } from '../../../domain/services/signing';
 
 function getContent(
   { date, from, currency, photos, attachments, data }: FieldForm,
@@ -51,7 +52,7 @@ export function relistSigners(
   for (const member of sides.flatMap(side => crewRules.read(side.data))) {
     const { signatureId } = member;
     if (
-      merged.signatures.some(({ id }) => id === signatureId) &&
+      merged.signatures.map(getSignerRowId).includes(signatureId) &&
       !crew.some(listed => listed.signatureId === signatureId)
     ) {
       crew.push(member);
@@ -66,13 +67,13 @@ export function areSignaturesValid(
   sides: FieldForm[],
   definition: FormDefinition,
 ): boolean {
-  const getListedName = (form: FieldForm, signatureId: string): string | undefined =>
+  const getListedName = (form: FieldForm, signature: Signature): string | undefined =>
     crewRulesOf(definition)
       ?.read(form.data)
-      .find(member => member.signatureId === signatureId)?.name;
+      .find(member => member.signatureId === getSignerRowId(signature))?.name;
   const validSignatures = sides.flatMap(side =>
     listValidSignatures(side, merged, definition).filter(
-      ({ id }) => getListedName(side, id) === getListedName(merged, id),
+      signature => getListedName(side, signature) === getListedName(merged, signature),
     ),
   );
   return merged.signatures.every(signature =>

@@ -66,7 +66,9 @@ export function resolveMerge(
     return chosen.map((entry, index) => ({
       ...entry,
       versions: buildFieldVersions(name =>
-        entry[name] === rejected[index]?.[name] ? entry.versions[name] : changeVersion,
+        entry[name] === rejected[index]?.[name]
+          ? entry.versions[name]
+          : mergeVectors(entry.versions[name], changeVersion),
       ),
     }));
   });
