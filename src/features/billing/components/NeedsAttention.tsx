@@ -68,7 +68,7 @@ export function NeedsAttention({ rows, today, activeFilter, onChange }: FilterRo
 
   return (
     groups.length > 0 && (
-      <View className="gap-2 pb-3">
+      <View className="gap-2 pt-3">
         <GroupHeading title={t(msg`Needs attention`)} />
         <View
           role="group"

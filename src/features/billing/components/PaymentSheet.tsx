@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
 import {
   BottomSheet,
   ChoiceField,
@@ -36,12 +37,21 @@ export function PaymentSheet({ form, onClosed }: PaymentSheetProps): ReactElemen
       onClose={model.requestClose}
       onClosed={onClosed}
       actions={
-        <PushButton
-          label={t(msg`Save`)}
-          disabled={!model.canSave}
-          busy={model.isSaving}
-          onPress={model.savePayment}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <PushButton
+            label={t(msg`Cancel`)}
+            look="outline"
+            className="grow"
+            onPress={model.requestClose}
+          />
+          <PushButton
+            label={t(msg`Save`)}
+            className="grow"
+            disabled={!model.canSave}
+            busy={model.isSaving}
+            onPress={model.savePayment}
+          />
+        </View>
       }
     >
       <FormProvider {...model.fields}>

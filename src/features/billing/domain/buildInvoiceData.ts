@@ -38,7 +38,7 @@ function combineBodies(sources: WorkOrderForm[]): InvoiceBody {
     jobDesc: joinParts(
       sources.map(
         ({ number, data }) =>
-          data.jobDesc.trim() && joinParts([number, shorten(data.jobDesc, maxDescriptionLength)]),
+          data.jobDesc.trim() && `${shorten(data.jobDesc, maxDescriptionLength)} (${number})`,
       ),
       '\n',
     ),

@@ -70,7 +70,7 @@ export function NewInvoiceScreen({ route }: RouteProps<'NewInvoice'>): ReactElem
   const { selectedRows } = model;
 
   const header = (
-    <View className="gap-3 pb-3">
+    <View className="gap-3 pt-4">
       <SelectBox
         label={t(msg`Project`)}
         choices={model.projectChoices}

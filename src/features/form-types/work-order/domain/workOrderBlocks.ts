@@ -72,7 +72,6 @@ function buildPaymentBlocks(data: WorkOrderData, context: PrintContext): PdfBloc
   const { locale, currency } = context;
   const { t } = locale;
   return [
-    { kind: 'totals', rows: listBalanceLines(data, context) },
     {
       kind: 'table',
       title: t(msg`Payments received`),
@@ -89,6 +88,7 @@ function buildPaymentBlocks(data: WorkOrderData, context: PrintContext): PdfBloc
         formatMoney(payment.amount, currency, locale),
       ]),
     },
+    { kind: 'totals', rows: listBalanceLines(data, context) },
   ];
 }
 
