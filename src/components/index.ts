@@ -41,7 +41,12 @@ export { TextField, type TextFieldProps } from './inputs/TextField';
 export { useBoundField } from './inputs/useBoundField';
 export { useChoices } from './inputs/useChoices';
 export { useScrollOnFocusRequest } from './inputs/useFieldFocus';
-export { ChangeHandlerContext, useFieldWriter, type ChangeHandler } from './inputs/useFieldWriter';
+export {
+  acceptEveryChange,
+  ChangeHandlerContext,
+  useFieldWriter,
+  type ChangeHandler,
+} from './inputs/useFieldWriter';
 export { Cells } from './layout/Cells';
 export { FormScreenFrame } from './layout/FormScreenFrame';
 export { DetailHeading, TabHeading } from './layout/headers';

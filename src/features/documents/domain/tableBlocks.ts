@@ -76,7 +76,7 @@ export function totalsStrips({ rows }: BlockOf<'totals'>, width: number): Strip[
     width / 2,
     Math.max(80, ...rows.map(({ value }) => textWidth(value, faces.lead.size, true) + 1)),
   );
-  const labels = 150;
+  const labels = 170;
   const left = width - figures - labels - 3 * cellPadding;
   return rows.flatMap(({ label, value }, index) => {
     const isTotal = index === rows.length - 1;

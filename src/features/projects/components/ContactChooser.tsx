@@ -5,7 +5,9 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { idGeneratorToken } from '../../../application/sharedTokens';
 import {
+  acceptEveryChange,
   BottomSheet,
+  ChangeHandlerContext,
   EmailField,
   GlyphButton,
   PushButton,
@@ -111,21 +113,24 @@ export function ContactChooser({
         onClosed={selectAddedContact}
       >
         <FormProvider {...fields}>
-          <TextField
-            name="name"
-            label={t(msg`Name`)}
-            spoken={t(msg`Contact name`)}
-            autoCapitalize="words"
-          />
-          <TextField name="role" label={t(msg`Role`)} spoken={t(msg`Contact role`)} />
-          <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Contact e-mail`)} />
-          <TextField
-            name="phone"
-            label={t(msg`Phone`)}
-            spoken={t(msg`Contact phone`)}
-            inputMode="tel"
-            limit={60}
-          />
+          {/* These fields are not the form's, so they must not reach its session. */}
+          <ChangeHandlerContext.Provider value={acceptEveryChange}>
+            <TextField
+              name="name"
+              label={t(msg`Name`)}
+              spoken={t(msg`Contact name`)}
+              autoCapitalize="words"
+            />
+            <TextField name="role" label={t(msg`Role`)} spoken={t(msg`Contact role`)} />
+            <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Contact e-mail`)} />
+            <TextField
+              name="phone"
+              label={t(msg`Phone`)}
+              spoken={t(msg`Contact phone`)}
+              inputMode="tel"
+              limit={60}
+            />
+          </ChangeHandlerContext.Provider>
         </FormProvider>
         <PushButton label={t(msg`Save`)} busy={busy} onPress={add} />
       </BottomSheet>

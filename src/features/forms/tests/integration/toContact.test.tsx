@@ -41,6 +41,18 @@ test('the signature pad starts with the current name of the To', async () => {
   expect(await screen.findByLabelText('Signer name')).toHaveDisplayValue('Dana Whitford');
 });
 
+test('text typed for a new contact is not stored on the form', async () => {
+  const { tap, fill } = renderApp(phone);
+  await tap(/WO-0001/);
+  await tap('Add contact');
+  await fill('Contact phone', '604-555-0199');
+  await tap('Close');
+  await fill('Job description', 'Replace belts');
+  await tap('Back');
+  await screen.findByText('Replace belts');
+  expect(phone.values.get(`form/${form.id}`)).not.toContain('604-555-0199');
+});
+
 describe('a form that was signed with no To, and then given one', () => {
   const selectTo = index => actions.edit(form.id, {}, { to: project.contacts[index] });
 
