@@ -1,11 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from './support/app';
+import { chooseFile, eraseEverything, openBackupScreen } from './support/backups';
 import { imageFile } from './support/pictures';
-
-async function openBackupScreen(app) {
-  await app.tap('Settings', 'tab');
-  await app.tap('Backup and restore');
-}
+import { startTapCounter } from './support/tapCounter';
 
 async function saveBackup(app) {
   await openBackupScreen(app);
@@ -17,14 +14,8 @@ async function saveBackup(app) {
 /** All entries of a backup, without its creation time. */
 function readBackupContents(zip) {
   const { 'triplicate-backup.json': manifest, ...entries } = unzipSync(zip);
-  return { manifest: { ...JSON.parse(strFromU8(manifest)), createdAt: null }, entries };
-}
-
-async function eraseEverything({ page }) {
-  // The development panel is visible only in a wide window.
-  await page.setViewportSize({ width: 1200, height: 900 });
-  await page.getByRole('button', { name: 'Erase everything' }).click();
-  await expect(page.getByText('No forms yet.')).toBeVisible();
+  delete entries['triplicate-backup.copy.json'];
+  return { manifest: { ...JSON.parse(strFromU8(manifest)).value, createdAt: null }, entries };
 }
 
 test('backup, erase and restore gives identical forms and files', async ({ app }) => {
@@ -41,16 +32,32 @@ test('backup, erase and restore gives identical forms and files', async ({ app }
   const backup = await saveBackup(app);
 
   await eraseEverything(app);
-  await openBackupScreen(app);
-  await app.upload('Choose a backup', {
-    name: backup.name,
-    mimeType: 'application/zip',
-    buffer: backup.bytes,
-  });
+  await chooseFile(app, 'Choose a backup', backup);
+  await app.tap('It replaces that phone', 'radio');
   await app.tap('Restore');
   await app.tap('Show forms');
 
   await expect(app.byId('form-row')).toContainText('Nguyễn, Łukasz, 23⅝” duct');
   const secondBackup = await saveBackup(app);
   expect(readBackupContents(secondBackup.bytes)).toEqual(readBackupContents(backup.bytes));
+});
+
+test('a setup file makes a new phone ready for its first form in 5 taps', async ({ app }) => {
+  await app.setCompany();
+  await app.addProject();
+  await openBackupScreen(app);
+  await app.tap('Set up another phone');
+  const setupFile = await app.download(() => app.tap('Save setup file'));
+  await eraseEverything(app);
+
+  const getTapCount = await startTapCounter(app.page);
+  await chooseFile(app, 'Import a setup file', setupFile);
+  await app.fill({ 'Your name': 'Maria Kowalski', 'Your initials': 'mk' });
+  await app.tap('Set up');
+  await app.tap('Show forms');
+  expect(await getTapCount()).toBeLessThanOrEqual(5);
+
+  await app.tap('New form');
+  await app.tap('Work Order');
+  await expect(app.byId('form-number')).toHaveText('WO-MK-0001');
 });

@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { includesStamp, mergeVectors } from '../entities/VersionVector';
+import { descendsFrom, includesStamp, mergeVectors } from '../entities/VersionVector';
 import { serializeCanonically } from '../services/digest';
 import {
   getParentPath,
@@ -88,7 +88,7 @@ class ReplicaMerger {
   private mergeItems(path: string, [first, second]: Pair<Map<string, object>>): object[] {
     this.openContainer(path);
     const orderPath = joinPath(path, orderKey);
-    const { side } = this.chooseValue(orderPath, [[...first.keys()], [...second.keys()]]);
+    const side = this.chooseOrderSide(orderPath, [[...first.keys()], [...second.keys()]]);
     this.copyStamp(orderPath, side);
     return (side === 0 ? uniteKeys(first, second) : uniteKeys(second, first)).flatMap(
       id => this.mergeItem(joinPath(path, id), [first.get(id), second.get(id)]) ?? [],
@@ -124,6 +124,19 @@ class ReplicaMerger {
     }
     // Earlier merges settled the same changes differently. A total order makes them converge.
     return { side: JSON.stringify([first]) >= JSON.stringify([second]) ? 0 : 1 };
+  }
+
+  /** Earlier merges append items without a stamp, so one stamp can go with several orders. */
+  private chooseOrderSide(path: string, [firstIds, secondIds]: Pair<string[]>): SideIndex {
+    const [first, second] = this.sides;
+    if (getStamp(first.changeStamps, path) !== getStamp(second.changeStamps, path)) {
+      return this.chooseStampSide(path);
+    }
+    const isFirstComplete = descendsFrom(first.versionVector, second.versionVector);
+    if (isFirstComplete !== descendsFrom(second.versionVector, first.versionVector)) {
+      return isFirstComplete ? 0 : 1;
+    }
+    return firstIds.join() >= secondIds.join() ? 0 : 1;
   }
 
   private chooseStampSide(path: string): SideIndex {
