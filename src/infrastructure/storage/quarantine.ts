@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { DamagedDataError } from '../../domain/errors';
 import { decodeRecord, type ValueFormat } from '../../domain/format/codec';
 import type { Disk, Entries } from './Disk';

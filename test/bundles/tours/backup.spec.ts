@@ -102,6 +102,7 @@ test('the marks that a restore leaves are settled in the editor', async ({ app, 
     await phone.fill({ 'Job description': text });
     await phone.tap('Back');
     await createForm(phone, 'RFI');
+    await phone.fill({ Subject: text });
     await phone.tap('Back');
   }
   await saveBackup(other);
@@ -110,7 +111,7 @@ test('the marks that a restore leaves are settled in the editor', async ({ app, 
   await app.tap('Restore');
   await app.tap('Show forms');
 
-  await app.tap(/^RFI-0001/);
+  await app.tap(/^RFI-0001.*Second/);
   await app.tap('Renumber');
   expect(app.listNames()).toContain('RFI-0002');
   await app.tap('Back');

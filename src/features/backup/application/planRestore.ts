@@ -19,11 +19,14 @@ async function getIdentityQuestion(
   { reader, company, formStore }: PlanContext,
   isCompanyDamaged: boolean,
 ): Promise<RestorePlan['identityQuestion']> {
+  const { scope, phone } = reader.manifest;
+  if (scope === 'setup') {
+    const sharesOwnSeries =
+      !company.initials && !phone.initials && company.phoneId !== phone.phoneId;
+    return !company.phoneId || sharesOwnSeries ? 'join' : null;
+  }
   if (company.phoneId) {
     return null;
-  }
-  if (reader.manifest.scope === 'setup') {
-    return 'join';
   }
   const hasNeverHadForms = Object.keys(await formStore.counters()).length === 0;
   return hasNeverHadForms || isCompanyDamaged ? 'joinOrReplace' : null;

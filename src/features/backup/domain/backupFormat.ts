@@ -75,7 +75,6 @@ export function getBackupFileName({
   phone,
   projectName,
 }: BackupManifest): string {
-  // eslint-disable-next-line lingui/no-unlocalized-strings -- Messages in every language quote this name.
   const parts = [
     'Triplicate',
     scopeFileNames[scope],

@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import Hash from 'lucide-react-native/icons/hash';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
-import { Callout, PushButton } from '../../../components';
+import { Callout, PushButton, useDoubleTapGuard } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { describeConflicts, describeRevisionClash } from '../../../domain/merge/conflictText';
 import { canRenumber } from '../../../domain/services/numberSeries';
@@ -10,19 +10,31 @@ import { joinParts } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
 import { useMergeNotices } from '../hooks/useMergeNotices';
 
+/** The next question takes the position of the last, so a double tap must not answer both. */
+function AnswerButton({ label, onPress }: { label: string; onPress(): void }): ReactElement {
+  return (
+    <PushButton
+      label={label}
+      look="outline"
+      className="grow"
+      disabled={useDoubleTapGuard()}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Asks for the decisions that a restore left on this form, one conflict at a time. */
 export function MergeNotices({ form }: { form: FieldForm }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const model = useMergeNotices(form);
-  const {
-    number,
-    conflicts: [conflict],
-  } = form;
+  const { number, conflicts } = form;
+  const [conflict] = conflicts;
   return (
     <>
       {conflict && (
         <Callout
+          key={conflict.id}
           icon={Split}
           tint="caution"
           text={joinParts(
@@ -40,22 +52,19 @@ export function MergeNotices({ form }: { form: FieldForm }): ReactElement {
             className="w-full"
             onPress={() => model.viewOtherVersion(conflict)}
           />
-          <PushButton
+          <AnswerButton
             label={t(msg`Use the other`)}
-            look="outline"
-            className="grow"
             onPress={() => model.takeOtherVersion(conflict)}
           />
-          <PushButton
+          <AnswerButton
             label={t(msg`Keep this one`)}
-            look="outline"
-            className="grow"
             onPress={() => model.keepCurrentVersion(conflict)}
           />
         </Callout>
       )}
       {form.hasDuplicateNumber && (
         <Callout
+          key={conflicts.length}
           icon={Hash}
           tint="caution"
           text={joinParts(
@@ -66,19 +75,9 @@ export function MergeNotices({ form }: { form: FieldForm }): ReactElement {
             ' ',
           )}
         >
-          <PushButton
-            label={t(msg`Dismiss`)}
-            look="outline"
-            className="grow"
-            onPress={model.acceptDuplicateNumber}
-          />
+          <AnswerButton label={t(msg`Dismiss`)} onPress={model.acceptDuplicateNumber} />
           {canRenumber(form) && (
-            <PushButton
-              label={t(msg`Renumber`)}
-              look="outline"
-              className="grow"
-              onPress={model.renumberForm}
-            />
+            <AnswerButton label={t(msg`Renumber`)} onPress={model.renumberForm} />
           )}
         </Callout>
       )}

@@ -144,6 +144,10 @@ describe('when both phones signed different content', () => {
     expect((await readVersions())[1].signatures).toEqual(previous.signatures);
   });
 
+  test('restoring the other version from History unmarks the form', async () => {
+    expect((await local.restoreVersion(formId)).conflicts).toEqual([]);
+  });
+
   test('the mark stays if the user declines to take the other version', async () => {
     await local
       .services(resolveMergeToken)
