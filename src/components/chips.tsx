@@ -93,7 +93,7 @@ export function TintTag({
   testID?: string;
 }): ReactElement {
   return (
-    <View className={`rounded-full px-2.5 py-1 ${tintFills[tint]}`}>
+    <View className={`max-w-full rounded-full px-2.5 py-1 ${tintFills[tint]}`}>
       <Txt variant="tag" tone={tint} testID={testID}>
         {label}
       </Txt>

@@ -10,6 +10,7 @@ import {
   tourWorkOrder,
 } from './screens/editorTours';
 import { tourMorning } from './screens/morningTours';
+import { tourSeveralPhones } from './screens/phoneTours';
 import {
   tourChangedSettings,
   tourReadViews,
@@ -25,6 +26,7 @@ const tours = {
   'the form and project lists': tourLists,
   Settings: tourSettings,
   'the price list': tourPriceList,
+  'several phones': tourSeveralPhones,
   'damaged storage': tourErrorStates,
   'a Work Order': tourWorkOrder,
   billing: tourBilling,

@@ -1,5 +1,6 @@
 import type { FieldForm } from '../entities/FieldForm';
 import { selectFields } from '../services/formParts';
+import { createVersion } from '../services/formVersions';
 import { pinPrintedState } from '../services/revisions';
 import { markSentIfDelivered } from './deliveryCommands';
 import type { FormCommand } from './FormCommand';
@@ -12,8 +13,14 @@ export const restoreVersion =
     const { form, definition } = opened;
     const version = pinPrintedState({ ...opened, form: versionRecord });
     const { date, from, currency, photos, attachments, signatures, frozen } = version;
+    const versionId = createVersion(versionRecord, definition, 'merged').entry.id;
     const restored: FieldForm = {
       ...form,
+      // Restoring the side that lost a merge is a choice too, unless tracking is still in question.
+      conflicts: form.conflicts.filter(
+        conflict =>
+          conflict.versionId !== versionId || Object.keys(conflict.trackingValues).length > 0,
+      ),
       date,
       from,
       currency,
