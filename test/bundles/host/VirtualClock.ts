@@ -37,6 +37,19 @@ export class VirtualClock {
     await drainMicrotasks();
   }
 
+  /** Like `advance`, but calls `shouldStop` after each timer. Resolves whether that stopped it. */
+  async advanceUntil(shouldStop: () => boolean, timeoutMs: number): Promise<boolean> {
+    let isTimedOut = false;
+    const timerId = this.schedule(() => (isTimedOut = true), timeoutMs);
+    await drainMicrotasks();
+    while (!isTimedOut && !shouldStop()) {
+      this.clock.next();
+      await drainMicrotasks();
+    }
+    this.cancel(timerId);
+    return !isTimedOut;
+  }
+
   /** The globals that React Native's native runtime installs. */
   createGlobals(): Record<string, unknown> {
     const getUptime = (): number => this.now - this.startTime;

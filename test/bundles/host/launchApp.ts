@@ -125,6 +125,7 @@ export async function launchApp({
         NativeDOMCxx: uiManager.createDomModule(),
       },
       context,
+      hostCpu,
     ),
   });
 
