@@ -7,6 +7,8 @@ import type { GlyphShape } from './Glyph';
 export interface EditorSectionProps {
   /** The scrolling page: the header fields, its children, photos and files, then the signatures. */
   Page: ComponentType<{ children: ReactNode }>;
+  /** While `isFullScreen`, the editor hides its heading and its footer. */
+  onFullScreenChange(isFullScreen: boolean): void;
 }
 
 /** A form type as it is registered. Its fields are named `data.…` in the editor's form. */

@@ -28,7 +28,7 @@ export { DateBox } from './inputs/DateBox';
 export { DateField } from './inputs/DateField';
 export { EmailField } from './inputs/EmailField';
 export { FocusContext, FocusRequests, useFocusRequest } from './inputs/focusRequests';
-export { Labelled } from './inputs/Labelled';
+export { InlineLabel, Labelled } from './inputs/Labelled';
 export { languageChoices, LanguagePills } from './inputs/LanguagePills';
 export { MoreDetails } from './inputs/MoreDetails';
 export { NumberField } from './inputs/NumberField';

@@ -44,5 +44,14 @@ export function Labelled({
   );
 }
 
+/** A label inside the box of an `unlabelled` control. Pass it as `leading`. */
+export function InlineLabel({ text }: { text: string }): ReactElement {
+  return (
+    <Txt aria-hidden variant="label" tone="muted" className="-mr-1 pl-3">
+      {text}
+    </Txt>
+  );
+}
+
 export const boxClasses = (error?: string, focused = false): string =>
   `min-h-12 flex-row items-center rounded-xl border bg-card ${error ? 'border-destructive' : focused ? 'border-primary' : 'border-input'}`;

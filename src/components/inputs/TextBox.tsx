@@ -105,7 +105,7 @@ export function TextBox({
           scrollEnabled={false}
           placeholderTextColor={palette.placeholder}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={`w-0 flex-1 px-3 py-3.5 font-sans text-[16px] text-foreground ${multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`w-0 flex-1 py-3.5 pl-3 font-sans text-[16px] text-foreground ${trailing ? 'pr-0' : 'pr-3'} ${multiline ? 'min-h-24' : 'min-h-12'}`}
           onChangeText={text => {
             const tooLong = text.length > limit && [...text].length > limit;
             setRefused(tooLong);

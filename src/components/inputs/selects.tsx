@@ -1,5 +1,5 @@
 import { msg } from '@lingui/core/macro';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isBuiltInText, type FormText } from '../../domain/entities/FormText';
 import { useLocale } from '../../hooks';
@@ -10,19 +10,21 @@ import { TextField, type TextFieldProps } from './TextField';
 import { useBoundField } from './useBoundField';
 
 type SelectBoxProps<Value extends string> = LabelProps &
-  Omit<OptionMenuProps<Value>, 'name' | 'title' | 'chevronOnly'>;
+  Omit<OptionMenuProps<Value>, 'name' | 'title' | 'chevronOnly'> & { leading?: ReactNode };
 
 export function SelectBox<Value extends string>({
   choices,
   value,
   onChange,
   placeholder,
+  leading,
   ...labels
 }: SelectBoxProps<Value>): ReactElement {
   const { t } = useLocale();
   return (
     <Labelled {...labels}>
       <View className={boxClasses(labels.error)}>
+        {leading}
         <OptionMenu
           name={labels.spoken ?? labels.label}
           title={labels.label}

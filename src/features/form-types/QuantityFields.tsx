@@ -17,14 +17,14 @@ export function QuantityFields({
         kind="quantity"
         label={t(msg`Quantity`)}
         spoken={t(msg`Item ${rowNumber} quantity`)}
-        className="grow basis-20"
+        className="grow basis-16"
       />
       <PickField
         name={`${name}.unit`}
         options={unitVocabulary.options}
         label={t(msg`Unit`)}
         spoken={t(msg`Item ${rowNumber} unit`)}
-        className="grow basis-32"
+        className="grow basis-[120px]"
       />
     </>
   );

@@ -42,6 +42,7 @@ test('each recipient reaches the composer as a separate address', async ({ app }
   await createRfi(app);
   await app.tap('To');
   await app.tap(/^Dana Whitfield/);
+  await app.tap('Copy to');
   await app.tap('Raj Patel', 'checkbox');
   await app.tap('E-mail');
 

@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Signature from 'lucide-react-native/icons/signature';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import type { FormSession } from '../../../application/sessions/FormSession';
@@ -15,6 +15,7 @@ import {
   MoreMenu,
   PushButton,
   Txt,
+  type EditorSectionProps,
 } from '../../../components';
 import { buildFormRow } from '../../../domain/services/listing';
 import { getDocumentName } from '../../../domain/services/presentation';
@@ -34,16 +35,17 @@ const TypeFields = memo(function TypeFieldsView({
   focus,
   scope,
   Section,
-}: Pick<
-  FormEditorModel,
-  'fields' | 'handleChanges' | 'focus' | 'scope' | 'Section'
->): ReactElement {
+  onFullScreenChange,
+}: Pick<FormEditorModel, 'fields' | 'handleChanges' | 'focus' | 'scope' | 'Section'> &
+  Pick<EditorSectionProps, 'onFullScreenChange'>): ReactElement {
   return (
     <FormProvider {...fields}>
       <ChangeHandlerContext.Provider value={handleChanges}>
         <FocusContext.Provider value={focus}>
           <EditorScopeContext.Provider value={scope}>
-            <View className="flex-1">{Section && <Section Page={EditorPage} />}</View>
+            <View className="flex-1">
+              {Section && <Section Page={EditorPage} onFullScreenChange={onFullScreenChange} />}
+            </View>
           </EditorScopeContext.Provider>
         </FocusContext.Provider>
       </ChangeHandlerContext.Provider>
@@ -63,24 +65,24 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
   const { opened, delivery, menu, startSigning } = model;
   const { form, definition } = opened;
   const { billing } = menu;
+  const today = useCurrentDay();
+  const [isFullScreen, setIsFullScreen] = useState(false);
   return (
     <>
-      <DetailHeading
-        title={getDocumentName(form, definition, locale)}
-        onBack={model.goBack}
-        trailing={
-          <MoreMenu title={model.number} choices={menu.choices} onOpen={menu.prepareMenu} />
-        }
-      >
-        <Txt variant="label" tone="muted" testID="form-number">
-          {model.number}
-        </Txt>
-        <FormTags
-          row={buildFormRow(form, definition)}
-          today={useCurrentDay()}
-          statusTestID="form-status"
-        />
-      </DetailHeading>
+      {!isFullScreen && (
+        <DetailHeading
+          title={getDocumentName(form, definition, locale)}
+          onBack={model.goBack}
+          trailing={
+            <MoreMenu title={model.number} choices={menu.choices} onOpen={menu.prepareMenu} />
+          }
+        >
+          <Txt variant="label" tone="muted" testID="form-number">
+            {model.number}
+          </Txt>
+          <FormTags row={buildFormRow(form, definition)} today={today} statusTestID="form-status" />
+        </DetailHeading>
+      )}
       <DeliveryBanner form={form} />
       <EditorPageContext.Provider value={{ opened, billing, startSigning }}>
         <TypeFields
@@ -89,33 +91,36 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
           focus={model.focus}
           scope={model.scope}
           Section={model.Section}
+          onFullScreenChange={setIsFullScreen}
         />
       </EditorPageContext.Provider>
-      <ActionBar>
-        <PushButton
-          stacked
-          label={t(msg`Signatures`)}
-          icon={Signature}
-          look="tinted"
-          className="grow"
-          onPress={startSigning}
-        />
-        <PushButton
-          stacked
-          label={t(msg`Preview PDF`)}
-          icon={FileText}
-          look="tinted"
-          className="grow"
-          onPress={delivery.openPreview}
-        />
-        <PushButton
-          stacked
-          label={t(msg({ message: 'E-mail', context: 'action' }))}
-          icon={Mail}
-          className="grow-[2]"
-          onPress={delivery.emailForm}
-        />
-      </ActionBar>
+      {!isFullScreen && (
+        <ActionBar>
+          <PushButton
+            stacked
+            label={t(msg`Signatures`)}
+            icon={Signature}
+            look="tinted"
+            className="grow"
+            onPress={startSigning}
+          />
+          <PushButton
+            stacked
+            label={t(msg`Preview PDF`)}
+            icon={FileText}
+            look="tinted"
+            className="grow"
+            onPress={delivery.openPreview}
+          />
+          <PushButton
+            stacked
+            label={t(msg({ message: 'E-mail', context: 'action' }))}
+            icon={Mail}
+            className="grow-[2]"
+            onPress={delivery.emailForm}
+          />
+        </ActionBar>
+      )}
       <MoveSheet form={form} open={menu.moving} onClose={menu.stopMoving} />
       {billing.payableForm && (
         <PaymentSheet form={billing.payableForm} onClosed={billing.closePaymentSheet} />

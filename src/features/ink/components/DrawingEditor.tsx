@@ -22,6 +22,8 @@ interface DrawingEditorProps {
   history: MarkHistory;
   /** Rendered under the marks, in a view of the sheet's size. Give it `flex-1`. */
   background?: ReactNode;
+  /** Rendered above the toolbar. It brings its own horizontal padding of 12 pt. */
+  toolbarHeader?: ReactNode;
   hasArrowTool?: boolean;
   initialTool?: InkTool;
   initialColour?: InkColour;
@@ -33,6 +35,7 @@ export function DrawingEditor({
   sheet,
   history,
   background,
+  toolbarHeader,
   hasArrowTool = false,
   initialTool = 'pen',
   initialColour = 'black',
@@ -68,7 +71,8 @@ export function DrawingEditor({
           </View>
         )}
       </View>
-      <View className={`self-center ${isLandscape ? 'w-64' : 'w-full max-w-xl'}`}>
+      <View className={`self-center ${isLandscape ? 'w-72' : 'w-full max-w-xl'}`}>
+        {toolbarHeader ? <View className="-mx-3">{toolbarHeader}</View> : null}
         <PinnedTextScope>
           <DrawingToolbar editor={editor} history={history} hasArrowTool={hasArrowTool} />
         </PinnedTextScope>

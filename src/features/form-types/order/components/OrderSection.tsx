@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ScrollBody, type EditorSectionProps } from '../../../../components';
 import { FittingList, FittingOrderFields } from '../../../fittings';
 import { useOrderSection } from '../hooks/useOrderSection';
@@ -8,12 +9,20 @@ import { OrderTabs } from './OrderTabs';
 import { SketchCard } from './SketchCard';
 import { SketchTab } from './SketchTab';
 
+/** In a landscape window lower than this, in points, the bars would leave the sketch no room. */
+const minHeightForBars = 480;
+
 /** Only the first tab has the header fields, which would push the fittings off a small screen. */
-export function OrderSection({ Page }: EditorSectionProps): ReactElement {
+export function OrderSection({ Page, onFullScreenChange }: EditorSectionProps): ReactElement {
   const { activeTab, counts, sketchHistory, selectTab } = useOrderSection();
+  const { width, height } = useWindowDimensions();
+  const isFullScreen = activeTab === 'sketch' && height < Math.min(width, minHeightForBars);
+  useLayoutEffect(() => onFullScreenChange(isFullScreen), [isFullScreen, onFullScreenChange]);
+  const tabs = <OrderTabs activeTab={activeTab} counts={counts} onSelect={selectTab} />;
+
   return (
     <>
-      <OrderTabs activeTab={activeTab} counts={counts} onSelect={selectTab} />
+      {!isFullScreen && tabs}
       {activeTab === 'lines' && (
         <Page>
           <OrderLines />
@@ -21,7 +30,9 @@ export function OrderSection({ Page }: EditorSectionProps): ReactElement {
           <OrderDetails />
         </Page>
       )}
-      {activeTab === 'sketch' && <SketchTab history={sketchHistory} />}
+      {activeTab === 'sketch' && (
+        <SketchTab history={sketchHistory} toolbarHeader={isFullScreen && tabs} />
+      )}
       {activeTab === 'fittings' && (
         <ScrollBody>
           <FittingList name="data.fittings" />

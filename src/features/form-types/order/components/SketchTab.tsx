@@ -1,11 +1,11 @@
 import { msg } from '@lingui/core/macro';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useLocale } from '../../../../hooks';
 import { useStack } from '../../../../navigation';
 import { DrawingEditor, type MarkHistory } from '../../../ink';
 import { sketchSheet } from '../domain/sketch';
 
-export function SketchTab({ history }: { history: MarkHistory }): ReactElement {
+export function SketchTab(props: { history: MarkHistory; toolbarHeader: ReactNode }): ReactElement {
   const { t } = useLocale();
   const stack = useStack();
   // iOS would take a left-to-right stroke for its swipe-back gesture.
@@ -13,5 +13,5 @@ export function SketchTab({ history }: { history: MarkHistory }): ReactElement {
     stack.setOptions({ gestureEnabled: false });
     return () => stack.setOptions({ gestureEnabled: true });
   }, [stack]);
-  return <DrawingEditor name={t(msg`Sketch sheet`)} sheet={sketchSheet} history={history} />;
+  return <DrawingEditor name={t(msg`Sketch sheet`)} sheet={sketchSheet} {...props} />;
 }

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
+  InlineLabel,
   NumberField,
   PressableText,
   Txt,
@@ -43,11 +44,7 @@ export const ReadingLine = memo(function ReadingLineView({
           kind="reading"
           label={t(msg`Rated`)}
           unlabelled
-          leading={
-            <Txt aria-hidden variant="small" tone="muted" className="pl-3">
-              {t(msg`Rated`)}
-            </Txt>
-          }
+          leading={<InlineLabel text={t(msg`Rated`)} />}
           spoken={t(msg`Reading ${rowNumber} rated`)}
           className={isSingleColumn ? 'mb-1.5 w-full' : 'grow basis-32'}
         />

@@ -54,7 +54,7 @@ function PriceCells({ name, rateLabel, countCell }: PriceCellsProps): ReactEleme
         currency={currency}
         label={t(msg`Rate`)}
         spoken={rateLabel}
-        className="grow basis-24"
+        className="grow basis-[92px]"
       />
       <View className="w-full flex-row flex-wrap justify-between gap-x-2 rounded-lg bg-muted px-3 py-2">
         <Txt variant="label" tone="muted">
