@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { idGeneratorToken } from '../../../application/sharedTokens';
 import {
   acceptEveryChange,
@@ -10,11 +11,12 @@ import {
   ChangeHandlerContext,
   EmailField,
   GlyphButton,
+  InlineLabel,
   PushButton,
-  RowLead,
   SelectBox,
   TextField,
   useAttempt,
+  useIsSingleColumn,
 } from '../../../components';
 import type { JobProject, SiteContact } from '../../../domain/entities/JobProject';
 import { useLocale, useService } from '../../../hooks';
@@ -23,7 +25,6 @@ import { blankContact, createNamedContactSchema } from '../domain/projectEntry';
 
 interface ContactChooserProps {
   label: string;
-  hint?: string;
   project: JobProject;
   value: SiteContact | null;
   onChange(contact: SiteContact | null): void;
@@ -32,13 +33,13 @@ interface ContactChooserProps {
 /** Picks one of a project's contacts, or adds one to the project on the spot. */
 export function ContactChooser({
   label,
-  hint,
   project,
   value,
   onChange,
 }: ContactChooserProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const isSingleColumn = useIsSingleColumn();
   const newId = useService(idGeneratorToken);
   const save = useService(saveProjectToken);
   const { attempt, busy } = useAttempt();
@@ -86,26 +87,24 @@ export function ContactChooser({
 
   return (
     <>
-      <RowLead
-        button={
-          <GlyphButton
-            name={t(msg`Add contact`)}
-            icon={UserPlus}
-            size={20}
-            look="link"
-            onPress={() => setAdding(true)}
-          />
-        }
-      >
+      <View className="flex-row flex-wrap items-start justify-end">
         <SelectBox
           label={label}
-          hint={hint}
-          placeholder={t(msg`Choose a contact`)}
+          unlabelled={!isSingleColumn}
+          leading={!isSingleColumn && <InlineLabel text={label} />}
           choices={choices}
           value={value?.id ?? null}
           onChange={id => onChange(contacts.find(contact => contact.id === id) ?? null)}
+          className={isSingleColumn ? 'w-full' : 'flex-1'}
         />
-      </RowLead>
+        <GlyphButton
+          name={t(msg`Add contact`)}
+          icon={UserPlus}
+          size={20}
+          look="link"
+          onPress={() => setAdding(true)}
+        />
+      </View>
       <BottomSheet
         open={adding}
         title={t(msg`New contact`)}
