@@ -3,6 +3,7 @@ import {
   createScreenLocale,
   deriveLocale,
   languages,
+  type BaseLanguage,
   type Language,
   type Locale,
 } from '../domain/locale';
@@ -39,6 +40,12 @@ export class LocaleService {
   async getScreenLocale(): Promise<Locale> {
     const chosenLanguage = await this.getScreenLanguage();
     return createScreenLocale(this.deps.localePreferences.getPreferences(), chosenLanguage);
+  }
+
+  /** The locale of a CSV file: in `language` if one was chosen, and otherwise that of the screens. */
+  async getReportLocale(language: BaseLanguage | null): Promise<Locale> {
+    const screenLocale = await this.getScreenLocale();
+    return language ? deriveLocale(screenLocale, language) : screenLocale;
   }
 
   /** The locale of a form's PDF and e-mail. */

@@ -1,4 +1,4 @@
-import { DomainError } from '../domain/errors';
+import { ignoreDomainError } from '../domain/errors';
 import { findDuplicateNumbers } from '../domain/services/numberSeries';
 import { splitIntoChunks } from '../domain/services/splitIntoChunks';
 import type { Core } from './Core';
@@ -29,7 +29,7 @@ export async function updateDuplicateMarks({
           }),
         )
         // A form that cannot be opened keeps its mark as it is.
-        .catch(error => (error instanceof DomainError ? undefined : Promise.reject(error)));
+        .catch(ignoreDomainError);
     }
     await sessions.saveChanges();
   }

@@ -1,5 +1,6 @@
 import { editFields } from '../domain/commands/editCommands';
-import { DomainError } from '../domain/errors';
+import { ignoreDomainError } from '../domain/errors';
+import type { FormDefinition } from '../domain/FormDefinition';
 import type { ProjectForms } from '../domain/ProjectForms';
 import { getRevisionDigest } from '../domain/services/formParts';
 import { listCopies } from '../domain/services/revisions';
@@ -26,14 +27,20 @@ export async function readProjectForms(
       .filter(row => row.projectId === projectId && row.id !== id)
       .filter(row => !row.isVoid && !row.damaged && !catalog.of(row.type).isConfidential),
     getDefinition: type => catalog.of(type),
-    readForm: formId =>
-      formStore.get(formId).catch(error => {
-        if (error instanceof DomainError) {
-          return undefined;
-        }
-        throw error;
-      }),
+    readForm: formId => formStore.get(formId).catch(ignoreDomainError),
   };
+}
+
+/** Applies the type's `prefillData`, if it has one. */
+export async function prefillFormData(
+  deps: ProjectFormsDeps,
+  definition: FormDefinition,
+  data: unknown,
+  query: ProjectFormsQuery,
+): Promise<unknown> {
+  return definition.prefillData
+    ? definition.prefillData(data, await readProjectForms(deps, query))
+    : data;
 }
 
 /** Applies the type's `refreshData` to a draft, unless a pending copy prints that draft as it is. */
@@ -47,7 +54,9 @@ export async function refreshDraft(deps: ProjectFormsDeps, session: FormSession)
   const digest = getRevisionDigest(session.getState());
   const isShared = listCopies(form, 'pending').some(copy => copy.revisionDigest === digest);
   if (form.status === 'draft' && !isShared) {
-    session.applyCommand(editFields({ data: definition.refreshData(form.data, projectForms) }));
+    const command = editFields({ data: definition.refreshData(form.data, projectForms) });
+    // The user edited nothing, so this must not conflict with an edit on another phone.
+    session.applyCommand(opened => ({ ...command(opened), isMerged: true }));
   }
 }
 

@@ -109,13 +109,19 @@ export interface FormDefinition<Data = unknown> {
   /** The top-level fields of `data` that are not content. */
   fieldKinds?: Record<string, FieldKind>;
   /** For a type whose documents go by several names, such as Invoice and Quote. */
-  kinds?: { names: Record<string, Message>; getKind(data: Data): string };
+  kinds?: {
+    names: Record<string, Message>;
+    getKind(data: Data): string;
+    applyKind(data: Data, kind: string, company: Company): Data;
+  };
   /** The series that some of its forms take instead of the type's own. */
   listExtraSeries?(company: Company): SeriesDefinition<Data>[];
   blank(company: Company, project?: JobProject): Data;
   /** Adds to the data of a new or duplicated form from the project's other forms. */
   prefillData?(data: Data, projectForms: ProjectForms): Promise<Data>;
-  /** Updates what a draft prints of the project's other forms, before it is previewed, signed or sent. */
+  /** The fields that `blank` or `prefillData` takes from the project. Unedited, they follow a moved draft. */
+  projectFields?: string[];
+  /** Updates what a draft prints of the project's other forms, before it is printed or signed. */
   refreshData?(data: Data, projectForms: ProjectForms): Data;
   /** Changes `data` when the user attaches `file` to the form, and when they remove it. */
   attachmentRules?: {

@@ -11,6 +11,14 @@ export class LocalizedError extends Error {
 /** A rule rejected the operation, so a retry cannot succeed. */
 export class DomainError extends LocalizedError {}
 
+/** For `catch`: gives `undefined` for a record that is missing, damaged or newer. I/O errors reject. */
+export function ignoreDomainError(error: unknown): undefined {
+  if (error instanceof DomainError) {
+    return undefined;
+  }
+  throw error;
+}
+
 /** The stored values that errors tell apart. */
 export type RecordType = 'form' | 'project' | 'company' | 'version' | 'index' | 'other';
 export type CollectionType = Extract<RecordType, 'form' | 'project'>;
@@ -24,6 +32,13 @@ const missingRecordMessages = {
 export class MissingRecordError extends DomainError {
   constructor(recordType: keyof typeof missingRecordMessages) {
     super(missingRecordMessages[recordType]);
+  }
+}
+
+/** History lists the copy or version, but its file is absent. */
+export class MissingCopyFileError extends DomainError {
+  constructor() {
+    super(msg`This copy is missing from this device. Restore a backup to bring it back.`);
   }
 }
 

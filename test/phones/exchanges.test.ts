@@ -15,6 +15,7 @@ import { assertFormRules, assertMergeIsCommutative, omitDerivedFields } from './
 const exchangeCount = Number(process.env.EXCHANGES ?? 500);
 const seed = Number(process.env.EXCHANGE_SEED ?? 1);
 const exchangesPerRun = 25;
+const maxExtraRunCount = 100;
 /** Few forms, so that phones often change the same one. */
 const maxFormCount = 4;
 
@@ -47,13 +48,17 @@ function createContext(run, device) {
   };
 }
 
+const listUncoveredNames = totals => Object.keys(totals).filter(name => totals[name] === 0);
+
+/** An operation that has never run goes first, so that a rare precondition is not wasted. */
 async function applyRandomOperation(run, totals) {
   const device = run.pick(run.devices);
   const context = createContext(run, device);
   const countsBefore = countTypedTexts(device.phone);
+  const uncoveredNames = listUncoveredNames(totals).filter(each => each in operations);
   let name;
   do {
-    name = run.pick(operationNames);
+    name = uncoveredNames.pop() ?? run.pick(operationNames);
   } while ((await operations[name](context)) === false);
   totals[name]++;
   const countsAfter = countTypedTexts(device.phone);
@@ -176,19 +181,25 @@ test(
   async () => {
     const totalNames = [...Object.keys(operations), 'exchanges', 'formConflicts', 'fieldConflicts'];
     const totals = Object.fromEntries(totalNames.map(name => [name, 0]));
-    await fc.assert(
-      fc.asyncProperty(fc.infiniteStream(fc.nat(), { noHistory: true }), choices =>
-        runExchanges(choices, totals),
-      ),
-      {
-        seed,
-        numRuns: Math.ceil(exchangeCount / exchangesPerRun),
-        unbiased: true,
-        endOnFailure: true,
-        includeErrorInReport: true,
-      },
-    );
-    expect(totalNames.filter(name => totals[name] === 0)).toEqual([]);
+    const checkRuns = (runSeed, numRuns) =>
+      fc.assert(
+        fc.asyncProperty(fc.infiniteStream(fc.nat(), { noHistory: true }), choices =>
+          runExchanges(choices, totals),
+        ),
+        { seed: runSeed, numRuns, unbiased: true, endOnFailure: true, includeErrorInReport: true },
+      );
+
+    await checkRuns(seed, Math.ceil(exchangeCount / exchangesPerRun));
+    // Coverage must not depend on `seed`, so more runs follow until it is complete.
+    for (
+      let index = 1;
+      index <= maxExtraRunCount && listUncoveredNames(totals).length > 0;
+      index++
+    ) {
+      await checkRuns(seed + index, 1);
+    }
+
+    expect(listUncoveredNames(totals)).toEqual([]);
     if (process.env.EXCHANGES) {
       console.info(totals);
     }

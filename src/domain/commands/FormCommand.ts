@@ -19,7 +19,7 @@ export interface FormChange {
   loss?: ChangeLoss;
   /** The project that `form.projectId` now names. */
   project?: JobProject;
-  /** True for the result of a merge, which is saved without counting as a new edit. */
+  /** True for a merged or derived result, which is saved without counting as a new edit. */
   isMerged?: boolean;
 }
 

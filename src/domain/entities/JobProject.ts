@@ -18,7 +18,6 @@ export const projectHeadingSchema = z.object({
   jobNumber: z.string(),
   siteAddress: z.string(),
 });
-export type ProjectHeading = z.infer<typeof projectHeadingSchema>;
 
 const filedProjectSchema = projectHeadingSchema.extend({
   id: idSchema,

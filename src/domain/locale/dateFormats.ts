@@ -48,19 +48,10 @@ export function formatTimeOfDay(time: string, { language, region }: Locale): str
     : `${hour % 12 || 12}:${minutes} ${formatDayPeriod(hour, language)}`;
 }
 
-/** Formats the date and time as they are written in the ISO 8601 `timestamp`. */
-function formatWallClock(timestamp: string, locale: Locale): string {
-  const date = formatCalendarDate(timestamp.slice(0, 10), locale);
-  return `${date}, ${formatTimeOfDay(timestamp.slice(11, 16), locale)}`;
-}
-
-/** Formats `instant` in the phone's time zone: "Jan 8, 2027, 3:05 PM". */
-export function formatLocalDateTime(instant: Date | string, locale: Locale): string {
-  return formatWallClock(dayjs(instant).format(), locale);
-}
-
 /** Formats the ISO 8601 `timestamp` at its own offset: "Jan 8, 2027, 3:05 PM UTC-05:00". */
 export function formatTimestampWithOffset(timestamp: string, locale: Locale): string {
   const offset = /[+-]\d\d:\d\d$/.exec(timestamp)?.[0] ?? '+00:00';
-  return `${formatWallClock(timestamp, locale)} UTC${offset}`;
+  const date = formatCalendarDate(timestamp.slice(0, 10), locale);
+  const dateTime = `${date}, ${formatTimeOfDay(timestamp.slice(11, 16), locale)}`;
+  return `${dateTime} UTC${offset}`;
 }

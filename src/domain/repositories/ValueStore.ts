@@ -20,6 +20,8 @@ export interface ValueSpec<Value> extends ValueFormat<Value> {
   disposable?: boolean;
   /** If present, the user may reset a damaged value to `blank` after reading its warning. */
   repairMessages?: RepairMessages;
+  /** The fields that `schema` keeps are also stored under `key`, and survive that reset. */
+  replica?: ValueFormat<Partial<Value>> & { key: string };
   /** Records a local change in the value's change history. */
   stampChange?(latest: Value, changed: Value): Value;
 }

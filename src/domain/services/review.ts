@@ -16,7 +16,10 @@ export interface ReviewItem {
 }
 
 function isEmptyForm({ form, definition, company, project }: OpenedForm): boolean {
-  const [content, blankContent] = [form.data, definition.blank(company, project)].map(data =>
+  const { kinds } = definition;
+  const blankData = definition.blank(company, project);
+  const blankOfKind = kinds?.applyKind(blankData, kinds.getKind(form.data), company) ?? blankData;
+  const [content, blankContent] = [form.data, blankOfKind].map(data =>
     serializeCanonically(getContentData(data, definition)),
   );
   return content === blankContent && form.photos.length + form.attachments.length === 0;

@@ -3,8 +3,8 @@ import { exceedsBytes, limits } from '../../domain/limits';
 import type { UpdateOptions, ValueSpec, ValueStore } from '../../domain/repositories/ValueStore';
 import { Signal } from '../../domain/Signal';
 import { decodeRecord, serializeRecord } from '../../domain/format/codec';
-import type { Disk } from './Disk';
-import { buildQuarantineEntries } from './quarantine';
+import type { Disk, Entries } from './Disk';
+import { buildQuarantineEntries, decodeIfValid } from './quarantine';
 
 export class StoredValue<Value> implements ValueStore<Value> {
   private readonly changes = new Signal<Value>();
@@ -44,20 +44,37 @@ export class StoredValue<Value> implements ValueStore<Value> {
       if (exceedsBytes(text, limits.recordBytes)) {
         throw new RecordSizeError(this.spec.recordType);
       }
-      await this.disk.port.setMany({ [this.spec.key]: text });
+      await this.disk.port.setMany({
+        [this.spec.key]: text,
+        ...this.buildReplicaEntries(latest, value),
+      });
       this.changes.emit(value);
       return value;
     });
   }
 
+  private buildReplicaEntries(previous: Value, value: Value): Entries {
+    const { replica } = this.spec;
+    if (!replica) {
+      return {};
+    }
+    const serializeReplica = (source: Value): string =>
+      serializeRecord(replica.schema.parse(source));
+    const text = serializeReplica(value);
+    return text === serializeReplica(previous) ? {} : { [replica.key]: text };
+  }
+
   /** Quarantines a damaged value and stores `blank`. A value that is valid by now is unchanged. */
   private resetIfDamaged(): Promise<void> {
-    const { key, blank } = this.spec;
+    const { key, blank, replica } = this.spec;
     return this.disk.queue.run(async () => {
       const quarantineEntries = await buildQuarantineEntries(this.disk, [key], this.spec);
       if (Object.keys(quarantineEntries).length > 0) {
-        await this.disk.port.setMany({ ...quarantineEntries, [key]: serializeRecord(blank) });
-        this.changes.emit(blank);
+        const replicatedFields =
+          replica && decodeIfValid(await this.disk.read(replica.key), replica);
+        const value = { ...blank, ...replicatedFields };
+        await this.disk.port.setMany({ ...quarantineEntries, [key]: serializeRecord(value) });
+        this.changes.emit(value);
       }
     });
   }

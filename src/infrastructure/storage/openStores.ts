@@ -4,7 +4,7 @@ import type { Stores } from '../../application/Core';
 import type { KeyValuePort } from '../../application/ports/KeyValuePort';
 import type { SystemPorts } from '../../application/ports/SystemPorts';
 import { TurnQueue } from '../../application/TurnQueue';
-import { blankCompany } from '../../domain/entities/Company';
+import { blankCompany, companySchema } from '../../domain/entities/Company';
 import { blankProject, projectRowSchema, projectSchema } from '../../domain/entities/JobProject';
 import { companyFormat, projectFormat } from '../../domain/format/valueFormats';
 import type { FormCatalog } from '../../domain/FormCatalog';
@@ -59,6 +59,11 @@ export function openStores(
       ...companyFormat,
       key: 'company',
       blank: blankCompany,
+      // Without its initials, a repaired phone would issue another phone's numbers.
+      replica: {
+        key: 'company/identity',
+        schema: companySchema.pick({ initials: true, phoneId: true }),
+      },
       stampChange: (latest, changed) => stampSettings(latest, changed, companyLayout, system.newId),
       repairMessages: {
         action: msg`Repair company profile`,

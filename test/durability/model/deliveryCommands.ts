@@ -48,6 +48,12 @@ export const deliveryCommands = {
     deliveryResult: 'shared',
   })),
 
+  export: createFormCommand(isAnyForm, ({ id }) => ({
+    operation: app => operations.exportForm(app, id),
+    change: {},
+    deliveryResult: 'shared',
+  })),
+
   markAsSent: createFormCommand(
     hasPendingCopy,
     ({ id, record, printout, deliveries }, { pick }) => {
@@ -55,7 +61,7 @@ export const deliveryCommands = {
       const delivery = deliveries.find(({ path }) => path === copy.pdfUri);
       const isCurrent =
         describeRevision(delivery.printout) === describeRevision(printout) &&
-        listCopies(record, 'pending', 'confirmed').every(
+        listCopies(record, 'pending', 'confirmed', 'enclosed').every(
           ({ revision }) => revision <= copy.revision,
         );
       return {

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import equal from 'fast-deep-equal';
+import { unzipSync } from 'fflate';
 import { readProject, readStoredBytes, readVerifiedState } from '../support/invariants';
 import { toModelState } from './modelState';
 import { readFormPrintout } from './printout';
@@ -42,12 +43,24 @@ function observeForm(app, record, context, previous) {
   };
 }
 
+/** For the zip of an export, gives its current PDF under the name that an e-mail would use. */
+function unpackExport(file) {
+  if (!file.name.endsWith('.zip')) {
+    return file;
+  }
+  const namePattern = /^\S+ (\S+(?: Rev \d+)?) Project\d+\.pdf$/;
+  const [entryName, bytes] = Object.entries(unzipSync(file.bytes)).find(([name]) =>
+    namePattern.test(name),
+  );
+  return { ...file, name: entryName.replace(namePattern, '$1.pdf'), bytes };
+}
+
 /** Removes and returns what the mail and share stand-ins have received. */
 function takeDeliveries({ mailed, shared }, { readPdfPrintout }, result) {
   const mails = mailed
     .splice(0)
     .map(mail => ({ ...mail, name: mail.attachmentName, path: mail.attachmentUri }));
-  return [...mails, ...shared.splice(0)].map(({ name, path, to, bytes }) => {
+  return [...mails, ...shared.splice(0).map(unpackExport)].map(({ name, path, to, bytes }) => {
     const pdf = Buffer.from(bytes);
     return { name, path, addresses: to, result, bytes: pdf, printout: readPdfPrintout(pdf) };
   });

@@ -12,6 +12,7 @@ import { voidFormToken } from '../../../src/features/forms/application/VoidFormU
 import { addPhotoToken } from '../../../src/features/photos/application/AddPhotoUseCase';
 import { signFormToken } from '../../../src/features/signatures/application/SignFormUseCase';
 import { confirmRestore, inspectBackup } from '../../backupActions';
+import { exportForms } from '../../exportActions';
 import { injectWriteFault } from '../../standIns/faultInjector';
 import { jpegBytes } from '../../standIns/scenePainter';
 
@@ -91,6 +92,8 @@ export const operations = {
 
   shareForm: (app, formId) =>
     runAndSave(app, () => app.services(sendFormsToken).shareForms([formId], app.prompts)),
+
+  exportForm: (app, formId) => runAndSave(app, () => exportForms(app.services, [formId])),
 
   resolveCopy: (app, formId, copy, state) =>
     runAndSave(app, () => app.services(formHistoryToken).resolveCopy(formId, copy, state)),

@@ -8,7 +8,6 @@ import {
   formatDecimal,
   formatInteger,
   formatList,
-  formatLocalDateTime,
   formatMoney,
   formatPercentage,
   formatTimeOfDay,
@@ -93,7 +92,9 @@ describe('dates and times', () => {
     ['de-CH', 'en', '8 Jan 2027, 15:05'],
   ])('a phone set to %s writes in %s "%s"', (tag, language, expected) => {
     const locale = createTestLocale(tag, language);
-    expect(formatLocalDateTime(new Date(2027, 0, 8, 15, 5), locale)).toBe(expected);
+    expect(formatTimestampWithOffset('2027-01-08T15:05:00-05:00', locale)).toBe(
+      `${expected} UTC-05:00`,
+    );
   });
 
   test.each([

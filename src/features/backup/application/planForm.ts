@@ -9,6 +9,7 @@ import { toFormReplica } from '../../../domain/merge/formTree';
 import { listRequiredFiles } from '../../../domain/services/formFiles';
 import { buildFormRow, formatListTitle } from '../../../domain/services/listing';
 import { joinParts } from '../../../domain/services/text';
+import { hasPaymentWhileVoid } from '../domain/billingClashes';
 import { mergeForm } from '../domain/mergeForm';
 import type { PlannedForm } from '../domain/RestorePlan';
 import type { BackupDeps } from './backupDeps';
@@ -87,11 +88,16 @@ export async function planForm(context: PlanContext, path: string): Promise<Plan
   ) {
     return null;
   }
+  const row = buildFormRow(form, definition);
   return {
     id,
     path,
+    row,
+    hasVoidedPayment:
+      hasPaymentWhileVoid(row) &&
+      ![local, incoming].some(side => side && hasPaymentWhileVoid(buildFormRow(side, definition))),
     name: form.number,
-    title: formatListTitle(buildFormRow(form, definition).title, definition, locale),
+    title: formatListTitle(row.title, definition, locale),
     projectId: form.projectId,
     conflictText: describeNewConflicts(local, form, locale),
     ...(await planFiles(context, listRequiredFiles(form, definition))),

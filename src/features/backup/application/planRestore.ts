@@ -6,6 +6,7 @@ import {
   resolveNumberSeries,
 } from '../../../domain/services/numberSeries';
 import { getNumberFromPath } from '../domain/backupFormat';
+import { listDoubleBillings } from '../domain/billingClashes';
 import type { PlannedForm, RestorePlan } from '../domain/RestorePlan';
 import type { BackupDeps } from './backupDeps';
 import type { BackupReader } from './BackupReader';
@@ -14,7 +15,7 @@ import { planCompany, planProjects, planSections } from './planSettings';
 import type { ProgressListener } from './progress';
 import { readLocalRecord } from './readLocalRecord';
 
-/** A damaged company has lost this phone's initials, so the phone is asked as a new one is. */
+/** A phone with a damaged company is asked as a new one is, since its own settings are unreadable. */
 async function getIdentityQuestion(
   { reader, company, formStore }: PlanContext,
   isCompanyDamaged: boolean,
@@ -94,14 +95,15 @@ export async function planRestore(
   const forms = [...formsById.values()];
   const localRows = await deps.formStore.allRows();
   const knownDuplicates = findDuplicateNumbers(localRows);
-  const duplicateNumbers = [
-    ...findDuplicateNumbers([
-      ...localRows.filter(({ id }) => !formsById.has(id)),
-      ...forms
-        .filter(form => form.outcome !== 'deleted' || form.hasUnseenChanges)
-        .map(({ name }) => ({ number: name })),
-    ]),
-  ].filter(number => !knownDuplicates.has(number));
+  const mergedRows = [
+    ...localRows.filter(({ id }) => !formsById.has(id)),
+    ...forms
+      .filter(form => form.outcome !== 'deleted' || form.hasUnseenChanges)
+      .map(({ row }) => row),
+  ];
+  const duplicateNumbers = [...findDuplicateNumbers(mergedRows)].filter(
+    number => !knownDuplicates.has(number),
+  );
   return {
     ...companyPlan,
     ...projectPlan,
@@ -110,6 +112,7 @@ export async function planRestore(
     conflicts: partPlans.flatMap(plan => plan.conflicts),
     lostRecordNames: [...partPlans.flatMap(plan => plan.lostRecordNames), ...lostNumbers],
     duplicateNumbers: duplicateNumbers.sort(),
+    doubleBillings: listDoubleBillings(localRows, mergedRows),
     sharedInitials: await findSharedInitials(
       context,
       duplicateNumbers.length > 0 && localRows.length > 0,

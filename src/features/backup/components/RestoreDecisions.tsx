@@ -53,7 +53,7 @@ export function RestoreDecisions({
       {plan.conflicts.length > 0 && (
         <TitledGroup title={t(msg`Which is right?`)}>
           <Txt variant="small" tone="muted">
-            {t(msg`Both phones changed these. Tick the one to keep.`)}
+            {t(msg`This phone and the file differ on these. Tick the one that is right.`)}
           </Txt>
           <PagedItems
             items={plan.conflicts}

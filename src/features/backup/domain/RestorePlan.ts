@@ -1,5 +1,7 @@
 import type { SectionPlan } from '../../../application/BackupSection';
+import type { FormRow } from '../../../domain/entities/FormRow';
 import type { FieldConflict } from '../../../domain/merge/FieldConflict';
+import type { DoubleBilling } from './billingClashes';
 import type { PhoneIdentity } from './phoneIdentity';
 
 export type RecordOutcome =
@@ -35,6 +37,10 @@ export interface PlannedForm extends PlannedRecord {
   lostFileCount: number;
   /** What both phones changed, or `''`. */
   conflictText: string;
+  /** Its list row once it is restored. */
+  row: FormRow;
+  /** True if one phone voided it while the other recorded a payment on it. */
+  hasVoidedPayment: boolean;
 }
 
 /** What restoring a backup changes, and what it asks. Its text is translated. */
@@ -49,6 +55,7 @@ export interface RestorePlan {
   lostRecordNames: string[];
   duplicateNumbers: string[];
   duplicateProjectNames: string[];
+  doubleBillings: DoubleBilling[];
   /** The initials, possibly blank, that the backup's phone shares with another. Else `null`. */
   sharedInitials: string | null;
   hasLocalForms: boolean;

@@ -97,6 +97,23 @@ export function listWarnings(plan: RestorePlan, { t }: Locale): RestoreWarning[]
       items: toItems(plan.duplicateNumbers),
     },
     {
+      title: t(msg`Invoiced twice`),
+      advice: t(
+        msg`Two phones billed the same work. All invoices are kept, so void any that is not needed.`,
+      ),
+      items: plan.doubleBillings.map(({ sourceNumber = t(msg`Form`), invoiceNumbers }) => ({
+        name: sourceNumber,
+        detail: invoiceNumbers.join(', '),
+      })),
+    },
+    {
+      title: t(msg`Payment on a void form`),
+      advice: t(
+        msg`One phone voided the form while another recorded a payment. Open it to move the payment.`,
+      ),
+      items: toItems(plan.forms.filter(form => form.hasVoidedPayment).map(({ name }) => name)),
+    },
+    {
       title: t(msg`Projects with one name`),
       advice: t(msg`Both are kept. You can rename one, or move its forms to the other.`),
       items: toItems(plan.duplicateProjectNames),

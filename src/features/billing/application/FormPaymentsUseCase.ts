@@ -5,7 +5,7 @@ import type { FormSession } from '../../../application/sessions/FormSession';
 import { TurnQueue } from '../../../application/TurnQueue';
 import { editFields, type FieldChanges } from '../../../domain/commands/editCommands';
 import type { FormRow } from '../../../domain/entities/FormRow';
-import { DomainError } from '../../../domain/errors';
+import { DomainError, ignoreDomainError } from '../../../domain/errors';
 import { isWorkOrderForm, type ReceivedPayment, type WorkOrderForm } from '../../form-types/domain';
 import { findInvoices } from '../domain/invoiceLinks';
 import {
@@ -103,12 +103,8 @@ export class FormPaymentsUseCase {
     return this.reconciliations.run(async () => {
       await sessions.saveChanges();
       for (const move of planPaymentMoves(await formStore.allRows())) {
-        await this.applyMove(move).catch(error => {
-          // A form that cannot be opened keeps its payments, and must not block the other moves.
-          if (!(error instanceof DomainError)) {
-            throw error;
-          }
-        });
+        // A form that cannot be opened keeps its payments, and must not block the other moves.
+        await this.applyMove(move).catch(ignoreDomainError);
       }
       await sessions.saveChanges();
     });

@@ -4,8 +4,8 @@ import { openForm, type FormOpenDeps } from '../../../application/openForm';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { shareCsvToken, type ShareCsvUseCase } from '../../../application/ShareCsvUseCase';
 import type { FormRow } from '../../../domain/entities/FormRow';
-import { DomainError } from '../../../domain/errors';
-import { deriveLocale, type Locale } from '../../../domain/locale';
+import { DomainError, ignoreDomainError } from '../../../domain/errors';
+import type { Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { dayOf } from '../../../domain/services/calendar';
 import { isInDateRange, type DateRange } from '../../../domain/services/dateRange';
@@ -90,18 +90,12 @@ export class ShareBookkeepingUseCase {
 
   private async getLocale(): Promise<Locale> {
     const { language } = await this.deps.companyStore.get();
-    const screenLocale = await this.deps.locales.getScreenLocale();
-    return language ? deriveLocale(screenLocale, language) : screenLocale;
+    return this.deps.locales.getReportLocale(language);
   }
 
   /** Resolves `undefined` if the form or its project cannot be read. */
   private readForm({ id }: FormRow): Promise<OpenedForm | undefined> {
-    return openForm(this.deps, id).catch(error => {
-      if (error instanceof DomainError) {
-        return undefined;
-      }
-      throw error;
-    });
+    return openForm(this.deps, id).catch(ignoreDomainError);
   }
 }
 

@@ -1,16 +1,7 @@
 import type { FormRow } from '../../../domain/entities/FormRow';
+import { indexInvoicesBySource } from '../../../domain/services/indexInvoicesBySource';
 
 const linkCache = new WeakMap<FormRow[], Map<string, FormRow[]>>();
-
-function indexInvoicesBySource(rows: FormRow[]): Map<string, FormRow[]> {
-  const invoicesBySource = new Map<string, FormRow[]>();
-  for (const row of rows) {
-    for (const sourceId of row.billing?.sourceIds ?? []) {
-      invoicesBySource.set(sourceId, [...(invoicesBySource.get(sourceId) ?? []), row]);
-    }
-  }
-  return invoicesBySource;
-}
 
 /**
  * The invoices that bill `source`, newest first. Only an invoice stores the link, so voiding or

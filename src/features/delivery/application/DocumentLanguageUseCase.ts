@@ -6,14 +6,15 @@ import { getBaseLanguage } from '../../../domain/locale';
 import { findChosenLanguage, getDocumentLanguage } from '../../../domain/services/documentLanguage';
 import type { SendPrompts } from './SendPrompts';
 
-type LanguagePrompts = Pick<SendPrompts, 'chooseCompanyLanguage' | 'chooseFormLanguage'>;
-
 /** Chooses the language of PDFs and their e-mails. */
 export class DocumentLanguageUseCase {
   constructor(private readonly deps: Pick<Core, 'sessions' | 'companyStore' | 'locales'>) {}
 
   /** Asks for the company's language if none applies and the screens are not English. Resolves whether to go on. */
-  async checkLanguage(session: FormSession, prompts: LanguagePrompts): Promise<boolean> {
+  async checkLanguage(
+    session: FormSession,
+    prompts: Pick<SendPrompts, 'chooseCompanyLanguage'>,
+  ): Promise<boolean> {
     const screenLanguage = getBaseLanguage((await this.deps.locales.getScreenLocale()).language);
     if (findChosenLanguage(session.getState()) !== null || screenLanguage === 'en') {
       return true;
@@ -26,7 +27,10 @@ export class DocumentLanguageUseCase {
   }
 
   /** The language is tracking, so signatures, status and revision stay. */
-  async changeFormLanguage(formId: string, prompts: LanguagePrompts): Promise<void> {
+  async changeFormLanguage(
+    formId: string,
+    prompts: Pick<SendPrompts, 'chooseFormLanguage'>,
+  ): Promise<void> {
     const { sessions } = this.deps;
     const language = await prompts.chooseFormLanguage(
       getDocumentLanguage(await sessions.readForm(formId)),

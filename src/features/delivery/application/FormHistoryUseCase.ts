@@ -10,7 +10,7 @@ import type { AttachedFile } from '../../../domain/entities/AttachedFile';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormVersion } from '../../../domain/entities/FormVersion';
 import type { SentCopy } from '../../../domain/entities/SentCopy';
-import { MissingRecordError, DomainError } from '../../../domain/errors';
+import { DomainError, MissingCopyFileError, MissingRecordError } from '../../../domain/errors';
 import { getFormFormat } from '../../../domain/format/valueFormats';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { listAttachments } from '../../../domain/services/attachments';
@@ -135,9 +135,7 @@ export class FormHistoryUseCase {
       );
     }
     if (!(await this.deps.files.exists(path))) {
-      throw new DomainError(
-        msg`This copy is missing from this device. Restore a backup to bring it back.`,
-      );
+      throw new MissingCopyFileError();
     }
     return path;
   }

@@ -6,7 +6,6 @@ import { createServiceToken } from '../../../application/ServiceToken';
 import { checkFields, checkReview } from '../../../application/sessions/formChecks';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import type { DeliveryAttempt, SentCopy } from '../../../domain/entities/SentCopy';
-import { CancelledError } from '../../../domain/errors';
 import { listAttachments } from '../../../domain/services/attachments';
 import { listAddresses } from '../../../domain/services/recipients';
 import { buildMessage } from '../domain/message';
@@ -15,7 +14,7 @@ import { documentLanguageToken, type DocumentLanguageUseCase } from './DocumentL
 import { PendingDelivery, type PendingDeliveryDeps } from './PendingDelivery';
 import {
   countOutgoingBytes,
-  prepareDocument,
+  prepareDocuments,
   type PrepareDeps,
   type PreparedDocument,
 } from './prepareDocument';
@@ -148,24 +147,10 @@ export class SendFormsUseCase {
 
   private async prepareDocuments(
     formIds: string[],
-    { signal, showProgress }: SendPrompts,
+    prompts: SendPrompts,
   ): Promise<PreparedDocument[]> {
-    const documents: PreparedDocument[] = [];
-    const onProgress = (fraction: number): void =>
-      showProgress((documents.length + fraction) / formIds.length);
-    try {
-      onProgress(0);
-      for (const formId of formIds) {
-        const opened = await this.deps.sessions.readForm(formId);
-        documents.push(await prepareDocument(this.deps, opened, { signal, onProgress }));
-      }
-    } finally {
-      showProgress(undefined);
-    }
-    if (signal?.aborted) {
-      throw new CancelledError();
-    }
-    return documents;
+    const forms = await Promise.all(formIds.map(formId => this.deps.sessions.readForm(formId)));
+    return prepareDocuments(this.deps, forms, prompts);
   }
 
   private async checkSize(documents: PreparedDocument[], prompts: SendPrompts): Promise<boolean> {

@@ -3,6 +3,7 @@ export { PendingDelivery, type PendingDeliveryDeps } from './PendingDelivery';
 export {
   listOutgoingFiles,
   prepareDocument,
+  prepareDocuments,
   type PrepareDeps,
   type PreparedDocument,
   type PrepareOptions,

@@ -1,12 +1,14 @@
 import type { Core } from '../../../application/Core';
 import type { BuiltPdf, PdfBuildOptions } from '../../../application/ports/PdfBuilder';
 import type { OutgoingFile } from '../../../application/ports/ShareSheet';
+import { CancelledError } from '../../../domain/errors';
 import type { Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { listAttachments, listOutgoingAttachments } from '../../../domain/services/attachments';
 import { dayOf } from '../../../domain/services/calendar';
 import { pdfFileName } from '../../../domain/services/numbering';
 import { planCopy, type CopyPlan } from '../../../domain/services/revisions';
+import type { SendPrompts } from './SendPrompts';
 
 /** A form as it was read, with the PDF that would go out for it. */
 export interface PreparedDocument extends OpenedForm {
@@ -45,6 +47,29 @@ export async function prepareDocument(
     asOfDate: plan.needsAsOfDate ? dayOf(now()) : undefined,
   });
   return { ...opened, form, locale, plan: { ...plan, storedCopy: undefined }, pdf };
+}
+
+/** Prepares each form in turn, with progress. Rejects with CancelledError once `signal` is aborted. */
+export async function prepareDocuments(
+  deps: PrepareDeps,
+  forms: OpenedForm[],
+  { signal, showProgress }: Pick<SendPrompts, 'signal' | 'showProgress'>,
+): Promise<PreparedDocument[]> {
+  const documents: PreparedDocument[] = [];
+  const onProgress = (fraction: number): void =>
+    showProgress((documents.length + fraction) / forms.length);
+  try {
+    for (const opened of forms) {
+      onProgress(0);
+      documents.push(await prepareDocument(deps, opened, { signal, onProgress }));
+    }
+  } finally {
+    showProgress(undefined);
+  }
+  if (signal?.aborted) {
+    throw new CancelledError();
+  }
+  return documents;
 }
 
 /** The PDF at `pdfPath`, then the form's attachments. */

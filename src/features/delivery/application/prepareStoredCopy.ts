@@ -1,6 +1,5 @@
-import { msg } from '@lingui/core/macro';
 import type { SentCopy } from '../../../domain/entities/SentCopy';
-import { DomainError } from '../../../domain/errors';
+import { MissingCopyFileError } from '../../../domain/errors';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import type { PrepareDeps, PreparedDocument } from './prepareDocument';
 
@@ -12,9 +11,7 @@ export async function prepareStoredCopy(
 ): Promise<PreparedDocument> {
   const { pdfUri, pages, attachments, revision, revisionDigest, trackingDigest } = copy;
   if (!pdfUri || !(await files.exists(pdfUri))) {
-    throw new DomainError(
-      msg`This copy is missing from this device. Restore a backup to bring it back.`,
-    );
+    throw new MissingCopyFileError();
   }
   return {
     ...opened,

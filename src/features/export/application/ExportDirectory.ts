@@ -3,6 +3,7 @@ import type { Core } from '../../../application/Core';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { CancelledError, describeError, DomainError } from '../../../domain/errors';
 import type { Locale } from '../../../domain/locale';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import { dayOf } from '../../../domain/services/calendar';
 import { encodeCsv } from '../../../domain/services/csv';
 import { revisedNumber } from '../../../domain/services/numbering';
@@ -23,7 +24,7 @@ import { FileNameAllocator } from '../domain/FileNameAllocator';
 import { needsExportRecord, prepareExportDocuments, type ExportDocuments } from './exportDocuments';
 import type { ExportProblem } from './ExportPrompts';
 
-export type ExportDirectoryDeps = PrepareDeps & Pick<Core, 'sessions' | 'catalog'>;
+export type ExportDirectoryDeps = PrepareDeps & Pick<Core, 'catalog'>;
 
 interface IndexLine {
   entry: RegisterEntry;
@@ -51,14 +52,14 @@ export class ExportDirectory {
   }
 
   /** A form that cannot be read or printed becomes one of `problems`, and is listed in the index. */
-  async addForm(row: FormRow, options: PrepareOptions): Promise<void> {
+  async addForm(
+    row: FormRow,
+    readForm: () => Promise<OpenedForm>,
+    options: PrepareOptions,
+  ): Promise<void> {
     let documents: ExportDocuments;
     try {
-      documents = await prepareExportDocuments(
-        this.deps,
-        await this.deps.sessions.readForm(row.id),
-        options,
-      );
+      documents = await prepareExportDocuments(this.deps, await readForm(), options);
     } catch (error) {
       if (error instanceof CancelledError) {
         throw error;

@@ -3,14 +3,21 @@ import type { Core } from '../../../application/Core';
 import { discardFiles, temporaryPath } from '../../../application/keptFiles';
 import { packDirectory } from '../../../application/packDirectory';
 import type { OutgoingFile } from '../../../application/ports/ShareSheet';
+import { refreshDraft } from '../../../application/readProjectForms';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import { CancelledError } from '../../../domain/errors';
-import { deriveLocale, type Locale } from '../../../domain/locale';
+import type { Locale } from '../../../domain/locale';
+import type { OpenedForm } from '../../../domain/OpenedForm';
 import { safeFileName } from '../../../domain/services/numbering';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { joinParts } from '../../../domain/services/text';
-import { PendingDelivery, type PreparedDocument } from '../../delivery/application';
+import {
+  documentLanguageToken,
+  PendingDelivery,
+  type DocumentLanguageUseCase,
+  type PreparedDocument,
+} from '../../delivery/application';
 import { ExportDirectory, type ExportDirectoryDeps } from './ExportDirectory';
 import type { ExportPrompts } from './ExportPrompts';
 
@@ -33,7 +40,17 @@ function throwIfCancelled({ signal }: ExportPrompts): void {
 export class ExportFormsUseCase {
   constructor(
     private readonly deps: ExportDirectoryDeps &
-      Pick<Core, 'companyStore' | 'projectStore' | 'archiver' | 'shareSheet' | 'newId'>,
+      Pick<
+        Core,
+        | 'sessions'
+        | 'formStore'
+        | 'companyStore'
+        | 'projectStore'
+        | 'archiver'
+        | 'shareSheet'
+        | 'newId'
+      >,
+    private readonly documentLanguage: DocumentLanguageUseCase,
   ) {}
 
   /** Resolves whether the zip was shared. */
@@ -77,9 +94,23 @@ export class ExportFormsUseCase {
       const onProgress = (fraction: number): void =>
         prompts.showProgress(((index + fraction) / rows.length) * stagingFraction);
       onProgress(0);
-      await directory.addForm(row, { signal: prompts.signal, onProgress });
+      await directory.addForm(row, () => this.readCheckedForm(row.id, prompts), {
+        signal: prompts.signal,
+        onProgress,
+      });
       throwIfCancelled(prompts);
     }
+  }
+
+  /** Reads the form as sending would print it, so that both give the same PDF. */
+  private readCheckedForm(formId: string, prompts: ExportPrompts): Promise<OpenedForm> {
+    return this.deps.sessions.runInIdleSession(formId, async session => {
+      if (!(await this.documentLanguage.checkLanguage(session, prompts))) {
+        throw new CancelledError();
+      }
+      await refreshDraft(this.deps, session);
+      return session.getState();
+    });
   }
 
   /** Puts `documents` in History first, and takes them out again if the zip certainly did not leave. */
@@ -113,9 +144,8 @@ export class ExportFormsUseCase {
   }
 
   private async getIndexLocale(): Promise<Locale> {
-    const screenLocale = await this.deps.locales.getScreenLocale();
     const { language } = await this.deps.companyStore.get();
-    return language ? deriveLocale(screenLocale, language) : screenLocale;
+    return this.deps.locales.getReportLocale(language);
   }
 
   /** The first and last date of `rows`, and their project if they have only one. */
@@ -129,5 +159,5 @@ export class ExportFormsUseCase {
 
 export const exportFormsToken = createServiceToken(
   'exportForms',
-  core => new ExportFormsUseCase(core),
+  (core, resolve) => new ExportFormsUseCase(core, resolve(documentLanguageToken)),
 );

@@ -1,4 +1,5 @@
 import type { FormRow } from '../../../domain/entities/FormRow';
+import type { SendPrompts } from '../../delivery/application';
 
 /** Why a form, or one of its files, is not in an export. */
 export interface ExportProblem {
@@ -7,7 +8,7 @@ export interface ExportProblem {
 }
 
 /** What an export needs from the user. */
-export interface ExportPrompts {
+export interface ExportPrompts extends Pick<SendPrompts, 'chooseCompanyLanguage'> {
   /** Once aborted, the export rejects with CancelledError and records nothing. */
   signal?: AbortSignal;
   /** From 0 to 1. */

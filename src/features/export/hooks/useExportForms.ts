@@ -4,6 +4,7 @@ import type { FormRow } from '../../../domain/entities/FormRow';
 import { describeError } from '../../../domain/errors';
 import { formatFact } from '../../../domain/locale';
 import { useLocale, useService } from '../../../hooks';
+import { useSendPrompts } from '../../delivery';
 import { exportFormsToken } from '../application/ExportFormsUseCase';
 import type { ExportProblem } from '../application/ExportPrompts';
 
@@ -15,6 +16,7 @@ export function useExportForms(): (rows: FormRow[], task: TaskContext) => Promis
   const { t } = locale;
   const exportForms = useService(exportFormsToken);
   const ask = useAskUser();
+  const { chooseCompanyLanguage } = useSendPrompts().prompts;
 
   const confirmProblems = (problems: ExportProblem[]): Promise<boolean> =>
     ask({
@@ -33,5 +35,6 @@ export function useExportForms(): (rows: FormRow[], task: TaskContext) => Promis
       yes: t(msg`Export the rest`),
     });
 
-  return (rows, task) => exportForms.execute(rows, { ...task, confirmProblems });
+  return (rows, task) =>
+    exportForms.execute(rows, { ...task, confirmProblems, chooseCompanyLanguage });
 }

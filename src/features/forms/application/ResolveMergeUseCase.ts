@@ -1,12 +1,12 @@
-import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
+import { updateDuplicateMarks } from '../../../application/duplicateNumbers';
 import { readRecordFile } from '../../../application/recordFiles';
 import { renumberForm } from '../../../application/renumberForm';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { ChangePrompts } from '../../../application/sessions/FormSession';
 import { editFields } from '../../../domain/commands/editCommands';
 import type { FormConflict } from '../../../domain/entities/FormConflict';
-import { DomainError, MissingRecordError } from '../../../domain/errors';
+import { MissingCopyFileError, MissingRecordError } from '../../../domain/errors';
 import { getFormFormat } from '../../../domain/format/valueFormats';
 import { getTrackingPath } from '../../../domain/merge/formTree';
 import { keepCurrentVersion, takeOtherVersion } from '../../../domain/merge/resolveConflict';
@@ -30,9 +30,7 @@ export class ResolveMergeUseCase {
       const { form, project } = session.getState();
       const path = form.versions.find(({ id }) => id === conflict.versionId)?.recordUri;
       if (!path || !(await files.exists(path))) {
-        throw new DomainError(
-          msg`This copy is missing from this device. Restore a backup to bring it back.`,
-        );
+        throw new MissingCopyFileError();
       }
       const record = await readRecordFile(files, path, {
         ...getFormFormat(catalog),
@@ -46,8 +44,13 @@ export class ResolveMergeUseCase {
     });
   }
 
+  /** A retry after a failed save takes no second number, and only completes the marks. */
   renumberForm(formId: string): Promise<void> {
-    return this.deps.sessions.runInIdleSession(formId, session => renumberForm(this.deps, session));
+    return this.deps.sessions.runInIdleSession(formId, session =>
+      session.getState().form.hasDuplicateNumber
+        ? renumberForm(this.deps, session)
+        : updateDuplicateMarks(this.deps),
+    );
   }
 
   /** Unmarks every form that has `number`. */

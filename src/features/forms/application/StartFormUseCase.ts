@@ -1,5 +1,5 @@
 import type { Core } from '../../../application/Core';
-import { readProjectForms } from '../../../application/readProjectForms';
+import { prefillFormData } from '../../../application/readProjectForms';
 import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { BaseLanguage } from '../../../domain/locale';
@@ -38,12 +38,10 @@ export class StartFormUseCase {
 
     const time = now();
     const initialData = start.data ?? definition.blank(company, project);
-    const data = definition.prefillData
-      ? await definition.prefillData(
-          initialData,
-          await readProjectForms(this.deps, { projectId, date: dayOf(time) }),
-        )
-      : initialData;
+    const data = await prefillFormData(this.deps, definition, initialData, {
+      projectId,
+      date: dayOf(time),
+    });
     return formStore.create(getNumberSeries(definition, data, company), issuedNumber => ({
       id: newId(),
       type,

@@ -13,7 +13,7 @@ import { assertBillable, buildInvoiceData, findInvoices } from '../../billing/do
 import {
   documentLanguageToken,
   PendingDelivery,
-  prepareDocument,
+  prepareDocuments,
   type DocumentLanguageUseCase,
   type PendingDeliveryDeps,
   type PrepareDeps,
@@ -69,7 +69,8 @@ export class StartInvoiceUseCase {
     await this.offerOwnSeries(prompts);
     // The answers may have changed the company.
     const sources = await this.readSources(sourceIds);
-    const documents = await this.prepareSignedSources(sources, prompts);
+    const signedSources = sources.filter(({ form }) => form.signatures.length > 0);
+    const documents = await prepareDocuments(this.deps, signedSources, prompts);
     const invoice = await this.storeInvoice(buildFormStart(sources), documents);
     // The invoice's payments supersede its sources'. A retry would make a second invoice, so a
     // failed save is left to the sessions.
@@ -113,24 +114,6 @@ export class StartInvoiceUseCase {
       const hasOwnSeries = await prompts.offerOwnSeries();
       await companyStore.update(company => ({ ...company, hasOwnSeries }));
     }
-  }
-
-  private async prepareSignedSources(
-    sources: OpenedForm[],
-    { signal, showProgress }: InvoicePrompts,
-  ): Promise<PreparedDocument[]> {
-    const signedSources = sources.filter(({ form }) => form.signatures.length > 0);
-    const documents: PreparedDocument[] = [];
-    const onProgress = (fraction: number): void =>
-      showProgress((documents.length + fraction) / signedSources.length);
-    try {
-      for (const source of signedSources) {
-        documents.push(await prepareDocument(this.deps, source, { signal, onProgress }));
-      }
-    } finally {
-      showProgress(undefined);
-    }
-    return documents;
   }
 
   /** Each PDF is in its source's History, holding its revision, before an invoice can carry it. */

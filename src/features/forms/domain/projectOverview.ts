@@ -11,7 +11,7 @@ export interface DayHeader {
 
 export const splitIntoSubsets = (rows: FormRow[]): Record<FormSubset, FormRow[]> => ({
   all: rows,
-  unsent: rows.filter(row => row.status !== 'sent'),
+  unsent: rows.filter(row => row.status !== 'sent' && !row.isVoid),
   awaiting: rows.filter(isAwaitingAnswer),
 });
 

@@ -3,8 +3,8 @@ import type { Core } from '../../../application/Core';
 import { createServiceToken } from '../../../application/ServiceToken';
 import { shareCsvToken, type ShareCsvUseCase } from '../../../application/ShareCsvUseCase';
 import type { FormRow } from '../../../domain/entities/FormRow';
-import { DomainError } from '../../../domain/errors';
-import { deriveLocale, type Locale } from '../../../domain/locale';
+import { ignoreDomainError } from '../../../domain/errors';
+import type { Locale } from '../../../domain/locale';
 import type { OpenedForm } from '../../../domain/OpenedForm';
 import { dayOf } from '../../../domain/services/calendar';
 import {
@@ -33,9 +33,7 @@ export class ShareRegisterUseCase {
       formStore.allRows(),
     ]);
     const today = dayOf(now());
-    const screenLocale = await this.deps.locales.getScreenLocale();
-    const language = project.language ?? company.language;
-    const locale = language ? deriveLocale(screenLocale, language) : screenLocale;
+    const locale = await this.deps.locales.getReportLocale(project.language ?? company.language);
 
     // Sequential, so that only one record of up to 1 MB is in memory at a time.
     const entries: RegisterEntry[] = [];
@@ -57,15 +55,10 @@ export class ShareRegisterUseCase {
     locale: Locale,
   ): Promise<RegisterEntry> {
     const definition = this.deps.catalog.of(row.type);
-    try {
-      const form = await this.deps.formStore.get(row.id);
-      return buildRegisterEntry({ ...context, form, definition }, today, locale);
-    } catch (error) {
-      if (error instanceof DomainError) {
-        return buildUnreadableEntry(row, definition, locale);
-      }
-      throw error;
-    }
+    const form = await this.deps.formStore.get(row.id).catch(ignoreDomainError);
+    return form
+      ? buildRegisterEntry({ ...context, form, definition }, today, locale)
+      : buildUnreadableEntry(row, definition, locale);
   }
 }
 

@@ -3,7 +3,7 @@ import { createServiceToken } from '../../../application/ServiceToken';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
 import type { CrewMember } from '../../../domain/entities/Signature';
-import { DomainError } from '../../../domain/errors';
+import { ignoreDomainError } from '../../../domain/errors';
 import { createTextResolver } from '../../../domain/services/builtInText';
 import { findMemberSignature } from '../../../domain/services/signing';
 import {
@@ -63,16 +63,9 @@ export class MorningHistory {
   /** A damaged record is left out, so that it cannot stop a crew from starting work. */
   private async readForms<Data>(rows: FormRow[]): Promise<FieldForm<Data>[]> {
     const results = await Promise.all(
-      rows.map(({ id }) =>
-        this.deps.formStore.get(id).catch(error => {
-          if (error instanceof DomainError) {
-            return [];
-          }
-          throw error;
-        }),
-      ),
+      rows.map(({ id }) => this.deps.formStore.get(id).catch(ignoreDomainError)),
     );
-    return results.flat() as FieldForm<Data>[];
+    return results.filter(form => form !== undefined) as FieldForm<Data>[];
   }
 }
 

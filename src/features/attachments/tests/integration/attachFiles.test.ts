@@ -120,3 +120,27 @@ test('a file with no viewer can be shared instead', async () => {
 
   expect(phone.shared).toMatchObject([{ name: 'M-201.dwg' }]);
 });
+
+describe('removing a file from a sent form', () => {
+  let sentForm, editedForm;
+
+  beforeEach(async () => {
+    await attachFiles(formId, [drawing]);
+    await actions.sign(formId);
+    sentForm = await actions.send(formId);
+    editedForm = await removeFile(formId);
+  });
+
+  test('is a change of content', () => {
+    expect(editedForm).toMatchObject({ status: 'draft', signatures: [], revision: 1 });
+  });
+
+  test('is undone by restoring the earlier version', async () => {
+    const { attachments, signatures } = sentForm;
+    expect(await actions.restoreVersion(formId)).toMatchObject({
+      status: 'sent',
+      attachments,
+      signatures,
+    });
+  });
+});

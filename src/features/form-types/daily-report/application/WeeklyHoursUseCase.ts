@@ -6,7 +6,7 @@ import { createServiceToken } from '../../../../application/ServiceToken';
 import { shareCsvToken, type ShareCsvUseCase } from '../../../../application/ShareCsvUseCase';
 import type { FieldForm } from '../../../../domain/entities/FieldForm';
 import { DomainError } from '../../../../domain/errors';
-import { deriveLocale, type Message } from '../../../../domain/locale';
+import type { Message } from '../../../../domain/locale';
 import type { ValueStore } from '../../../../domain/repositories/ValueStore';
 import { listFieldProblems } from '../../../../domain/services/problems';
 import { buildHoursTable } from '../domain/buildHoursTable';
@@ -68,8 +68,7 @@ export class WeeklyHoursUseCase {
   async shareWeek(date: string): Promise<void> {
     const week = await this.readWeek(date);
     const { language } = await this.deps.companyStore.get();
-    const screenLocale = await this.deps.locales.getScreenLocale();
-    const locale = language ? deriveLocale(screenLocale, language) : screenLocale;
+    const locale = await this.deps.locales.getReportLocale(language);
     const [startDate = '', endDate = ''] = [week.dates[0], week.dates.at(-1)];
     const baseName = locale.t(msg`Hours ${startDate} to ${endDate}`);
     await this.shareCsv.execute(baseName, buildHoursTable(week, locale), locale);

@@ -63,6 +63,7 @@ export const createDailyReportDefinition = (
 
   blank: createBlankReport,
   prefillData: prefillReport,
+  projectFields: ['workers'],
   refreshData: (data, projectForms) => ({ ...data, otherForms: listOtherForms(projectForms) }),
   needsSignature: () => false,
   listTitle: ({ work }) => work.map(({ description }) => description.trim()).find(Boolean) ?? '',

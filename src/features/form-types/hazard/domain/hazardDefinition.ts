@@ -71,6 +71,7 @@ export const hazardDefinition: FormDefinition<HazardData> = {
     addenda: [],
   }),
   prefillData: prefillEmergencyDetails,
+  projectFields: ['musterPoint', 'emergencyContact', 'nearestHospital'],
   needsSignature: () => true,
   listTitle: ({ task }) => task,
   keyDetails: (data, context) => {

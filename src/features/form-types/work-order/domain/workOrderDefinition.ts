@@ -14,7 +14,7 @@ import { arePricesHidden, omitHiddenPrices, omitTicketPrices } from './ticketPri
 import { computeTotals } from './totals';
 import { buildWorkOrderBlocks } from './workOrderBlocks';
 import { kindNames, workOrderSchema, workOrderTypeKey, type WorkOrderData } from './WorkOrderData';
-import { createBlankWorkOrder, duplicateWorkOrder } from './workOrderDefaults';
+import { applyKind, createBlankWorkOrder, duplicateWorkOrder } from './workOrderDefaults';
 import { getSignatureStatement, listKeyDetails } from './workOrderFacts';
 import { listWorkOrderProblems } from './workOrderProblems';
 import { workOrderSuggestions } from './workOrderSuggestions';
@@ -61,10 +61,11 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
     isBilledElsewhere: 'tracking',
     isUntracked: 'tracking',
   },
-  kinds: { names: kindNames, getKind: ({ kind }) => kind },
+  kinds: { names: kindNames, getKind: ({ kind }) => kind, applyKind },
 
   listExtraSeries: company => (company.hasOwnSeries ? ownSeries : []),
   blank: createBlankWorkOrder,
+  projectFields: ['billTo', 'po'],
   needsSignature,
   getUnsignedBox(data, company) {
     if (needsSignature(data, company)) {

@@ -74,3 +74,13 @@ test('a suggestion completes a name and shows its company', async () => {
   expect(screen.getByLabelText('Attendee 1 name')).toHaveDisplayValue('Łukasz Nowak');
   expect(screen.getByLabelText('Attendee 1 company')).toHaveDisplayValue('Apex Electric');
 });
+
+test('a suggestion never offers someone who is already listed', async () => {
+  const { user, tap, fill } = await openSecondForm({ names: ['Łukasz Nowak', 'Luke Hale'] });
+  await tap('Add attendee');
+  await fill('Attendee 1 name', 'lukasz nowak');
+  await tap('Add attendee');
+  await user.type(await screen.findByLabelText('Attendee 2 name'), 'luk', { skipBlur: true });
+  await screen.findByRole('button', { name: 'Use Luke Hale' });
+  expect(screen.queryByRole('button', { name: 'Use Łukasz Nowak' })).not.toBeOnTheScreen();
+});
