@@ -1,6 +1,7 @@
 import {
   photoLongEdge,
   photoQuality,
+  type LibraryOptions,
   type PhotoPick,
   type PhotoSource,
 } from '../../src/application/ports/PhotoSource';
@@ -49,11 +50,16 @@ async function resizeImage(file: File): Promise<Blob> {
 }
 
 export function browserPhotos(files: ByteVault): PhotoSource {
-  const pickImages = async (maxCount: number): Promise<PhotoPick> => {
+  const pickImages = async (
+    maxCount: number,
+    { keepOriginal }: LibraryOptions = {},
+  ): Promise<PhotoPick> => {
     // Like Android's fallback document picker, a file chooser cannot cap a multiple selection.
     const selectedFiles = await chooseFiles('image/*', maxCount > 1);
     const paths = await Promise.all(
-      selectedFiles.map(async file => files.takeIn(await resizeImage(file), 'jpg')),
+      selectedFiles.map(async file =>
+        files.takeIn(keepOriginal ? file : await resizeImage(file), 'jpg'),
+      ),
     );
     return paths.length > 0
       ? { outcome: 'picked', paths, failedCount: 0 }

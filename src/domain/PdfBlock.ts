@@ -7,7 +7,7 @@ export interface Fact {
 
 export interface TableColumn {
   heading: string;
-  /** This column's share of the table's width. */
+  /** This column's share of the table's width, unless another's text needs it. */
   weight: number;
   align?: 'left' | 'right';
   /** Omits the column when its cell is empty in every row. */
@@ -43,13 +43,40 @@ export type PdfBlock =
   | { kind: 'notice'; text: string }
   | { kind: 'facts'; title?: string; facts: Fact[] }
   | { kind: 'text'; title: string; text: string }
-  | { kind: 'table'; title: string; columns: TableColumn[]; rows: TableCell[][] }
+  /** With `isShortList`, rows print two abreast if their text is short enough. */
+  | {
+      kind: 'table';
+      title: string;
+      columns: TableColumn[];
+      rows: TableCell[][];
+      isShortList?: boolean;
+    }
   /** The last row is the total. */
   | { kind: 'totals'; rows: Fact[] }
   | { kind: 'checklist'; title: string; items: { label: string; ticked: boolean }[] }
-  /** `note` is repeated above the figures on each page. Four to a page stand two abreast. */
-  | { kind: 'figures'; title: string; note?: string; perPage: 1 | 2 | 4; figures: PrintedFigure[] }
+  /**
+   * Sized so that four fit a page with captions of `captionLineCount` lines. A longer caption
+   * flows on. `note` is repeated above the figures on each page.
+   */
+  | {
+      kind: 'figures';
+      title: string;
+      note?: string;
+      captionLineCount: number;
+      figures: PrintedFigure[];
+    }
+  /** One drawing, as large as the space left on its page. */
+  | { kind: 'sketch'; title: string; drawing: Drawing | null }
   /** An empty box to write in, over a row of small boxes with these `labels`. */
   | { kind: 'responseBox'; title: string; labels: string[] }
-  /** `keyDetails` say what was signed, over signatures that run on to another page. */
-  | { kind: 'signatures'; title: string; keyDetails?: Fact[]; boxes: SignatureBox[] };
+  /**
+   * `statement` stays on a page with the first signatures. `keyDetails` say what was signed, over
+   * signatures that start a page.
+   */
+  | {
+      kind: 'signatures';
+      title: string;
+      statement?: string;
+      keyDetails?: Fact[];
+      boxes: SignatureBox[];
+    };

@@ -17,32 +17,34 @@ test('accents, symbols, a line break and an emoji print and extract', async ({ a
   );
 });
 
-test.describe('a transparent 2000×100 logo', () => {
-  let page, pageImage, logoBounds;
+for (const fileName of ['banner.png', 'banner.webp']) {
+  test.describe(`the transparent 2000×100 logo ${fileName}`, () => {
+    let page, pageImage, logoBounds;
 
-  test.beforeEach(async ({ app }) => {
-    const logo = imageFile('banner.png', 2000, 100, context => {
-      context.fillStyle = '#e02020';
-      context.fillRect(0, 0, 400, 100);
-      context.fillRect(1600, 0, 400, 100);
+    test.beforeEach(async ({ app }) => {
+      const logo = imageFile(fileName, 2000, 100, context => {
+        context.fillStyle = '#e02020';
+        context.fillRect(0, 0, 400, 100);
+        context.fillRect(1600, 0, 400, 100);
+      });
+      await app.setCompany({}, logo);
+      await app.newForm('Work Order');
+      [page] = (await app.sharedPdf({ acceptReview: true })).pages;
+      pageImage = await page.picture();
+      logoBounds = pixelsNear(pageImage, [224, 32, 32]);
     });
-    await app.setCompany({}, logo);
-    await app.newForm('Work Order');
-    [page] = (await app.sharedPdf({ acceptReview: true })).pages;
-    pageImage = await page.picture();
-    logoBounds = pixelsNear(pageImage, [224, 32, 32]);
-  });
 
-  test('has a white background', () => {
-    const area = { x: logoBounds.left + 150, y: logoBounds.top + 4, width: 100, height: 10 };
-    expect(pixelsNear(pageImage, [255, 255, 255], area).count).toBe(1000);
-  });
+    test('has a white background', () => {
+      const area = { x: logoBounds.left + 150, y: logoBounds.top + 4, width: 100, height: 10 };
+      expect(pixelsNear(pageImage, [255, 255, 255], area).count).toBe(1000);
+    });
 
-  test('is scaled in proportion, clear of the title', () => {
-    expect(Math.abs(logoBounds.height - logoBounds.width / 20)).toBeLessThan(2.5);
-    expect(logoBounds.right / 2).toBeLessThan(page.runs.find(run => run.text === 'Work Order').x);
+    test('is scaled in proportion, clear of the title', () => {
+      expect(Math.abs(logoBounds.height - logoBounds.width / 20)).toBeLessThan(2.5);
+      expect(logoBounds.right / 2).toBeLessThan(page.runs.find(run => run.text === 'Work Order').x);
+    });
   });
-});
+}
 
 test('the PDF metadata has the title and author', async ({ app }) => {
   await app.setCompany({ 'Company name': 'Côté (2019) \\ Fils' });

@@ -10,10 +10,15 @@ export type PhotoPick =
   | { outcome: 'picked'; paths: string[]; failedCount: number }
   | { outcome: 'cancelled' | 'denied' | 'unavailable' };
 
+export interface LibraryOptions {
+  /** Skips the resize, in which Android turns a WebP or GIF into a JPEG and its transparency black. */
+  keepOriginal?: boolean;
+}
+
 export interface PhotoSource {
   fromCamera(): Promise<PhotoPick>;
   /** `maxCount` is at least 1. An Android device without the system photo picker may exceed it. */
-  fromLibrary(maxCount: number): Promise<PhotoPick>;
+  fromLibrary(maxCount: number, options?: LibraryOptions): Promise<PhotoPick>;
   /** Opens the app's page in the system's settings. */
   openSettings(): Promise<void>;
 }

@@ -25,6 +25,14 @@ const resizeOptions: OptionsCommon = {
   quality: photoQuality,
 };
 
+/** The picker re-encodes an image unless its size is unlimited and its quality is 1. */
+const originalOptions: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: 0,
+  maxHeight: 0,
+  quality: 1,
+};
+
 /** Android's picker leaves a full-size copy of each library photo, with its GPS data, in the cache. */
 async function removePickerCopies(): Promise<void> {
   const entries = await readDir(CachesDirectoryPath);
@@ -71,8 +79,9 @@ export const devicePhotoSource: PhotoSource = {
     return readPickerResponse(response);
   },
   // The system's photo picker runs out of process and needs no permission.
-  fromLibrary: async maxCount => {
-    const response = await launchImageLibrary({ ...resizeOptions, selectionLimit: maxCount });
+  fromLibrary: async (maxCount, { keepOriginal } = {}) => {
+    const options = keepOriginal ? originalOptions : resizeOptions;
+    const response = await launchImageLibrary({ ...options, selectionLimit: maxCount });
     // On iOS this picker replies during its dismissal. The camera replies after its own.
     await waitForModalDismissal();
     return readPickerResponse(response).finally(removePickerCopies);

@@ -50,7 +50,7 @@ export function createPdfReader(phone) {
   return bytes => {
     for (const scene of phone.painted.splice(0)) {
       const hash = createHash('sha1').update(JSON.stringify(scene)).digest('hex');
-      const itemsFromTop = [...scene.labels, ...scene.images].sort(
+      const itemsFromTop = [...scene.labels, ...scene.images, ...(scene.photos ?? [])].sort(
         (first, second) => first.y - second.y,
       );
       scenesByHash.set(hash, JSON.stringify(itemsFromTop));

@@ -51,3 +51,11 @@ test('starts no line of Chinese with punctuation', () => {
   const lines = wrapText(samples.chinese, 22, fontSize);
   expect(lines.filter(line => /^[，。]/.test(line))).toEqual([]);
 });
+
+test('a word too long for a line breaks after a hyphen', () => {
+  expect(wrapText('2614-MECH-SHOP-0042', 70, fontSize)).toEqual(['2614-MECH-', 'SHOP-0042']);
+});
+
+test('a hyphenated word that fits a line stays whole', () => {
+  expect(wrapText('Call 604-555-0142', 80, fontSize)).toEqual(['Call', '604-555-0142']);
+});

@@ -7,17 +7,18 @@ import { getPaperSize, type Company } from '../../../domain/entities/Company';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { CancelledError } from '../../../domain/errors';
 import { formatCalendarDate } from '../../../domain/locale';
-import type { Scene } from '../../../domain/Scene';
+import type { PlacedImage, Scene } from '../../../domain/Scene';
 import { buildHeading, formatReference } from '../../../domain/services/presentation';
 import { oneLine } from '../../../domain/services/text';
 import { buildFormBlocks } from '../domain/formBlocks';
 import { layOutPages } from '../domain/layOutPages';
+import type { PageScene, PlacedPhoto } from '../domain/PageScene';
 import { papers } from '../domain/pageStyle';
 import { writePdf, type CapturedPage, type PdfDetails } from './writePdf';
 
 const pixelsPerPoint = 200 / 72;
-const pageQuality = 0.8;
-const pagesKept = 60;
+const captureQuality = 0.8;
+const captureCacheSize = 60;
 
 /**
  * Lays a form out, captures its pages and assembles them. A capture is reused only for a scene
@@ -57,13 +58,14 @@ export class CapturedPdfBuilder implements PdfBuilder {
           throw new CancelledError();
         }
         onProgress?.((pages.length + 0.5) / (scenes.length + 0.5));
-        pages.push({ scene, jpegPath: await this.capture(form.id, scene) });
+        pages.push(await this.capturePage(form.id, scene));
       }
       const pdf = await this.assemble(form.id, pages, {
         title: formatReference(heading),
         author: oneLine(heading.letterhead.name || heading.from),
       });
-      await this.forgetAllBut(Math.max(pagesKept, pages.length));
+      const markedPhotos = scenes.flatMap(({ photos }) => photos.filter(({ markup }) => markup));
+      await this.forgetAllBut(Math.max(captureCacheSize, pages.length + markedPhotos.length));
       onProgress?.(1);
       return pdf;
     });
@@ -73,15 +75,36 @@ export class CapturedPdfBuilder implements PdfBuilder {
     return `${getFormCacheDirectory(formId)}/${this.deps.newId()}.${extension}`;
   }
 
-  private async capture(formId: string, scene: Scene): Promise<string> {
+  private async capturePage(formId: string, scene: PageScene): Promise<CapturedPage> {
+    const photos: PlacedImage[] = [];
+    for (const photo of scene.photos) {
+      photos.push(await this.flattenPhoto(formId, photo));
+    }
+    const pixelWidth = Math.round(scene.width * pixelsPerPoint);
+    return { scene, photos, jpegPath: await this.captureScene(formId, scene, pixelWidth) };
+  }
+
+  /** Replaces a photo that has markup with a capture of both, at the photo's own pixel size. */
+  private async flattenPhoto(
+    formId: string,
+    { markup, ...photo }: PlacedPhoto,
+  ): Promise<PlacedImage> {
+    if (!markup) {
+      return photo;
+    }
+    const { width, height } = markup;
+    const scene = { ...markup, images: [{ path: photo.path, x: 0, y: 0, width, height }] };
+    return { ...photo, path: await this.captureScene(formId, scene, width) };
+  }
+
+  private async captureScene(formId: string, scene: Scene, pixelWidth: number): Promise<string> {
     const { easel, files } = this.deps;
     const key = JSON.stringify(scene);
     let path = this.captures.get(key);
     if (!path || !(await files.exists(path))) {
       path = this.createCachePath(formId, 'jpg');
-      const pixelWidth = Math.round(scene.width * pixelsPerPoint);
       await files.move(
-        await easel.paint(scene, pixelWidth, { format: 'jpg', quality: pageQuality }),
+        await easel.paint(scene, pixelWidth, { format: 'jpg', quality: captureQuality }),
         path,
       );
     }

@@ -1,5 +1,6 @@
 import type { Drawing } from '../../../domain/Drawing';
-import type { PlacedImage, Scene } from '../../../domain/Scene';
+import type { PlacedImage } from '../../../domain/Scene';
+import type { PageScene, PlacedPhoto } from './PageScene';
 import { inks, type Face } from './pageStyle';
 
 const tidy = (length: number): number => Math.round(length * 100) / 100;
@@ -7,10 +8,15 @@ const tidy = (length: number): number => Math.round(length * 100) / 100;
 /** Draws on a page, with 0,0 at the top left of one strip. */
 export class PagePen {
   constructor(
-    private readonly page: Scene,
+    private readonly page: PageScene,
     private readonly left: number,
     private readonly top: number,
   ) {}
+
+  /** Returns a pen on the same page whose origin is at `x`,`y`. */
+  translateOrigin(x: number, y: number): PagePen {
+    return new PagePen(this.page, this.left + x, this.top + y);
+  }
 
   text(text: string, x: number, y: number, face: Face): void {
     if (text) {
@@ -44,6 +50,10 @@ export class PagePen {
 
   image(image: PlacedImage): void {
     this.page.images.push({ ...image, ...this.at(image.x, image.y) });
+  }
+
+  addPhoto(photo: PlacedPhoto): void {
+    this.page.photos.push({ ...photo, ...this.at(photo.x, photo.y) });
   }
 
   drawing(

@@ -24,17 +24,19 @@ import {
 import { joinParts } from '../../../domain/services/text';
 import { buildAttachmentBlock } from '../../attachments/domain';
 import { buildPhotoBlock } from '../../photos/domain';
+import type { BlockOf } from './LayoutContext';
 
-/** All that stands between the project block and the signatures, on the PDF and for a signer. */
-export const buildContentBlocks = (
-  opened: OpenedForm,
-  { notices, statement = '', locale }: FormHeading,
-): PdfBlock[] => [
+const buildMainBlocks = (opened: OpenedForm, { notices, locale }: FormHeading): PdfBlock[] => [
   ...notices.map(text => ({ kind: 'notice', text }) as const),
   ...opened.definition.blocks(opened.form.data, getPrintContext(opened, locale)),
   buildAttachmentBlock(locale.t(msg`Attached files`), opened.form.attachments, locale),
   buildPhotoBlock(opened.form.photos, locale),
-  { kind: 'text', title: '', text: statement },
+];
+
+/** All that stands between the project block and the signatures, on the PDF and for a signer. */
+export const buildContentBlocks = (opened: OpenedForm, heading: FormHeading): PdfBlock[] => [
+  ...buildMainBlocks(opened, heading),
+  { kind: 'text', title: '', text: heading.statement ?? '' },
 ];
 
 const signerLanguageNotes: Record<BaseLanguage, Message> = {
@@ -59,7 +61,7 @@ export function buildSignatureBlock(
   opened: OpenedForm,
   locale: Locale,
   sectionId?: string,
-): PdfBlock {
+): BlockOf<'signatures'> {
   const { form, definition } = opened;
   const { t } = locale;
   const partTitle = getPartTitle(opened, sectionId);
@@ -84,8 +86,8 @@ export function buildSignatureBlock(
 
 /** The main part, then each section, each directly above its own signatures. */
 export const buildFormBlocks = (opened: OpenedForm, heading: FormHeading): PdfBlock[] => [
-  ...buildContentBlocks(opened, heading),
-  buildSignatureBlock(opened, heading.locale),
+  ...buildMainBlocks(opened, heading),
+  { ...buildSignatureBlock(opened, heading.locale), statement: heading.statement },
   ...listSections(opened.form.data, opened.definition).flatMap(section => [
     ...section.buildBlocks(getPrintContext(opened, heading.locale)),
     buildSignatureBlock(opened, heading.locale, section.id),

@@ -1,133 +1,115 @@
 import { msg } from '@lingui/core/macro';
-import { formatFact } from '../../../domain/locale';
 import type { PdfBlock } from '../../../domain/PdfBlock';
-import type { Extent, Scene } from '../../../domain/Scene';
+import type { Extent } from '../../../domain/Scene';
 import { formatReference, type FormHeading } from '../../../domain/services/presentation';
 import { joinParts, shorten } from '../../../domain/services/text';
-import { figureStrips } from './figureBlock';
-import { letterheadStrips, partyStrips } from './letterhead';
+import { buildBodyStrips } from './bodyStrips';
 import { PagePen } from './PagePen';
-import { blockGap, faces, inks, margin } from './pageStyle';
-import { paginate } from './paginate';
-import { rowStrips } from './rowStrips';
-import { signatureStrips } from './signatureBlock';
-import { heightOf, leadingInto, spaced, type Strip } from './Strip';
-import { omitEmptyOptionalColumns, tableStrips, totalsStrips } from './tableBlocks';
-import {
-  buildResponseBoxStrips,
-  checklistStrips,
-  factStrips,
-  noticeStrips,
-  paragraphStrips,
-} from './textBlocks';
+import type { PageScene } from './PageScene';
+import { inks, pageStyles, type Face, type PageStyle } from './pageStyle';
+import { growStrips, paginateStrips } from './paginate';
+import { buildRowStrips, buildTextStrips } from './rowStrips';
+import { bindToNext, drawStrips, setGap, sumHeights, type Strip } from './Strip';
 
 /** Longer footer text prints once, at the end. */
-const footerLines = 4;
+const maxFooterLineCount = 4;
+/** A form of three pages or more nearly fits if it is at most this share of a page too long. */
+const maxOverflowShare = 1 / 3;
+/** A first page with less than this share used looks unfinished when a second follows. */
+const minFirstPageShare = 0.7;
+/** A longer form is laid out twice at most. */
+const maxTightPageCount = 4;
 
-function blockStrips(block: PdfBlock, body: Extent, heading: FormHeading): Strip[] {
-  const { locale, date, keyDetails } = heading;
-  switch (block.kind) {
-    case 'notice':
-      return noticeStrips(block, body.width);
-    case 'facts':
-      return factStrips(block, body.width, locale);
-    case 'text':
-      return paragraphStrips(block, body.width, locale);
-    case 'table':
-      return tableStrips(omitEmptyOptionalColumns(block), body.width, locale);
-    case 'totals':
-      return totalsStrips(block, body.width);
-    case 'checklist':
-      return checklistStrips(block, body.width, locale);
-    case 'responseBox':
-      return buildResponseBoxStrips(block, body.width, locale);
-    case 'figures':
-      return figureStrips(block, body, locale);
-    case 'signatures':
-      return signatureStrips(
-        block,
-        body.width,
-        joinParts([
-          locale.t(msg`Signatures for ${{ reference: formatReference(heading) }} of ${date}`),
-          ...(block.keyDetails ?? keyDetails)
-            .slice(0, 2)
-            .map(({ label, value }) => formatFact({ label, value: shorten(value, 120) }, locale)),
-        ]),
-        locale,
-      );
-  }
+/** A form split into pages in one style, not yet drawn. */
+interface Pagination {
+  style: PageStyle;
+  pages: Strip[][];
+  /** From the top margin to the footer. */
+  pageHeight: number;
+  buildFooter(pageLabel: string): Strip[];
 }
 
-function bodyStrips(heading: FormHeading, blocks: PdfBlock[], body: Extent): Strip[] {
-  let strips = [...letterheadStrips(heading, body.width), ...partyStrips(heading, body.width)];
-  for (const block of blocks) {
-    const added = blockStrips(block, body, heading);
-    // Totals and signatures take some of what they vouch for along to a new page.
-    const needsCompany =
-      added.length > 0 && (block.kind === 'totals' || block.kind === 'signatures');
-    const before = needsCompany
-      ? [...strips.slice(0, -1), ...leadingInto(strips.slice(-1))]
-      : strips;
-    strips = [...before, ...spaced(added, block.kind === 'totals' ? 8 : 12)];
-  }
-  return strips;
-}
-
-/** Lays a form out as pages. It is pure, so the same form gives the same pages on every device. */
-export function layOutPages(heading: FormHeading, blocks: PdfBlock[], paper: Extent): Scene[] {
+function paginateForm(
+  heading: FormHeading,
+  blocks: PdfBlock[],
+  paper: Extent,
+  style: PageStyle,
+): Pagination {
+  const { faces, margin } = style;
+  const { letterhead, date, locale } = heading;
   const width = paper.width - 2 * margin;
   const reference = formatReference(heading);
-  const twoEnds = (
-    left: string,
-    right: string,
-    face: (typeof faces)['small' | 'strong'],
-  ): Strip[] =>
-    rowStrips([
+  const buildSplitLine = (left: string, right: string, face: Face): Strip[] =>
+    buildRowStrips([
       { x: 0, width: width - 110, runs: [[left, face]] },
       { x: width - 100, width: 100, align: 'right', runs: [[right, face]] },
     ]);
-  const hairline: Strip = { height: 8, draw: pen => pen.rule(0, 4, width, 0, inks.hairline) };
+  const divider: Strip = {
+    height: 2 * style.boxPadding + 2,
+    draw: (pen, height) => pen.rule(0, height / 2, width, 0, inks.hairline),
+  };
 
-  const companyNote = rowStrips([
-    { x: 0, width, runs: [[heading.letterhead.footer, faces.small]] },
-  ]);
-  const onEveryPage = companyNote.length <= footerLines;
-  const foot = (pageText: string): Strip[] => [
-    hairline,
-    ...(onEveryPage ? companyNote : []),
-    ...twoEnds(reference, pageText, faces.small),
+  const footerText = buildTextStrips([letterhead.footer, faces.small], width);
+  const repeatsFooterText = footerText.length <= maxFooterLineCount;
+  const buildFooter = (pageLabel: string): Strip[] => [
+    divider,
+    ...(repeatsFooterText ? footerText : []),
+    ...buildSplitLine(reference, pageLabel, faces.small),
   ];
-  const runningHead = [
-    ...twoEnds(
-      joinParts([shorten(heading.letterhead.name, 200), reference]),
-      heading.date,
-      faces.strong,
-    ),
-    hairline,
+  const header = [
+    ...buildSplitLine(joinParts([shorten(letterhead.name, 200), reference]), date, faces.strong),
+    divider,
   ];
-
-  const footTop = paper.height - 2 * margin - heightOf(foot(''));
-  const room = footTop - 4;
-  const laterTop = heightOf(runningHead) + 4;
+  const pageHeight = paper.height - 2 * margin - sumHeights(buildFooter(''));
+  const bodyHeight = pageHeight - sumHeights(header);
   const strips = [
-    ...bodyStrips(heading, blocks, { width, height: room - laterTop }),
-    ...(onEveryPage ? [] : spaced(companyNote, blockGap)),
+    ...buildBodyStrips(heading, blocks, { width, bodyHeight, style, locale }),
+    ...(repeatsFooterText
+      ? []
+      : setGap([...bindToNext([divider]), ...footerText], style.linePadding)),
   ];
+  return { style, pageHeight, buildFooter, pages: paginateStrips(strips, pageHeight, header) };
+}
 
-  return paginate(strips, room, laterTop).map((placed, index, pages) => {
-    const page: Scene = { ...paper, paths: [], labels: [], images: [] };
-    const drawFrom = (top: number, column: Strip[]): void =>
-      column.forEach((strip, above) =>
-        strip.draw(new PagePen(page, margin, margin + top + heightOf(column.slice(0, above)))),
-      );
-    drawFrom(0, index > 0 ? runningHead : []);
-    placed.forEach(({ strip, y }) => drawFrom(y, [strip]));
-    drawFrom(
-      footTop,
-      foot(
-        heading.locale.t(msg`Page ${{ pageNumber: index + 1 }} of ${{ pageCount: pages.length }}`),
-      ),
+/** The styles that might save a page, loosest first. */
+function listTighterStyles({ pages, pageHeight }: Pagination): PageStyle[] {
+  const { compact, tight } = pageStyles;
+  const overflowShare = sumHeights(pages.flat()) / pageHeight - (pages.length - 1);
+  const nearlyFits = pages.length === 2 || (pages.length > 2 && overflowShare <= maxOverflowShare);
+  if (!nearlyFits) {
+    return [];
+  }
+  return pages.length > maxTightPageCount ? [compact] : [compact, tight];
+}
+
+const fillsFirstPage = ({ pages: [firstPage = []], pageHeight }: Pagination): boolean =>
+  sumHeights(firstPage) >= pageHeight * minFirstPageShare;
+
+/** Takes the loosest style that saves a page, or else the loosest that fills the first page. */
+function choosePagination(heading: FormHeading, blocks: PdfBlock[], paper: Extent): Pagination {
+  const regular = paginateForm(heading, blocks, paper, pageStyles.regular);
+  const candidates = [regular];
+  for (const style of listTighterStyles(regular)) {
+    const tighter = paginateForm(heading, blocks, paper, style);
+    if (tighter.pages.length < regular.pages.length) {
+      return tighter;
+    }
+    candidates.push(tighter);
+  }
+  return candidates.find(fillsFirstPage) ?? regular;
+}
+
+/** Lays a form out as pages. It is pure, so the same form gives the same pages on every device. */
+export function layOutPages(heading: FormHeading, blocks: PdfBlock[], paper: Extent): PageScene[] {
+  const { style, pages, pageHeight, buildFooter } = choosePagination(heading, blocks, paper);
+  return pages.map((strips, index) => {
+    const page: PageScene = { ...paper, paths: [], labels: [], images: [], photos: [] };
+    const pen = new PagePen(page, style.margin, style.margin);
+    const pageLabel = heading.locale.t(
+      msg`Page ${{ pageNumber: index + 1 }} of ${{ pageCount: pages.length }}`,
     );
+    drawStrips(pen, growStrips(strips, pageHeight));
+    drawStrips(pen.translateOrigin(0, pageHeight), buildFooter(pageLabel));
     return page;
   });
 }

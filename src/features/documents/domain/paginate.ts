@@ -1,11 +1,7 @@
-import { heightOf, type Strip } from './Strip';
+import { sumHeights, type Strip } from './Strip';
 
-export interface PlacedStrip {
-  strip: Strip;
-  y: number;
-}
-
-function chainsOf(strips: Strip[]): Strip[][] {
+/** Groups the strips that `keepWithNext` binds. */
+function splitIntoChains(strips: Strip[]): Strip[][] {
   const chains: Strip[][] = [];
   let chain: Strip[] = [];
   for (const strip of strips) {
@@ -18,31 +14,43 @@ function chainsOf(strips: Strip[]): Strip[][] {
   return [...chains, chain];
 }
 
-/** Deals strips onto pages `room` tall. Pages after the first start at `laterTop`. */
-export function paginate(strips: Strip[], room: number, laterTop: number): PlacedStrip[][] {
-  let page: PlacedStrip[] = [];
+/** Splits `strips` into pages of `pageHeight`. Each page after the first starts with `header`. */
+export function paginateStrips(strips: Strip[], pageHeight: number, header: Strip[]): Strip[][] {
+  const headerHeight = sumHeights(header);
+  let page: Strip[] = [];
   const pages = [page];
   let y = 0;
-  const place = (strip: Strip, gap = 0): void => {
-    page.push({ strip, y: y + gap });
-    y += gap + strip.height;
-  };
-
-  for (const chain of chainsOf(strips)) {
-    let rest = heightOf(chain);
+  for (const chain of splitIntoChains(strips)) {
+    let chainHeight = sumHeights(chain);
     for (const strip of chain) {
       const { gap = 0, repeat = [], height } = strip;
-      const fitsFreshPage = laterTop + heightOf(repeat) + rest - gap <= room;
-      if (y + (fitsFreshPage ? rest : gap + height) > room) {
-        page = [];
+      const startsPage =
+        y + gap + height > pageHeight ||
+        (y + chainHeight > pageHeight &&
+          headerHeight + sumHeights(repeat) + chainHeight - gap <= pageHeight);
+      if (startsPage) {
+        page = [...header, ...repeat, { ...strip, gap: 0 }];
         pages.push(page);
-        y = laterTop;
-        [...repeat, strip].forEach(next => place(next));
+        y = sumHeights(page);
       } else {
-        place(strip, gap);
+        page.push(strip);
+        y += gap + height;
       }
-      rest -= gap + height;
+      chainHeight -= gap + height;
     }
   }
   return pages;
+}
+
+/** Gives the space left over on a page to its strips that have a `maxHeight`. */
+export function growStrips(page: Strip[], pageHeight: number): Strip[] {
+  let freeHeight = pageHeight - sumHeights(page);
+  return page.map(strip => {
+    if (strip.maxHeight === undefined) {
+      return strip;
+    }
+    const height = Math.min(strip.maxHeight, strip.height + freeHeight);
+    freeHeight -= height - strip.height;
+    return { ...strip, height };
+  });
 }

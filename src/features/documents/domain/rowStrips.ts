@@ -1,15 +1,15 @@
 import { msg } from '@lingui/core/macro';
 import { labelLeading } from '../../../domain/Drawing';
-import type { Locale } from '../../../domain/locale';
 import { getTextDirection } from '../../../domain/services/textDirection';
 import { textWidth } from '../../../domain/services/textWidth';
 import { wrapText } from '../../../domain/services/wrapText';
+import type { LayoutContext } from './LayoutContext';
 import type { PagePen } from './PagePen';
-import { faces, type Face } from './pageStyle';
-import { leadingInto, type Strip } from './Strip';
+import type { Face } from './pageStyle';
+import { bindToNext, type Strip } from './Strip';
 
 /** A row of up to this many lines is never split between pages. */
-const unbrokenLines = 8;
+export const unbrokenLineCount = 8;
 
 export type Run = [text: string, face: Face];
 
@@ -21,12 +21,12 @@ export interface TextColumn {
   runs: Run[];
 }
 
-export const linesOf = ({ width, runs }: TextColumn): Run[] =>
+export const wrapColumn = ({ width, runs }: TextColumn): Run[] =>
   runs.flatMap(([text, face]) =>
     wrapText(text, width, face.size, face.bold).map((line): Run => [line, face]),
   );
 
-export const leadingOf = ([, face]: Run): number => face.size * labelLeading;
+export const getLineHeight = ({ size }: Face): number => size * labelLeading;
 
 export function drawLine(
   pen: PagePen,
@@ -38,58 +38,73 @@ export function drawLine(
   pen.text(text, isRightAligned ? x + width - textWidth(text, face.size, face.bold) : x, y, face);
 }
 
+/** One line of a row. */
 export interface RowSlice {
   height: number;
-  first: boolean;
-  last: boolean;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
-interface RowLook {
+interface RowOptions {
   /** Above the first line and below the last. */
   padding?: number;
   /** Draws one line's share of the row's rules and shading. */
-  dress?(pen: PagePen, slice: RowSlice): void;
+  drawDecoration?(pen: PagePen, slice: RowSlice): void;
 }
 
 /** Columns of text side by side, a strip to each line, so that a long row flows on. */
-export function rowStrips(columns: TextColumn[], { padding = 0, dress }: RowLook = {}): Strip[] {
-  const wrapped = columns.map(column => ({ column, lines: linesOf(column) }));
-  const count = Math.max(0, ...wrapped.map(({ lines }) => lines.length));
-  return Array.from({ length: count }, (_, index) => {
-    const cells = wrapped.flatMap(({ column, lines: { [index]: line } }) =>
-      line ? [{ column, line }] : [],
-    );
-    const [first, last] = [index === 0, index === count - 1];
-    const above = first ? padding : 0;
+export function buildRowStrips(
+  columns: TextColumn[],
+  { padding = 0, drawDecoration }: RowOptions = {},
+): Strip[] {
+  const cellsByLine: { column: TextColumn; line: Run }[][] = [];
+  for (const column of columns) {
+    wrapColumn(column).forEach((line, index) => (cellsByLine[index] ??= []).push({ column, line }));
+  }
+  const lineCount = cellsByLine.length;
+  return cellsByLine.map((cells, index) => {
+    const isFirst = index === 0;
+    const isLast = index === lineCount - 1;
+    const top = isFirst ? padding : 0;
     const height =
-      above + Math.max(...cells.map(({ line }) => leadingOf(line))) + (last ? padding : 0);
+      top + Math.max(...cells.map(({ line }) => getLineHeight(line[1]))) + (isLast ? padding : 0);
     return {
       height,
-      keepWithNext: !last && (count <= unbrokenLines || first || index === count - 2),
+      keepWithNext:
+        !isLast && (lineCount <= unbrokenLineCount || isFirst || index === lineCount - 2),
       draw: pen => {
-        dress?.(pen, { height, first, last });
-        cells.forEach(({ column, line }) => drawLine(pen, column, line, above));
+        drawDecoration?.(pen, { height, isFirst, isLast });
+        cells.forEach(({ column, line }) => drawLine(pen, column, line, top));
       },
     };
   });
 }
 
+export const buildTextStrips = (run: Run, width: number, padding = 0): Strip[] =>
+  buildRowStrips([{ x: 0, width, runs: [run] }], { padding });
+
 /** Puts a title, and any headings, over a block's strips and over each page that they run on to. */
-export function titled(
+export function addTitle(
   title: string,
-  width: number,
   body: Strip[],
-  { t }: Locale,
+  { width, style, locale }: LayoutContext,
   headings: Strip[] = [],
   laterHeadings = headings,
 ): Strip[] {
-  const head = (text: string, under: Strip[]): Strip[] =>
-    leadingInto([
-      ...rowStrips([{ x: 0, width, runs: [[text, faces.section]] }], { padding: 3 }),
-      ...under,
+  if (body.length === 0) {
+    return [];
+  }
+  const buildHeader = (text: string, subheadings: Strip[]): Strip[] =>
+    bindToNext([
+      ...buildTextStrips([text, style.faces.section], width, style.linePadding),
+      ...subheadings,
     ]);
-  const repeat = head(title && t(msg`${title} (continued)`), laterHeadings);
-  return body.length > 0
-    ? [...head(title, headings), ...body.map(strip => ({ ...strip, repeat }))]
-    : [];
+  const repeat = buildHeader(title && locale.t(msg`${title} (continued)`), laterHeadings);
+  return [
+    ...buildHeader(title, headings),
+    ...body.map(strip => ({
+      ...strip,
+      repeat: strip.repeat ? [...repeat, ...strip.repeat] : repeat,
+    })),
+  ];
 }

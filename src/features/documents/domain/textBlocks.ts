@@ -1,144 +1,183 @@
-import type { Locale } from '../../../domain/locale';
-import type { Fact, PdfBlock } from '../../../domain/PdfBlock';
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
+import { textWidth } from '../../../domain/services/textWidth';
+import { computeColumnWidths, listCellBounds, measureColumn, sumValues } from './columnWidths';
+import type { BlockOf, LayoutContext } from './LayoutContext';
 import type { PagePen } from './PagePen';
-import { cellPadding, faces, inks } from './pageStyle';
-import { rowStrips, titled, type RowSlice, type Run } from './rowStrips';
+import { inks } from './pageStyle';
+import {
+  addTitle,
+  buildRowStrips,
+  buildTextStrips,
+  getLineHeight,
+  type RowSlice,
+  type Run,
+} from './rowStrips';
 import type { Strip } from './Strip';
 
-export type BlockOf<Kind extends PdfBlock['kind']> = Extract<PdfBlock, { kind: Kind }>;
-
-function ruleBoxes(
+function drawBorders(
   pen: PagePen,
-  { height, first, last }: RowSlice,
-  width: number,
-  cells: number,
+  { height, isFirst, isLast }: RowSlice,
+  cellWidths: number[],
   stroke?: string,
-  weight?: number,
+  strokeWidth?: number,
 ): void {
-  for (let edge = 0; edge <= cells; edge++) {
-    pen.rule((edge * width) / cells, 0, 0, height, stroke, weight);
+  let x = 0;
+  for (const cellWidth of [0, ...cellWidths]) {
+    x += cellWidth;
+    pen.rule(x, 0, 0, height, stroke, strokeWidth);
   }
-  if (first) {
-    pen.rule(0, 0, width, 0, stroke, weight);
+  if (isFirst) {
+    pen.rule(0, 0, x, 0, stroke, strokeWidth);
   }
-  if (last) {
-    pen.rule(0, height, width, 0, stroke, weight);
+  if (isLast) {
+    pen.rule(0, height, x, 0, stroke, strokeWidth);
   }
 }
 
-/** Ruled boxes of equal width. */
-export function boxedRow(cells: Run[][], width: number): Strip[] {
-  const each = width / cells.length;
-  return rowStrips(
-    cells.map((runs, index) => ({
-      x: index * each + cellPadding,
-      width: each - 2 * cellPadding,
-      runs,
-    })),
-    { padding: 6, dress: (pen, slice) => ruleBoxes(pen, slice, width, cells.length) },
-  );
-}
-
-export function factStrips(
-  { title = '', facts }: BlockOf<'facts'>,
-  width: number,
-  locale: Locale,
-): Strip[] {
-  const filled = facts.filter(({ value }) => value.trim());
-  const cell = ({ label, value }: Fact): Run[] => [
-    [label, faces.caption],
-    [value, faces.body],
-  ];
-  return titled(
-    title,
+/** Ruled boxes, of equal width unless the text of one needs more. */
+export function buildBoxRow(cells: Run[][], { width, style }: LayoutContext): Strip[] {
+  const widths = computeColumnWidths(
+    cells.map(runs => measureColumn(runs, 1, style.cellPadding)),
     width,
-    splitIntoChunks(filled.length === 4 ? 4 : 3, filled).flatMap(row =>
-      boxedRow(row.map(cell), width),
-    ),
-    locale,
+  );
+  return buildRowStrips(
+    listCellBounds(widths, style.cellPadding).map((bounds, index) => ({
+      ...bounds,
+      runs: cells[index] ?? [],
+    })),
+    { padding: style.boxPadding, drawDecoration: (pen, slice) => drawBorders(pen, slice, widths) },
   );
 }
 
-export const paragraphStrips = (
+const maxFactsPerRow = 4;
+
+/** Facts take one row if none would wrap there, and otherwise rows of similar length. */
+export function buildFactStrips(
+  { title = '', facts }: BlockOf<'facts'>,
+  context: LayoutContext,
+): Strip[] {
+  const { faces, cellPadding } = context.style;
+  const cells = facts
+    .filter(({ value }) => value.trim())
+    .map(({ label, value }): Run[] => [
+      [label, faces.caption],
+      [value, faces.body],
+    ]);
+  if (cells.length === 0) {
+    return [];
+  }
+  const unwrappedWidth = sumValues(
+    cells.map(runs => measureColumn(runs, 1, cellPadding).lineWidth),
+  );
+  const rowCount = unwrappedWidth <= context.width ? 1 : Math.ceil(cells.length / maxFactsPerRow);
+  const rows = splitIntoChunks(Math.ceil(cells.length / rowCount), cells);
+  return addTitle(
+    title,
+    rows.flatMap(row => buildBoxRow(row, context)),
+    context,
+  );
+}
+
+export const buildParagraphStrips = (
   { title, text }: BlockOf<'text'>,
-  width: number,
-  locale: Locale,
+  context: LayoutContext,
 ): Strip[] =>
-  titled(title, width, rowStrips([{ x: 0, width, runs: [[text, faces.body]] }]), locale);
+  addTitle(title, buildTextStrips([text, context.style.faces.body], context.width), context);
 
-export const noticeStrips = ({ text }: BlockOf<'notice'>, width: number): Strip[] =>
-  rowStrips([{ x: 10, width: width - 20, runs: [[text, faces.lead]] }], {
-    padding: 8,
-    dress: (pen, slice) => {
-      pen.shade(0, 0, width, slice.height);
-      ruleBoxes(pen, slice, width, 1, inks.text, 1.5);
+export const buildNoticeStrips = (
+  { text }: BlockOf<'notice'>,
+  { width, style }: LayoutContext,
+): Strip[] =>
+  buildRowStrips(
+    [
+      {
+        x: style.cellPadding,
+        width: width - 2 * style.cellPadding,
+        runs: [[text, style.faces.lead]],
+      },
+    ],
+    {
+      padding: style.boxPadding + 1,
+      drawDecoration: (pen, slice) => {
+        pen.shade(0, 0, width, slice.height);
+        drawBorders(pen, slice, [width], inks.text, 1.5);
+      },
     },
-  });
+  );
 
-const responseHeight = 72;
 const responseLabelHeight = 32;
 
 export function buildResponseBoxStrips(
   { title, labels }: BlockOf<'responseBox'>,
-  width: number,
-  locale: Locale,
+  context: LayoutContext,
 ): Strip[] {
+  const { width, style } = context;
+  const labelWidth = width / labels.length;
   const response: Strip = {
-    height: responseHeight,
+    height: style.responseHeight,
     keepWithNext: true,
-    draw: pen => ruleBoxes(pen, { height: responseHeight, first: true, last: false }, width, 1),
+    draw: (pen, height) => drawBorders(pen, { height, isFirst: true, isLast: false }, [width]),
   };
   const labelledBoxes: Strip = {
     height: responseLabelHeight,
-    draw: pen => {
-      ruleBoxes(
+    draw: (pen, height) => {
+      drawBorders(
         pen,
-        { height: responseLabelHeight, first: true, last: true },
-        width,
-        labels.length,
+        { height, isFirst: true, isLast: true },
+        labels.map(() => labelWidth),
       );
       labels.forEach((label, index) =>
-        pen.text(label, (index * width) / labels.length + cellPadding, 3, faces.caption),
+        pen.text(label, index * labelWidth + style.cellPadding, 3, style.faces.caption),
       );
     },
   };
-  return titled(title, width, [response, labelledBoxes], locale);
+  return addTitle(title, [response, labelledBoxes], context);
 }
 
-const tickBox = { d: 'M0.5 0.5h9v9h-9z', stroke: inks.muted, width: 0.7 };
-const tickMark = { d: 'M2.3 5.2l2 2.2l3.6-5', stroke: inks.text, width: 1.5, round: true };
+const checkboxSize = 10;
+const checkboxIndent = 15;
+const checkboxGap = 5;
+const checkbox = { d: 'M0.5 0.5h9v9h-9z', stroke: inks.muted, width: 0.7 };
+const checkMark = { d: 'M2.3 5.2l2 2.2l3.6-5', stroke: inks.text, width: 1.5, round: true };
 
-export function checklistStrips(
+/** Four items to a row if no label would wrap, and otherwise three. */
+export function buildChecklistStrips(
   { title, items }: BlockOf<'checklist'>,
-  width: number,
-  locale: Locale,
+  context: LayoutContext,
 ): Strip[] {
-  const abreast = items.length === 4 ? 4 : 3;
-  const each = width / abreast;
-  const rows = splitIntoChunks(abreast, items).flatMap(row =>
-    rowStrips(
+  const { faces, linePadding } = context.style;
+  const getLabelWidth = (count: number): number =>
+    context.width / count - checkboxIndent - checkboxGap;
+  const columnCount = items.every(
+    ({ label }) => textWidth(label, faces.strong.size, true) < getLabelWidth(4),
+  )
+    ? 4
+    : 3;
+  const columnWidth = context.width / columnCount;
+  const checkboxTop = linePadding + (getLineHeight(faces.body) - checkboxSize) / 2;
+  const rows = splitIntoChunks(columnCount, items).flatMap(row =>
+    buildRowStrips(
       row.map(({ label, ticked }, index) => ({
-        x: index * each + 15,
-        width: each - 20,
+        x: index * columnWidth + checkboxIndent,
+        width: getLabelWidth(columnCount),
         // Right-aligned, a label would stand beside the next item's checkbox.
         align: 'left',
         runs: [[label, ticked ? faces.strong : faces.body]],
       })),
       {
-        padding: 2,
-        dress: (pen, { first }) =>
-          first &&
+        padding: linePadding,
+        drawDecoration: (pen, { isFirst }) =>
+          isFirst &&
           row.forEach(({ ticked }, index) =>
             pen.drawing(
-              { paths: ticked ? [tickBox, tickMark] : [tickBox], labels: [] },
-              index * each,
-              3.7,
+              { paths: ticked ? [checkbox, checkMark] : [checkbox], labels: [] },
+              index * columnWidth,
+              checkboxTop,
               1,
             ),
           ),
       },
     ),
   );
-  return titled(title, width, rows, locale);
+  return addTitle(title, rows, context);
 }

@@ -74,7 +74,7 @@ export function buildFittingBlock(order: FittingOrder, textContext: TextContext)
     kind: 'figures',
     title: t(msg`HVAC fittings`),
     note: t(drawingConventions[lengthUnit]),
-    perPage: 4,
+    captionLineCount: 7,
     figures: listFilledFittings(order).map(({ fitting, index }) =>
       buildFigure(fitting, index, order, context),
     ),

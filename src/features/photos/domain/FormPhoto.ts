@@ -39,7 +39,7 @@ export function buildPhotoBlock(photos: FormPhoto[], locale: Locale): PdfBlock {
   return {
     kind: 'figures',
     title: locale.t(msg`Photos`),
-    perPage: 2,
+    captionLineCount: 2,
     figures: photos.map((photo, index) => ({
       image: { path: photo.uri, width: photo.width, height: photo.height },
       drawing: buildPhotoOverlay(photo),

@@ -90,6 +90,10 @@ function renderLines(block: PdfBlock, { t }: Locale): ReactElement[] {
       );
     case 'figures':
       return block.figures.map((figure, index) => <FigureView key={index} {...figure} />);
+    case 'sketch':
+      return block.drawing
+        ? [<FigureView key="sketch" drawing={block.drawing} heading="" caption="" />]
+        : [];
     case 'notice':
     case 'responseBox':
     case 'signatures':

@@ -62,6 +62,12 @@ describeOnBothPlatforms(platform => {
     });
   });
 
+  test('with keepOriginal, a 2000 px WebP is not converted to a JPEG', async () => {
+    device.user.pickedPhotos = [{ format: 'webp', width: 2000, height: 500 }];
+    const { paths } = await devicePhotoSource.fromLibrary(1, { keepOriginal: true });
+    expect(atob(await deviceFileVault.readBase64(paths[0])).slice(8, 12)).toBe('WEBP');
+  });
+
   test('requests no permission for the library', async () => {
     await devicePhotoSource.fromLibrary(1);
     expect(device.permissionRequests).toEqual([]);

@@ -4,7 +4,9 @@ import { labelLeading } from '../../../../domain/Drawing';
 import { blankCompany, letterheadOf } from '../../../../domain/entities/Company';
 import { textWidth } from '../../../../domain/services/textWidth';
 import { layOutPages } from '../../domain/layOutPages';
-import { margin, papers } from '../../domain/pageStyle';
+import { pageStyles, papers } from '../../domain/pageStyle';
+
+const { margin } = pageStyles.tight;
 
 /** Label coordinates are rounded to 0.01 pt. */
 const tolerance = 0.02;
@@ -49,9 +51,16 @@ const blockFactories = [
   text => createTable([[text, '$1.00']]),
   text => createTable([['Filter', text]]),
   text => ({
+    ...createTable([
+      ['Filter', '$1.00'],
+      [text, '$1.00'],
+    ]),
+    isShortList: true,
+  }),
+  text => ({
     kind: 'figures',
     title: 'Photos',
-    perPage: 2,
+    captionLineCount: 2,
     figures: [{ heading: 'Photo', caption: text, image: { path: 'a', width: 4, height: 3 } }],
   }),
   createSignatures,
@@ -193,10 +202,52 @@ describe('a table of 60 rows, with a 2,000-character cell and a 200-character wo
   });
 });
 
-test('a signature is never alone on a page', () => {
-  for (let rowCount = 1; rowCount <= 70; rowCount++) {
-    const table = createTable(Array.from({ length: rowCount }, () => ['Filter', '$1.00']));
-    const pages = layOutPages(createHeading(), [table, createSignatures('Dana')], papers.letter);
-    expect(listTexts(pages.at(-1))).toEqual(expect.arrayContaining(['Filter', 'Not signed']));
-  }
+describe('tables of 1 to 130 rows over a signature', () => {
+  const layouts = Array.from({ length: 130 }, (_, index) =>
+    layOutPages(
+      createHeading(),
+      [
+        createTable(Array(index + 1).fill(['Filter', '$1.00'])),
+        { ...createSignatures('Dana'), statement: 'I accept.' },
+      ],
+      papers.letter,
+    ),
+  );
+  const listRowLabels = page => page.labels.filter(({ text }) => text === 'Filter');
+  const singlePages = layouts.filter(pages => pages.length === 1).flat();
+
+  test('type shrinks in steps to 8.5 pt before the form takes a second page', () => {
+    const sizes = singlePages.map(page => listRowLabels(page)[0].size);
+    expect([...new Set(sizes)]).toEqual([10, 9.25, 8.5]);
+  });
+
+  test('the rows of the fullest single page are 14 pt high', () => {
+    const [first, second] = listRowLabels(singlePages.at(-1));
+    expect(second.y - first.y).toBeCloseTo(14, 1);
+  });
+
+  test('a form that cannot save a page keeps the regular type', () => {
+    const [page] = layouts.find(pages => pages.length === 2);
+    expect(listRowLabels(page)[0].size).toBe(10);
+  });
+
+  test('a page is filled before its table continues', () => {
+    const continuedPages = layouts.flatMap(pages =>
+      pages.filter(page => listRowLabels(page).length > 0).slice(0, -1),
+    );
+    // From the last row's text to the footer's: under two rows of 21 pt and a 14 pt divider.
+    const gaps = continuedPages.map(page => page.labels.at(-3).y - listRowLabels(page).at(-1).y);
+    expect(Math.max(...gaps)).toBeLessThan(2 * 21 + 14);
+  });
+
+  test('a signature on a page of its own stands under what was signed', () => {
+    const signaturePages = layouts.flat().filter(page => listRowLabels(page).length === 0);
+    expect(new Set(signaturePages.map(page => listTexts(page)[2]))).toEqual(
+      new Set(['Signatures for Work Order WO-0001 of Mar 10, 2027']),
+    );
+  });
+
+  test('the statement stays with the signature', () => {
+    layouts.forEach(pages => expect(listTexts(pages.at(-1))).toContain('I accept.'));
+  });
 });

@@ -4,19 +4,21 @@ import { testLocale } from '../../../../../test/standIns/testLocale';
 import { DrawingView } from '../../../../components/DrawingView';
 import { textWidth } from '../../../../domain/services/textWidth';
 import { PagePen } from '../../domain/PagePen';
-import { faces } from '../../domain/pageStyle';
-import { rowStrips } from '../../domain/rowStrips';
-import { checklistStrips } from '../../domain/textBlocks';
+import { pageStyles } from '../../domain/pageStyle';
+import { buildTextStrips } from '../../domain/rowStrips';
+import { drawStrips } from '../../domain/Strip';
+import { buildChecklistStrips } from '../../domain/textBlocks';
 
 const width = 500;
+const style = pageStyles.regular;
 
 function drawRows(rows) {
   const page = { width, height: 100, paths: [], labels: [], images: [] };
-  rows.forEach(row => row.draw(new PagePen(page, 0, 0)));
+  drawStrips(new PagePen(page, 0, 0), rows);
   return page;
 }
 
-const drawParagraph = text => drawRows(rowStrips([{ x: 0, width, runs: [[text, faces.body]] }]));
+const drawParagraph = text => drawRows(buildTextStrips([text, style.faces.body], width));
 
 test('a right-to-left paragraph is right-aligned', () => {
   const [{ x, text, size }] = drawParagraph(samples.hebrew).labels;
@@ -26,8 +28,12 @@ test('a right-to-left paragraph is right-aligned', () => {
 test('a right-to-left checklist label stays beside its checkbox', () => {
   const [hebrewX, englishX] = ['קסדה', 'Hard hat'].map(
     label =>
-      drawRows(checklistStrips({ title: '', items: [{ label, ticked: true }] }, width, testLocale))
-        .labels[0].x,
+      drawRows(
+        buildChecklistStrips(
+          { title: '', items: [{ label, ticked: true }] },
+          { width, style, locale: testLocale },
+        ),
+      ).labels[0].x,
   );
   expect(hebrewX).toBe(englishX);
 });

@@ -46,10 +46,11 @@ function buildChecklistBlocks(data: ChecklistData, context: PrintContext): PdfBl
     ...groupByHeading(data.items.filter(isPrinted)).map(({ heading, items }, index): PdfBlock => ({
       kind: 'table',
       title: context.resolveText(heading) || t(index === 0 ? msg`Checks` : msg`Other checks`),
+      isShortList: true,
       columns: [
         { heading: t(msg`Check`), weight: 50 },
         { heading: t(msg`Result`), weight: 16 },
-        { heading: t(msg`Note`), weight: 34 },
+        { heading: t(msg`Note`), weight: 34, optional: true },
       ],
       rows: items.map(item => [...buildCheckRow(item, context), item.note]),
     })),

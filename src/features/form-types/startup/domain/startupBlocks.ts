@@ -26,6 +26,7 @@ export function buildStartupBlocks(data: StartupData, context: PrintContext): Pd
     {
       kind: 'table',
       title: t(msg`Readings`),
+      isShortList: true,
       columns: [
         { heading: t(msg`Parameter`), weight: 50 },
         { heading: t(msg`Rated`), weight: 16, align: 'right', optional: true },
@@ -50,6 +51,7 @@ export function buildStartupBlocks(data: StartupData, context: PrintContext): Pd
     {
       kind: 'table',
       title: t(msg`Checks`),
+      isShortList: true,
       columns: [
         { heading: t(msg`Check`), weight: 82 },
         { heading: t(msg`Result`), weight: 18 },
