@@ -18,6 +18,7 @@ type Table = BlockOf<'table'>;
 
 /** By how much a short list's widest cells may exceed half the page, and so wrap. */
 const maxShortListOverflow = 1.4;
+const minShortListLength = 4;
 const minAmountWidth = 80;
 const maxTotalLabelWidth = 170;
 
@@ -69,7 +70,9 @@ export function buildTableStrips(table: Table, context: LayoutContext): Strip[] 
   const { width, style } = context;
   const metrics = measureColumns(table, style);
   const paneCount =
-    isShortList && rows.length > 1 && fitsWidth(metrics, getColumnWidth(width, 2)) ? 2 : 1;
+    isShortList && rows.length >= minShortListLength && fitsWidth(metrics, getColumnWidth(width, 2))
+      ? 2
+      : 1;
   const paneWidth = getColumnWidth(width, paneCount);
   const cellBounds = listCellBounds(computeColumnWidths(metrics, paneWidth), style.cellPadding);
 

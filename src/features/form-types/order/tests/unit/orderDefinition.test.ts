@@ -14,7 +14,7 @@ const endCap = createFitting('endCap', { widthIn: 24, heightIn: 12, lengthIn: 1 
 const listFilledSections = data =>
   orderDefinition
     .blocks(data, testPrintContext)
-    .filter(block => (block.rows ?? block.figures ?? block.text ?? []).length > 0)
+    .filter(block => block.drawing || (block.rows ?? block.figures ?? block.text ?? []).length > 0)
     .map(block => block.title);
 
 test('a blank order matches the schema', () => {

@@ -1,7 +1,6 @@
 import { coreToken } from '../../../../../../dev/coreToken';
 import { renderPdfText } from '../../../../../../test/launchTestApp';
 import { createRfi } from '../../../../../../test/rfiEditor';
-import { jpegBytes } from '../../../../../../test/standIns/scenePainter';
 import { copyFormToken } from '../../../../forms/application/CopyFormUseCase';
 import { rfiDefinition } from '../../domain/rfiDefinition';
 
