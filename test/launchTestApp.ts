@@ -14,7 +14,8 @@ export async function renderPdfPages(phone, formId) {
   const { sessions, pdfBuilder } = phone.launch()(coreToken);
   const { form, company, project } = await sessions.readForm(formId);
   await pdfBuilder.build(form, company, { project });
-  return phone.painted.slice(firstPageIndex);
+  // The other scenes are photos that were flattened with their markup.
+  return phone.painted.slice(firstPageIndex).filter(scene => scene.photos);
 }
 
 export async function renderPdfText(phone, formId) {

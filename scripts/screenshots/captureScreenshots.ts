@@ -63,7 +63,7 @@ test('rfi', async ({ app, page }) => {
 
 test('order', async ({ app, page }) => {
   await app.openForm('ORD-0001');
-  const pdfPage = await (await app.sharedPdf()).pages[1].picture();
+  const pdfPage = await (await app.sharedPdf()).pages.at(-1).picture();
   await app.tap('Not sent');
   await app.tap('Grid Line', 'tab');
   const sketch = await captureScreen(page);

@@ -19,6 +19,12 @@ export function createImagePickerModule(device: FakeDevice) {
     return `${directories.temporary}/${prefix}${randomUUID()}.${format}`;
   }
 
+  /** Both platforms re-encode a WebP as a JPEG. */
+  function getOutputFormat(photo: PickedPhoto, options) {
+    const isReencoded = options.quality < 1 || constrainSize(photo, options).width < photo.width;
+    return isReencoded && photo.format !== 'png' ? 'jpg' : photo.format;
+  }
+
   /** Neither platform reports a failed download: iOS writes no file, and Android an empty one. */
   function createAsset(photo: PickedPhoto, options) {
     const path = createPath(photo);
@@ -27,7 +33,10 @@ export function createImagePickerModule(device: FakeDevice) {
     if (photo.isUnavailable && isIos) {
       return asset;
     }
-    fileSystem.writeFile(path, photo.isUnavailable ? '' : encodeImage(photo.format, size));
+    fileSystem.writeFile(
+      path,
+      photo.isUnavailable ? '' : encodeImage(getOutputFormat(photo, options), size),
+    );
     return { ...asset, fileSize: fileSystem.stat(path).size };
   }
 

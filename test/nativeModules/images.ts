@@ -1,6 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-export type ImageFormat = 'jpg' | 'png';
+export type ImageFormat = 'jpg' | 'png' | 'webp';
 
 export interface ImageSize {
   width: number;
@@ -13,7 +13,7 @@ export function encodeImage(format: ImageFormat, { width, height }: ImageSize): 
   const context = canvas.getContext('2d');
   context.fillStyle = 'silver';
   context.fillRect(0, 0, canvas.width, canvas.height);
-  return format === 'png' ? canvas.encodeSync('png') : canvas.encodeSync('jpeg', 50);
+  return format === 'jpg' ? canvas.encodeSync('jpeg', 50) : canvas.encodeSync(format);
 }
 
 /** Reads the size from a PNG or JPEG header. Returns undefined for any other data. */

@@ -10,7 +10,7 @@ export function imageFile(name, width, height, paint) {
   } else {
     paint(context);
   }
-  const mimeType = name.endsWith('.png') ? 'image/png' : 'image/jpeg';
+  const mimeType = `image/${/\.(png|webp)$/.exec(name)?.[1] ?? 'jpeg'}`;
   return { name, mimeType, buffer: canvas.toBuffer(mimeType) };
 }
 

@@ -24,7 +24,10 @@ export function useLogoField(): LogoFieldModel {
     busy,
     choose: () =>
       attempt(t(msg`Could not add the logo`), async () => {
-        const [picked] = await pathsOf('library', await photoSource.fromLibrary(1));
+        const [picked] = await pathsOf(
+          'library',
+          await photoSource.fromLibrary(1, { keepOriginal: true }),
+        );
         if (picked) {
           const logo = await importLogo(picked);
           uri.set(logo.path);
