@@ -1,6 +1,7 @@
 // Regenerates docs/images from the sample data: npm run screenshots
 import type { Page } from '@playwright/test';
 import { expect, test, type AppDriver } from '../../test/e2e/support/app';
+import { openBackupScreen } from '../../test/e2e/support/backups';
 import { saveImageRow } from './saveImageRow';
 
 /** Lets images decode and lists finish measuring. */
@@ -46,6 +47,11 @@ async function returnToFormList(app: AppDriver): Promise<void> {
 
 test.beforeEach(async ({ app, page }) => {
   await app.loadSampleData();
+  // The sample data is a week old, so the Forms tab shows a reminder until it is backed up.
+  await openBackupScreen(app);
+  await app.download(() => app.tap('Save backup'));
+  await app.tap('Back');
+  await app.tap('Forms', 'tab');
   await page.setViewportSize({ width: 390, height: 780 });
 });
 
