@@ -13,15 +13,8 @@ const styles = StyleSheet.create({
   rtl: { writingDirection: 'rtl', textAlign: 'right', transformOrigin: 'right' },
 });
 
-const PathShape = memo(function PathShapeView({
-  d,
-  stroke,
-  fill = 'none',
-  width = 1,
-  dash,
-  round,
-  transform,
-}: DrawnPath): ReactElement {
+const PathShape = memo(function PathShapeView({ path }: { path: DrawnPath }): ReactElement {
+  const { d, stroke, fill = 'none', width = 1, dash, round, transform } = path;
   return (
     <Path
       d={d}
@@ -89,7 +82,7 @@ export const DrawingView = memo(function ScaledDrawing({
     <View style={[styles.frame, { width, height }]}>
       <Svg width={width} height={height} viewBox={`0 0 ${drawing.width} ${drawing.height}`}>
         {drawing.paths.map((path, index) => (
-          <PathShape key={index} {...path} />
+          <PathShape key={path.id ?? index} path={path} />
         ))}
       </Svg>
       {drawing.labels.map((label, index) => (

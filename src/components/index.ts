@@ -21,6 +21,14 @@ export {
   type EditorSectionProps,
   type FormTypeModule,
 } from './editorScope';
+export { useBoundField, useDerivedFieldValue, useFieldValue } from './fields/fieldHooks';
+export {
+  FieldStoreContext,
+  useFieldStore,
+  useFieldWriter,
+  type FieldStore,
+} from './fields/FieldStore';
+export { HookFormProvider } from './fields/HookFormProvider';
 export { PinnedTextScope, useIsSingleColumn } from './fontScale';
 export { Glyph, GlyphTile, type GlyphShape } from './Glyph';
 export { ChoiceField, TickField, TickRow, TicksField } from './inputs/choices';
@@ -38,15 +46,8 @@ export { PickField, SelectBox } from './inputs/selects';
 export { SelectChip } from './inputs/SelectChip';
 export { TextBox } from './inputs/TextBox';
 export { TextField, type TextFieldProps } from './inputs/TextField';
-export { useBoundField } from './inputs/useBoundField';
 export { useChoices } from './inputs/useChoices';
 export { useScrollOnFocusRequest } from './inputs/useFieldFocus';
-export {
-  acceptEveryChange,
-  ChangeHandlerContext,
-  useFieldWriter,
-  type ChangeHandler,
-} from './inputs/useFieldWriter';
 export { Cells } from './layout/Cells';
 export { FormScreenFrame } from './layout/FormScreenFrame';
 export { DetailHeading, TabHeading } from './layout/headers';

@@ -1,9 +1,10 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
 import { useLocale, type Loadable } from '../../hooks';
 import { useStack } from '../../navigation';
 import { PushButton } from '../buttons';
+import { HookFormProvider } from '../fields/HookFormProvider';
 import { FocusContext } from '../inputs/focusRequests';
 import { DetailHeading } from '../layout/headers';
 import { ActionBar, ScreenFrame } from '../layout/ScreenFrame';
@@ -21,14 +22,14 @@ function PlannedFields<Typed extends FieldValues, Clean>({
   const { t } = useLocale();
   const { fields, focus, busy, saveAndLeave } = useEditPage(plan);
   return (
-    <FormProvider {...fields}>
+    <HookFormProvider {...fields}>
       <FocusContext.Provider value={focus}>
         <ScrollBody>{children}</ScrollBody>
       </FocusContext.Provider>
       <ActionBar>
         <PushButton label={t(msg`Save`)} className="grow" busy={busy} onPress={saveAndLeave} />
       </ActionBar>
-    </FormProvider>
+    </HookFormProvider>
   );
 }
 

@@ -39,7 +39,6 @@ export function useEditPage<Typed extends FieldValues, Clean>({
   const fields = useForm<Typed, unknown, Clean>({
     defaultValues: initial as DefaultValues<Typed>,
     resolver: zodResolver(schema),
-    mode: 'onTouched',
   });
 
   const submit = fields.handleSubmit(

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DateBox, type DateBoxProps } from './DateBox';
-import { useBoundField } from './useBoundField';
+import { useBoundField } from '../fields/fieldHooks';
 
 type DateFieldProps = Omit<DateBoxProps, 'value' | 'onChange'> & { name: string };
 

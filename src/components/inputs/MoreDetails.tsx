@@ -2,9 +2,9 @@ import { msg } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { useLocale } from '../../hooks';
+import { useDerivedFieldValue } from '../fields/fieldHooks';
 import { Glyph } from '../Glyph';
 import { Txt } from '../Txt';
 import { useFocusRequest } from './focusRequests';
@@ -26,10 +26,9 @@ export function MoreDetails({
   children,
 }: MoreDetailsProps): ReactElement {
   const { t } = useLocale();
-  const hasValue = useWatch({
-    name: names,
-    compute: (values: unknown[]) => values.some(value => value || value === 0),
-  });
+  const hasValue = useDerivedFieldValue(names, (...values: unknown[]) =>
+    values.some(value => value || value === 0),
+  );
   const [open, setOpen] = useState(hasValue);
   useEffect(() => {
     if (hasValue) {

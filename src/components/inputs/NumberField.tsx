@@ -13,7 +13,7 @@ import { numberProblemMessages, parseNumber, type NumberKind } from '../../domai
 import { useLocale } from '../../hooks';
 import { TextBox } from './TextBox';
 import type { TextFieldProps } from './TextField';
-import { useBoundField } from './useBoundField';
+import { useBoundField } from '../fields/fieldHooks';
 import { useFieldFocus } from './useFieldFocus';
 
 /** iOS's number pads have no minus, slash or Next key. Android's has no slash, colon, quote or letter. */

@@ -2,7 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { isBuiltInText, type FormText } from '../../domain/entities/FormText';
 import { EditorScopeContext } from '../editorScope';
 import { TextBox, type TextBoxProps } from './TextBox';
-import { useBoundField } from './useBoundField';
+import { useBoundField } from '../fields/fieldHooks';
 import { useFieldFocus } from './useFieldFocus';
 
 export interface TextFieldProps extends Omit<TextBoxProps, 'value' | 'onChangeText' | 'error'> {

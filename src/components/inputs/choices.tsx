@@ -11,7 +11,7 @@ import { Glyph } from '../Glyph';
 import { Txt } from '../Txt';
 import { Labelled, type LabelProps } from './Labelled';
 import type { Choice } from './OptionMenu';
-import { useBoundField } from './useBoundField';
+import { useBoundField } from '../fields/fieldHooks';
 import { useScrollOnFocusRequest } from './useFieldFocus';
 
 interface SingleChoiceProps extends LabelProps {

@@ -32,9 +32,10 @@ export function useFocusRequest(names: readonly string[], onRequest: (name: stri
     if (!hasWindowFocus) {
       return;
     }
+    const prefixes = watched.split(',').map(name => `${name}.`);
     const check = (): void => {
       const { wanted } = requests;
-      if (wanted && watched.split(',').some(name => `${wanted}.`.startsWith(`${name}.`))) {
+      if (wanted && prefixes.some(prefix => `${wanted}.`.startsWith(prefix))) {
         latest.current(wanted);
       }
     };

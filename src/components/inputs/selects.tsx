@@ -7,7 +7,7 @@ import { useEditorScope } from '../editorScope';
 import { boxClasses, Labelled, type LabelProps } from './Labelled';
 import { OptionMenu, type OptionMenuProps } from './OptionMenu';
 import { TextField, type TextFieldProps } from './TextField';
-import { useBoundField } from './useBoundField';
+import { useBoundField } from '../fields/fieldHooks';
 
 type SelectBoxProps<Value extends string> = LabelProps &
   Omit<OptionMenuProps<Value>, 'name' | 'title' | 'chevronOnly'> & { leading?: ReactNode };

@@ -15,6 +15,7 @@ import { TitledGroup } from '../cards';
 import { FocusContext, NextFieldContext, useFocusRequest } from '../inputs/focusRequests';
 import { RowSheet } from './AllRows';
 import type { RowLineProps } from './rowTypes';
+import { useMountedRowCount } from './useMountedRowCount';
 import type { RowListControl } from './useRowList';
 import { useRowSheet } from './useRowSheet';
 
@@ -47,6 +48,7 @@ export function CompactRowList<Row>({
   const sheet = useRowSheet(list);
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleKeys = isExpanded ? keys : keys.slice(0, initialRowCount);
+  const mountedKeys = visibleKeys.slice(0, useMountedRowCount(visibleKeys.length));
 
   useFocusRequest([name], fieldName => {
     if (parseInt(fieldName.slice(name.length + 1), 10) >= initialRowCount) {
@@ -72,7 +74,7 @@ export function CompactRowList<Row>({
       {keys.length > 0 && (
         <View className="gap-1.5 rounded-xl border border-border bg-card p-3">
           <NextFieldContext.Provider value={focusCellBelow}>
-            {visibleKeys.map((key, index) => (
+            {mountedKeys.map((key, index) => (
               <Line key={key} name={`${name}.${index}`} index={index} onEdit={sheet.openRow} />
             ))}
           </NextFieldContext.Provider>

@@ -12,6 +12,7 @@ interface RowInputsProps {
   messages: RowMessages;
   Fields: ComponentType<RowFieldsProps>;
   onRemove(index: number): void;
+  className?: string;
 }
 
 /** One row's inputs, the same in the editor and in the sheet that "Show all" opens. */
@@ -21,11 +22,12 @@ export const RowInputs = memo(function RowInputsView({
   messages,
   Fields,
   onRemove,
+  className = '',
 }: RowInputsProps): ReactElement {
   const { t } = useLocale();
   const rowNumber = index + 1;
   return (
-    <View className="gap-3">
+    <View className={`gap-3 ${className}`}>
       <Fields
         name={`${list}.${index}`}
         title={t(messages.getTitle(rowNumber))}

@@ -48,15 +48,15 @@ export function RowList<Row>({ title, list, children }: RowListProps<Row>): Reac
       )}
       <NextFieldContext.Provider value={list.moveOn}>
         {keys.slice(firstInline).map((key, offset) => (
-          <View key={key} className="rounded-xl border border-border bg-card p-3">
-            <RowInputs
-              list={name}
-              index={firstInline + offset}
-              messages={kind.messages}
-              Fields={kind.Fields}
-              onRemove={list.removeRow}
-            />
-          </View>
+          <RowInputs
+            key={key}
+            list={name}
+            index={firstInline + offset}
+            messages={kind.messages}
+            Fields={kind.Fields}
+            onRemove={list.removeRow}
+            className="rounded-xl border border-border bg-card p-3"
+          />
         ))}
       </NextFieldContext.Provider>
       <View className="flex-row flex-wrap gap-2">

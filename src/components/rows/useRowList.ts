@@ -1,16 +1,17 @@
 import { msg } from '@lingui/core/macro';
 import { useCallback, useContext } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
 import { idGeneratorToken } from '../../application/sharedTokens';
 import { limits } from '../../domain/limits';
 import { createTextResolver } from '../../domain/services/builtInText';
 import { shorten } from '../../domain/services/text';
 import { useLocale, useService } from '../../hooks';
 import { EditorScopeContext } from '../editorScope';
+import { useFieldValue } from '../fields/fieldHooks';
+import { useFieldStore } from '../fields/FieldStore';
 import { FocusContext } from '../inputs/focusRequests';
-import { ChangeHandlerContext } from '../inputs/useFieldWriter';
 import { useAskUser } from '../overlays/DialogHost';
 import type { RowKind } from './rowTypes';
+import { useRowKeys } from './useRowKeys';
 
 export interface RowListControl<Row> {
   name: string;
@@ -37,14 +38,13 @@ export function useRowList<Row extends object>(
   const locale = useLocale();
   const { t } = locale;
   const newId = useService(idGeneratorToken);
-  const { getValues } = useFormContext();
-  const { fields, append, remove } = useFieldArray({ name });
+  const { getValue, writeFields } = useFieldStore();
+  const { keys, removeKey } = useRowKeys(useFieldValue(`${name}.length`));
   const focus = useContext(FocusContext);
-  const handleChanges = useContext(ChangeHandlerContext);
   const ask = useAskUser();
 
   const scope = useContext(EditorScopeContext);
-  const rows = useCallback((): Row[] => getValues(name), [getValues, name]);
+  const rows = useCallback((): Row[] => getValue(name), [getValue, name]);
 
   const summarizeRow = useCallback(
     (row: Row) => {
@@ -67,14 +67,13 @@ export function useRowList<Row extends object>(
       const changes = Object.fromEntries(
         added.map((row, offset) => [`${name}.${firstIndex + offset}`, row]),
       );
-      return handleChanges(changes, () => {
-        append(added, { shouldFocus: false });
+      return writeFields(changes, () => {
         if (focusedCell) {
           focus.request(`${name}.${firstIndex}.${focusedCell}`);
         }
       });
     },
-    [append, ask, focus, handleChanges, name, rows, t],
+    [ask, focus, name, rows, t, writeFields],
   );
 
   const addBlank = useCallback(
@@ -89,10 +88,10 @@ export function useRowList<Row extends object>(
       const title = t(kind.messages.getRemoveQuestion(index + 1));
       if (!message || (await ask({ title, message, yes: t(msg`Remove`), destructive: true }))) {
         const remainingRows = rows().filter((_row, otherIndex) => otherIndex !== index);
-        await handleChanges({ [name]: remainingRows }, () => remove(index));
+        await writeFields({ [name]: remainingRows }, () => removeKey(index));
       }
     },
-    [ask, handleChanges, isSigned, kind, name, remove, rows, summarizeRow, t],
+    [ask, isSigned, kind, name, removeKey, rows, summarizeRow, t, writeFields],
   );
 
   const moveOn = useCallback(
@@ -117,7 +116,7 @@ export function useRowList<Row extends object>(
   return {
     name,
     kind,
-    keys: fields.map(field => field.id),
+    keys,
     rows,
     summarizeRow,
     addRows: appendRows,

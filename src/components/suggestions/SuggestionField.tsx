@@ -1,5 +1,4 @@
 import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { isBuiltInText } from '../../domain/entities/FormText';
 import { isBlankCell } from '../../domain/services/text';
@@ -7,7 +6,7 @@ import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
 import { useEditorScope } from '../editorScope';
 import { FocusContext } from '../inputs/focusRequests';
 import { TextField, type TextFieldProps } from '../inputs/TextField';
-import { useFieldWriter } from '../inputs/useFieldWriter';
+import { useFieldStore, useFieldWriter } from '../fields/FieldStore';
 import { SuggestionList } from './SuggestionList';
 
 /** Lets the press that took the focus finish before the layout shifts under it. */
@@ -41,10 +40,11 @@ export function SuggestionField({
   ...field
 }: SuggestionFieldProps): ReactElement {
   const { resolveText } = useEditorScope();
-  const { getValues } = useFormContext();
+  const { getValue } = useFieldStore();
   const writeFields = useFieldWriter();
   const focusRequests = useContext(FocusContext);
   const [isOpen, setIsOpen] = useState(false);
+  const listRef = useRef<View>(null);
   const closeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(closeTimer.current), []);
 
@@ -54,7 +54,12 @@ export function SuggestionField({
   };
   const closeList = (): void => {
     clearTimeout(closeTimer.current);
-    closeTimer.current = setTimeout(() => setIsOpen(false), closeDelayMs);
+    if (listRef.current) {
+      closeTimer.current = setTimeout(() => setIsOpen(false), closeDelayMs);
+    } else {
+      // An empty list has no view, so it closes in the same render as the blur.
+      setIsOpen(false);
+    }
   };
 
   const joinCells = (cells: Suggestion['cells']): string =>
@@ -66,7 +71,7 @@ export function SuggestionField({
     const rowName = field.name.slice(0, field.name.lastIndexOf('.'));
     const blankCells = Object.entries(cells)
       .map(([cellName, value]) => [`${rowName}.${cellName}`, value] as const)
-      .filter(([fieldName]) => isBlankCell(getValues(fieldName)));
+      .filter(([fieldName]) => isBlankCell(getValue(fieldName)));
     const isAccepted = await writeFields({ [field.name]: text, ...Object.fromEntries(blankCells) });
     if (isAccepted && nextCellName) {
       focusRequests.request(`${rowName}.${nextCellName}`);
@@ -90,6 +95,7 @@ export function SuggestionField({
       />
       {isOpen && (
         <SuggestionList
+          listRef={listRef}
           fieldName={field.name}
           category={category}
           cellNames={cellNames}

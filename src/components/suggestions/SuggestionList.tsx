@@ -1,18 +1,20 @@
 import { msg } from '@lingui/core/macro';
 import History from 'lucide-react-native/icons/history';
 import Tag from 'lucide-react-native/icons/tag';
-import { useContext, useRef, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useContext, useState, type ReactElement, type RefObject } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { joinParts } from '../../domain/services/text';
 import type { Suggestion, SuggestionCategory } from '../../domain/Suggestion';
 import { useLocale } from '../../hooks';
+import { useFieldValue } from '../fields/fieldHooks';
 import { Glyph } from '../Glyph';
 import { ScrollToContext } from '../layout/ScrollBody';
 import { Txt } from '../Txt';
 import { useSuggestions } from './useSuggestions';
 
 interface SuggestionListProps {
+  /** Holds the list's view, or `null` while there are no matches. */
+  listRef: RefObject<View | null>;
   fieldName: string;
   category: SuggestionCategory;
   cellNames: readonly string[];
@@ -25,6 +27,7 @@ interface SuggestionListProps {
 
 /** The matches for a focused field. Hidden until its text changes, and again after a selection. */
 export function SuggestionList({
+  listRef,
   fieldName,
   category,
   cellNames,
@@ -35,7 +38,7 @@ export function SuggestionList({
   onBlur,
 }: SuggestionListProps): ReactElement | null {
   const { t } = useLocale();
-  const text: string = useWatch({ name: fieldName }) ?? '';
+  const text: string = useFieldValue(fieldName) ?? '';
   const [acceptedText, setAcceptedText] = useState(text);
   const suggestions = useSuggestions(
     category,
@@ -44,7 +47,6 @@ export function SuggestionList({
     isExcluded,
   );
   const scrollTo = useContext(ScrollToContext);
-  const listRef = useRef<View>(null);
 
   const scrollAboveKeyboard = (): void =>
     listRef.current?.measureInWindow((_x, y, _width, height) => {

@@ -22,6 +22,19 @@ test('a negative quantity shows an inline error', async ({ app }) => {
   expect(app.getScreenText()).toContain('Cannot be negative');
 });
 
+test('a row keeps its input, text and error when the row above is removed', async ({ app }) => {
+  await createForm(app, 'Work Order');
+  await app.tap('Add item');
+  await app.tap('Add item');
+  await app.enterText('Item 2 quantity', '-1');
+  const { tag } = app.getElement('Item 2 quantity', 'textbox');
+  await app.tap('Remove item 1');
+
+  expect(app.getElement('Item 1 quantity', 'textbox').tag).toBe(tag);
+  expect(app.getValue('Item 1 quantity')).toBe('-1');
+  expect(app.getScreenText()).toContain('Cannot be negative');
+});
+
 test('Duplicate opens a copy with the next number', async ({ app }) => {
   await createForm(app, 'Hazard Assessment');
   await app.fill({ Task: 'Hang duct' });

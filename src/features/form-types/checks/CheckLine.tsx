@@ -1,8 +1,12 @@
 import { msg } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { PressableText, useEditorScope, type RowLineProps } from '../../../components';
+import {
+  PressableText,
+  useEditorScope,
+  useFieldValue,
+  type RowLineProps,
+} from '../../../components';
 import type { FormText } from '../../../domain/entities/FormText';
 import { useLocale } from '../../../hooks';
 import { CheckResultField } from './CheckResultField';
@@ -15,7 +19,7 @@ export const CheckLine = memo(function CheckLineView({
 }: RowLineProps): ReactElement {
   const { t } = useLocale();
   const { resolveText } = useEditorScope();
-  const label: FormText = useWatch({ name: `${name}.label` }) ?? '';
+  const label: FormText = useFieldValue(`${name}.label`) ?? '';
   const rowNumber = index + 1;
 
   return (

@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { PushButton, useFieldWriter } from '../../../components';
+import { PushButton, useDerivedFieldValue, useFieldWriter } from '../../../components';
 import { isBlankCell } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
 import type { LabelledCheck } from './domain/checkResults';
@@ -15,7 +14,7 @@ const listUnansweredIndexes = (checks: LabelledCheck[]): number[] =>
 export function PassTheRestButton({ name }: { name: string }): ReactElement {
   const { t } = useLocale();
   const writeFields = useFieldWriter();
-  const indexes = useWatch({ name, compute: listUnansweredIndexes });
+  const indexes = useDerivedFieldValue([name], listUnansweredIndexes);
 
   // It stays when disabled, so that the second tap of a double tap reaches no other button.
   return (

@@ -3,14 +3,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Signature from 'lucide-react-native/icons/signature';
 import { memo, useState, type ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import type { FormSession } from '../../../application/sessions/FormSession';
 import {
   ActionBar,
-  ChangeHandlerContext,
   DetailHeading,
   EditorScopeContext,
+  FieldStoreContext,
   FocusContext,
   MoreMenu,
   PushButton,
@@ -31,25 +30,22 @@ import { MoveSheet } from './MoveSheet';
 /** Its props never change, so an autosave draws none of the type's fields again. */
 const TypeFields = memo(function TypeFieldsView({
   fields,
-  handleChanges,
   focus,
   scope,
   Section,
   onFullScreenChange,
-}: Pick<FormEditorModel, 'fields' | 'handleChanges' | 'focus' | 'scope' | 'Section'> &
+}: Pick<FormEditorModel, 'fields' | 'focus' | 'scope' | 'Section'> &
   Pick<EditorSectionProps, 'onFullScreenChange'>): ReactElement {
   return (
-    <FormProvider {...fields}>
-      <ChangeHandlerContext.Provider value={handleChanges}>
-        <FocusContext.Provider value={focus}>
-          <EditorScopeContext.Provider value={scope}>
-            <View className="flex-1">
-              {Section && <Section Page={EditorPage} onFullScreenChange={onFullScreenChange} />}
-            </View>
-          </EditorScopeContext.Provider>
-        </FocusContext.Provider>
-      </ChangeHandlerContext.Provider>
-    </FormProvider>
+    <FieldStoreContext.Provider value={fields}>
+      <FocusContext.Provider value={focus}>
+        <EditorScopeContext.Provider value={scope}>
+          <View className="flex-1">
+            {Section && <Section Page={EditorPage} onFullScreenChange={onFullScreenChange} />}
+          </View>
+        </EditorScopeContext.Provider>
+      </FocusContext.Provider>
+    </FieldStoreContext.Provider>
   );
 });
 
@@ -87,7 +83,6 @@ export function EditorShell({ session, focusRequest }: EditorShellProps): ReactE
       <EditorPageContext.Provider value={{ opened, billing, startSigning }}>
         <TypeFields
           fields={model.fields}
-          handleChanges={model.handleChanges}
           focus={model.focus}
           scope={model.scope}
           Section={model.Section}

@@ -1,29 +1,21 @@
 import { msg } from '@lingui/core/macro';
 import equal from 'fast-deep-equal';
-import { useCallback, useEffect, useRef } from 'react';
-import {
-  get,
-  set,
-  useForm,
-  type FieldErrors,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { get, set, useForm, type FieldErrors, type FieldValues } from 'react-hook-form';
 import type { FormSession } from '../../../application/sessions/FormSession';
-import { useAskUser, useFormPrompts, type ChangeHandler } from '../../../components';
-import { getFormEdits } from '../../../domain/entities/FieldForm';
+import { useAskUser, useFormPrompts, type FieldStore } from '../../../components';
 import { describeError } from '../../../domain/errors';
 import { listFieldProblems } from '../../../domain/services/problems';
 import { useLocale } from '../../../hooks';
-
-export interface EditorFields {
-  fields: UseFormReturn;
-  handleChanges: ChangeHandler;
-}
+import { PathSubscriptions } from '../domain/PathSubscriptions';
 
 interface TranslatedProblem {
   path: string;
   message: string;
+}
+
+interface InlineValidation extends Pick<FieldStore, 'getError' | 'subscribeToErrors'> {
+  validateFields(): void;
 }
 
 function toFieldErrors(problems: TranslatedProblem[]): FieldErrors {
@@ -34,68 +26,74 @@ function toFieldErrors(problems: TranslatedProblem[]): FieldErrors {
   return errors;
 }
 
-/** Sets only the fields that differ, so that the one being typed in keeps its focus. */
-function showSessionState(fields: UseFormReturn, session: FormSession): void {
-  const { form } = session.getState();
-  const { data, ...header } = getFormEdits(form);
-  const names = [...Object.keys(header), ...Object.keys(data as object).map(key => `data.${key}`)];
-  for (const name of names) {
-    if (!equal(fields.getValues(name), get(form, name))) {
-      fields.setValue(name, get(form, name));
-    }
-  }
-}
-
-/** The react-hook-form that shows a session. It holds only what the session has accepted. */
-export function useEditorFields(session: FormSession): EditorFields {
-  const locale = useLocale();
-  const { t } = locale;
-  const ask = useAskUser();
-  const prompts = useFormPrompts();
+/** react-hook-form holds the errors but no values, since it clones all of those on each change. */
+function useInlineValidation(session: FormSession): InlineValidation {
+  const { t } = useLocale();
   const problems = useRef<TranslatedProblem[]>([]);
-  const fields = useForm<FieldValues>({
-    defaultValues: getFormEdits(session.getState().form),
-    resolver: values =>
-      problems.current.length > 0
-        ? { values: {}, errors: toFieldErrors(problems.current) }
-        : { values, errors: {} },
+  const { getFieldState, subscribe, trigger } = useForm<FieldValues>({
+    resolver: () => ({ values: {}, errors: toFieldErrors(problems.current) }),
   });
 
-  // `trigger` makes every field look at its error, so it runs only when the errors differ.
-  const validateFields = useCallback(() => {
-    const { form, definition } = session.getState();
-    const currentProblems = listFieldProblems(form.data, definition).map(({ path, message }) => ({
-      path,
-      message: t(message),
-    }));
-    if (!equal(currentProblems, problems.current)) {
-      problems.current = currentProblems;
-      fields.trigger();
-    }
-  }, [fields, session, t]);
+  return useMemo(
+    () => ({
+      getError: name => getFieldState(name).error?.message,
+      subscribeToErrors: callback => subscribe({ formState: { errors: true }, callback }),
+      validateFields() {
+        const { form, definition } = session.getState();
+        const currentProblems = listFieldProblems(form.data, definition).map(
+          ({ path, message }) => ({ path, message: t(message) }),
+        );
+        // `trigger` makes every field read its error, so it runs only when the errors differ.
+        if (!equal(currentProblems, problems.current)) {
+          problems.current = currentProblems;
+          trigger();
+        }
+      },
+    }),
+    [getFieldState, session, subscribe, t, trigger],
+  );
+}
+
+/** Binds the editor's fields to `session`. They show only what it has accepted. */
+export function useEditorFields(session: FormSession): FieldStore {
+  const locale = useLocale();
+  const ask = useAskUser();
+  const prompts = useFormPrompts();
+  const { getError, subscribeToErrors, validateFields } = useInlineValidation(session);
+  const [subscriptions] = useState(() => new PathSubscriptions());
+  const publishedForm = useRef(session.getState().form);
+
+  const publishForm = useCallback(() => {
+    const previousForm = publishedForm.current;
+    publishedForm.current = session.getState().form;
+    subscriptions.notifyChanges(previousForm, publishedForm.current);
+    validateFields();
+  }, [session, subscriptions, validateFields]);
 
   useEffect(() => {
-    const showState = (): void => {
-      showSessionState(fields, session);
-      validateFields();
-    };
-    showState();
-    return session.subscribe(showState);
-  }, [fields, session, validateFields]);
+    publishForm();
+    return session.subscribe(publishForm);
+  }, [publishForm, session]);
 
-  const handleChanges = useCallback<ChangeHandler>(
-    (changes, showChanges) =>
-      session
-        // A copy, because react-hook-form mutates the objects that it holds.
-        .requestEdit(JSON.parse(JSON.stringify(changes)), prompts, () => {
-          showChanges();
-          validateFields();
-        })
-        .catch(error =>
-          ask({ title: t(msg`Could not make that change`), message: describeError(error, locale) }),
-        ),
-    [ask, prompts, session, validateFields, locale, t],
+  return useMemo(
+    () => ({
+      getValue: name => get(session.getState().form, name),
+      subscribeToValue: (name, listener) => subscriptions.subscribe(name.split('.'), listener),
+      getError,
+      subscribeToErrors,
+      writeFields: (changes, onApplied) =>
+        session
+          .requestEdit(changes, prompts, () => {
+            publishForm();
+            onApplied?.();
+          })
+          .catch(error =>
+            ask({
+              title: locale.t(msg`Could not make that change`),
+              message: describeError(error, locale),
+            }),
+          ),
+    }),
+    [ask, getError, locale, prompts, publishForm, session, subscribeToErrors, subscriptions],
   );
-
-  return { fields, handleChanges };
 }

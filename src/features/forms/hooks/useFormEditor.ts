@@ -4,6 +4,7 @@ import {
   FocusRequests,
   formTypesToken,
   type EditorScope,
+  type FieldStore,
   type FormTypeModule,
 } from '../../../components';
 import type { OpenedForm } from '../../../domain/OpenedForm';
@@ -15,12 +16,13 @@ import { useLocale, useOpenedForm, useService } from '../../../hooks';
 import { useStack, type StackRoutes } from '../../../navigation';
 import { useDelivery, type Delivery } from '../../delivery';
 import { useStartSigning } from '../../signatures';
-import { useEditorFields, type EditorFields } from './useEditorFields';
+import { useEditorFields } from './useEditorFields';
 import { useEditorMenu, type EditorMenu } from './useEditorMenu';
 
 export type FocusRequest = StackRoutes['FormEditor']['focusRequest'];
 
-export interface FormEditorModel extends EditorFields {
+export interface FormEditorModel {
+  fields: FieldStore;
   opened: OpenedForm;
   /** With the revision that the next PDF takes. */
   number: string;
@@ -52,7 +54,7 @@ export function useFormEditor(session: FormSession, focusRequest: FocusRequest):
   }, [focus, focusRequest]);
 
   return {
-    ...useEditorFields(session),
+    fields: useEditorFields(session),
     opened,
     number: useMemo(
       () => revisedNumber({ ...opened.form, revision: computeRevision(opened) }),

@@ -2,6 +2,7 @@ import simplify from 'simplify-js';
 import type { Extent } from '../../../domain/Scene';
 import {
   areRectanglesNear,
+  getPolylineBounds,
   getSegmentBounds,
   isPointNearRectangle,
   listSegments,
@@ -11,16 +12,32 @@ import {
   type Rectangle,
   type Segment,
 } from './geometry';
-import { createPenMark, getInkMetrics, parsePenPoints, type InkMark } from './InkMark';
+import {
+  createPenMark,
+  getInkMetrics,
+  parsePenPoints,
+  type InkMark,
+  type PenMark,
+} from './InkMark';
 import { layOutLabel } from './labelLayout';
 
 /** The area within `radius` of the eraser's trail. */
 interface ErasedArea {
   parts: { segment: Segment; bounds: Rectangle }[];
+  bounds: Rectangle;
   radius: number;
 }
 
 const samplesPerRadius = 12;
+
+/** Marks are immutable, so a stroke far from the eraser is parsed only once. */
+const boundsCache = new WeakMap<PenMark, Rectangle>();
+
+function getPenBounds(mark: PenMark): Rectangle {
+  const bounds = boundsCache.get(mark) ?? getPolylineBounds(parsePenPoints(mark));
+  boundsCache.set(mark, bounds);
+  return bounds;
+}
 
 /** Returns the pieces of a polyline outside `area`, or `undefined` if `area` does not touch it. */
 function splitPolyline(
@@ -55,6 +72,9 @@ function eraseFromMark(mark: InkMark, area: ErasedArea, sheet: Extent): InkMark[
   if (mark.kind === 'label') {
     return touchesRectangle(area, layOutLabel(mark, sheet).bounds) ? [] : [mark];
   }
+  if (mark.kind === 'pen' && !areRectanglesNear(area.bounds, getPenBounds(mark), area.radius)) {
+    return [mark];
+  }
   const points = mark.kind === 'pen' ? parsePenPoints(mark) : [mark.start, mark.end];
   const pieces = splitPolyline(points, area);
   if (!pieces) {
@@ -73,5 +93,6 @@ export function eraseMarks(marks: InkMark[], trail: InkPoint[], sheet: Extent): 
     segment,
     bounds: getSegmentBounds(segment),
   }));
-  return marks.flatMap(mark => eraseFromMark(mark, { parts, radius: eraserRadius }, sheet));
+  const area = { parts, bounds: getPolylineBounds(trail), radius: eraserRadius };
+  return marks.flatMap(mark => eraseFromMark(mark, area, sheet));
 }

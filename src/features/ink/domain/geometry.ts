@@ -50,6 +50,15 @@ export const getSegmentBounds = ([start, end]: Segment): Rectangle => ({
   height: Math.abs(end.y - start.y),
 });
 
+export function getPolylineBounds(points: InkPoint[]): Rectangle {
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  return getSegmentBounds([
+    { x: Math.min(...xValues), y: Math.min(...yValues) },
+    { x: Math.max(...xValues), y: Math.max(...yValues) },
+  ]);
+}
+
 /** Whether the gap between two rectangles is at most `margin` on both axes. */
 export const areRectanglesNear = (first: Rectangle, second: Rectangle, margin: number): boolean =>
   first.x <= second.x + second.width + margin &&

@@ -54,12 +54,28 @@ function buildMarkPath(mark: InkMark, sheet: Extent): DrawnPath {
 }
 
 /** Converts stored marks to the geometry that the screen and the PDF both draw. */
-export function buildMarkDrawing(marks: InkMark[], sheet: InkSheet): Drawing {
+export function buildMarkDrawing(
+  marks: InkMark[],
+  sheet: InkSheet,
+  getPath = buildMarkPath,
+): Drawing {
   const gridPaths = sheet.gridSize ? [buildGridPath(sheet, sheet.gridSize)] : [];
   return {
     width: sheet.width,
     height: sheet.height,
-    paths: [...gridPaths, ...marks.map(mark => buildMarkPath(mark, sheet))],
+    paths: [...gridPaths, ...marks.map(mark => getPath(mark, sheet))],
     labels: marks.flatMap(mark => (mark.kind === 'label' ? layOutLabel(mark, sheet).lines : [])),
   };
+}
+
+/** A `buildMarkDrawing` for an editor. A mark keeps its path and that path's `id` between calls. */
+export function createDrawingBuilder(sheet: InkSheet): (marks: InkMark[]) => Drawing {
+  const pathCache = new WeakMap<InkMark, DrawnPath>();
+  let pathCount = 0;
+  const getPath = (mark: InkMark): DrawnPath => {
+    const path = pathCache.get(mark) ?? { ...buildMarkPath(mark, sheet), id: `mark${pathCount++}` };
+    pathCache.set(mark, path);
+    return path;
+  };
+  return marks => buildMarkDrawing(marks, sheet, getPath);
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Drawing } from '../../../domain/Drawing';
 import type { InkColour } from '../domain/InkMark';
-import { buildMarkDrawing, type InkSheet } from '../domain/markDrawing';
+import { createDrawingBuilder, type InkSheet } from '../domain/markDrawing';
 import {
   applyTool,
   buildToolPreview,
@@ -35,7 +35,8 @@ export function useDrawingEditor(
   const [colour, setColour] = useState(initialColour);
   const [labelToEdit, setLabelToEdit] = useState<IndexedLabel>();
   const sheet = useMemo(() => ({ width, height, gridSize }), [gridSize, height, width]);
-  const drawing = useMemo(() => buildMarkDrawing(marks, sheet), [marks, sheet]);
+  const buildDrawing = useMemo(() => createDrawingBuilder(sheet), [sheet]);
+  const drawing = useMemo(() => buildDrawing(marks), [buildDrawing, marks]);
   const context = { tool, colour, sheet, marks };
 
   return {

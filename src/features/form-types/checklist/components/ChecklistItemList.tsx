@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import equal from 'fast-deep-equal';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import {
   CompactRowList,
@@ -9,6 +8,7 @@ import {
   TextField,
   Txt,
   useEditorScope,
+  useFieldValue,
   useRowList,
   useScrollOnFocusRequest,
   type RowFieldsProps,
@@ -29,9 +29,9 @@ const listName = 'data.items';
 function ItemHeading({ index }: { index: number }): ReactNode {
   const { t } = useLocale();
   const { resolveText } = useEditorScope();
-  const heading: FormText = useWatch({ name: `${listName}.${index}.heading` }) ?? '';
+  const heading: FormText = useFieldValue(`${listName}.${index}.heading`) ?? '';
   const previousHeading: FormText =
-    useWatch({ name: `${listName}.${Math.max(0, index - 1)}.heading` }) ?? '';
+    useFieldValue(`${listName}.${Math.max(0, index - 1)}.heading`) ?? '';
   const startsGroup = index === 0 ? heading !== '' : !equal(heading, previousHeading);
   return (
     startsGroup && (
@@ -50,7 +50,8 @@ function ItemHeading({ index }: { index: number }): ReactNode {
 /** Shown under a failed check, and under any other once it has a note. */
 function InlineNote({ name, index }: Omit<RowLineProps, 'onEdit'>): ReactNode {
   const { t } = useLocale();
-  const [result, note] = useWatch({ name: [`${name}.result`, `${name}.note`] });
+  const result = useFieldValue(`${name}.result`);
+  const note = useFieldValue(`${name}.note`);
   const [isFocused, setIsFocused] = useState(false);
   return (
     (result === 'fail' || Boolean(note) || isFocused) && (

@@ -3,7 +3,6 @@ import equal from 'fast-deep-equal';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import {
   Cells,
   NumberField,
@@ -12,6 +11,7 @@ import {
   RowList,
   SuggestionField,
   useEditorScope,
+  useFieldValue,
   useFieldWriter,
   useRowList,
   type RowFieldsProps,
@@ -92,7 +92,7 @@ const workerRowKind: RowKind<WorkerHours> = {
 function WorkerListButtons({ list }: { list: RowListControl<WorkerHours> }): ReactElement {
   const { t } = useLocale();
   const writeFields = useFieldWriter();
-  const workers: WorkerHours[] = useWatch({ name: listName });
+  const workers: WorkerHours[] = useFieldValue(listName);
   const { signerNames } = useSameDayForms();
   const filledWorkers = copyFirstHours(workers);
   return (
@@ -121,7 +121,7 @@ function WorkerListButtons({ list }: { list: RowListControl<WorkerHours> }): Rea
 }
 
 function WorkerTotals(): ReactNode {
-  const workers: WorkerHours[] = useWatch({ name: listName });
+  const workers: WorkerHours[] = useFieldValue(listName);
   return workers.length > 0 && <HourTotalsPanel workers={workers} />;
 }
 

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useWatch } from 'react-hook-form';
 import { projectFormsReaderToken } from '../../../../application/readProjectForms';
-import { useEditorScope } from '../../../../components';
+import { useEditorScope, useFieldValue } from '../../../../components';
 import { cacheKeys, useOpenedForm, useService } from '../../../../hooks';
 import type { DailyReportData, FormReference } from '../domain/DailyReportData';
 import { listOtherForms, readCrewSigners } from '../domain/sameDayForms';
@@ -17,7 +16,7 @@ interface SameDayForms {
 export function useSameDayForms(): SameDayForms {
   const readProjectForms = useService(projectFormsReaderToken);
   const { id, projectId, status, data } = useOpenedForm(useEditorScope().session).form;
-  const date: string = useWatch({ name: 'date' });
+  const date: string = useFieldValue('date');
   const { data: current } = useQuery({
     queryKey: [...cacheKeys.rows('forms'), 'sameDay', id, projectId, date],
     queryFn: async () => {

@@ -61,9 +61,9 @@ export function HazardSection({ Page }: EditorSectionProps): ReactElement {
         <TextField name="data.otherPpe" label={t(msg`Other PPE`)} />
       </TitledGroup>
       <CrewList name="data.workers" title={t(msg`Workers`)} rowKind={workerRowKind} />
-      {entries.map(({ key, ...addendum }, index) => (
+      {entries.map((addendum, index) => (
         <AddendumSection
-          key={key}
+          key={addendum.id}
           {...addendum}
           index={index}
           onRemove={() => removeAddendum(index)}

@@ -1,12 +1,12 @@
 import { msg } from '@lingui/core/macro';
 import { useContext } from 'react';
-import { useFieldArray } from 'react-hook-form';
 import { clockToken, idGeneratorToken } from '../../../../application/sharedTokens';
 import {
-  ChangeHandlerContext,
   FocusContext,
   useAskUser,
+  useDerivedFieldValue,
   useEditorScope,
+  useFieldWriter,
 } from '../../../../components';
 import { stampOf } from '../../../../domain/services/calendar';
 import { shorten } from '../../../../domain/services/text';
@@ -18,8 +18,7 @@ const name = 'data.addenda';
 const maxSummaryLength = 120;
 
 export interface AddendaModel {
-  /** `key` changes whenever an addendum's fields must be mounted afresh. */
-  entries: (Pick<Addendum, 'id' | 'addedAt'> & { key: string })[];
+  entries: Pick<Addendum, 'id' | 'addedAt'>[];
   addAddendum(): void;
   removeAddendum(index: number): void;
 }
@@ -32,23 +31,16 @@ export function useAddenda(): AddendaModel {
   const now = useService(clockToken);
   const newId = useService(idGeneratorToken);
   const focus = useContext(FocusContext);
-  const handleChanges = useContext(ChangeHandlerContext);
-  const { fields, append, update, remove } = useFieldArray<
-    { data: HazardData },
-    typeof name,
-    'key'
-  >({
-    name,
-    keyName: 'key',
-  });
+  const writeFields = useFieldWriter();
 
   const getAddenda = (): Addendum[] => (session.getState().form.data as HazardData).addenda;
   const isSigned = ({ id }: Addendum): boolean =>
     session.getState().form.signatures.some(({ sectionId }) => sectionId === id);
 
   return {
-    // A nested field array cannot change its name, so the index is part of the key.
-    entries: fields.map(({ key, id, addedAt }, index) => ({ key: `${key}/${index}`, id, addedAt })),
+    entries: useDerivedFieldValue([name], (addenda: Addendum[]) =>
+      addenda.map(({ id, addedAt }) => ({ id, addedAt })),
+    ),
 
     addAddendum: () => {
       const addenda = getAddenda();
@@ -57,12 +49,7 @@ export function useAddenda(): AddendaModel {
       const replacesLast = last !== undefined && isBlankAddendum(last) && !isSigned(last);
       const index = replacesLast ? addenda.length - 1 : addenda.length;
       const addendum = { id: newId(), addedAt: stampOf(now()), hazards: [] };
-      handleChanges({ [`${name}.${index}`]: addendum }, () => {
-        if (replacesLast) {
-          update(index, addendum);
-        } else {
-          append(addendum, { shouldFocus: false });
-        }
+      writeFields({ [`${name}.${index}`]: addendum }, () => {
         // After the render, so that the section that it replaces does not take the request.
         requestAnimationFrame(() => focus.request(`${name}.${index}.addedAt`));
       });
@@ -83,7 +70,7 @@ export function useAddenda(): AddendaModel {
           })));
       if (isConfirmed) {
         const remaining = getAddenda().filter(({ id }) => id !== addendum.id);
-        await handleChanges({ [name]: remaining }, () => remove(index));
+        await writeFields({ [name]: remaining });
       }
     },
   };

@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Callout,
@@ -11,6 +10,8 @@ import {
   TextField,
   TitledGroup,
   useChoices,
+  useDerivedFieldValue,
+  useFieldValue,
   useScrollOnFocusRequest,
   type EditorSectionProps,
 } from '../../../../components';
@@ -39,11 +40,11 @@ function KindGroup({
   children: ReactNode;
 }): ReactNode {
   const { t } = useLocale();
-  const isSelected = useWatch({ name: 'data.kind' }) === kind;
-  const hasValue = useWatch({
-    name: fieldNamesByKind[kind],
-    compute: (values: unknown[]) => !values.every(isBlankCell),
-  });
+  const isSelected = useFieldValue('data.kind') === kind;
+  const hasValue = useDerivedFieldValue(
+    fieldNamesByKind[kind],
+    (...values: unknown[]) => !values.every(isBlankCell),
+  );
   // Never reset, so that the fields do not unmount when the user clears the last one.
   const [hadValue, setHadValue] = useState(false);
   if (hasValue && !hadValue) {

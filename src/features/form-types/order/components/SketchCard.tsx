@@ -1,15 +1,14 @@
 import { msg } from '@lingui/core/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Glyph, PressableCard, StoredImage, Txt } from '../../../../components';
+import { Glyph, PressableCard, StoredImage, Txt, useFieldValue } from '../../../../components';
 import { useLocale } from '../../../../hooks';
 
 /** Shows beside the items that the order has a sketch, and opens it. */
 export function SketchCard({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useLocale();
-  const sketchUri: string | null = useWatch({ name: 'data.sketchUri' });
+  const sketchUri: string | null = useFieldValue('data.sketchUri');
   return (
     <PressableCard
       aria-label={t(msg`Open sketch`)}

@@ -1,6 +1,10 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useBoundField, useFieldWriter, useFocusRequest } from '../../../../components';
+import {
+  useDerivedFieldValue,
+  useFieldValue,
+  useFieldWriter,
+  useFocusRequest,
+} from '../../../../components';
 import { listFilledFittings, type Fitting } from '../../../fittings';
 import { useMarkHistory, type InkMark, type MarkHistory } from '../../../ink';
 
@@ -19,15 +23,15 @@ interface OrderSectionModel {
 }
 
 export function useOrderSection(): OrderSectionModel {
-  const lineCount = useWatch({
-    name: 'data.lines',
-    compute: (lines: OrderLine[]) => listFilledLines({ lines }).length,
-  });
-  const fittingCount = useWatch({
-    name: 'data.fittings',
-    compute: (fittings: Fitting[]) => listFilledFittings({ fittings }).length,
-  });
-  const sketchMarks = useBoundField<InkMark[]>('data.sketchStrokes').value;
+  const lineCount = useDerivedFieldValue(
+    ['data.lines'],
+    (lines: OrderLine[]) => listFilledLines({ lines }).length,
+  );
+  const fittingCount = useDerivedFieldValue(
+    ['data.fittings'],
+    (fittings: Fitting[]) => listFilledFittings({ fittings }).length,
+  );
+  const sketchMarks = useFieldValue<InkMark[]>('data.sketchStrokes');
   const counts = {
     lines: lineCount,
     sketch: Math.min(1, sketchMarks.length),

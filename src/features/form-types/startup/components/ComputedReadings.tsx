@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Txt, useEditorScope } from '../../../../components';
+import { Txt, useDerivedFieldValue, useEditorScope } from '../../../../components';
 import { formatFact } from '../../../../domain/locale';
 import { useLocale } from '../../../../hooks';
 import { computeReadings, formatComputedReadings } from '../domain/computedReadings';
@@ -9,7 +8,7 @@ import { computeReadings, formatComputedReadings } from '../domain/computedReadi
 export function ComputedReadings(): ReactNode {
   const locale = useLocale();
   const { resolveText } = useEditorScope();
-  const computed = useWatch({ name: 'data.readings', compute: computeReadings });
+  const computed = useDerivedFieldValue(['data.readings'], computeReadings);
 
   return formatComputedReadings(computed, { locale, resolveText }).map(fact => (
     <Txt key={fact.label} variant="label" className="overflow-hidden rounded-xl bg-muted p-3">

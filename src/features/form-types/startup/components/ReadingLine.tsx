@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   InlineLabel,
@@ -8,9 +7,11 @@ import {
   PressableText,
   Txt,
   useEditorScope,
+  useFieldValue,
   useIsSingleColumn,
   type RowLineProps,
 } from '../../../../components';
+import type { FormText } from '../../../../domain/entities/FormText';
 import { useLocale } from '../../../../hooks';
 
 /** The label takes a line of its own beside a rated value, or with large text. */
@@ -22,9 +23,10 @@ export const ReadingLine = memo(function ReadingLineView({
   const { t } = useLocale();
   const { resolveText } = useEditorScope();
   const isSingleColumn = useIsSingleColumn();
-  const [param = '', unit = '', rated = null, showRatedInputs] = useWatch({
-    name: [`${name}.param`, `${name}.unit`, `${name}.rated`, 'data.showRatedInputs'],
-  });
+  const param = useFieldValue<FormText>(`${name}.param`) ?? '';
+  const unit = useFieldValue<FormText>(`${name}.unit`) ?? '';
+  const rated = useFieldValue(`${name}.rated`) ?? null;
+  const showRatedInputs: boolean = useFieldValue('data.showRatedInputs');
   const hasRatedInput = showRatedInputs || rated !== null;
   const isStacked = hasRatedInput || isSingleColumn;
   const rowNumber = index + 1;

@@ -1,7 +1,11 @@
 import { msg } from '@lingui/core/macro';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { useAskUser, useFieldWriter } from '../../../../components';
-import type { FormEdits } from '../../../../domain/entities/FieldForm';
+import {
+  useAskUser,
+  useDerivedFieldValue,
+  useFieldStore,
+  useFieldValue,
+  useFieldWriter,
+} from '../../../../components';
 import { limits } from '../../../../domain/limits';
 import { useLocale } from '../../../../hooks';
 import {
@@ -21,7 +25,7 @@ interface EquipmentTemplateModel {
 
 export function useEquipmentTemplate(): EquipmentTemplateModel {
   const { t } = useLocale();
-  const { getValues } = useFormContext<FormEdits<StartupData>>();
+  const { getValue } = useFieldStore();
   const writeFields = useFieldWriter();
   const askUser = useAskUser();
 
@@ -42,9 +46,9 @@ export function useEquipmentTemplate(): EquipmentTemplateModel {
   };
 
   return {
-    selectedType: useWatch({ name: 'data.equipmentType' }),
-    appliedOptions: useWatch({ name: 'data', compute: listAppliedOptions }),
-    selectType: type => writeTemplateFields(applyEquipmentTemplate(getValues('data'), type)),
-    toggleOption: option => writeTemplateFields(toggleRooftopOption(getValues('data'), option)),
+    selectedType: useFieldValue('data.equipmentType'),
+    appliedOptions: useDerivedFieldValue(['data'], listAppliedOptions),
+    selectType: type => writeTemplateFields(applyEquipmentTemplate(getValue('data'), type)),
+    toggleOption: option => writeTemplateFields(toggleRooftopOption(getValue('data'), option)),
   };
 }

@@ -1,12 +1,12 @@
 import { msg } from '@lingui/core/macro';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useMemo, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import {
   OptionMenu,
   PushButton,
   TextField,
   useEditorScope,
+  useFieldValue,
   useFieldWriter,
 } from '../../../../components';
 import { isBuiltInText, type FormText } from '../../../../domain/entities/FormText';
@@ -20,8 +20,8 @@ export function TalkFields(): ReactElement {
   const { t } = useLocale();
   const { resolveText } = useEditorScope();
   const writeFields = useFieldWriter();
-  const topic: FormText = useWatch({ name: 'data.topic' });
-  const notes: FormText = useWatch({ name: 'data.notes' });
+  const topic: FormText = useFieldValue('data.topic');
+  const notes: FormText = useFieldValue('data.notes');
   const topicChoices = useMemo(
     () => commonHazards.map(({ name, hazard }) => ({ value: name, label: resolveText(hazard) })),
     [resolveText],

@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import {
   Labelled,
   Pill,
@@ -8,6 +7,7 @@ import {
   useAttempt,
   useChoices,
   useEditorScope,
+  useFieldValue,
   useFieldWriter,
 } from '../../../../components';
 import { useLocale, useService } from '../../../../hooks';
@@ -22,7 +22,7 @@ export function KindChoice(): ReactElement {
   const writeFields = useFieldWriter();
   const { attempt } = useAttempt();
   const choices = useChoices(kindNames);
-  const currentKind: WorkOrderKind = useWatch({ name: 'data.kind' });
+  const currentKind: WorkOrderKind = useFieldValue('data.kind');
 
   const selectKind = async (kind: WorkOrderKind): Promise<void> => {
     const { form, company } = session.getState();

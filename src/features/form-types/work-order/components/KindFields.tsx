@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import {
   Cells,
   DateField,
@@ -9,6 +8,7 @@ import {
   TitledGroup,
   Txt,
   useEditorScope,
+  useFieldValue,
 } from '../../../../components';
 import { limits } from '../../../../domain/limits';
 import { formatCalendarDate, formatFact } from '../../../../domain/locale';
@@ -123,7 +123,7 @@ const fieldsByKind: Partial<Record<WorkOrderKind, ComponentType>> = {
 
 /** The fields that only one kind of document has, if the form is one of `kinds`. */
 export function KindFields({ kinds }: { kinds: WorkOrderKind[] }): ReactNode {
-  const kind: WorkOrderKind = useWatch({ name: 'data.kind' });
+  const kind: WorkOrderKind = useFieldValue('data.kind');
   const Fields = fieldsByKind[kind];
   return kinds.includes(kind) && Fields && <Fields />;
 }

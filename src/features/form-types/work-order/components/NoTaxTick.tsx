@@ -1,15 +1,18 @@
 import { msg } from '@lingui/core/macro';
 import { useContext, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { TickRow, useFieldWriter, type RowFieldsProps } from '../../../../components';
+import {
+  TickRow,
+  useFieldValue,
+  useFieldWriter,
+  type RowFieldsProps,
+} from '../../../../components';
 import { useLocale } from '../../../../hooks';
 import { PricingOptionsContext } from './PricingOptions';
 
 export function NoTaxTick({ name, title }: Pick<RowFieldsProps, 'name' | 'title'>): ReactNode {
   const { t } = useLocale();
   const fieldName = `${name}.isUntaxed`;
-  // A bound field would add the optional key to every row.
-  const isUntaxed = useWatch({ name: fieldName }) === true;
+  const isUntaxed = useFieldValue(fieldName) === true;
   const isOffered = useContext(PricingOptionsContext);
   const writeFields = useFieldWriter();
 

@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Cells,
@@ -10,6 +9,7 @@ import {
   SuggestionField,
   Txt,
   useEditorScope,
+  useFieldValue,
   useRowList,
   type RowFieldsProps,
   type RowKind,
@@ -42,9 +42,8 @@ function PriceCells({ name, rateLabel, countCell }: PriceCellsProps): ReactEleme
   const locale = useLocale();
   const { t } = locale;
   const { currency } = useEditorScope();
-  const [count = null, rate = null]: NumericInput[] = useWatch({
-    name: [`${name}.${countCell}`, `${name}.rate`],
-  });
+  const count = useFieldValue<NumericInput>(`${name}.${countCell}`) ?? null;
+  const rate = useFieldValue<NumericInput>(`${name}.rate`) ?? null;
   const amountPlaceholder = rate && count === null ? t(missingCountLabels[countCell]) : '–';
   return (
     <>

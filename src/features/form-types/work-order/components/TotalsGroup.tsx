@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Cells,
@@ -9,6 +8,7 @@ import {
   TitledGroup,
   Txt,
   useEditorScope,
+  useFieldValue,
 } from '../../../../components';
 import { useLocale } from '../../../../hooks';
 import { listBalanceLines, listTotalLines } from '../domain/totalLines';
@@ -52,9 +52,9 @@ function LiveTotals(): ReactElement {
 export function TotalsGroup(): ReactElement {
   const { t } = useLocale();
   const { currency } = useEditorScope();
-  const [kind, taxName, secondTaxName]: (string | undefined)[] = useWatch({
-    name: ['data.kind', 'data.taxName', 'data.secondTax.name'],
-  });
+  const kind: string = useFieldValue('data.kind');
+  const taxName: string = useFieldValue('data.taxName');
+  const secondTaxName: string | undefined = useFieldValue('data.secondTax.name');
   return (
     <TitledGroup title={t(msg`Totals`)}>
       <Cells>

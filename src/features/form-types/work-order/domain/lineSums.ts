@@ -66,9 +66,6 @@ function sumChunk(lines: PricedLine[]): LineSums {
   return sums;
 }
 
-/**
- * After an edit to one line, only its chunk is computed again. `lines` must never be mutated, so
- * pass a session's data and not react-hook-form's copy.
- */
+/** After an edit to one line, only its chunk is computed again. `lines` must never be mutated. */
 export const sumLines = (lines: PricedLine[]): LineSums =>
   combineSums(splitIntoChunks(chunkSize, lines).map(sumChunk));

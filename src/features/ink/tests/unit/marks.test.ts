@@ -2,7 +2,7 @@ import { byteLength } from '../../../../domain/limits';
 import { textWidth } from '../../../../domain/services/textWidth';
 import { listSegments, measureDistanceToSegment } from '../../domain/geometry';
 import { createPenMark, getInkMetrics, inkMarksSchema, parsePenPoints } from '../../domain/InkMark';
-import { buildMarkDrawing } from '../../domain/markDrawing';
+import { buildMarkDrawing, createDrawingBuilder } from '../../domain/markDrawing';
 import { generateFingerTrails } from '../fingerTrails';
 
 const sheet = { width: 360, height: 440 };
@@ -70,4 +70,12 @@ describe('buildMarkDrawing', () => {
       expect(line.y + line.size).toBeLessThan(sheet.height);
     }
   });
+});
+
+test('a mark keeps its path when an earlier mark is erased', () => {
+  const buildDrawing = createDrawingBuilder({ width: 360, height: 440 });
+  const marks = ['0,0 9,9', '20,0 29,9'].map(points => ({ kind: 'pen', colour: 'red', points }));
+  const [, secondPath] = buildDrawing(marks).paths;
+
+  expect(buildDrawing(marks.slice(1)).paths[0]).toBe(secondPath);
 });
