@@ -10,6 +10,8 @@ export interface DrawnPath {
   round?: boolean;
   /** An SVG transform. */
   transform?: string;
+  /** Identifies the path between renders, in a drawing whose paths can change their indexes. */
+  id?: string;
 }
 
 /** One upright line of text. `x` is its left edge and `y` the top of its line box. */

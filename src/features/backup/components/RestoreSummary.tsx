@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   ActionBar,
   Callout,
   FocusContext,
+  HookFormProvider,
   IconRow,
   Panel,
   PushButton,
@@ -52,7 +52,7 @@ export function RestoreSummary({ backup, model }: RestoreSummaryProps): ReactEle
     describeOmissions(manifest, locale),
   ];
   return (
-    <FormProvider {...answers.fields}>
+    <HookFormProvider {...answers.fields}>
       {/* The key scrolls the result to its top. */}
       <ScrollBody key={String(isRestored)}>
         <Panel>
@@ -96,6 +96,6 @@ export function RestoreSummary({ backup, model }: RestoreSummaryProps): ReactEle
           />
         )}
       </ActionBar>
-    </FormProvider>
+    </HookFormProvider>
   );
 }

@@ -1,11 +1,11 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   BottomSheet,
   ChoiceField,
   DateField,
+  HookFormProvider,
   NumberField,
   PushButton,
   TextField,
@@ -54,7 +54,7 @@ export function PaymentSheet({ form, onClosed }: PaymentSheetProps): ReactElemen
         </View>
       }
     >
-      <FormProvider {...model.fields}>
+      <HookFormProvider {...model.fields}>
         <NumberField
           name="amount"
           kind="amount"
@@ -73,7 +73,7 @@ export function PaymentSheet({ form, onClosed }: PaymentSheetProps): ReactElemen
           autoCorrect={false}
           limit={100}
         />
-      </FormProvider>
+      </HookFormProvider>
     </BottomSheet>
   );
 }

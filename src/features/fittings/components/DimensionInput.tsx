@@ -5,7 +5,7 @@ import type { DimensionField } from '../domain/fittingFields';
 import { useSizeLocale } from '../hooks/useSizeLocale';
 
 interface DimensionInputProps {
-  /** The react-hook-form path of the dimension. */
+  /** The field name of the dimension. */
   name: string;
   field: DimensionField;
   isBlank: boolean;

@@ -15,7 +15,7 @@ import { listEndFields } from '../domain/fittingFields';
 import { endOptions, gaugeOptions } from '../domain/shopOptions';
 
 interface FabricationFieldsProps {
-  /** The react-hook-form path of `fitting`. */
+  /** The field name of `fitting`. */
   name: string;
   fitting: Fitting;
 }

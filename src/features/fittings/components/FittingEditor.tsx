@@ -10,7 +10,7 @@ import { SizeFields } from './SizeFields';
 const minHeightForPinnedFooter = 480;
 
 interface FittingEditorProps {
-  /** The react-hook-form path of the fitting. */
+  /** The field name of the fitting. */
   name: string;
   /** True from choosing the type until the editor first closes. */
   isNew: boolean;

@@ -23,7 +23,7 @@ import { FittingTypeGrid } from './FittingTypeGrid';
 const maxInlineCount = 20;
 
 interface FittingListProps {
-  /** The react-hook-form path of the array of fittings, such as `data.fittings`. */
+  /** The field name of the array of fittings, such as `data.fittings`. */
   name: string;
 }
 

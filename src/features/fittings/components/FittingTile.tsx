@@ -28,7 +28,7 @@ function ValidationTag({ fitting }: { fitting: Fitting }): ReactNode {
 }
 
 interface FittingTileProps {
-  /** The react-hook-form path of the fitting. */
+  /** The field name of the fitting. */
   name: string;
   index: number;
   onEdit(index: number): void;

@@ -39,7 +39,7 @@ function OptionInput({ name, option }: { name: string; option: OptionField }): R
 }
 
 interface SizeFieldsProps {
-  /** The react-hook-form path of `fitting`. */
+  /** The field name of `fitting`. */
   name: string;
   fitting: Fitting;
   isNew: boolean;

@@ -1,8 +1,7 @@
 import { useContext, useEffect } from 'react';
 
-import { useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { FocusContext, useFieldWriter } from '../../../components';
+import { FocusContext, useFieldStore, useFieldWriter } from '../../../components';
 import { isInvalidInput } from '../../../domain/entities/NumericInput';
 import { inchKeys, type DimensionKey, type DuctShape, type Fitting } from '../domain/Fitting';
 import { listDimensionFields, type DimensionField } from '../domain/fittingFields';
@@ -16,10 +15,10 @@ export interface FittingEditorModel {
   setLength(inches: number): void;
 }
 
-/** `name` is the react-hook-form path of `fitting`. */
+/** `name` is the field name of `fitting`. */
 export function useFittingEditor(name: string, fitting: Fitting): FittingEditorModel {
   const writeFields = useFieldWriter();
-  const { getValues } = useFormContext();
+  const { getValue } = useFieldStore();
   const focus = useContext(FocusContext);
   const dimensionFields = listDimensionFields(fitting);
 
@@ -37,7 +36,7 @@ export function useFittingEditor(name: string, fitting: Fitting): FittingEditorM
   return {
     dimensionFields,
     setShape: shape => {
-      const changes = Object.entries(getShapeChanges(fitting, shape, getValues('data')));
+      const changes = Object.entries(getShapeChanges(fitting, shape, getValue('data')));
       writeFields(Object.fromEntries(changes.map(([key, value]) => [`${name}.${key}`, value])));
     },
     setLength: inches => writeFields({ [`${name}.lengthIn`]: inches }),

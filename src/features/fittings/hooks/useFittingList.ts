@@ -1,10 +1,10 @@
 import { msg } from '@lingui/core/macro';
 import { useContext, useMemo, useRef, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
 import {
   FocusContext,
   useAttempt,
   useEditorScope,
+  useFieldStore,
   useFocusRequest,
   useFormPrompts,
   useRowList,
@@ -23,6 +23,7 @@ import {
   type FittingType,
 } from '../domain/Fitting';
 import { listDimensionFields } from '../domain/fittingFields';
+import type { FittingOrder } from '../domain/FittingOrder';
 import { summarizeFitting } from '../domain/fittingText';
 import { validateFitting } from '../domain/fittingValidation';
 import { startFitting, startNextPiece } from '../domain/startFitting';
@@ -78,12 +79,12 @@ function getSheetTitle(
   return editedFitting ? t(fittingTypeNames[editedFitting.type]) : t(msg`Fittings`);
 }
 
-/** `name` is the react-hook-form path of the array of fittings. */
+/** `name` is the field name of the array of fittings. */
 export function useFittingList(name: string): FittingListModel {
   const locale = useSizeLocale();
   const rowKind = useMemo(() => createRowKind(locale.lengthUnit), [locale.lengthUnit]);
   const list = useRowList(name, rowKind);
-  const { getValues } = useFormContext();
+  const { getValue } = useFieldStore();
   const { formId } = useEditorScope();
   const sharePieceList = useService(sharePieceListToken);
   const prompts = useFormPrompts();
@@ -151,7 +152,7 @@ export function useFittingList(name: string): FittingListModel {
       }
     },
     addFitting: type => {
-      const order = getValues('data');
+      const order = getValue<FittingOrder>('data');
       const previous = sheet?.kind === 'typeGrid' && sheet.previousFitting;
       appendFitting(
         previous ? startNextPiece(type, previous, order) : startFitting(type, order),

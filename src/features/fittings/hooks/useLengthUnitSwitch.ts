@@ -1,10 +1,7 @@
 import { msg } from '@lingui/core/macro';
-import { useFormContext } from 'react-hook-form';
-import { useFieldWriter, useShowDialog } from '../../../components';
-import type { FormEdits } from '../../../domain/entities/FieldForm';
+import { useFieldStore, useFieldWriter, useShowDialog } from '../../../components';
 import type { LengthUnit } from '../../../domain/services/lengthUnits';
-import { hasEnteredValues } from '../domain/Fitting';
-import type { FittingOrder } from '../domain/FittingOrder';
+import { hasEnteredValues, type Fitting } from '../domain/Fitting';
 import { convertSizes, keepNumbers } from '../domain/switchLengthUnit';
 import { useSizeLocale } from './useSizeLocale';
 
@@ -23,7 +20,7 @@ const questions = {
 export function useLengthUnitSwitch(): (unit: LengthUnit) => Promise<void> {
   const locale = useSizeLocale();
   const { t } = locale;
-  const { getValues } = useFormContext<FormEdits<FittingOrder>>();
+  const { getValue } = useFieldStore();
   const writeFields = useFieldWriter();
   const showDialog = useShowDialog();
 
@@ -42,13 +39,13 @@ export function useLengthUnitSwitch(): (unit: LengthUnit) => Promise<void> {
     if (unit === locale.lengthUnit) {
       return;
     }
-    const convertFitting = getValues('data.fittings').some(hasEnteredValues)
+    const convertFitting = getValue<Fitting[]>('data.fittings').some(hasEnteredValues)
       ? await askForConversion(unit)
       : convertSizes;
     if (convertFitting) {
       await writeFields({
         'data.isMetric': unit === 'millimetres',
-        'data.fittings': getValues('data.fittings').map(fitting =>
+        'data.fittings': getValue<Fitting[]>('data.fittings').map(fitting =>
           convertFitting(fitting, unit, locale),
         ),
       });

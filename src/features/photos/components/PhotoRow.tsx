@@ -4,9 +4,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
-import { Cells, GlyphButton, PushButton, TextField, Txt } from '../../../components';
+import { Cells, GlyphButton, PushButton, TextField, Txt, useFieldValue } from '../../../components';
 import { limits } from '../../../domain/limits';
 import { useLocale } from '../../../hooks';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
@@ -42,7 +41,7 @@ export function PhotoRow({
   const locale = useLocale();
   const { t } = locale;
   const fieldName = `photos.${index}`;
-  const photo: FormPhoto | undefined = useWatch({ name: fieldName });
+  const photo: FormPhoto | undefined = useFieldValue(fieldName);
   const title = getPhotoTitle(index, locale);
   const photoNumber = index + 1;
   if (!photo) {

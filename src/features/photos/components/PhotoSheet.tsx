@@ -4,8 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { ActionBar, FullSheet, GlyphButton, PushButton } from '../../../components';
+import { ActionBar, FullSheet, GlyphButton, PushButton, useFieldValue } from '../../../components';
 import { useLocale } from '../../../hooks';
 import { getPhotoTitle, type FormPhoto } from '../domain/FormPhoto';
 import type { PhotoSheetModel } from '../hooks/usePhotoSheet';
@@ -21,7 +20,7 @@ function PhotoSheetContent({ photoCount, sheet }: PhotoSheetProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { index, mode, openPhoto } = sheet;
-  const photos: FormPhoto[] = useWatch({ name: 'photos' });
+  const photos: FormPhoto[] = useFieldValue('photos');
   const photo = photos[index];
   const title = getPhotoTitle(index, locale);
   if (!photo) {

@@ -1,6 +1,10 @@
 import { msg } from '@lingui/core/macro';
-import { useWatch } from 'react-hook-form';
-import { useAskUser, useEditorScope, useFieldWriter } from '../../../components';
+import {
+  useAskUser,
+  useDerivedFieldValue,
+  useEditorScope,
+  useFieldWriter,
+} from '../../../components';
 import { shorten } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
 import type { FormPhoto } from '../domain/FormPhoto';
@@ -22,10 +26,9 @@ export function usePhotosField(): PhotosFieldModel {
 
   return {
     ...usePhotoImport(),
-    photoKeys: useWatch({
-      name: 'photos',
-      compute: (photos: FormPhoto[]) => photos.map(({ uri }) => uri),
-    }),
+    photoKeys: useDerivedFieldValue(['photos'], (photos: FormPhoto[]) =>
+      photos.map(({ uri }) => uri),
+    ),
     movePhoto: (fromIndex, toIndex) => {
       const photos = [...getPhotos()];
       photos.splice(toIndex, 0, ...photos.splice(fromIndex, 1));

@@ -2,15 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { msg } from '@lingui/core/macro';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { idGeneratorToken } from '../../../application/sharedTokens';
 import {
-  acceptEveryChange,
   BottomSheet,
-  ChangeHandlerContext,
   EmailField,
   GlyphButton,
+  HookFormProvider,
   InlineLabel,
   PushButton,
   SelectBox,
@@ -48,7 +47,6 @@ export function ContactChooser({
   const fields = useForm({
     defaultValues: blankContact(''),
     resolver: zodResolver(createNamedContactSchema(locale)),
-    mode: 'onTouched',
   });
 
   // The form may name someone who has since left the project's list.
@@ -111,26 +109,23 @@ export function ContactChooser({
         onClose={() => setAdding(false)}
         onClosed={selectAddedContact}
       >
-        <FormProvider {...fields}>
-          {/* These fields are not the form's, so they must not reach its session. */}
-          <ChangeHandlerContext.Provider value={acceptEveryChange}>
-            <TextField
-              name="name"
-              label={t(msg`Name`)}
-              spoken={t(msg`Contact name`)}
-              autoCapitalize="words"
-            />
-            <TextField name="role" label={t(msg`Role`)} spoken={t(msg`Contact role`)} />
-            <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Contact e-mail`)} />
-            <TextField
-              name="phone"
-              label={t(msg`Phone`)}
-              spoken={t(msg`Contact phone`)}
-              inputMode="tel"
-              limit={60}
-            />
-          </ChangeHandlerContext.Provider>
-        </FormProvider>
+        <HookFormProvider {...fields}>
+          <TextField
+            name="name"
+            label={t(msg`Name`)}
+            spoken={t(msg`Contact name`)}
+            autoCapitalize="words"
+          />
+          <TextField name="role" label={t(msg`Role`)} spoken={t(msg`Contact role`)} />
+          <EmailField name="email" label={t(msg`E-mail`)} spoken={t(msg`Contact e-mail`)} />
+          <TextField
+            name="phone"
+            label={t(msg`Phone`)}
+            spoken={t(msg`Contact phone`)}
+            inputMode="tel"
+            limit={60}
+          />
+        </HookFormProvider>
         <PushButton label={t(msg`Save`)} busy={busy} onPress={add} />
       </BottomSheet>
     </>

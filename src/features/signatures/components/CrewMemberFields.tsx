@@ -1,6 +1,5 @@
 import { msg } from '@lingui/core/macro';
 import { createContext, useContext, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   MoreDetails,
@@ -8,6 +7,8 @@ import {
   SuggestionField,
   TextField,
   Txt,
+  useFieldStore,
+  useFieldValue,
   type RowFieldsProps,
   type RowKind,
   type RowMessages,
@@ -43,15 +44,15 @@ function CrewMemberFields({
   companyField,
 }: RowFieldsProps & Omit<CrewRowOptions, 'messages'>): ReactElement {
   const { t } = useLocale();
-  const { getValues } = useFormContext();
-  const signatureId: string = useWatch({ name: `${name}.signatureId` });
+  const { getValue } = useFieldStore();
+  const signatureId: string = useFieldValue(`${name}.signatureId`);
   const signatures = useContext(SignaturesContext)?.filter(
     each => getSignerRowId(each) === signatureId,
   );
   const signature = signatures?.find(({ sectionId }) => !sectionId) ?? signatures?.[0];
 
   const isListedElsewhere = (candidate: string): boolean => {
-    const crew: CrewMember[] = getValues(name.slice(0, name.lastIndexOf('.')));
+    const crew: CrewMember[] = getValue(name.slice(0, name.lastIndexOf('.')));
     return crew.some(
       member =>
         member.signatureId !== signatureId &&

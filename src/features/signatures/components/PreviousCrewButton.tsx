@@ -2,9 +2,8 @@ import { msg, plural } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { idGeneratorToken } from '../../../application/sharedTokens';
-import { PushButton, type RowListControl } from '../../../components';
+import { PushButton, useFieldValue, type RowListControl } from '../../../components';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { CrewMember } from '../../../domain/entities/Signature';
 import { cacheKeys, useLocale, useService } from '../../../hooks';
@@ -21,7 +20,7 @@ export function PreviousCrewButton({ form, list }: PreviousCrewButtonProps): Rea
   const { t } = useLocale();
   const findPreviousCrew = useService(findPreviousCrewToken);
   const newId = useService(idGeneratorToken);
-  const listedMembers: CrewMember[] = useWatch({ name: list.name });
+  const listedMembers: CrewMember[] = useFieldValue(list.name);
   const { data: previousCrew } = useQuery({
     queryKey: cacheKeys.visit(`previousCrew/${form.id}/${form.projectId}`),
     queryFn: () => findPreviousCrew(form),
