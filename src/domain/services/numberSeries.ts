@@ -65,6 +65,10 @@ export function isInSeries(form: FieldForm, { counterKey }: NumberSeries): boole
   return getSeriesKey(form) === counterKey.split(initialsSeparator)[0];
 }
 
+/** The initials of the phone that numbered a form or its row. They may be blank. */
+export const getIssuerInitials = (form: { type: string; series?: string }): string =>
+  getFormCounterKey(form).split(initialsSeparator)[1] ?? '';
+
 /** The counters of the phone with these `initials`, by series key. */
 export function selectOwnCounters(counters: Counters, initials: string): Counters {
   return Object.fromEntries(

@@ -1,7 +1,15 @@
 import { msg } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { formTypesToken, useAttempt, type FormTypeModule } from '../../../components';
-import { together, useFormRows, useLocale, useService, type Loadable } from '../../../hooks';
+import { getIssuerInitials } from '../../../domain/services/numberSeries';
+import {
+  together,
+  useCompany,
+  useFormRows,
+  useLocale,
+  useService,
+  type Loadable,
+} from '../../../hooks';
 import { useStack } from '../../../navigation';
 import { useProjectChoice, type ProjectChoice } from '../../projects';
 import { startFormToken } from '../application/StartFormUseCase';
@@ -19,7 +27,10 @@ export function useNewForm(projectId: string | undefined): NewFormModel {
   const stack = useStack();
   const startForm = useService(startFormToken);
   const rows = useFormRows();
-  const project = useProjectChoice({ chosen: projectId, suggested: rows.data?.[0]?.projectId });
+  const initials = useCompany().data?.initials;
+  // A restored form from another phone may be newer, but says nothing of where this user works.
+  const lastRow = rows.data?.find(row => getIssuerInitials(row) === initials) ?? rows.data?.[0];
+  const project = useProjectChoice({ chosen: projectId, suggested: lastRow?.projectId });
   const { attempt } = useAttempt();
   // The screen takes taps until its transition ends.
   const started = useRef(false);

@@ -20,13 +20,14 @@ export class ShareRegisterUseCase {
   constructor(
     private readonly deps: Pick<
       Core,
-      'formStore' | 'projectStore' | 'companyStore' | 'catalog' | 'now' | 'locales'
+      'formStore' | 'projectStore' | 'companyStore' | 'catalog' | 'now' | 'locales' | 'sessions'
     >,
     private readonly shareCsv: ShareCsvUseCase,
   ) {}
 
   async execute(projectId: string): Promise<void> {
     const { formStore, projectStore, companyStore, now } = this.deps;
+    await this.deps.sessions.saveChanges();
     const [project, company, allRows] = await Promise.all([
       projectStore.get(projectId),
       companyStore.get(),

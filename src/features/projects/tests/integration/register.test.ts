@@ -1,5 +1,7 @@
 import { formActions } from '../../../../../test/formActions';
 import { testPhone } from '../../../../../test/standIns/testPhone';
+import { formSessionsToken } from '../../../../application/sharedTokens';
+import { editFields } from '../../../../domain/commands/editCommands';
 import { shareRegisterToken } from '../../application/ShareRegisterUseCase';
 
 let phone, services, actions, project;
@@ -103,4 +105,12 @@ test('a void invoice is listed with no amounts', async () => {
     (await actions.start('workOrder', { kind: 'invoice', items }, project.id)).id,
   );
   expect(await readRegister()).toMatchObject([{ Status: 'Void', Subtotal: '', Total: '' }]);
+});
+
+test('includes an edit that is not saved yet', async () => {
+  const { id } = await actions.start('rfi', {}, project.id);
+  await services(formSessionsToken).runInSession(id, session =>
+    session.applyCommand(editFields({ 'data.subject': 'Beam clash' })),
+  );
+  expect(await readRegister()).toMatchObject([{ Title: 'Beam clash' }]);
 });
