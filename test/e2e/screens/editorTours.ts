@@ -6,7 +6,6 @@ import { closeSheet, openEditor, openView, waitForHeading, waitForPdfPage } from
 export async function tourWorkOrder(app, inspect) {
   await app.loadSampleData();
   await openEditor(app, 'WO-0001');
-  await app.tap('Copy to');
   await inspect('Work Order');
   await openView(app, 'Date');
   await inspect('date sheet');
