@@ -25,6 +25,8 @@ export interface FormsTabModel {
   allRows: FormRow[] | undefined;
   subtitle: string;
   hasForms: boolean;
+  /** False until the first rows are drawn, since a notice may read every row. */
+  showsNotice: boolean;
   /** True during a search while the index of older forms is still being rebuilt. */
   isSearchIncomplete: boolean;
   today: string;
@@ -83,6 +85,7 @@ export function useFormsTab(): FormsTabModel {
         ? formatFormCount(rows.length, locale)
         : t(msg`Fill in, sign and send`),
     hasForms: Boolean(stored.data?.length),
+    showsNotice: searchText === '' && (hasDrawnRows || stored.complete),
     isSearchIncomplete: results?.state === 'indexing',
     today,
     projectNames: useMemo(

@@ -50,7 +50,7 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
   const listHeader = (
     <>
       <DateRangeInputs value={filters.dates} onChange={dates => model.changeFilters({ dates })} />
-      {model.searchText === '' && notice}
+      {model.showsNotice && notice}
       {FilterRow && model.allRows && (
         <FilterRow
           rows={model.allRows}
