@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Core } from '../../../application/Core';
+import { hasZipSignature } from '../../../application/hasZipSignature';
 import type { ArchiveEntry } from '../../../application/ports/Archiver';
 import { findBackupRoot } from '../domain/archiveLayout';
 import { DamagedBackupError, ForeignFileError } from '../domain/backupErrors';
@@ -10,10 +11,6 @@ import { StagingDirectory } from './StagingDirectory';
 
 type ExtractDeps = Pick<Core, 'files' | 'archiver' | 'newId'>;
 
-/** The first three bytes of a zip, `PK\x03`. */
-// eslint-disable-next-line lingui/no-unlocalized-strings -- Base64 data.
-const zipSignatureBase64 = 'UEsD';
-
 async function listZipEntries(
   { files, archiver }: ExtractDeps,
   zipPath: string,
@@ -21,8 +18,7 @@ async function listZipEntries(
   try {
     return await archiver.listEntries(zipPath);
   } catch {
-    const signature = await files.readBase64(zipPath, { start: 0, length: 3 });
-    throw signature === zipSignatureBase64
+    throw (await hasZipSignature(files, zipPath))
       ? new DamagedBackupError(msg`This backup is damaged: the zip is incomplete.`)
       : new ForeignFileError();
   }

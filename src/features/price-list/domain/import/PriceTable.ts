@@ -1,10 +1,7 @@
 import { DomainError } from '../../../../domain/errors';
 import { priceLimits } from '../PriceList';
-import { decodeUtf8 } from './decodeUtf8';
 import { matchHeading, maxColumnCount, scoreHeaderRow, type HeadingMatch } from './headings';
 import { isPriceCell } from './priceCells';
-import { readCsvSheet } from './readCsvSheet';
-import { readXlsxSheets } from './readXlsxSheets';
 import {
   fileProblemMessages,
   getCellText,
@@ -91,12 +88,8 @@ function buildPriceTable(sheet: Sheet): PriceTable {
   return { sheetName: sheet.name, headerRow, columns: listColumns(headerRow, rows), rows };
 }
 
-const zipSignature = [0x50, 0x4b, 0x03, 0x04];
-
-/** Reads the sheets of an .xlsx or CSV file that have data. Rejects any other file with DomainError. */
-export async function readPriceTables(bytes: Uint8Array): Promise<PriceTable[]> {
-  const isZip = zipSignature.every((byte, index) => bytes[index] === byte);
-  const sheets = isZip ? await readXlsxSheets(bytes) : [readCsvSheet(decodeUtf8(bytes))];
+/** One table for each of `sheets` that has data. Throws DomainError if none has. */
+export function buildPriceTables(sheets: Sheet[]): PriceTable[] {
   const tables = sheets.map(buildPriceTable).filter(({ rows }) => rows.length > 0);
   if (tables.length === 0) {
     throw new DomainError(fileProblemMessages.empty);

@@ -1,8 +1,7 @@
-import { unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { DomainError } from '../../../../domain/errors';
 import { priceLimits } from '../PriceList';
-import { decodeUtf8 } from './decodeUtf8';
 import {
   fileProblemMessages,
   isFilledCell,
@@ -11,29 +10,13 @@ import {
   type SheetCell,
 } from './Sheet';
 
-/** XML takes about four times the bytes of the same cells as CSV. */
-const maxXmlBytes = 4 * priceLimits.fileBytes;
+/** The text of each XML file, by its path in the workbook's zip. */
+export type WorkbookXml = Record<string, string>;
 /** read-excel-file allocates every cell from A1 to the last filled row and column. */
 const maxGridCellCount = 4_000_000;
 
 const rowPattern = /<(?:\w+:)?row\s[^<>]*?\br=["'](\d+)/g;
 const filledCellPattern = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'](?:[^<>]*[^/<>])?>/g;
-
-/** fflate never writes past an entry's declared size, so the declared sizes bound the memory. */
-function extractXmlEntries(bytes: Uint8Array): Unzipped {
-  const isXml = (name: string): boolean => /^xl\/.*\.(xml|rels)$/.test(name);
-  let xmlBytes = 0;
-  unzipSync(bytes, {
-    filter: ({ name, size, originalSize }) => {
-      xmlBytes += isXml(name) ? Math.max(size, originalSize) : 0;
-      return false;
-    },
-  });
-  if (xmlBytes > maxXmlBytes) {
-    throw new DomainError(fileProblemMessages.expandsTooFar);
-  }
-  return unzipSync(bytes, { filter: ({ name }) => isXml(name) });
-}
 
 /** "A" is 1 and "AA" is 27. */
 const parseColumnLetters = (letters: string): number =>
@@ -61,8 +44,8 @@ function measureGrid(xml: string): { filledRowCount: number; cellCount: number }
   };
 }
 
-function assertGridLimits(xmlEntries: Unzipped): void {
-  const grids = Object.values(xmlEntries).map(bytes => measureGrid(decodeUtf8(bytes)));
+function assertGridLimits(workbook: WorkbookXml): void {
+  const grids = Object.values(workbook).map(measureGrid);
   if (grids.some(grid => grid.filledRowCount > maxSheetRowCount)) {
     throw new DomainError(fileProblemMessages.tooManyRows);
   }
@@ -90,12 +73,12 @@ function convertCell(value: unknown): SheetCell {
   return typeof value === 'number' ? value : String(value ?? '');
 }
 
-export async function readXlsxSheets(bytes: Uint8Array): Promise<Sheet[]> {
+export async function readXlsxSheets(workbook: WorkbookXml): Promise<Sheet[]> {
   try {
-    const xmlEntries = extractXmlEntries(bytes);
-    assertGridLimits(xmlEntries);
+    assertGridLimits(workbook);
+    const entries = Object.entries(workbook).map(([path, xml]) => [path, strToU8(xml)]);
     // read-excel-file inflates an entry over 512 kB in a Worker, which React Native lacks.
-    const uncompressedZip = zipSync(xmlEntries, { level: 0 });
+    const uncompressedZip = zipSync(Object.fromEntries(entries), { level: 0 });
     const sheets = (await readXlsxFile(uncompressedZip.buffer as ArrayBuffer)).map(
       ({ sheet, data }) => ({
         name: sheet,

@@ -217,4 +217,14 @@ describe('refused files', () => {
     await expect(prices.previewFile(buildBytes())).rejects.toThrow(expected);
     expect([...app.phone.stored.keys()]).toEqual([]);
   });
+
+  test('a workbook that declares less XML than it has', async () => {
+    const { files, ports } = app.phone;
+    ports.archiver.unpack = (_zipPath, directory) =>
+      files.writeText(`${directory}/xl/workbook.xml`, ' '.repeat(41_000_000));
+
+    await expect(prices.previewFile(buildXlsx({ Prices: buildRows(1) }))).rejects.toThrow(
+      /too large once/,
+    );
+  });
 });
