@@ -48,11 +48,6 @@ textarea[aria-invalid] {
   visibility: hidden;
 }
 
-/* On a phone each Svg keeps its own bitmap. Without a layer, a finger move repaints all the ink. */
-#app [data-testid='ink-preview'] {
-  will-change: transform;
-}
-
 #tools {
   font: 14px/1.4 Inter-Regular;
   color: light-dark(#0f172a, #f8fafc);
