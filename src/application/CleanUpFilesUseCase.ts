@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { keptFolders } from '../domain/entities/primitives';
+import { scanPositionSchema } from '../domain/repositories/FileReferenceScan';
 import type { ValueStore } from '../domain/repositories/ValueStore';
 import { dayOf } from '../domain/services/calendar';
-import type { Core, FileReferences, Stores } from './Core';
+import type { Core, Stores } from './Core';
 import { discardFiles } from './keptFiles';
 import { temporaryFolder } from './ports/FileVault';
 import { readRecordFile, writeRecordFile } from './recordFiles';
 
 /** Per list. It keeps the stored state under the 1 MB limit, and a later run finds the remaining files. */
 const maxCandidateCount = 4000;
-/** The average number of records that a run reads, whatever the size of the store. */
+/** The most records that a run reads, whatever the size of the store. */
 const recordsPerRun = 100;
 
 const stateKey = 'fileCleanUp';
@@ -19,19 +20,27 @@ const stateSchema = z.object({
   candidatePaths: z.array(z.string()),
   /** The temporary files that the last run found. */
   temporaryPaths: z.array(z.string()).default([]),
-  runsUntilScan: z.int().default(0),
+  /** False until the store's first scan has written the retained list. */
+  hasCompletedScan: z.boolean().default(true),
 });
 type CleanUpState = z.infer<typeof stateSchema>;
-type ScanResult = Pick<CleanUpState, 'candidatePaths' | 'runsUntilScan'>;
 
-/** A failed read deletes no permanent file, and does not hold up the temporary ones. */
-const failedScan: FileReferences = {
-  referencedPaths: new Set(),
-  recordCount: 0,
-  isComplete: false,
+/** A scan that continues in the next run. It is a file because it can exceed a value's 1 MB limit. */
+const pendingScanPath = 'file-scan.json';
+const scanFormat = {
+  schema: z.object({
+    /** Equals the state's `lastRunDay`, unless the file is from another store or a run was interrupted. */
+    lastRunDay: z.string(),
+    /** The files that existed at the scan's start, less those that it has found in a record. */
+    unreferencedPaths: z.array(z.string()),
+    hasUnreadableRecord: z.boolean(),
+    position: scanPositionSchema.nullable(),
+  }),
+  maxBytes: 50_000_000,
 };
+type Scan = z.infer<typeof scanFormat.schema>;
 
-/** Lists the paths that no run deletes. It is a file because it can exceed a value's 1 MB limit. */
+/** Lists the paths that no run deletes. */
 const retainedListPath = 'retained-files.json';
 const retainedListFormat = { schema: z.array(z.string()), maxBytes: 50_000_000 };
 
@@ -40,7 +49,7 @@ const retainedListFormat = { schema: z.array(z.string()), maxBytes: 50_000_000 }
  * launch also listed it. File names are unique, so the files of an unsaved draft, a staged backup or
  * a cached page are never candidates.
  *
- * A permanent file that is unreferenced at a store's first run is never deleted: it may have come
+ * A permanent file that is unreferenced in a store's first scan is never deleted: it may have come
  * from another phone without its record, and be the only copy.
  */
 export class CleanUpFilesUseCase {
@@ -51,7 +60,7 @@ export class CleanUpFilesUseCase {
     this.stateStore = deps.openValue({
       key: stateKey,
       schema: stateSchema,
-      blank: { lastRunDay: '', candidatePaths: [], temporaryPaths: [], runsUntilScan: 0 },
+      blank: { lastRunDay: '', candidatePaths: [], temporaryPaths: [], hasCompletedScan: false },
       disposable: true,
     });
   }
@@ -71,10 +80,10 @@ export class CleanUpFilesUseCase {
       await this.listPaths([temporaryFolder]),
       state.temporaryPaths,
     );
-    const scanResult =
-      state.runsUntilScan > 0
-        ? { runsUntilScan: state.runsUntilScan - 1 }
-        : await this.deps.fileLock.run(() => this.deleteOrphans(state));
+    const scanResult = await this.deps.fileLock.run(async () => {
+      const scan = await this.advanceScan(await this.openScan(state), today);
+      return scan && this.deleteOrphans(scan, state);
+    });
     await this.stateStore.update(() => ({
       ...state,
       ...scanResult,
@@ -83,23 +92,57 @@ export class CleanUpFilesUseCase {
     }));
   }
 
-  /** Reads every record once, so a larger store waits more runs before the next scan. */
-  private async deleteOrphans({ lastRunDay, candidatePaths }: CleanUpState): Promise<ScanResult> {
-    const storedPaths = await this.listPaths(keptFolders);
-    const { referencedPaths, recordCount, isComplete } = await this.deps
-      .findReferencedFiles({ excludedKey: stateKey })
-      .catch(error => (lastRunDay === '' ? Promise.reject(error) : failedScan));
-    const unreferencedPaths = storedPaths.filter(path => !referencedPaths.has(path));
-    if (lastRunDay === '') {
+  private async openScan({ lastRunDay }: CleanUpState): Promise<Scan> {
+    // An absent or damaged file only restarts the scan.
+    const scan = await readRecordFile(this.deps.files, pendingScanPath, scanFormat).catch(
+      () => undefined,
+    );
+    return scan?.lastRunDay === lastRunDay
+      ? scan
+      : {
+          lastRunDay,
+          unreferencedPaths: await this.listPaths(keptFolders),
+          hasUnreadableRecord: false,
+          position: null,
+        };
+  }
+
+  /** Resolves the scan only once it is complete. A failed read abandons it. */
+  private async advanceScan(lastScan: Scan, today: string): Promise<Scan | undefined> {
+    const { files, scanFileReferences } = this.deps;
+    const step = await scanFileReferences({
+      position: lastScan.position,
+      maxRecordCount: recordsPerRun,
+      excludedKey: stateKey,
+    }).catch(() => undefined);
+    await files.remove(pendingScanPath);
+    const scan = step && {
+      lastRunDay: today,
+      unreferencedPaths: lastScan.unreferencedPaths.filter(path => !step.referencedPaths.has(path)),
+      hasUnreadableRecord: lastScan.hasUnreadableRecord || step.hasUnreadableRecord,
+      position: step.position,
+    };
+    if (scan?.position) {
+      await writeRecordFile(files, pendingScanPath, scan);
+      return undefined;
+    }
+    return scan;
+  }
+
+  private async deleteOrphans(
+    { unreferencedPaths, hasUnreadableRecord }: Scan,
+    { hasCompletedScan, candidatePaths }: CleanUpState,
+  ): Promise<Partial<CleanUpState>> {
+    if (!hasCompletedScan) {
       await this.writeRetainedPaths(unreferencedPaths);
     }
     const retainedPaths = new Set(await this.readRetainedPaths());
-    const orphanPaths = isComplete
-      ? unreferencedPaths.filter(path => !retainedPaths.has(path))
-      : [];
+    const orphanPaths = hasUnreadableRecord
+      ? []
+      : unreferencedPaths.filter(path => !retainedPaths.has(path));
     return {
       candidatePaths: await this.deleteListedTwice(orphanPaths, candidatePaths),
-      runsUntilScan: Math.max(0, Math.floor(recordCount / recordsPerRun) - 1),
+      hasCompletedScan: true,
     };
   }
 
@@ -120,7 +163,7 @@ export class CleanUpFilesUseCase {
     return listings.flat().map(entry => entry.path);
   }
 
-  /** If this fails or is interrupted, the state stays blank and the next launch repeats it. */
+  /** If this fails or is interrupted, `hasCompletedScan` stays false and the next scan repeats it. */
   private async writeRetainedPaths(paths: string[]): Promise<void> {
     const { files } = this.deps;
     await files.remove(retainedListPath);

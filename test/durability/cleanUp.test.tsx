@@ -188,11 +188,79 @@ test.each([
   expect([...phone.stored.keys()]).toEqual(expectedPaths);
 });
 
-test('ten runs on a store of 1,000 forms read each form once', async () => {
-  await storeFormCopies(launchApp(phone).formStore, form, 999);
-  const getMany = jest.spyOn(phone.ports.keyValue, 'getMany');
-  await runDailyCleanUps(10);
-  expect(getMany.mock.calls.flat(2).filter(key => key.startsWith('form/'))).toHaveLength(1000);
+describe('a store of 250 forms, which takes three runs to scan', () => {
+  const getNewestFormId = async () => (await launchApp(phone).formStore.allRows())[0].id;
+
+  beforeEach(() =>
+    storeFormCopies(launchApp(phone).formStore, { ...form, signatures: [], sentCopies: [] }, 249),
+  );
+
+  async function referToOrphanImage(formId) {
+    const signatures = [{ ...form.signatures[0], imageUri: 'images/orphan.png' }];
+    await launchApp(phone).formStore.update(formId, latest => ({ ...latest, signatures }));
+  }
+
+  test('has 100 forms read in a run', async () => {
+    const getMany = jest.spyOn(phone.ports.keyValue, 'getMany');
+
+    await runDailyCleanUps(1);
+
+    expect(getMany.mock.calls.flat(2).filter(key => key.startsWith('form/'))).toHaveLength(100);
+  });
+
+  test('has only the files that records refer to after two scans', async () => {
+    await runDailyCleanUps(6);
+
+    expect([...phone.stored.keys()].sort()).toEqual([
+      form.signatures[0].imageUri,
+      form.sentCopies[0].pdfUri,
+    ]);
+  });
+
+  test('keeps a candidate that a form refers to after the scan has read that form', async () => {
+    await runDailyCleanUps(4);
+    await referToOrphanImage(await getNewestFormId());
+
+    await runDailyCleanUps(2);
+
+    expect(listRemainingOrphans()).toEqual(['images/orphan.png']);
+  });
+
+  test('keeps such a candidate when the change log is lost', async () => {
+    await runDailyCleanUps(4);
+    await referToOrphanImage(await getNewestFormId());
+    damageValue(phone, 'changes/forms');
+
+    await runDailyCleanUps(4);
+
+    expect(listRemainingOrphans()).toEqual(['images/orphan.png']);
+  });
+
+  test('loses its orphans when a form is deleted before the scan reaches it', async () => {
+    await runDailyCleanUps(4);
+    await launchApp(phone).formStore.remove(form.id);
+
+    await runDailyCleanUps(2);
+
+    expect(listRemainingOrphans()).toEqual([]);
+  });
+
+  test('keeps its orphans when an earlier run of the scan met a damaged form', async () => {
+    damageValue(phone, `form/${await getNewestFormId()}`);
+
+    await runDailyCleanUps(6);
+
+    expect(listRemainingOrphans()).toEqual(orphanPaths.slice(0, 3));
+  });
+
+  test('retains the files that its first scan finds unreferenced', async () => {
+    await runDailyCleanUps(1);
+    phone.values.delete('fileCleanUp');
+
+    await runDailyCleanUps(9);
+
+    expect(listRemainingOrphans()).toEqual(orphanPaths.slice(0, 3));
+  });
 });
 
 test('a run marks a damaged form that was never opened', async () => {

@@ -17,7 +17,7 @@ import {
 } from '../../domain/merge/settingsTrees';
 import { damagedProjectRow, projectRowOf } from '../../domain/services/listing';
 import { Disk } from './Disk';
-import { findReferencedFiles } from './findReferencedFiles';
+import { scanFileReferences } from './scanFileReferences';
 import { StoredBatches } from './StoredBatches';
 import { StoredCollection } from './StoredCollection';
 import { StoredForms } from './StoredForms';
@@ -76,7 +76,7 @@ export function openStores(
     ...recordStores,
     openValue: spec => new StoredValue(disk, spec),
     batchStore: new StoredBatches(disk),
-    findReferencedFiles: ({ excludedKey }) => findReferencedFiles(disk, recordStores, excludedKey),
+    scanFileReferences: request => scanFileReferences(disk, recordStores, request),
     fileLock: new TurnQueue(),
   };
 }
