@@ -1,6 +1,7 @@
 import type { Company } from '../domain/entities/Company';
 import type { FormCatalog } from '../domain/FormCatalog';
 import type { BatchStore } from '../domain/repositories/BatchStore';
+import type { ScanRequest, ScanStep } from '../domain/repositories/FileReferenceScan';
 import type { FormStore } from '../domain/repositories/FormStore';
 import type { ProjectStore } from '../domain/repositories/ProjectStore';
 import type { OpenValue, ValueStore } from '../domain/repositories/ValueStore';
@@ -11,21 +12,14 @@ import type { SystemPorts } from './ports/SystemPorts';
 import type { FormSessions } from './sessions/FormSessions';
 import type { TurnQueue } from './TurnQueue';
 
-export interface FileReferences {
-  referencedPaths: Set<string>;
-  recordCount: number;
-  /** False if a record is unreadable, so that its files are unknown. */
-  isComplete: boolean;
-}
-
 export interface Stores {
   formStore: FormStore;
   projectStore: ProjectStore;
   companyStore: ValueStore<Company>;
   openValue: OpenValue;
   batchStore: BatchStore;
-  /** Returns every file path that occurs in a stored value other than `excludedKey`. */
-  findReferencedFiles(options: { excludedKey: string }): Promise<FileReferences>;
+  /** One step of a search for every file path that occurs in a stored value. */
+  scanFileReferences(request: ScanRequest): Promise<ScanStep>;
   /** Serializes the file clean-up with a restore, which may reuse the name of an orphaned file. */
   fileLock: TurnQueue;
 }

@@ -1,4 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { FileVault, VaultEntry } from '../../application/ports/FileVault';
 import { getParentDirectory, toAbsolutePath, toFileUri } from './nativePaths';
 
@@ -86,9 +88,13 @@ export const deviceFileVault: FileVault = {
     await assertFileExists(path);
     await fs.appendFile(toAbsolutePath(path), base64, 'base64');
   },
-  readText: async path => fs.readFile(toAbsolutePath(path), 'utf8'),
+  // The library's own 'utf8' converts byte by byte in JavaScript.
+  readText: async path =>
+    utf8toStringLoose(fromBase64(await fs.readFile(toAbsolutePath(path), 'base64'))),
   writeText: (path, text) =>
-    createExclusiveFile(path, target => fs.writeFile(target, text, 'utf8')),
+    createExclusiveFile(path, target =>
+      fs.writeFile(target, toBase64(utf8fromStringLoose(text)), 'base64'),
+    ),
   copy: (from, to) => createExclusiveFile(to, target => fs.copyFile(toAbsolutePath(from), target)),
   move: (from, to) => createExclusiveFile(to, target => fs.moveFile(toAbsolutePath(from), target)),
   remove: removePath,
