@@ -108,7 +108,7 @@ test('an RFI reaches the composer with every entered value in its PDF', async ({
   ]) {
     expect(pdf.text).toContain(expectedText);
   }
-  expect(pdf.text).toMatch(/Photo 1 · Added .+ Looking north .*Photo 2 · Added .+ Looking south/);
+  expect(pdf.text).toMatch(/Photo 1 · Added .+ Photo 2 · Added .+ Looking north Looking south/);
   expect(await hasCheckMark(pdf.pages[0], 'Cost impact')).toBe(true);
   expect(await hasCheckMark(pdf.pages[0], 'Schedule impact')).toBe(false);
 });

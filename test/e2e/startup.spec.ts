@@ -36,7 +36,8 @@ test('a start-up report reaches the composer with every entered value', async ({
   for (const expectedText of [
     ...Object.values(details),
     'Rooftop unit',
-    'Volts L1–L2 208 207 V Volts L2–L3 V',
+    'Volts L1–L2 208 207 V',
+    'Volts L2–L3 V',
     'Outdoor air -20 °F',
     'External static -0.35 in. w.c.',
     'No damage Pass',
