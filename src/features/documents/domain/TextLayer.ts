@@ -64,10 +64,16 @@ export class TextLayer {
 
   /** Readers drop a joiner that has a code to itself, so it shares one with the next character. */
   private encode(text: string): string {
-    return text.replace(/\u200d?(?:[\ud800-\udbff][\udc00-\udfff]|[^])/g, character => {
-      const code = this.codes.get(character) ?? hexWord(this.codes.size + 1);
-      this.codes.set(character, code);
-      return code;
-    });
+    let hex = '';
+    for (const character of text.match(/\u200d?(?:[\ud800-\udbff][\udc00-\udfff]|[^])/g) ?? []) {
+      hex += this.codes.get(character) ?? this.assignCode(character);
+    }
+    return hex;
+  }
+
+  private assignCode(character: string): string {
+    const code = hexWord(this.codes.size + 1);
+    this.codes.set(character, code);
+    return code;
   }
 }
