@@ -29,7 +29,7 @@ export {
   type FieldStore,
 } from './fields/FieldStore';
 export { HookFormProvider } from './fields/HookFormProvider';
-export { PinnedTextScope, useIsSingleColumn } from './fontScale';
+export { PinnedTextScope, useFontScale, useIsSingleColumn } from './fontScale';
 export { Glyph, GlyphTile, type GlyphShape } from './Glyph';
 export { ChoiceField, TickField, TickRow, TicksField } from './inputs/choices';
 export { DateBox } from './inputs/DateBox';

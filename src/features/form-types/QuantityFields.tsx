@@ -1,15 +1,33 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { NumberField, PickField, type RowFieldsProps } from '../../components';
+import {
+  NumberField,
+  PickField,
+  useFieldValue,
+  useFontScale,
+  type RowFieldsProps,
+} from '../../components';
+import { isInvalidInput, type NumericInput } from '../../domain/entities/NumericInput';
+import { formatNumericInput } from '../../domain/services/formatNumericInput';
 import { useLocale } from '../../hooks';
 import { unitVocabulary } from './units';
+
+/** The most characters that a quantity shows while three cells share a line at 360 pt. */
+const maxNarrowLength = 4;
 
 /** An item's quantity and unit. Render it inside `Cells`. */
 export function QuantityFields({
   name,
   rowNumber,
 }: Pick<RowFieldsProps, 'name' | 'rowNumber'>): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
+  const fontScale = useFontScale();
+  const quantity = useFieldValue<NumericInput>(`${name}.qty`) ?? null;
+  const isNarrow =
+    fontScale <= 1 &&
+    !isInvalidInput(quantity) &&
+    formatNumericInput(quantity, locale).length <= maxNarrowLength;
   return (
     <>
       <NumberField
@@ -17,7 +35,7 @@ export function QuantityFields({
         kind="quantity"
         label={t(msg`Quantity`)}
         spoken={t(msg`Item ${rowNumber} quantity`)}
-        className="grow basis-16"
+        className={`grow ${isNarrow ? 'basis-16' : 'basis-24'}`}
       />
       <PickField
         name={`${name}.unit`}

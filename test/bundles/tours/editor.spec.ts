@@ -22,6 +22,18 @@ test('a negative quantity shows an inline error', async ({ app }) => {
   expect(app.getScreenText()).toContain('Cannot be negative');
 });
 
+for (const fontScale of [1, 1.25]) {
+  test(`an item’s cells pass the layout audit with text at ${fontScale}×`, async ({ launch }) => {
+    const app = await launch({ fontScale });
+    await createForm(app, 'Work Order');
+    await app.tap('Add item');
+    await app.enterText('Item 1 quantity', '1/0');
+    await app.enterText('Item 1 quantity', '12500.25');
+
+    expect(app.getElement('Item 1 quantity', 'textbox').frame.width).toBeGreaterThan(120);
+  });
+}
+
 test('a row keeps its input, text and error when the row above is removed', async ({ app }) => {
   await createForm(app, 'Work Order');
   await app.tap('Add item');

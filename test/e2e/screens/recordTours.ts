@@ -71,6 +71,8 @@ export async function tourRecipients(app, inspect) {
   await app.chooseRecipients('Omar Haddad', 'Use for every Tool Box Meeting on this project');
   await app.mail();
   await app.tap('Send');
+  await app.tap('Copy to');
+  await inspect('copies');
   await app.tap('Back');
   await app.tap('Projects', 'tab');
   await openView(app, 'Harbour View');
