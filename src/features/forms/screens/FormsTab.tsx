@@ -80,7 +80,7 @@ export function FormsTab({ notice, FilterRow }: FormsTabProps): ReactElement {
             <View className="flex-1">
               <SearchBox
                 label={t(msg`Search forms`)}
-                placeholder={isSingleColumn ? t(msg`Search`) : t(msg`Search any word or number`)}
+                placeholder={isSingleColumn ? t(msg`Search`) : t(msg`Search forms`)}
                 value={model.searchText}
                 onChangeText={model.setSearchText}
               />
