@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import equal from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pill, PillGroup, TickRow, TitledGroup, type Choice } from '../../../components';
 import { useLocale } from '../../../hooks';
@@ -97,7 +98,7 @@ export function TypeScopeGroup({
   );
 }
 
-export function ProjectScopeGroup({ scope, options, onChange }: ScopeGroupProps): ReactElement {
+function ProjectChoices({ scope, options, onChange }: ScopeGroupProps): ReactElement {
   const { t } = useLocale();
   const tickedIds = scope.projectIds === 'all' ? undefined : scope.projectIds;
   return (
@@ -126,3 +127,6 @@ export function ProjectScopeGroup({ scope, options, onChange }: ScopeGroupProps)
     </TitledGroup>
   );
 }
+
+/** It can list hundreds of projects, and each step of an export renders the screen with new `options`. */
+export const ProjectScopeGroup = memo(ProjectChoices, equal);

@@ -1,5 +1,5 @@
 import { msg } from '@lingui/core/macro';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { catalogToken, clockToken } from '../../../application/sharedTokens';
 import { useAttempt, useCancellableTask, type Choice } from '../../../components';
 import type { FormRow } from '../../../domain/entities/FormRow';
@@ -88,7 +88,7 @@ export function useExportScreen(projectId: string | undefined): ExportScreenMode
     page: { ...sources, data },
     scope,
     progress,
-    changeScope: change => setScope(current => ({ ...current, ...change })),
+    changeScope: useCallback(change => setScope(current => ({ ...current, ...change })), []),
     exportRows: rows =>
       attempt(locale.t(msg`Could not export`), () => runTask(task => exportForms(rows, task))),
     cancelExport: cancelTask,
