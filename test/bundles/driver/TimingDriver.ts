@@ -8,12 +8,17 @@ import { createScreenError, hasRole, listElements } from './findElement';
 const responseWindowMs = 900;
 const conditionTimeoutMs = 600_000;
 
-function isInViewport(view: NativeView): boolean {
+function isVisible(view: NativeView): boolean {
   const { y, height } = getWindowRect(view);
-  return listAncestors(view)
-    .filter(ancestor => getScrollAxis(ancestor) === 'y')
-    .map(getWindowRect)
-    .every(viewport => y < viewport.y + viewport.height && y + height > viewport.y);
+  const ancestors = listAncestors(view);
+  // FlashList keeps its rows transparent until it has measured them.
+  return (
+    ancestors.every(({ props }) => props.opacity !== 0) &&
+    ancestors
+      .filter(ancestor => getScrollAxis(ancestor) === 'y')
+      .map(getWindowRect)
+      .every(viewport => y < viewport.y + viewport.height && y + height > viewport.y)
+  );
 }
 
 /** Measures the app's CPU time in milliseconds. Each `action` is one call of a driver method. */
@@ -27,7 +32,7 @@ export class TimingDriver extends AppDriver {
   /** Like `listNames`, without the elements that are scrolled out of view. */
   listVisibleNames(role?: string): string[] {
     return listElements(this.host.rootView)
-      .filter(view => hasRole(view, role) && isInViewport(view))
+      .filter(view => hasRole(view, role) && isVisible(view))
       .map(getAccessibleName);
   }
 
