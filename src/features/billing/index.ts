@@ -7,5 +7,6 @@ export { listBillingChoices } from './hooks/listBillingChoices';
 export { useBillingActions, type BillingActions } from './hooks/useBillingActions';
 export { usePaymentReconciliation } from './hooks/usePaymentReconciliation';
 export { usePaymentTargetQuestion } from './hooks/usePaymentTargetQuestion';
+export { useUndoVoidQuestion } from './hooks/useUndoVoidQuestion';
 export { BillingDefaultsScreen } from './screens/BillingDefaultsScreen';
 export { BookkeepingScreen } from './screens/BookkeepingScreen';

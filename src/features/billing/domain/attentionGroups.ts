@@ -45,6 +45,16 @@ const attentionFilters: AttentionFilter[] = [
     selectRows: listUnbilledRows,
   },
   {
+    // Its sources are no longer unbilled and it is not yet owed, so no other count holds that work.
+    id: 'unsentInvoices',
+    label: msg`Invoices not sent`,
+    selectRows: (rows, today) =>
+      rows.filter(
+        ({ billing, status, date }) =>
+          billing?.sourceIds && billing.stage === 'open' && status === 'draft' && date < today,
+      ),
+  },
+  {
     id: 'owed',
     label: msg`Owed`,
     amountName: 'balance',

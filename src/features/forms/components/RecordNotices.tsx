@@ -17,6 +17,7 @@ import {
   hasOutdatedDetails,
 } from '../../../domain/services/printedDetails';
 import { useLocale, useService } from '../../../hooks';
+import { useUndoVoidQuestion } from '../../billing';
 import { voidFormToken } from '../application/VoidFormUseCase';
 import { MergeNotices } from './MergeNotices';
 
@@ -29,7 +30,14 @@ export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement 
   const voidForm = useService(voidFormToken);
   const prompts = useFormPrompts();
   const { attempt } = useAttempt();
+  const confirmUndoVoid = useUndoVoidQuestion();
   const projectName = getOutdatedProjectName(opened);
+
+  const undoVoid = async (): Promise<void> => {
+    if (await confirmUndoVoid(opened)) {
+      await voidForm.execute(form.id, false);
+    }
+  };
   return (
     <>
       <MergeNotices form={form} />
@@ -45,7 +53,7 @@ export function RecordNotices({ opened }: { opened: OpenedForm }): ReactElement 
             label={t(msg`Undo void`)}
             look="outline"
             className="grow"
-            onPress={() => attempt(t(msg`Could not save`), () => voidForm.execute(form.id, false))}
+            onPress={() => attempt(t(msg`Could not save`), undoVoid)}
           />
         </Callout>
       )}

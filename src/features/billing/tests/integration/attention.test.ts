@@ -27,6 +27,12 @@ test('a ticket that went out with its invoice is not counted as unsent', async (
   expect(await app.readAttention()).toEqual({ owed: '1 $1,000.00' });
 });
 
+test('sent work stays in a count while its invoice is left as a draft', async () => {
+  await app.startInvoice([(await app.startSent({ kind: 'ticket' })).id]);
+  app.advanceDays(1);
+  expect(await app.readAttention()).toEqual({ unsentInvoices: '1' });
+});
+
 test('an RFI is counted once its date has passed', async () => {
   await app.actions.send((await app.actions.start('rfi', { neededBy: '2027-03-12' })).id);
   app.advanceDays(4);

@@ -35,6 +35,18 @@ test('markup, "No tax" and a credit are behind "More details"', async () => {
   await expectText('total', '$950.00');
 });
 
+test('undoing an invoice’s Void asks if its work has been billed again', async () => {
+  const source = await app.startSigned();
+  const invoice = await app.startInvoice([source.id]);
+  await app.actions.edit(invoice.id, {}, { voidedOn: '2027-03-10' });
+  const replacement = await app.startInvoice([source.id]);
+  const { tap } = await openEditor(invoice.number);
+  await tap('Undo void');
+  await screen.findByText(`Work on this invoice is also billed on ${replacement.number}.`);
+  await tap('Cancel');
+  expect((await app.core.formStore.get(invoice.id)).voidedOn).toBe('2027-03-10');
+});
+
 test('with separate series, a change of kind renumbers a draft', async () => {
   await app.actions.saveCompany({ hasOwnSeries: true });
   await app.startDraft();
