@@ -17,5 +17,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/jestHooks.js'],
+  // A larger worker takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 60_000,
 };
