@@ -4,6 +4,7 @@ const linguiConfigs = require('./eslint.lingui');
 
 /** The features that each feature may import, through their barrels. */
 const featureImports = {
+  backup: ['billing'],
   billing: ['company', 'delivery', 'form-types'],
   delivery: ['attachments'],
   export: ['delivery'],

@@ -1,4 +1,6 @@
+import type { FieldForm } from '../../../domain/entities/FieldForm';
 import { listRequiredFiles } from '../../../domain/services/formFiles';
+import { findReceiptHolders, listRemovedReceiptIds } from '../../billing/domain';
 import {
   companyPath,
   getFormPath,
@@ -19,6 +21,16 @@ export interface ExportedRecords {
     'phone' | 'projectName' | 'company' | 'projects' | 'forms' | 'sections'
   >;
   unreadableCount: number;
+}
+
+/**
+ * The forms to which payments of `form` have moved. A backup without them would remove those
+ * payments on the phone that restores it.
+ */
+async function listPaymentHolderIds({ formStore }: BackupDeps, form: FieldForm): Promise<string[]> {
+  const receiptIds = listRemovedReceiptIds(form);
+  const rows = receiptIds.length > 0 ? await formStore.allRows() : [];
+  return findReceiptHolders(rows, receiptIds).map(({ id }) => id);
 }
 
 /** Writes each readable record of `selection` as JSON, holding one in memory at a time. */
@@ -52,15 +64,23 @@ export async function exportRecords(
 
   const projectIds = new Set(selection.projectIds);
   const forms: { path: string; createdAt: string }[] = [];
-  for (const [index, id] of formIds.entries()) {
+  const selectedIds = new Set(formIds);
+  // The loop also visits the ids that it adds.
+  const exportedIds = new Set(formIds);
+  let visitedCount = 0;
+  for (const id of exportedIds) {
     const form = await readRecord(formStore.get(id));
     if (form) {
       const path = getFormPath(form);
       await writer.writeRecord(path, form, listRequiredFiles(form, catalog.of(form.type)));
       forms.push({ path, createdAt: form.createdAt });
-      projectIds.add(form.projectId);
+      // A project's backup must not hold another project's contacts.
+      if (scope !== 'project' || selectedIds.has(id)) {
+        projectIds.add(form.projectId);
+      }
+      (await listPaymentHolderIds(deps, form)).forEach(holderId => exportedIds.add(holderId));
     }
-    onProgress((index + 1) / formIds.length);
+    onProgress(++visitedCount / exportedIds.size);
   }
   if (scope === 'newWork') {
     // The change log is in the order of edits, which is not that of the list.

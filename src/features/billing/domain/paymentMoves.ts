@@ -1,6 +1,9 @@
 import type { FormCommand } from '../../../domain/commands/FormCommand';
 import { editFields } from '../../../domain/commands/editCommands';
+import type { FieldForm } from '../../../domain/entities/FieldForm';
 import type { FormRow } from '../../../domain/entities/FormRow';
+import { getTrackingPath } from '../../../domain/merge/formTree';
+import { getParentPath, joinPath, orderKey } from '../../../domain/merge/RecordTree';
 import type { ReceivedPayment, WorkOrderData } from '../../form-types/domain';
 import { findInvoices } from './invoiceLinks';
 
@@ -29,6 +32,23 @@ export const changePayments =
       'data.payments': change((opened.form.data as WorkOrderData).payments),
       'data.isUntracked': false,
     })(opened);
+
+/** The receipts that `form` once held and no longer does, from the stamps of their removals. */
+export function listRemovedReceiptIds({ changeStamps, data }: FieldForm): string[] {
+  const paymentsPath = joinPath(getTrackingPath('data'), 'payments');
+  return Object.keys(changeStamps)
+    .filter(path => getParentPath(path) === paymentsPath)
+    .map(path => path.slice(paymentsPath.length + 1))
+    .filter(
+      key => key !== orderKey && !(data as WorkOrderData).payments.some(({ id }) => id === key),
+    )
+    .map(paymentId => parsePaymentId(paymentId).receiptId);
+}
+
+export const findReceiptHolders = (rows: FormRow[], receiptIds: string[]): FormRow[] =>
+  rows.filter(row =>
+    row.billing?.paymentIds?.some(id => receiptIds.includes(parsePaymentId(id).receiptId)),
+  );
 
 export interface PaymentMove {
   formId: string;

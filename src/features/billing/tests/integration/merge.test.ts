@@ -1,5 +1,6 @@
 import { createBillingActions } from '../../../../../test/billingActions';
 import { createDevice, joinDevice } from '../../../backup/tests/support/testDevice';
+import { moveFormToken } from '../../../forms/application/MoveFormUseCase';
 import { formPaymentsToken } from '../../application/FormPaymentsUseCase';
 import { buildItems } from '../launchBillingApp';
 
@@ -46,4 +47,33 @@ test('a payment that arrives by restore moves to the invoice with no action by t
   await invoiceSaved;
   stopReconciling();
   expect(await billing.readPaymentAmounts()).toEqual({ 'INV-0001': [50] });
+});
+
+describe('a project’s backup, after a deposit has moved to an invoice on another project', () => {
+  beforeEach(async () => {
+    const billing = createBillingActions(office.services);
+    const { projectId } = await office.formStore.get(ticketId);
+    await billing.addPayment(ticketId, 50);
+    await foreman.restoreFrom(office);
+    const invoice = await billing.startInvoice([ticketId]);
+    const otherProject = await office.addProject({ name: 'Depot' });
+    await office.services(moveFormToken).execute(invoice.id, otherProject.id);
+    await foreman.restoreBackup(await office.createBackup({ scope: 'project', projectId }));
+  });
+
+  test('keeps the deposit on the phone that restores it', async () => {
+    const amounts = await createBillingActions(foreman.services).readPaymentAmounts();
+    expect(amounts).toEqual({ 'INV-0001': [50] });
+  });
+
+  test('holds none of the other project’s contacts', async () => {
+    const rows = await foreman.projectStore.allRows();
+    expect(rows.map(row => row.contactCount).sort()).toEqual([0, 2]);
+  });
+
+  test('does not keep those contacts from arriving later', async () => {
+    await foreman.restoreFrom(office);
+    const rows = await foreman.projectStore.allRows();
+    expect(rows.map(row => row.contactCount)).toEqual([2, 2]);
+  });
 });
