@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import {
   NumberField,
   PickField,
-  useFieldValue,
+  useDerivedFieldValue,
   useFontScale,
   type RowFieldsProps,
 } from '../../components';
@@ -23,11 +23,13 @@ export function QuantityFields({
   const locale = useLocale();
   const { t } = locale;
   const fontScale = useFontScale();
-  const quantity = useFieldValue<NumericInput>(`${name}.qty`) ?? null;
-  const isNarrow =
-    fontScale <= 1 &&
-    !isInvalidInput(quantity) &&
-    formatNumericInput(quantity, locale).length <= maxNarrowLength;
+  const isNarrow = useDerivedFieldValue(
+    [`${name}.qty`],
+    (quantity: NumericInput = null) =>
+      fontScale <= 1 &&
+      !isInvalidInput(quantity) &&
+      formatNumericInput(quantity, locale).length <= maxNarrowLength,
+  );
   return (
     <>
       <NumberField
