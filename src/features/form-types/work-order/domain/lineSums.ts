@@ -23,9 +23,6 @@ export interface LineSums {
 
 const chunkSize = 16;
 
-/** By a chunk's first line. Lines are immutable, so equal references have equal sums. */
-const chunkCache = new WeakMap<PricedLine, { lines: PricedLine[]; sums: LineSums }>();
-
 export const getLineCount = (line: PricedLine): NumericInput =>
   'hours' in line ? line.hours : line.qty;
 
@@ -52,20 +49,36 @@ const combineSums = (parts: LineSums[]): LineSums => ({
   hasOversizedLine: parts.some(({ hasOversizedLine }) => hasOversizedLine),
 });
 
-function sumChunk(lines: PricedLine[]): LineSums {
-  const firstLine = lines[0] as PricedLine;
-  const cached = chunkCache.get(firstLine);
-  if (
-    cached?.lines.length === lines.length &&
-    cached.lines.every((line, index) => line === lines[index])
-  ) {
-    return cached.sums;
-  }
-  const sums = combineSums(lines.map(sumOneLine));
-  chunkCache.set(firstLine, { lines, sums });
-  return sums;
+/** Caches `computeSums` by its first item, for as long as `isSame` holds for every item. */
+function memoizeSums<Item extends object>(
+  computeSums: (items: Item[]) => LineSums,
+  isSame: (cachedItem: Item, item: Item) => boolean,
+): (items: Item[]) => LineSums {
+  const cache = new WeakMap<object, { items: Item[]; sums: LineSums }>();
+  return items => {
+    const key = items[0] ?? items;
+    const cached = cache.get(key);
+    if (
+      cached?.items.length === items.length &&
+      cached.items.every((cachedItem, index) => isSame(cachedItem, items[index] as Item))
+    ) {
+      return cached.sums;
+    }
+    const sums = computeSums(items);
+    cache.set(key, { items, sums });
+    return sums;
+  };
 }
 
-/** After an edit to one line, only its chunk is computed again. `lines` must never be mutated. */
+const hasSameAmount = (first: PricedLine, second: PricedLine): boolean =>
+  first === second ||
+  (getLineCount(first) === getLineCount(second) &&
+    first.rate === second.rate &&
+    first.isUntaxed === second.isUntaxed);
+
+const sumChunk = memoizeSums(lines => combineSums(lines.map(sumOneLine)), hasSameAmount);
+const combineChunks = memoizeSums(combineSums, Object.is);
+
+/** After an edit to an amount, only its chunk is computed again. `lines` must never be mutated. */
 export const sumLines = (lines: PricedLine[]): LineSums =>
-  combineSums(splitIntoChunks(chunkSize, lines).map(sumChunk));
+  combineChunks(splitIntoChunks(chunkSize, lines).map(sumChunk));
