@@ -20,7 +20,9 @@ function setAtPath<Target>(target: Target, [key, ...rest]: string[], value: unkn
   const nextChild = setAtPath(child, rest, value);
   return nextChild === child
     ? target
-    : (Object.assign(Array.isArray(target) ? [] : {}, target, { [key]: nextChild }) as Target);
+    : (Object.assign(Array.isArray(target) ? target.slice() : { ...(target as object) }, {
+        [key]: nextChild,
+      }) as Target);
 }
 
 export const editFields =

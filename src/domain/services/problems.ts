@@ -12,7 +12,9 @@ function collectRejected(value: object, path: string, found: FieldProblem[]): vo
     return;
   }
   const previousCount = found.length;
-  for (const [key, child] of Object.entries(value)) {
+  // `Object.entries` would allocate a pair for every row on each keystroke.
+  for (const key in value) {
+    const child = (value as Record<string, unknown>)[key];
     if (typeof child === 'object' && child !== null && !validObjects.has(child)) {
       collectRejected(child, `${path}.${key}`, found);
     }
