@@ -34,6 +34,8 @@ export class MemoryFileSystem {
   availableBytes = 5e9;
   /** The part of `availableBytes` that iOS frees on demand, which `NSFileSystemFreeSize` omits. */
   purgeableBytes = 0;
+  /** The phone's clock, in milliseconds since the epoch. */
+  getTime = () => Date.now();
 
   private readonly entries = new Map<string, Entry>([
     ['/', { modifiedAtMs: 0, size: 0, childNames: new Set() }],
@@ -68,7 +70,7 @@ export class MemoryFileSystem {
   createDirectory(path: string) {
     if (!this.exists(path)) {
       this.createDirectory(dirname(path));
-      this.addEntry(path, { modifiedAtMs: Date.now(), size: 0, childNames: new Set() });
+      this.addEntry(path, { modifiedAtMs: this.getTime(), size: 0, childNames: new Set() });
     }
   }
 
@@ -87,7 +89,7 @@ export class MemoryFileSystem {
   /** Creates a missing file, which stays behind empty if `bytes` do not fit. */
   appendFile(path: string, bytes: Uint8Array | string) {
     if (!this.exists(path)) {
-      this.addEntry(path, { modifiedAtMs: Date.now(), size: 0, chunks: [] });
+      this.addEntry(path, { modifiedAtMs: this.getTime(), size: 0, chunks: [] });
     }
     const chunk = Buffer.from(bytes);
     if (chunk.length > this.availableBytes) {
@@ -95,7 +97,7 @@ export class MemoryFileSystem {
     }
     this.getChunks(path).push(chunk);
     this.getEntry(path).size += chunk.length;
-    this.setModifiedTime(path, Date.now());
+    this.setModifiedTime(path, this.getTime());
     this.availableBytes -= chunk.length;
   }
 

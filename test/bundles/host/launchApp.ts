@@ -92,6 +92,7 @@ export async function launchApp({
       return frame && { width: frame.width * pixelRatio, height: frame.height * pixelRatio };
     },
   });
+  device.fileSystem.getTime = () => clock.now;
   device.locale = getLocaleSettings(settings.locale);
   hostCpu.measure(() => writeStorage(device, storage));
 
