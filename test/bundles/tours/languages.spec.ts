@@ -16,6 +16,7 @@ test('a form is filled in in Spanish, signed in French and e-mailed in English',
   await app.tap('Elegir peligros');
   await app.tap('Escalera');
   await app.tap('Listo');
+  await app.tap('Riesgo del peligro 1');
   await app.tap('Alto');
   await app.tap('Casco');
   expect(app.getValue('Descripción del peligro 1')).toBe('Escalera');

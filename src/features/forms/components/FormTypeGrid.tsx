@@ -26,7 +26,7 @@ export function FormTypeGrid({ title, types, onSelect }: FormTypeGridProps): Rea
             aria-label={t(name)}
             accessibilityHint={t(purpose)}
             onPress={() => onSelect(type)}
-            className="grow basis-2/5 gap-1"
+            className="grow basis-2/5 gap-1 !px-3"
           >
             <GlyphTile icon={icon} />
             <Txt variant="strong" className="mt-1">
