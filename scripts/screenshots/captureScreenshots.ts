@@ -138,6 +138,6 @@ test('office', async ({ app, page }) => {
   await app.tap('Back');
   await app.tap('Back');
   await app.tap('Settings', 'tab');
-  await app.tap('Backup and restore');
+  await app.tap(/^Backup and restore/);
   await saveImageRow('office', [project, exportOptions, await captureScreen(page)]);
 });

@@ -122,7 +122,7 @@ export async function tourSettings(app, inspect) {
   await inspect('crash reports');
   await app.tap('Back');
 
-  await openView(app, 'Backup and restore');
+  await openView(app, /^Backup and restore/, 'Backup and restore');
   await inspect('backup');
   const { name, bytes } = await app.download(() => app.tap('Save backup'));
   await expect(app.text(/^Last backup/).last()).toBeVisible();

@@ -2,7 +2,7 @@ import { expect } from './app';
 
 export async function openBackupScreen(app) {
   await app.tap('Settings', 'tab');
-  await app.tap('Backup and restore');
+  await app.tap(/^Backup and restore/);
 }
 
 /** From any tab. `download` is a result of `app.download`. */
