@@ -31,10 +31,11 @@ export async function tourRecord(app, inspect) {
   await editRate(app, '160');
   await expect(app.text(/^Changed since it was sent/)).toBeVisible();
   await inspect('changed-since-sent banner');
-  await app.sharedPdf();
+  // The review returns after each edit of the incomplete row.
+  await app.sharedPdf({ acceptReview: true });
   await app.tap('Not sent');
   await app.fill({ 'Item 1 rate': '170' });
-  await app.sharedPdf();
+  await app.sharedPdf({ acceptReview: true });
 
   await app.tap('More');
   await openView(app, 'History');
