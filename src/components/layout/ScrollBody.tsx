@@ -10,9 +10,12 @@ export const ScrollToContext = createContext<(view: View) => void>(() => undefin
 export function ScrollBody({
   children,
   className = 'gap-6 p-4',
+  isFocusable,
 }: {
   children: ReactNode;
   className?: string;
+  /** For content with no control, which a hardware keyboard could not otherwise scroll. */
+  isFocusable?: boolean;
 }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -26,6 +29,7 @@ export function ScrollBody({
   return (
     <ScrollView
       ref={scroller}
+      focusable={isFocusable}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     >

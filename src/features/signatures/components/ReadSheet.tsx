@@ -58,7 +58,7 @@ function ReadContent({ part }: { part: PartView }): ReactElement {
     { kind: 'text', title: '', text: heading.letterhead.footer },
   ];
   return (
-    <ScrollBody>
+    <ScrollBody isFocusable>
       {blocks.map((block, index) => (
         <ReadBlock key={index} block={block} />
       ))}
