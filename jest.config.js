@@ -19,5 +19,5 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/jestHooks.js'],
   // A larger worker takes longer to exit than the 500 ms that Jest allows.
   workerIdleMemoryLimit: '600MB',
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -1,4 +1,11 @@
-import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { App } from '../App';
 import { testPhone } from './standIns/testPhone';
@@ -12,6 +19,9 @@ export async function completeSceneLayout() {
   fireEvent(scene, 'layout');
 }
 
+/** `user.press` holds in real time, so a stalled process would fire the row's long press. */
+export const pressFormRow = row => fireEventAsync.press(row);
+
 /** Mounts the whole app on a test phone. */
 export function renderApp(phone = testPhone()) {
   render(<App ports={phone.ports} />);
@@ -20,8 +30,10 @@ export function renderApp(phone = testPhone()) {
     phone,
     user,
     /** Waits until the control is enabled, as a destructive button is only after its guard. */
-    tap: async (name, role = 'button') =>
-      user.press(await screen.findByRole(role, { name, disabled: false })),
+    tap: async (name, role = 'button') => {
+      const control = await screen.findByRole(role, { name, disabled: false });
+      await (control.props.testID === 'form-row' ? pressFormRow(control) : user.press(control));
+    },
     fill: async (label, text) => user.paste(await screen.findByLabelText(label), text),
   };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createBackup } from '../../../../../test/backupActions';
 import { launchTestApp } from '../../../../../test/launchTestApp';
-import { renderApp } from '../../../../../test/renderApp';
+import { pressFormRow, renderApp } from '../../../../../test/renderApp';
 
 test('a restore does not start while a draft cannot be saved', async () => {
   const { phone, actions } = launchTestApp();
@@ -14,8 +14,8 @@ test('a restore does not start while a draft cannot be saved', async () => {
       throw new Error('ENOSPC');
     }
   };
-  const { user, tap, fill } = renderApp(phone);
-  await user.press(await screen.findByTestId('form-row'));
+  const { tap, fill } = renderApp(phone);
+  await pressFormRow(await screen.findByTestId('form-row'));
   await fill('Remarks', 'Unsaved remark');
   await tap('Back');
   await tap('Settings', 'tab');

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../../../../test/renderApp';
+import { pressFormRow, renderApp } from '../../../../../test/renderApp';
 import { launchBillingApp } from '../launchBillingApp';
 
 let app;
@@ -10,7 +10,7 @@ beforeEach(async () => {
 
 async function openEditor(number) {
   const driver = renderApp(app.phone);
-  await driver.user.press(await screen.findByText(number));
+  await pressFormRow(await screen.findByText(number));
   await screen.findByTestId('total');
   return driver;
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { coreToken } from '../../../../../dev/coreToken';
 import { launchTestApp, renderPdfText } from '../../../../../test/launchTestApp';
-import { completeSceneLayout, renderApp } from '../../../../../test/renderApp';
+import { completeSceneLayout, pressFormRow, renderApp } from '../../../../../test/renderApp';
 import { moveFormToken } from '../../../forms/application/MoveFormUseCase';
 import { removeProjectToken } from '../../../projects/application/RemoveProjectUseCase';
 import { formHistoryToken } from '../../application/FormHistoryUseCase';
@@ -29,7 +29,7 @@ async function createSupersededVersion() {
 
 async function selectMenuItem(label) {
   const app = renderApp(phone);
-  await app.user.press(await screen.findByTestId('form-row'));
+  await pressFormRow(await screen.findByTestId('form-row'));
   await app.tap('More');
   await app.tap(label);
   return app;

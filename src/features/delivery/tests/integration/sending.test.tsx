@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchTestApp } from '../../../../../test/launchTestApp';
-import { completeSceneLayout, renderApp } from '../../../../../test/renderApp';
+import { completeSceneLayout, pressFormRow, renderApp } from '../../../../../test/renderApp';
 import { jpegBytes } from '../../../../../test/standIns/scenePainter';
 
 async function openTransmittal({ companyName = 'Northline', prepareForm = async () => {} } = {}) {
@@ -11,7 +11,7 @@ async function openTransmittal({ companyName = 'Northline', prepareForm = async 
   await actions.edit(id, {}, { to: project.contacts[0] });
   await prepareForm(actions, id);
   const app = renderApp(phone);
-  await app.user.press(await screen.findByTestId('form-row'));
+  await pressFormRow(await screen.findByTestId('form-row'));
   return app;
 }
 

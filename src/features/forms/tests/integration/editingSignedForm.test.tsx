@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchTestApp } from '../../../../../test/launchTestApp';
-import { renderApp } from '../../../../../test/renderApp';
+import { pressFormRow, renderApp } from '../../../../../test/renderApp';
 
 let app, signedForm;
 
@@ -11,7 +11,7 @@ beforeEach(async () => {
   const form = await actions.start('workOrder', { labour: [{ desc: '', hours: 3, rate: 40 }] });
   signedForm = await actions.sign(form.id);
   app = renderApp(phone);
-  await app.user.press(await screen.findByTestId('form-row'));
+  await pressFormRow(await screen.findByTestId('form-row'));
   fireEvent.changeText(await screen.findByLabelText('Labour 1 hours'), '8');
   await screen.findByText('This form has been signed');
 });

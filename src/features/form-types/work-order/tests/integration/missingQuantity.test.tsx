@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { launchTestApp } from '../../../../../../test/launchTestApp';
-import { renderApp } from '../../../../../../test/renderApp';
+import { pressFormRow, renderApp } from '../../../../../../test/renderApp';
 
 async function openWorkOrder(qty) {
   const { phone, actions } = launchTestApp();
   await actions.start('workOrder', { items: [{ desc: 'Motor', qty, unit: 'ea', rate: 486 }] });
   const app = renderApp(phone);
-  await app.user.press(await screen.findByTestId('form-row'));
+  await pressFormRow(await screen.findByTestId('form-row'));
   return app;
 }
 
