@@ -21,19 +21,19 @@ function ReadingFields({ name, rowNumber, removeButton }: RowFieldsProps): React
   const { t } = useLocale();
   return (
     <>
+      <TextField
+        name={`${name}.param`}
+        label={t(msg`Parameter`)}
+        spoken={t(msg`Reading ${rowNumber} parameter`)}
+      />
       <RowLead button={removeButton}>
-        <TextField
-          name={`${name}.param`}
-          label={t(msg`Parameter`)}
-          spoken={t(msg`Reading ${rowNumber} parameter`)}
+        <PickField
+          name={`${name}.unit`}
+          options={readingUnitOptions}
+          label={t(msg`Unit`)}
+          spoken={t(msg`Reading ${rowNumber} unit`)}
         />
       </RowLead>
-      <PickField
-        name={`${name}.unit`}
-        options={readingUnitOptions}
-        label={t(msg`Unit`)}
-        spoken={t(msg`Reading ${rowNumber} unit`)}
-      />
     </>
   );
 }
