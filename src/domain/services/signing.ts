@@ -59,7 +59,7 @@ export function listSignerNames(signatures: Signature[]): string[] {
  * unsigned crew rows are omitted, and an empty crew has one unnamed slot so that its PDF prints
  * "Not signed".
  */
-export function slotsOf(
+export function listSlotStates(
   form: Signable,
   { signedBy }: FormDefinition,
   sectionId?: string,
@@ -81,7 +81,9 @@ export function slotsOf(
 
 /** The slots of the main part, then those of each section. */
 export const listAllSlots = (form: Signable, definition: FormDefinition): SlotState[] =>
-  listPartIds(form.data, definition).flatMap(sectionId => slotsOf(form, definition, sectionId));
+  listPartIds(form.data, definition).flatMap(sectionId =>
+    listSlotStates(form, definition, sectionId),
+  );
 
 /**
  * The signatures of `signed` that still have a slot in `changed`, and whose section is the same
@@ -100,7 +102,7 @@ export function listValidSignatures(
   const candidate = { data: changed.data, signatures: signed.signatures };
   return listPartIds(changed.data, definition)
     .filter(isUnchanged)
-    .flatMap(sectionId => slotsOf(candidate, definition, sectionId))
+    .flatMap(sectionId => listSlotStates(candidate, definition, sectionId))
     .flatMap(({ signature }) => signature ?? []);
 }
 
@@ -141,7 +143,7 @@ export function getPartProgress(
   definition: FormDefinition,
   sectionId: string | undefined,
 ): FormRow['progress'] {
-  const slots = slotsOf(form, definition, sectionId);
+  const slots = listSlotStates(form, definition, sectionId);
   const signedCount = slots.filter(({ signature }) => signature).length;
   return crewRulesOf(definition) && signedCount > 0
     ? { signedCount, slotCount: slots.length }

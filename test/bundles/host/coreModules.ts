@@ -12,7 +12,9 @@ export function createNoOpMethods(...names: string[]): Record<string, () => void
   return Object.fromEntries(names.map(name => [name, () => {}]));
 }
 
-export const withConstants = (constants: object): object => ({ getConstants: () => constants });
+export const createConstantsModule = (constants: object): object => ({
+  getConstants: () => constants,
+});
 
 const eventEmitterMethods = createNoOpMethods('addListener', 'removeListeners');
 
@@ -68,13 +70,13 @@ export function createCoreModules(
       KeyboardObserver: eventEmitterMethods,
       LinkingManager: linking,
       NativeAnimatedTurboModule: createAnimatedModule(clock),
-      PlatformConstants: withConstants({
+      PlatformConstants: createConstantsModule({
         reactNativeVersion,
         osVersion: '26.0',
         systemName: 'iOS',
         interfaceIdiom: 'phone',
       }),
-      SettingsManager: withConstants({
+      SettingsManager: createConstantsModule({
         settings: { AppleLocale: localeIdentifier, AppleLanguages: [locale] },
       }),
     },
@@ -85,7 +87,7 @@ export function createCoreModules(
       },
       IntentAndroid: linking,
       NativeAnimatedModule: createAnimatedModule(clock),
-      PlatformConstants: withConstants({ reactNativeVersion, Version: 36, Release: '16' }),
+      PlatformConstants: createConstantsModule({ reactNativeVersion, Version: 36, Release: '16' }),
       SoundManager: createNoOpMethods('playTouchSound'),
     },
   };
@@ -95,10 +97,10 @@ export function createCoreModules(
     Appearance: { ...eventEmitterMethods, getColorScheme: () => settings.colorScheme },
     AppState: {
       ...eventEmitterMethods,
-      ...withConstants({ initialAppState: 'active' }),
+      ...createConstantsModule({ initialAppState: 'active' }),
       ...createNoOpMethods('getCurrentAppState'),
     },
-    DeviceInfo: withConstants({
+    DeviceInfo: createConstantsModule({
       Dimensions: { window: dimensions, screen: dimensions },
       isEdgeToEdge: true,
     }),
@@ -108,7 +110,7 @@ export function createCoreModules(
         problems.add([`Exception: ${message.split('\n')[0]}`, ...frames.slice(0, 5)].join('\n'));
       },
     },
-    I18nManager: withConstants({ isRTL: false, localeIdentifier }),
+    I18nManager: createConstantsModule({ isRTL: false, localeIdentifier }),
     NativeIdleCallbacksCxx: {
       requestIdleCallback: (callback: Function) =>
         clock.schedule(() => callback({ didTimeout: false, timeRemaining: () => 50 })),
@@ -123,10 +125,13 @@ export function createCoreModules(
     // The app is offline, so these two have no method that opens a connection.
     Networking: eventEmitterMethods,
     WebSocketModule: eventEmitterMethods,
-    SourceCode: withConstants({ scriptURL: 'file:///main.jsbundle' }),
+    SourceCode: createConstantsModule({ scriptURL: 'file:///main.jsbundle' }),
     StatusBarManager: {
       ...eventEmitterMethods,
-      ...withConstants({ HEIGHT: settings.safeAreaInsets.top, DEFAULT_BACKGROUND_COLOR: 0 }),
+      ...createConstantsModule({
+        HEIGHT: settings.safeAreaInsets.top,
+        DEFAULT_BACKGROUND_COLOR: 0,
+      }),
       ...createNoOpMethods(
         'setColor',
         'setHidden',

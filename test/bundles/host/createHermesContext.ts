@@ -18,7 +18,7 @@ const missingIosBuiltIns = ['Intl.NumberFormat.prototype.formatToParts'];
 const intlConstructors = ['Collator', 'DateTimeFormat', 'NumberFormat'];
 
 /** Makes `locale` the default of an `Intl` constructor, in place of the Node process's locale. */
-function withDefaultLocale(constructor: Function, locale: string): Function {
+function bindDefaultLocale(constructor: Function, locale: string): Function {
   const create = ([locales = locale, options]: unknown[]): object =>
     Reflect.construct(constructor, [locales, options]);
   return new Proxy(constructor, {
@@ -37,7 +37,7 @@ export function createHermesContext({ platform, locale }: DeviceSettings): vm.Co
   context.Intl = {
     getCanonicalLocales: context.Intl.getCanonicalLocales,
     ...Object.fromEntries(
-      intlConstructors.map(name => [name, withDefaultLocale(context.Intl[name], locale)]),
+      intlConstructors.map(name => [name, bindDefaultLocale(context.Intl[name], locale)]),
     ),
   };
   return Object.assign(context, {

@@ -1,11 +1,11 @@
-import { createNoOpMethods, withConstants } from './coreModules';
+import { createNoOpMethods, createConstantsModule } from './coreModules';
 import type { DeviceSettings } from './DeviceSettings';
 
 /** The modules of the libraries that only supply views and gestures. */
 export function createUiLibraryModules(settings: DeviceSettings): Record<string, object> {
   const frame = { x: 0, y: 0, ...settings.windowSize };
   return {
-    RNCSafeAreaContext: withConstants({
+    RNCSafeAreaContext: createConstantsModule({
       initialWindowMetrics: { frame, insets: settings.safeAreaInsets },
     }),
     RNGestureHandlerModule: {

@@ -19,7 +19,7 @@ import {
   crewRulesOf,
   formatSigningProgress,
   getPartProgress,
-  slotsOf,
+  listSlotStates,
 } from '../../../domain/services/signing';
 import { joinParts } from '../../../domain/services/text';
 import { buildAttachmentBlock } from '../../attachments/domain';
@@ -66,7 +66,7 @@ export function buildSignatureBlock(
   const { t } = locale;
   const partTitle = getPartTitle(opened, sectionId);
   const unsignedBox = definition.getUnsignedBox?.(form.data, opened.company);
-  const boxes = slotsOf(form, definition, sectionId)
+  const boxes = listSlotStates(form, definition, sectionId)
     .filter(({ slot, signature }) => signature || !(slot.optional || unsignedBox === 'omitted'))
     .map(({ slot, signature }) => ({
       role: t(slot.roleName),

@@ -2,7 +2,11 @@ import { msg } from '@lingui/core/macro';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactElement } from 'react';
 import { Panel, PushButton, Txt, useEditorScope } from '../../../components';
-import { formatSigningProgress, getPartProgress, slotsOf } from '../../../domain/services/signing';
+import {
+  formatSigningProgress,
+  getPartProgress,
+  listSlotStates,
+} from '../../../domain/services/signing';
 import { useLocale, useOpenedForm } from '../../../hooks';
 import { useStartSigning } from '../hooks/useStartSigning';
 import { SignatureDetails } from './SignatureDetails';
@@ -18,7 +22,7 @@ export function SectionSignatures({ sectionId, signLabel }: SectionSignaturesPro
   const locale = useLocale();
   const { form, definition } = useOpenedForm(useEditorScope().session);
   const startSigning = useStartSigning(form.id);
-  const slots = slotsOf(form, definition, sectionId);
+  const slots = listSlotStates(form, definition, sectionId);
   const unsignedSlot = slots.find(({ signature }) => !signature)?.slot;
   return (
     <Panel>

@@ -8,7 +8,7 @@ import {
   formatSigningProgress,
   getSigningProgress,
   listUnsignedMembers,
-  slotsOf,
+  listSlotStates,
 } from '../../../domain/services/signing';
 import { shorten } from '../../../domain/services/text';
 import { useLocale } from '../../../hooks';
@@ -67,7 +67,7 @@ function SingleSignerSummary({
   onSign,
 }: SignatureSummaryProps): ReactNode {
   const { t } = useLocale();
-  const [state] = slotsOf(form, definition);
+  const [state] = listSlotStates(form, definition);
   if (!state || (state.slot.optional && !state.signature)) {
     return null;
   }

@@ -5,7 +5,7 @@ import {
   crewRulesOf,
   listUnsignedMembers,
   normalizeName,
-  slotsOf,
+  listSlotStates,
 } from '../../../domain/services/signing';
 
 /** Whom the pad shows. */
@@ -31,7 +31,7 @@ export function listPeople(forms: OpenedForm[]): ListedPerson[] {
   const peopleByName = new Map<string, ListedPerson[]>();
   for (const { form, definition } of forms) {
     const waitingIds = new Set(listUnsignedMembers(form, definition).map(row => row.signatureId));
-    for (const { slot } of slotsOf(form, definition)) {
+    for (const { slot } of listSlotStates(form, definition)) {
       const { signatureId, name = '', detail: company = '' } = slot;
       if (signatureId === undefined) {
         continue;
@@ -84,7 +84,7 @@ export function getFirstSigner(forms: OpenedForm[], firstSignatureId: string | u
     return listWaitingPeople(forms, firstSignatureId)[0] ?? unlistedSigner;
   }
   const { form, definition } = opened;
-  const [state] = slotsOf(form, definition);
+  const [state] = listSlotStates(form, definition);
   const defaultName =
     state?.slot.signer === 'from' ? form.from : getPrintedDetails(opened).to?.name;
   return { name: state?.signature?.signerName ?? defaultName ?? '' };
