@@ -9,6 +9,7 @@ import {
   type BackupManifest,
 } from '../domain/backupFormat';
 import { listCompanyFiles, omitLocalFields, omitPriceFields } from '../domain/companyTransfer';
+import { createPlaceholderProject } from '../domain/createPlaceholderProject';
 import type { BackupDeps } from './backupDeps';
 import type { BackupWriter } from './BackupWriter';
 import type { ProgressListener } from './progress';
@@ -64,7 +65,6 @@ export async function exportRecords(
 
   const projectIds = new Set(selection.projectIds);
   const forms: { path: string; createdAt: string }[] = [];
-  const selectedIds = new Set(formIds);
   // The loop also visits the ids that it adds.
   const exportedIds = new Set(formIds);
   let visitedCount = 0;
@@ -74,10 +74,7 @@ export async function exportRecords(
       const path = getFormPath(form);
       await writer.writeRecord(path, form, listRequiredFiles(form, catalog.of(form.type)));
       forms.push({ path, createdAt: form.createdAt });
-      // A project's backup must not hold another project's contacts.
-      if (scope !== 'project' || selectedIds.has(id)) {
-        projectIds.add(form.projectId);
-      }
+      projectIds.add(form.projectId);
       (await listPaymentHolderIds(deps, form)).forEach(holderId => exportedIds.add(holderId));
     }
     onProgress(++visitedCount / exportedIds.size);
@@ -91,7 +88,12 @@ export async function exportRecords(
   for (const id of projectIds) {
     const project = await readRecord(projectStore.get(id));
     if (project) {
-      await writer.writeRecord(getProjectPath(id), project);
+      // A project's backup must not hold another project's contacts or billing details.
+      const isOutOfScope = scope === 'project' && !selection.projectIds.includes(id);
+      await writer.writeRecord(
+        getProjectPath(id),
+        isOutOfScope ? createPlaceholderProject(project) : project,
+      );
       projects.push({ path: getProjectPath(id), name: project.name });
     }
   }

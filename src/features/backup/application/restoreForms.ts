@@ -1,10 +1,9 @@
 import { msg } from '@lingui/core/macro';
 import { writeVersionFile } from '../../../application/recordFiles';
 import type { FieldForm } from '../../../domain/entities/FieldForm';
-import { blankProject } from '../../../domain/entities/JobProject';
-
 import { splitIntoChunks } from '../../../domain/services/splitIntoChunks';
 import { EvictedBackupError } from '../domain/backupErrors';
+import { createPlaceholderProject } from '../domain/createPlaceholderProject';
 import { applyDeletionRecord, mergeForm } from '../domain/mergeForm';
 import { isSelected, type PlannedForm } from '../domain/RestorePlan';
 import { installFiles } from './installFiles';
@@ -25,8 +24,8 @@ async function ensureProject(
     await repairIfDamaged(projectStore.get(projectId));
   } else if (state === 'missing') {
     const { t } = await locales.getScreenLocale();
-    const project = blankProject(projectId, new Date(createdAt));
-    await projectStore.put([{ ...project, name: t(msg`Recovered project`), ...frozen?.project }]);
+    const heading = frozen?.project ?? { name: t(msg`Recovered project`) };
+    await projectStore.put([createPlaceholderProject({ id: projectId, createdAt, ...heading })]);
   }
 }
 

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { saveProjectToken } from '../../../projects/application/SaveProjectUseCase';
 import { cloneDevice, createDevice } from '../support/testDevice';
 import { patchJsonEntry, replaceEntry } from '../support/zipEditing';
 
@@ -85,6 +86,37 @@ test('a good backup completes a partial restore', async () => {
   await device.restoreBackup(replaceEntry(zip, 'sent/', pdf => pdf.fill(0)));
   await device.restoreBackup(zip);
   expect(await device.readState()).toEqual(await source.readState());
+});
+
+describe('a placeholder for a draft’s lost project', () => {
+  let office;
+
+  const listProjectNames = async ({ projectStore }) =>
+    (await projectStore.allRows()).map(({ name }) => name);
+
+  beforeEach(async () => {
+    office = createDevice();
+    await office.start('workOrder', {}, (await office.addProject({ name: 'Depot' })).id);
+    await device.restoreBackup(replaceEntry(await office.createBackup(), 'projects/', () => null));
+  });
+
+  test('is replaced by the project in a good backup', async () => {
+    await device.restoreFrom(office);
+    expect(await listProjectNames(device)).toEqual(['Depot']);
+  });
+
+  test('raises no question on the phone that has the project', async () => {
+    expect((await office.restoreFrom(device)).conflicts).toEqual([]);
+    expect(await listProjectNames(office)).toEqual(['Depot']);
+  });
+
+  test('is asked about once the user has renamed it', async () => {
+    const [{ id }] = await device.projectStore.allRows();
+    await device.services(saveProjectToken).change(id, { name: 'Bus depot' });
+    expect((await device.restoreFrom(office)).conflicts).toMatchObject([
+      { localText: 'Bus depot', incomingText: 'Depot' },
+    ]);
+  });
 });
 
 describe('a PDF on the phone', () => {

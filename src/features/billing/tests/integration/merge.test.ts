@@ -66,6 +66,11 @@ describe('a project’s backup, after a deposit has moved to an invoice on anoth
     expect(amounts).toEqual({ 'INV-0001': [50] });
   });
 
+  test('names the other project', async () => {
+    const rows = await foreman.projectStore.allRows();
+    expect(rows.map(row => row.name)).toContain('Depot');
+  });
+
   test('holds none of the other project’s contacts', async () => {
     const rows = await foreman.projectStore.allRows();
     expect(rows.map(row => row.contactCount).sort()).toEqual([0, 2]);
