@@ -16,40 +16,39 @@ export type WorkbookXml = Record<string, string>;
 const maxGridCellCount = 4_000_000;
 
 const rowPattern = /<(?:\w+:)?row\s[^<>]*?\br=["'](\d+)/g;
+const cellEndTagPattern = /<\/(?:\w+:)?c>/;
 const filledCellPattern = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'](?:[^<>]*[^/<>])?>/g;
 
 /** "A" is 1 and "AA" is 27. */
 const parseColumnLetters = (letters: string): number =>
   [...letters].reduce((columnNumber, letter) => columnNumber * 26 + parseInt(letter, 36) - 9, 0);
 
+/** Reads only as far as each row's first filled cell, so that a long sheet is refused at once. */
+const countFilledRows = (xml: string): number =>
+  xml.split('row>').filter(rowXml => cellEndTagPattern.test(rowXml)).length;
+
 /** Measures a worksheet from its cell addresses, without parsing it. Other XML measures 0. */
-function measureGrid(xml: string): { filledRowCount: number; cellCount: number } {
+function countGridCells(xml: string): number {
   const columns = new Set<string>();
-  const rowNumbers = new Set<number>();
   let lastFilledRowNumber = 0;
   let lastRowNumber = 0;
   for (const match of xml.matchAll(filledCellPattern)) {
-    const rowNumber = Number(match[2]);
     columns.add(match[1]!);
-    rowNumbers.add(rowNumber);
-    lastFilledRowNumber = Math.max(lastFilledRowNumber, rowNumber);
+    lastFilledRowNumber = Math.max(lastFilledRowNumber, Number(match[2]));
   }
   for (const match of xml.matchAll(rowPattern)) {
     lastRowNumber = Math.max(lastRowNumber, Number(match[1]));
   }
   const columnCount = Math.max(0, ...[...columns].map(parseColumnLetters));
-  return {
-    filledRowCount: rowNumbers.size,
-    cellCount: Math.max(lastRowNumber, lastFilledRowNumber * columnCount),
-  };
+  return Math.max(lastRowNumber, lastFilledRowNumber * columnCount);
 }
 
 function assertGridLimits(workbook: WorkbookXml): void {
-  const grids = Object.values(workbook).map(measureGrid);
-  if (grids.some(grid => grid.filledRowCount > maxSheetRowCount)) {
+  const xmlTexts = Object.values(workbook);
+  if (xmlTexts.some(xml => countFilledRows(xml) > maxSheetRowCount)) {
     throw new DomainError(fileProblemMessages.tooManyRows);
   }
-  if (grids.reduce((total, grid) => total + grid.cellCount, 0) > maxGridCellCount) {
+  if (xmlTexts.reduce((total, xml) => total + countGridCells(xml), 0) > maxGridCellCount) {
     throw new DomainError(fileProblemMessages.expandsTooFar);
   }
 }
