@@ -167,6 +167,8 @@ export interface FormDefinition<Data = unknown> {
   /** `undefined` if the form's prices are hidden. */
   computeAmounts?(data: Data): FormAmounts | undefined;
   summarizeBilling?(form: FieldForm<Data>): BillingSummary | undefined;
+  /** `data` once `source`, a form that it bills, has taken a new number. */
+  renumberSource?(data: Data, source: FieldForm<Data>): Data;
   summarizeCopy?(form: FieldForm<Data>): SentCopy['summary'];
   followOn?(data: Data): FollowOn<Data> | undefined;
 }

@@ -1,5 +1,6 @@
 import { renderPdfText } from '../../../../../test/launchTestApp';
 import { computeTotals } from '../../../form-types/domain';
+import { updateSeriesNumberToken } from '../../../form-types/work-order/application/UpdateSeriesNumberUseCase';
 import { copyFormToken } from '../../../forms/application/CopyFormUseCase';
 import { deleteFormToken } from '../../../forms/application/DeleteFormUseCase';
 import { buildItems, launchBillingApp } from '../launchBillingApp';
@@ -159,6 +160,34 @@ test('a deposit that was only requested is not deducted', async () => {
   expect(computeTotals((await app.startInvoice([quote.id])).data).balance.toFixed(2)).toBe(
     '1000.00',
   );
+});
+
+describe('after its unsigned source takes a new number', () => {
+  let source, invoice;
+
+  beforeEach(async () => {
+    source = await app.startDraft();
+    invoice = await app.startInvoice([source.id]);
+  });
+
+  async function changeSourceToQuote() {
+    await app.actions.edit(source.id, { kind: 'quote' });
+    await app.core.sessions.runInSession(source.id, session =>
+      app.services(updateSeriesNumberToken).execute(session),
+    );
+    await app.core.sessions.saveChanges();
+  }
+
+  test('a draft invoice cites that number', async () => {
+    await changeSourceToQuote();
+    expect(await renderPdfText(app.phone, invoice.id)).toContain('Quote Q-0001');
+  });
+
+  test('a signed invoice prints what was signed', async () => {
+    await app.actions.sign(invoice.id);
+    await changeSourceToQuote();
+    expect(await renderPdfText(app.phone, invoice.id)).toContain('Work Order WO-0001');
+  });
 });
 
 test('separate numbers are offered once', async () => {

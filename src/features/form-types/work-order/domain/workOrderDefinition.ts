@@ -13,7 +13,13 @@ import { listWorkOrderReviewItems } from './reviewLines';
 import { arePricesHidden, omitHiddenPrices, omitTicketPrices } from './ticketPrices';
 import { computeTotals } from './totals';
 import { buildWorkOrderBlocks } from './workOrderBlocks';
-import { kindNames, workOrderSchema, workOrderTypeKey, type WorkOrderData } from './WorkOrderData';
+import {
+  kindNames,
+  workOrderSchema,
+  workOrderTypeKey,
+  type WorkOrderData,
+  type WorkOrderForm,
+} from './WorkOrderData';
 import { applyKind, createBlankWorkOrder, duplicateWorkOrder } from './workOrderDefaults';
 import { getSignatureStatement, listKeyDetails } from './workOrderFacts';
 import { listWorkOrderProblems } from './workOrderProblems';
@@ -44,6 +50,15 @@ function computeAmounts(data: WorkOrderData): FormAmounts | undefined {
     ? undefined
     : { subtotal, discount: subtotal.minus(net), taxes, total };
 }
+
+const renumberSource = (data: WorkOrderData, source: WorkOrderForm): WorkOrderData => ({
+  ...data,
+  sources: data.sources.map(cited =>
+    cited.formId === source.id
+      ? { ...cited, kind: source.data.kind, number: source.number }
+      : cited,
+  ),
+});
 
 export const workOrderDefinition: FormDefinition<WorkOrderData> = {
   type: workOrderTypeKey,
@@ -82,6 +97,7 @@ export const workOrderDefinition: FormDefinition<WorkOrderData> = {
   blocks: buildWorkOrderBlocks,
   computeAmounts,
   summarizeBilling,
+  renumberSource,
   summarizeCopy,
   problems: listWorkOrderProblems,
   listReviewItems: listWorkOrderReviewItems,
