@@ -14,6 +14,7 @@ import { workOrderType } from './work-order';
 
 export { ChecklistEditorScreen, ChecklistsScreen, ChecklistsSettingsRow } from './checklist';
 export { WeeklyHoursScreen, WeeklyHoursSettingsRow } from './daily-report';
+export { MarkupFields } from './work-order';
 
 const getDefinition = (type: string): FormDefinition =>
   formTypes.find(({ definition }) => definition.type === type)?.definition ?? unknownDefinition;

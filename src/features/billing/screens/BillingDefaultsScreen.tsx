@@ -1,9 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import {
-  Cells,
   EditPage,
-  NumberField,
   OptionMenu,
   TextField,
   TitledGroup,
@@ -13,6 +11,7 @@ import {
 import { limits } from '../../../domain/limits';
 import { useLocale } from '../../../hooks';
 import { useCompanyPage } from '../../company';
+import { MarkupFields } from '../../form-types';
 import { termsVocabulary } from '../../form-types/domain';
 import { createBillingDefaultsSchema, formatTerms } from '../domain/billingDefaultsEntry';
 
@@ -67,20 +66,7 @@ export function BillingDefaultsScreen(): ReactElement {
         <TextField name="quoteNotes" label={t(msg`Quote notes`)} multiline />
       </TitledGroup>
       <TitledGroup title={t(msg({ message: 'Markup', context: 'pricing' }))}>
-        <Cells>
-          <NumberField
-            name="itemMarkupPct"
-            kind="percent"
-            label={t(msg`Item markup %`)}
-            className="grow basis-32"
-          />
-          <NumberField
-            name="labourMarkupPct"
-            kind="percent"
-            label={t(msg`Labour markup %`)}
-            className="grow basis-32"
-          />
-        </Cells>
+        <MarkupFields />
         <Txt variant="small" tone="muted">
           {t(msg`Markup prints as its own line.`)}
         </Txt>

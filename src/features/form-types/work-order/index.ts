@@ -3,6 +3,8 @@ import type { FormTypeModule } from '../../../components';
 import { WorkOrderSection } from './components/WorkOrderSection';
 import { workOrderDefinition } from './domain/workOrderDefinition';
 
+export { MarkupFields } from './components/MarkupFields';
+
 export const workOrderType: FormTypeModule = {
   definition: workOrderDefinition,
   icon: Wrench,

@@ -4,7 +4,6 @@ import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   CompactRowList,
-  RowLead,
   TextField,
   Txt,
   useEditorScope,
@@ -18,6 +17,7 @@ import {
 import type { FormText } from '../../../../domain/entities/FormText';
 import { joinParts } from '../../../../domain/services/text';
 import { useLocale } from '../../../../hooks';
+import { CheckLabelField, checkRowMessages } from '../../checks/CheckLabelField';
 import { CheckLine } from '../../checks/CheckLine';
 import { checkResultLabels } from '../../checks/domain/checkResults';
 import { PassTheRestButton } from '../../checks/PassTheRestButton';
@@ -81,17 +81,12 @@ const ItemLine = memo(function ItemLineView(props: RowLineProps): ReactElement {
   );
 });
 
-function ItemFields({ name, rowNumber, removeButton }: RowFieldsProps): ReactElement {
+function ItemFields(props: RowFieldsProps): ReactElement {
+  const { name, rowNumber } = props;
   const { t } = useLocale();
   return (
     <>
-      <RowLead button={removeButton}>
-        <TextField
-          name={`${name}.label`}
-          label={t(msg`What to check`)}
-          spoken={t(msg`Check ${rowNumber} label`)}
-        />
-      </RowLead>
+      <CheckLabelField {...props} />
       <TextField
         name={`${name}.note`}
         label={t(msg`Note`)}
@@ -102,12 +97,7 @@ function ItemFields({ name, rowNumber, removeButton }: RowFieldsProps): ReactEle
 }
 
 const itemRowKind: RowKind<ChecklistItem> = {
-  messages: {
-    addLabel: msg`Add check`,
-    getTitle: rowNumber => msg`Check ${rowNumber}`,
-    getRemoveLabel: rowNumber => msg`Remove check ${rowNumber}`,
-    getRemoveQuestion: rowNumber => msg`Remove check ${rowNumber}?`,
-  },
+  messages: checkRowMessages,
   cells: ['label', 'note'],
   Fields: ItemFields,
   blank: () => createChecklistItem(),

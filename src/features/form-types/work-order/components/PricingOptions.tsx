@@ -1,7 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { createContext, useEffect, type ReactElement } from 'react';
-import { Cells, NumberField, Txt } from '../../../../components';
+import { Txt } from '../../../../components';
 import { useLocale } from '../../../../hooks';
+import { MarkupFields } from './MarkupFields';
 
 /** True while "More details" is open. The lines then offer "No tax", and credits can be added. */
 export const PricingOptionsContext = createContext(false);
@@ -20,20 +21,7 @@ export function PricingOptions({ onVisibilityChange }: PricingOptionsProps): Rea
 
   return (
     <>
-      <Cells>
-        <NumberField
-          name="data.itemMarkupPct"
-          kind="percent"
-          label={t(msg`Item markup %`)}
-          className="grow basis-32"
-        />
-        <NumberField
-          name="data.labourMarkupPct"
-          kind="percent"
-          label={t(msg`Labour markup %`)}
-          className="grow basis-32"
-        />
-      </Cells>
+      <MarkupFields namePrefix="data." />
       <Txt variant="small" tone="muted">
         {t(msg`Below, you can also mark a line “No tax” or add a credit.`)}
       </Txt>
