@@ -110,7 +110,8 @@ export async function tourReadViews(app, inspect) {
   for (const prefix of ['ORD', 'WO', 'RFI', 'TR', 'HA', 'SR', 'TB']) {
     await openEditor(app, `${prefix}-0001`);
     await app.tap('Signatures');
-    await openView(app, 'Read', new RegExp(`${prefix}-0001`));
+    await app.tap('Read');
+    await expect(app.text('Number')).toBeVisible();
     await inspect(`Read view of ${prefix}-0001`);
     await closeSheet(app);
     await app.tap(/^(Cancel|Stop signing)$/);

@@ -2,11 +2,7 @@ import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FullSheet, ScrollBody } from '../../../components';
 import type { PdfBlock } from '../../../domain/PdfBlock';
-import {
-  formatReference,
-  getPrintContext,
-  type FormHeading,
-} from '../../../domain/services/presentation';
+import { getPrintContext, type FormHeading } from '../../../domain/services/presentation';
 import { joinParts } from '../../../domain/services/text';
 import { buildContentBlocks } from '../../documents/domain';
 import type { PartView } from '../domain/signerParts';
@@ -14,18 +10,20 @@ import { ReadBlock } from './ReadBlock';
 
 const buildPartiesBlock = ({
   locale,
+  number,
   date,
-  project,
+  project: { name, jobNumber, siteAddress },
   to,
   from,
   letterhead,
 }: FormHeading): PdfBlock => ({
   kind: 'facts',
   facts: [
+    { label: locale.t(msg`Number`), value: number },
     { label: locale.t(msg`Date`), value: date },
     {
       label: locale.t(msg`Project`),
-      value: joinParts([project.name, project.jobNumber, project.siteAddress], '\n'),
+      value: joinParts([name, jobNumber && locale.t(msg`Job ${jobNumber}`), siteAddress], '\n'),
     },
     { label: locale.t(msg`To`), value: joinParts([to?.name, to?.role]) },
     { label: locale.t(msg`From`), value: joinParts([from, letterhead.name]) },
@@ -75,7 +73,7 @@ interface ReadSheetProps {
 /** All that a signature on `part` stands under, read-only and at the phone's text size. */
 export function ReadSheet({ part, open, onClose }: ReadSheetProps): ReactElement {
   return (
-    <FullSheet open={open} title={formatReference(part.heading)} onClose={onClose}>
+    <FullSheet open={open} title={part.heading.name} onClose={onClose}>
       <ReadContent part={part} />
     </FullSheet>
   );
