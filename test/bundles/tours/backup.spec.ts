@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { createForm, setCompany, signPad } from './support/steps';
+import { createForm, createInvoice, setCompany, signPad } from './support/steps';
 import { expect, test } from './support/test';
 
 async function openBackupScreen(app) {
@@ -125,6 +125,23 @@ test('the marks that a restore leaves are settled in the editor', async ({ app, 
   await app.tap('Restore');
   expect([firstText, app.getValue('Job description')].sort()).toEqual(['First', 'Second']);
   expect(app.hasElement('Keep this one', 'button')).toBe(false);
+});
+
+test('a restore names the work that two phones invoiced', async ({ app, launch }) => {
+  await createForm(app, 'Work Order');
+  await app.tap('Back');
+  await saveBackup(app);
+  const other = await launch();
+  await replacePhone(other, { source: app });
+  for (const phone of [app, other]) {
+    await phone.tap(/^WO-0001/);
+    await createInvoice(phone);
+    await phone.tap('Back');
+  }
+  await saveBackup(other);
+  await chooseFile(app, 'Choose a backup', { source: other });
+
+  expect(app.hasElement('Invoiced twice', 'heading')).toBe(true);
 });
 
 test('the Forms tab asks for a backup after a week, and a project’s does not count', async ({

@@ -1,4 +1,4 @@
-import { createForm, setCompany, signPad, takeSentMail } from './support/steps';
+import { createForm, createInvoice, setCompany, signPad, takeSentMail } from './support/steps';
 import { expect, test } from './support/test';
 
 test('a signed ticket is invoiced, part paid and reminded', async ({ app }) => {
@@ -32,6 +32,27 @@ test('a signed ticket is invoiced, part paid and reminded', async ({ app }) => {
   expect(app.device.shares).toMatchObject([
     { attachments: [{ name: expect.stringMatching(/^Payments.*\.csv$/) }] },
   ]);
+});
+
+test('undoing the Void of a replaced invoice asks before it bills twice', async ({ app }) => {
+  await createForm(app, 'Work Order');
+  await createInvoice(app);
+  await app.tap('More');
+  await app.tap('Record payment');
+  await app.fill({ 'Payment amount': '76' });
+  await app.tap('Save');
+  await app.tap('More');
+  await app.tap('Void');
+  await app.tap('Void');
+  await app.tap('Move to WO-0001');
+  await app.tap('Back');
+  await app.tap(/^WO-0001/);
+  await createInvoice(app);
+  await app.tap('Back');
+  await app.tap(/^INV-0001/);
+  await app.tap('Undo void');
+
+  expect(app.listNames()).toContain('Work on this invoice is also billed on INV-0002.');
 });
 
 test('a quote takes a markup, a credit and a deposit', async ({ app }) => {

@@ -18,6 +18,23 @@ export async function tourBilling(app, inspect) {
   await app.tap('Save');
   await expect(app.byId('payment-row')).toBeVisible();
   await inspect('invoice with a payment');
+
+  await app.tap('More');
+  await openView(app, 'Void', 'Void INV-0001?');
+  await openView(app, 'Void', 'Where do its payments go?');
+  await inspect('payments of a void invoice');
+  await app.tap('Keep them on the void form');
+  await expect(app.control('Undo void')).toBeVisible();
+  await app.tap('Back');
+  await app.openForm('WO-0001');
+  await app.tap('More');
+  await app.tap('Create invoice');
+  await expect(app.byId('form-number')).toHaveText('INV-0002', { timeout: 120_000 });
+  await app.tap('Back');
+  await app.openForm('INV-0001');
+  await openView(app, 'Undo void', 'Bill this work twice?');
+  await inspect('undoing a Void');
+  await app.tap('Cancel');
   await app.tap('Back');
 
   await app.tap('Settings', 'tab');

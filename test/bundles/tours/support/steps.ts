@@ -47,6 +47,13 @@ export async function createForm(app: AppDriver, typeName: string): Promise<void
   await app.tap(typeName);
 }
 
+/** From the editor of the form to bill. */
+export async function createInvoice(app: AppDriver): Promise<void> {
+  await app.tap('More');
+  await app.tap('Create invoice');
+  await tapIfPresent(app, 'Use separate numbers');
+}
+
 export async function expandDetails(app: AppDriver): Promise<void> {
   for (const name of app.listNames('button').filter(each => /more.* details/i.test(each))) {
     if (!app.getElement(name, 'button').props.accessibilityState?.expanded) {
