@@ -32,7 +32,7 @@ export async function openRfiEditor(phone) {
   jest.spyOn(Easel.prototype, 'measure').mockImplementation(painter.measure);
   jest.spyOn(Easel.prototype, 'paint').mockImplementation(painter.paint);
   const app = renderApp(phone);
-  await app.user.press(await screen.findByText(/RFI-0001/));
+  await app.tap(/RFI-0001/);
   await screen.findByLabelText('Subject');
   return app;
 }

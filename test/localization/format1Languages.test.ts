@@ -18,7 +18,7 @@ describe.each([
       const phone = await createFrozenPhone(1);
       phone.setLocale(languageTag);
       await phone.launch()(coreToken).formStore.rebuildStaleRows();
-      await renderApp(phone).user.press(await screen.findByText(number));
+      await renderApp(phone).tap(new RegExp(number));
     }
 
     test('shows its PPE and its signatures', async () => {

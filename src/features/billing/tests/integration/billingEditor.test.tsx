@@ -113,13 +113,13 @@ describe('an invoiced quote with a deposit', () => {
   });
 
   test('takes the deposit back when its invoice is deleted', async () => {
-    const { tap, user } = await openEditor('INV-0001');
+    const { tap } = await openEditor('INV-0001');
     await tap('More');
     await tap('Delete');
     await screen.findByText('Delete INV-0001?');
     await tap('Delete');
     await tap('Move to WO-0001');
-    await user.press(await screen.findByText('Accepted'));
+    await pressFormRow(await screen.findByText('Accepted'));
     await expectText('balance', '$600.00');
   });
 });
