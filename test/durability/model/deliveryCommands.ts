@@ -6,6 +6,16 @@ import { describeRevision } from './printout';
 const canEmail = ({ type, state }) =>
   !['workOrder', 'hazard'].includes(type) || state.signerNames.length > 0;
 const hasPendingCopy = ({ record }) => listCopies(record, 'pending').length > 0;
+const listIssuedCopies = ({ record }) => listCopies(record, 'pending', 'confirmed', 'enclosed');
+
+/** Whether `copy` prints the form as it is, and none of `issuedCopies` has a higher revision. */
+function isCurrentCopy({ printout, deliveries }, copy, issuedCopies) {
+  const delivery = deliveries.find(({ path }) => path === copy.pdfUri);
+  return (
+    describeRevision(delivery.printout) === describeRevision(printout) &&
+    issuedCopies.every(({ revision }) => revision <= copy.revision)
+  );
+}
 
 /** The effect of answering "Who gets this e-mail?" with `contactIds`, if the app asks. */
 function predictRecipients({ state, printout }, contacts, contactIds) {
@@ -54,26 +64,23 @@ export const deliveryCommands = {
     deliveryResult: 'shared',
   })),
 
-  markAsSent: createFormCommand(
-    hasPendingCopy,
-    ({ id, record, printout, deliveries }, { pick }) => {
-      const copy = pick(listCopies(record, 'pending'));
-      const delivery = deliveries.find(({ path }) => path === copy.pdfUri);
-      const isCurrent =
-        describeRevision(delivery.printout) === describeRevision(printout) &&
-        listCopies(record, 'pending', 'confirmed', 'enclosed').every(
-          ({ revision }) => revision <= copy.revision,
-        );
-      return {
-        operation: app => operations.resolveCopy(app, id, copy, 'confirmed'),
-        change: isCurrent ? { status: 'sent' } : {},
-        alternative: { status: 'sent' },
-      };
-    },
-  ),
+  markAsSent: createFormCommand(hasPendingCopy, (form, { pick }) => {
+    const copy = pick(listCopies(form.record, 'pending'));
+    return {
+      operation: app => operations.resolveCopy(app, form.id, copy, 'confirmed'),
+      change: isCurrentCopy(form, copy, listIssuedCopies(form)) ? { status: 'sent' } : {},
+      alternative: { status: 'sent' },
+    };
+  }),
 
   markAsNotSent: createFormCommand(hasPendingCopy, (form, { pick }) => {
     const copy = pick(listCopies(form.record, 'pending'));
+    const isEnclosed = copy.attempts.some(({ state }) => state === 'enclosed');
+    const remainingCopies = listIssuedCopies(form).filter(other => other !== copy || isEnclosed);
+    // A form that was restored to a sent version is that revision again.
+    const isSent = listCopies(form.record, 'confirmed').some(confirmedCopy =>
+      isCurrentCopy(form, confirmedCopy, remainingCopies),
+    );
     return {
       operation(app) {
         form.deliveries = form.deliveries.map(delivery =>
@@ -81,7 +88,7 @@ export const deliveryCommands = {
         );
         return operations.resolveCopy(app, form.id, copy, 'withdrawn');
       },
-      change: {},
+      change: isSent ? { status: 'sent' } : {},
     };
   }),
 };
