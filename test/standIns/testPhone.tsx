@@ -70,6 +70,10 @@ export function testPhone({ values = new Map(), stored = new Map() } = {}) {
           bytes: await files.readBytes(draft.attachmentUri),
           additionalAttachments: await readOutgoingFiles(draft.additionalAttachments),
         });
+        if (phone.mailResult === 'saved') {
+          draft.onDraftSaved();
+          return 'cancelled';
+        }
         return phone.mailResult;
       },
     },

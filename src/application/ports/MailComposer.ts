@@ -11,6 +11,8 @@ export interface MailDraft {
   attachmentName: string;
   /** Attached after the PDF, in order. */
   additionalAttachments?: OutgoingFile[];
+  /** Called before a `cancelled` result if the mail app kept the message, and can still send it. */
+  onDraftSaved(): void;
 }
 
 export type MailResult = 'sent' | 'cancelled' | 'unavailable';

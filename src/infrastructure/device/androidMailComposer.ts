@@ -19,7 +19,10 @@ async function waitForForeground(): Promise<void> {
   });
 }
 
-function askWhetherSent(attachmentName: string, { t }: Locale): Promise<boolean> {
+function askWhetherSent(
+  attachmentName: string,
+  { t }: Locale,
+): Promise<'sent' | 'saved' | 'cancelled'> {
   return new Promise(resolve =>
     Alert.alert(
       t(msg`Did you send it?`),
@@ -27,10 +30,12 @@ function askWhetherSent(attachmentName: string, { t }: Locale): Promise<boolean>
         msg`If ${attachmentName} went out, or is waiting in your outbox, tap Yes to mark the form Sent.`,
       ),
       [
-        { text: t(msg`No`), style: 'cancel', onPress: () => resolve(false) },
-        { text: t(msg`Yes`), onPress: () => resolve(true) },
+        { text: t(msg`Saved as draft`), onPress: () => resolve('saved') },
+        { text: t(msg`No`), style: 'cancel', onPress: () => resolve('cancelled') },
+        { text: t(msg`Yes`), onPress: () => resolve('sent') },
       ],
-      { cancelable: false, onDismiss: () => resolve(false) },
+      // Only the system can dismiss it. With no answer, the copy must stay pending.
+      { cancelable: false, onDismiss: () => resolve('saved') },
     ),
   );
 }
@@ -57,6 +62,10 @@ export const androidMailComposer: MailComposer = {
       failOnCancel: false,
     });
     await waitForForeground();
-    return (await askWhetherSent(draft.attachmentName, locale)) ? 'sent' : 'cancelled';
+    const answer = await askWhetherSent(draft.attachmentName, locale);
+    if (answer === 'saved') {
+      draft.onDraftSaved();
+    }
+    return answer === 'sent' ? 'sent' : 'cancelled';
   },
 };

@@ -44,7 +44,9 @@ export const iosMailComposer: MailComposer = {
     if (error) {
       throw new LocalizedError(msg`Mail could not send the message (${error}).`);
     }
-    // The other events are "cancelled" and "saved" (as a draft).
+    if (event === 'saved') {
+      draft.onDraftSaved();
+    }
     return event === 'sent' ? 'sent' : 'cancelled';
   },
 };

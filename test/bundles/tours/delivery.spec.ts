@@ -37,6 +37,18 @@ test('a double tap on E-mail opens one composer', async ({ app }) => {
   expect([...app.device.mails, ...app.device.shares]).toEqual([]);
 });
 
+test('an e-mail that is saved as a draft can be marked as sent later', async ({ app }) => {
+  await createRfi(app);
+  app.device.user.mailResult = 'saved';
+  await app.tap('E-mail');
+  if (!app.device.isIos) {
+    await app.answerAlert('Saved as draft');
+  }
+  await app.tap('Mark as sent');
+
+  expect(app.listNames()).toContain('Sent');
+});
+
 test('each recipient reaches the composer as a separate address', async ({ app }) => {
   await addProject(app);
   await createRfi(app);

@@ -50,6 +50,7 @@ const createEmailCommand = mailResult =>
 export const deliveryCommands = {
   send: createEmailCommand('sent'),
   cancelInComposer: createEmailCommand('cancelled'),
+  saveInComposer: createEmailCommand('saved'),
   killInComposer: createEmailCommand('killed'),
 
   share: createFormCommand(isAnyForm, ({ id }) => ({

@@ -10,6 +10,9 @@ import type { SendPrompts } from './SendPrompts';
 
 const sizeWarningBytes = 20_000_000;
 
+/** After `shared` and `saved`, another app holds the files, so the copies stay pending. */
+type HandOverResult = MailResult | 'saved' | 'shared' | 'dismissed';
+
 export type MailText = ReturnType<typeof buildMessage>;
 
 export interface MailGroup {
@@ -40,7 +43,7 @@ export class DocumentDispatcher {
     }
     const result = await this.composeMail(group, text);
     if (result !== 'unavailable') {
-      return result === 'sent';
+      return result !== 'cancelled';
     }
     await prompts.reportNoMailAccount();
     return this.openShareSheet(group.documents, text, { isMailFallback: true });
@@ -49,22 +52,28 @@ export class DocumentDispatcher {
   private async composeMail(
     { recipients, documents }: MailGroup,
     text: MailText,
-  ): Promise<MailResult> {
+  ): Promise<HandOverResult> {
     const screenLocale = await this.deps.locales.getScreenLocale();
     return this.handOver(
       documents,
       { channel: 'email', recipients },
-      (pdf, additionalAttachments) =>
-        this.deps.mail.compose(
+      async (pdf, additionalAttachments) => {
+        let isDraftSaved = false;
+        const result = await this.deps.mail.compose(
           {
             ...text,
             to: recipients,
             attachmentUri: pdf.path,
             attachmentName: pdf.name,
             additionalAttachments,
+            onDraftSaved: () => {
+              isDraftSaved = true;
+            },
           },
           screenLocale,
-        ),
+        );
+        return isDraftSaved ? 'saved' : result;
+      },
     );
   }
 
@@ -87,24 +96,24 @@ export class DocumentDispatcher {
   }
 
   /** Stores the pending copies, opens the system's sheet, and records its result. */
-  private async handOver<Result extends MailResult | 'shared' | 'dismissed'>(
+  private async handOver(
     documents: PreparedDocument[],
     route: Pick<DeliveryAttempt, 'channel' | 'recipients'>,
-    openSheet: (firstFile: OutgoingFile, otherFiles: OutgoingFile[]) => Promise<Result>,
-  ): Promise<Result> {
+    openSheet: (firstFile: OutgoingFile, otherFiles: OutgoingFile[]) => Promise<HandOverResult>,
+  ): Promise<HandOverResult> {
     const delivery = await PendingDelivery.store(this.deps, documents, route);
     const [firstFile, ...otherFiles] = delivery.files;
     if (!firstFile) {
       throw new Error('Expected at least one document, got documents.length=0');
     }
-    let result: Result | undefined;
+    let result: HandOverResult | undefined;
     try {
       result = await openSheet(firstFile, otherFiles);
       return result;
     } finally {
       if (result === 'sent') {
         await delivery.confirm();
-      } else if (result !== 'shared') {
+      } else if (result !== 'shared' && result !== 'saved') {
         await delivery.cancel();
       }
     }

@@ -16,6 +16,7 @@ const draft = {
   body: 'Total: $210.00\n<b>plain text</b>',
   attachmentUri: 'tmp/built.pdf',
   attachmentName: 'WO-0007.pdf',
+  onDraftSaved: () => undefined,
 };
 const composeDraft = (overrides = {}) =>
   createDevicePorts().mail.compose({ ...draft, ...overrides }, testLocale);
@@ -34,6 +35,22 @@ beforeEach(() => {
 });
 
 describeOnBothPlatforms(platform => {
+  test.each([
+    ['saved', 'Saved as draft', 1],
+    ['cancelled', 'No', 0],
+    ['sent', 'Yes', 0],
+  ] as const)(
+    'reports a saved draft only if there is one: %s',
+    async (mailResult, answer, expectedCount) => {
+      const onDraftSaved = jest.fn();
+      await writePdf();
+      device.user.mailResult = mailResult;
+      setAlertAnswer(answer);
+      await composeDraft({ onDraftSaved });
+      expect(onDraftSaved).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
   test('attaches additional files after the PDF', async () => {
     const drawing = { path: 'images/a.png', name: 'Level 2 #3.png', mimeType: 'image/png' };
     await writePdf();
@@ -115,6 +132,7 @@ describe('only on android', () => {
 
   test.each([
     { success: false, answer: 'Yes', expected: 'sent' },
+    { success: true, answer: 'Saved as draft', expected: 'cancelled' },
     { success: true, answer: 'No', expected: 'cancelled' },
   ])(
     'reads $answer as $expected when success is $success',
@@ -125,9 +143,11 @@ describe('only on android', () => {
     },
   );
 
-  test('reads a dismissed alert as cancelled', async () => {
+  test('reads a dismissed alert as a saved draft', async () => {
+    const onDraftSaved = jest.fn();
     alert.mockImplementation((_title, _message, _buttons, options) => options!.onDismiss!());
-    expect(await composeDraft()).toBe('cancelled');
+    expect(await composeDraft({ onDraftSaved })).toBe('cancelled');
+    expect(onDraftSaved).toHaveBeenCalled();
   });
 
   test('asks "Did you send it?" only once the app is in the foreground', async () => {

@@ -104,6 +104,27 @@ test('clearing the cache while the composer is open loses no copy', async () => 
   expect(await readCopies(await actions.send(formId))).toEqual([phone.mailed[0].bytes]);
 });
 
+describe('an e-mail that was saved as a draft', () => {
+  let form;
+
+  beforeEach(async () => {
+    phone.mailResult = 'saved';
+    form = await actions.send(formId);
+  });
+
+  test('leaves the form Signed, with a pending copy', () => {
+    expect([form.status, listCopyStates(form)]).toEqual(['signed', ['pending']]);
+  });
+
+  test('has its PDF in History', async () => {
+    expect(await readCopies(form)).toEqual([phone.mailed[0].bytes]);
+  });
+
+  test('keeps its revision from going to other content', async () => {
+    expect((await changePriceAndSign(300)).revision).toBe(1);
+  });
+});
+
 test('a cancelled composer leaves no copy and no file', async () => {
   phone.mailResult = 'cancelled';
   expect(await actions.send(formId)).toMatchObject({ status: 'signed', sentCopies: [] });
