@@ -25,6 +25,7 @@ const parseColumnLetters = (letters: string): number =>
 
 /** Reads only as far as each row's first filled cell, so that a long sheet is refused at once. */
 const countFilledRows = (xml: string): number =>
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- The end of a row's closing tag.
   xml.split('row>').filter(rowXml => cellEndTagPattern.test(rowXml)).length;
 
 /** Measures a worksheet from its cell addresses, without parsing it. Other XML measures 0. */
